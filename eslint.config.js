@@ -1,0 +1,44 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const { builtinModules } = require('node:module');
+
+const TESTS = ['**/*.test.{ts,tsx}', 'tests/**', 'e2e/**'];
+const NODE = ['node:*', ...builtinModules.map((name) => `/${name}`)];
+const REACT = ['react', 'react-*', 'expo', 'expo-*', '@expo*', '@tanstack/*'];
+
+/** Imports point inward: `layer` may use only the layers in `allowed`, and none of `packages`. */
+function boundary(layer, allowed, packages) {
+  const except = [layer, ...allowed].map((name) => `./${name}`);
+  return {
+    files: [`src/${layer}/**`],
+    ignores: TESTS,
+    rules: {
+      'import/no-restricted-paths': ['error', { zones: [{ target: './src', from: './src', except }] }],
+      'no-restricted-imports': ['error', { patterns: packages }],
+    },
+  };
+}
+
+module.exports = defineConfig([
+  { ignores: ['android', 'ios', 'build', 'dist', 'generated', '.expo', 'test-results'] },
+  expo,
+  { settings: { 'import/resolver': { typescript: true } } },
+  // The compiler checks these, and far faster.
+  { rules: { 'import/namespace': 'off', 'import/no-named-as-default-member': 'off' } },
+  { files: ['*.js', 'tools/*.mjs'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  boundary('core', [], [...NODE, ...REACT]),
+  boundary('storage', ['core'], NODE),
+  boundary('services', ['core'], NODE),
+  boundary('ui', ['core'], NODE),
+  boundary('features', ['core', 'services', 'storage', 'ui'], NODE),
+  boundary('app', ['features'], NODE),
+  boundary('cli', ['core'], REACT),
+]);

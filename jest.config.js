@@ -1,0 +1,40 @@
+const preset = require('jest-expo/jest-preset');
+
+const ESM_ONLY = [
+  'supercluster|kdbush|d3-[a-z]+|internmap|marked|@exodus/bytes|fast-xml-builder',
+  'htmlparser2|entities|domelementtype|domhandler|domutils|dom-serializer|@hookform',
+].join('|');
+const babel = preset.transform['\\.[jt]sx?$'];
+
+const common = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@generated/(.*)$': '<rootDir>/generated/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/(build|dist)/'],
+  transformIgnorePatterns: preset.transformIgnorePatterns.map((p) => p.replace('(?!(', `(?!(${ESM_ONLY}|`)),
+};
+
+const inNode = (displayName, testMatch) => ({
+  ...common,
+  displayName,
+  testMatch,
+  transform: { '\\.m?[jt]sx?$': babel },
+});
+
+const onPhone = (platform) => ({
+  ...common,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/tests/app/**/*.test.ts?(x)'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  transform: { '\\.mjs$': babel },
+  setupFilesAfterEnv: ['<rootDir>/tests/app/support/setup.ts'],
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    inNode('core', ['<rootDir>/(src|tools)/**/*.test.ts']),
+    inNode('reference', ['<rootDir>/tests/reference/**/*.test.ts']),
+    onPhone('ios'),
+    onPhone('android'),
+  ],
+};

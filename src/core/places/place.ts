@@ -1,0 +1,30 @@
+import * as z from 'zod';
+
+export const COUNTRIES = ['US', 'CA', 'UK', 'MX'] as const;
+export const countrySchema = z.enum(COUNTRIES);
+export type Country = z.infer<typeof countrySchema>;
+
+export const COUNTRY_NAMES: Record<Country, string> = {
+  US: 'United States',
+  CA: 'Canada',
+  UK: 'United Kingdom',
+  MX: 'Mexico',
+};
+
+export const placeSchema = z.object({
+  id: z.string(),
+  label: z.string(),
+  lat: z.number().min(-90).max(90),
+  lon: z.number().min(-180).max(180),
+  country: countrySchema,
+  source: z.literal('geocoder'),
+  kind: z.enum(['city', 'zip', 'airport', 'venue', 'coordinates']),
+  /** How the text was read, when that is not obvious: an address resolved to its ZIP, or a mended typo. */
+  note: z.string().optional(),
+});
+export type Place = z.infer<typeof placeSchema>;
+
+export interface Geocoder {
+  /** Up to five places, best first. Rejects when nothing matches. */
+  search(text: string, country: Country): Promise<Place[]>;
+}
