@@ -1,0 +1,38 @@
+import { readData, type DataSource } from '../dataSource';
+import { distanceKm, tilesAround, type LatLon } from '../geo';
+import {
+  positionOfLine,
+  STATION_TILE_DEG,
+  stationManifestSchema,
+  stationTileSchema,
+  unpackLine,
+  type NearbyTransmitter,
+} from './stationTile';
+import { isListed, tileName } from './tileIndex';
+
+const MANIFEST = 'stations/manifest';
+
+/** The date of the FCC data, as `2026-11-15`. */
+export async function readSnapshotDate(data: DataSource): Promise<string> {
+  return (await readData(data, MANIFEST, stationManifestSchema)).dataSnapshot;
+}
+
+/** Transmitters on channels 7 to 36 within `radiusKm`, in no particular order. */
+export async function findTransmitters(
+  data: DataSource,
+  centre: LatLon,
+  radiusKm: number,
+): Promise<{ dataSnapshot: string; transmitters: NearbyTransmitter[] }> {
+  const manifest = await readData(data, MANIFEST, stationManifestSchema);
+  const tiles = await Promise.all(
+    tilesAround(centre, radiusKm, STATION_TILE_DEG)
+      .filter((corner) => isListed(manifest.tiles, corner))
+      .map((corner) => readData(data, `stations/${tileName(corner)}`, stationTileSchema)),
+  );
+  const transmitters: NearbyTransmitter[] = [];
+  for (const line of tiles.flat()) {
+    const awayKm = distanceKm(centre, positionOfLine(line));
+    if (awayKm <= radiusKm) transmitters.push(unpackLine(line, awayKm));
+  }
+  return { dataSnapshot: manifest.dataSnapshot, transmitters };
+}
