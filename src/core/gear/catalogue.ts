@@ -1,0 +1,125 @@
+import * as z from 'zod';
+import { readData, type DataSource } from '../dataSource';
+import { InputError } from '../errors';
+import { toKhz } from '../spectrum/ranges';
+import { blockLabel, nominalRangesKhz } from './coverage';
+import { blockSchema, gearItemSchema, type GearItem } from './gearItem';
+
+const NEAR_MATCH_COUNT = 3;
+/** Fixed, so that the same command always prints the same thing. */
+const SPEC_CREATED_AT = '1970-01-01T00:00:00.000Z';
+
+export const catalogBlockSchema = blockSchema.extend({
+  id: z.string(),
+  lowMHz: z.number(),
+  highMHz: z.number(),
+  kind: z.enum(['mic', 'iem', 'both']),
+  /** Sold for the US since the 600 MHz clearance. It is no statement of legality. */
+  currentInUs: z.boolean(),
+  note: z.string(),
+});
+export type CatalogBlock = z.infer<typeof catalogBlockSchema>;
+
+export function loadCatalogue(data: DataSource): Promise<CatalogBlock[]> {
+  return readData(data, 'gear/catalogue', z.array(catalogBlockSchema));
+}
+
+const searchKeys = new WeakMap<CatalogBlock, string>();
+
+function wordsOf(text: string): string[] {
+  return text.toLowerCase().match(/[a-z0-9.+]+/g) ?? [];
+}
+
+/** Every tail of the name with its words run together, so that `ulxd`, `ulx-d` and `block21` all match. */
+function searchKeyOf(block: CatalogBlock): string {
+  let key = searchKeys.get(block);
+  if (key === undefined) {
+    const words = wordsOf(`${block.maker} ${block.series} ${block.blockName}`);
+    key = `${words.map((_, start) => ` ${words.slice(start).join('')}`).join('')} `;
+    searchKeys.set(block, key);
+  }
+  return key;
+}
+
+function matchesOf(blocks: readonly CatalogBlock[], text: string, frequenciesKhz: number[]): CatalogBlock[] {
+  const terms = text.split(/\s+/).map((term) => ` ${wordsOf(term).join('')}`);
+  const matches = blocks.filter(
+    (block) =>
+      terms.every((term) => searchKeyOf(block).includes(term)) &&
+      frequenciesKhz.every((khz) => nominalRangesKhz(block).some(([low, high]) => khz >= low && khz <= high)),
+  );
+  // A term that ends the name is the whole band code: `a1` prefers A1 to A1B1.
+  const namesBand = (block: CatalogBlock): boolean =>
+    terms.some((term) => searchKeyOf(block).includes(`${term} `));
+  const ranked: CatalogBlock[][] = [[], [], [], []];
+  for (const block of matches) ranked[(block.currentInUs ? 0 : 2) + (namesBand(block) ? 0 : 1)].push(block);
+  return ranked.flat();
+}
+
+/**
+ * Bands by maker, series, band code or a frequency that they tune, with current US bands first.
+ * A number is a frequency when MHz follows it, or when no name holds it.
+ */
+export function searchCatalogue(blocks: readonly CatalogBlock[], text: string): CatalogBlock[] {
+  if (text.trim() !== '' && wordsOf(text).length === 0) return [];
+  const frequency = /\b(\d{2,4}(?:[.,]\d+)?)(?:\s*mhz)?\b/gi;
+  const frequenciesKhz: number[] = [];
+  const rest = text.replace(frequency, (_, megahertz: string) => {
+    frequenciesKhz.push(toKhz(Number(megahertz.replace(',', '.'))));
+    return ' ';
+  });
+  const byName = matchesOf(blocks, text, []);
+  return byName.length > 0 || frequenciesKhz.length === 0 ? byName : matchesOf(blocks, rest, frequenciesKhz);
+}
+
+type ItemFields = Pick<GearItem, 'id' | 'createdAt'> &
+  Partial<Pick<GearItem, 'nickname' | 'quantity' | 'kind'>>;
+
+export function gearItemFrom(block: CatalogBlock, fields: ItemFields): GearItem {
+  return {
+    id: fields.id,
+    catalogBlockId: block.id,
+    block: blockSchema.parse(block),
+    nickname: fields.nickname ?? blockLabel(block),
+    quantity: fields.quantity ?? 1,
+    kind: fields.kind ?? (block.kind === 'iem' ? 'iem' : 'mic'),
+    usCompliant: false,
+    profile: null,
+    createdAt: fields.createdAt,
+  };
+}
+
+function unknownIdError(catalogue: readonly CatalogBlock[], id: string): InputError {
+  const words = wordsOf(id);
+  const near = catalogue
+    .map((block, order) => {
+      const key = searchKeyOf(block);
+      const shared = words.filter((word) => key.includes(` ${word}`)).join('').length;
+      return { id: block.id, order, score: shared > 0 ? shared + (block.currentInUs ? 0.5 : 0) : 0 };
+    })
+    .filter(({ score }) => score > 0)
+    .sort((a, b) => b.score - a.score || a.order - b.order)
+    .slice(0, NEAR_MATCH_COUNT);
+  const hint = near.length > 0 ? ` Did you mean ${near.map((match) => match.id).join(', ')}?` : '';
+  return new InputError(`No gear has the id "${id}".${hint} Run "micplan gear <text>" to find an id.`);
+}
+
+/** Reads the command line's `id[:quantity],…`. An id given twice makes two items, told apart by a number. */
+export function gearFromSpec(catalogue: readonly CatalogBlock[], spec: string): GearItem[] {
+  const entries = spec.split(',').filter((entry) => entry.trim() !== '');
+  if (entries.length === 0) throw new InputError('Give gear as id[:quantity], separated by commas.');
+  const labelCounts = new Map<string, number>();
+  return entries.map((entry, index) => {
+    const [id, ...rest] = entry.split(':').map((part) => part.trim());
+    const block = catalogue.find((candidate) => candidate.id === id.toLowerCase());
+    if (!block) throw unknownIdError(catalogue, id);
+    const count = rest.length === 0 ? '1' : rest.join(':');
+    const quantity = gearItemSchema.shape.quantity.safeParse(/^\d+$/.test(count) ? Number(count) : NaN).data;
+    if (!quantity) throw new InputError(`The quantity in "${entry}" must be a whole number from 1 to 64.`);
+    const label = blockLabel(block);
+    const repeat = (labelCounts.get(label) ?? 0) + 1;
+    labelCounts.set(label, repeat);
+    const nickname = repeat > 1 ? `${label} (${repeat})` : label;
+    return gearItemFrom(block, { id: `gear-${index + 1}`, createdAt: SPEC_CREATED_AT, nickname, quantity });
+  });
+}
