@@ -1,0 +1,10 @@
+/** Long work that pauses often, yielding the share done (0 to 1), so a screen can stay responsive. */
+export type Steps<Result> = Generator<number, Result, void>;
+
+/** Runs the work to its end without pausing. */
+export function finish<Result>(steps: Generator<unknown, Result, void>): Result {
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+  }
+}
