@@ -13,7 +13,9 @@ function leaderFirst(a: Row, b: Row): number {
     Number(a.status === 'cp') - Number(b.status === 'cp') ||
     b.erpKw - a.erpKw ||
     KINDS_BEST_KNOWN_FIRST.indexOf(a.kind) - KINDS_BEST_KNOWN_FIRST.indexOf(b.kind) ||
-    Number(a.facility) - Number(b.facility)
+    Number(a.facility) - Number(b.facility) ||
+    a.lat - b.lat ||
+    a.lon - b.lon
   );
 }
 

@@ -1,7 +1,7 @@
 // The source grids in `data/terrain`: an index, and for each region gzipped little-endian 16-bit heights.
-import { readFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { gunzipSync } from 'node:zlib';
+import { gunzipSync, gzipSync } from 'node:zlib';
 import * as z from 'zod';
 import type { LatLon } from '@/core/geo';
 import { groundAtM, type Terrain } from '@/core/terrain/terrain';
@@ -26,6 +26,13 @@ export function readGrids(folder = TERRAIN_FOLDER): Grid[] {
     }
     return { ...region, cellsPerDegree: index.cellsPerDegree, heightsM: new Int16Array(bytes.buffer) };
   });
+}
+
+export function writeGrids(folder: string, grids: readonly Grid[]): void {
+  for (const { name, heightsM } of grids) writeFileSync(join(folder, `${name}.i16.gz`), gzipSync(heightsM));
+  // Parsing drops everything but the index's own fields.
+  const index = indexSchema.parse({ cellsPerDegree: grids[0].cellsPerDegree, regions: grids });
+  writeFileSync(join(folder, 'index.json'), `${JSON.stringify(index, null, 2)}\n`);
 }
 
 /** The ground anywhere: zero outside every region. */

@@ -1,5 +1,5 @@
 import { readData, type DataSource } from '../dataSource';
-import { distanceKm, tilesAround, type LatLon } from '../geo';
+import { distanceKm, KM_PER_DEGREE, tilesAround, type LatLon } from '../geo';
 import {
   positionOfLine,
   STATION_TILE_DEG,
@@ -11,6 +11,13 @@ import {
 import { isListed, tileName } from './tileIndex';
 
 const MANIFEST = 'stations/manifest';
+const HALF_DIAGONAL_KM = (STATION_TILE_DEG * KM_PER_DEGREE) / Math.SQRT2;
+
+/** False for the corner tiles of the square around a circle, which lie wholly outside it. */
+function mayReach(centre: LatLon, radiusKm: number, corner: LatLon): boolean {
+  const middle = { lat: corner.lat + STATION_TILE_DEG / 2, lon: corner.lon + STATION_TILE_DEG / 2 };
+  return distanceKm(centre, middle) <= radiusKm + HALF_DIAGONAL_KM;
+}
 
 /** The date of the FCC data, as `2026-11-15`. */
 export async function readSnapshotDate(data: DataSource): Promise<string> {
@@ -26,7 +33,7 @@ export async function findTransmitters(
   const manifest = await readData(data, MANIFEST, stationManifestSchema);
   const tiles = await Promise.all(
     tilesAround(centre, radiusKm, STATION_TILE_DEG)
-      .filter((corner) => isListed(manifest.tiles, corner))
+      .filter((corner) => mayReach(centre, radiusKm, corner) && isListed(manifest.tiles, corner))
       .map((corner) => readData(data, `stations/${tileName(corner)}`, stationTileSchema)),
   );
   const transmitters: NearbyTransmitter[] = [];

@@ -48,8 +48,7 @@ export function packLine(transmitter: PackedTransmitter): string {
 }
 
 export function positionOfLine(line: string): LatLon {
-  const fields = line.split('|', 2);
-  return { lat: Number(fields[0]), lon: Number(fields[1]) };
+  return { lat: parseFloat(line), lon: parseFloat(line.slice(line.indexOf('|') + 1)) };
 }
 
 export function unpackLine(line: string, distanceKm: number): NearbyTransmitter {
