@@ -6,6 +6,9 @@ import { blockLabel, nominalRangesKhz } from './coverage';
 import { blockSchema, gearItemSchema, type GearItem } from './gearItem';
 
 const NEAR_MATCH_COUNT = 3;
+const BARE_FREQUENCY = /\b(\d{3,4}(?:[.,]\d+)?)\b/g;
+/** A number that MHz follows, at once or after the other end of a range. */
+const MARKED_FREQUENCY = /\b(\d{2,4}(?:[.,]\d+)?)(?=(?:[-–][\d.,]+)?\s*mhz)/gi;
 /** Fixed, so that the same command always prints the same thing. */
 const SPEC_CREATED_AT = '1970-01-01T00:00:00.000Z';
 
@@ -34,19 +37,30 @@ function wordsOf(text: string): string[] {
 function searchKeyOf(block: CatalogBlock): string {
   let key = searchKeys.get(block);
   if (key === undefined) {
-    const words = wordsOf(`${block.maker} ${block.series} ${block.blockName}`);
+    // A model number starts a word of its own, as in `PSM 900`.
+    const name = `${block.maker} ${block.series} ${block.blockName}`.replace(/([A-Z]{3})(\d)/, '$1 $2');
+    const words = wordsOf(name);
     key = `${words.map((_, start) => ` ${words.slice(start).join('')}`).join('')} `;
     searchKeys.set(block, key);
   }
   return key;
 }
 
+/** A whole number of MHz may be a nominal edge: a band from 470.1 is sold as starting at 470. */
+function reaches(block: CatalogBlock, frequencyKhz: number): boolean {
+  const rangesKhz = frequencyKhz % 1000 === 0 ? nominalRangesKhz(block) : block.rangesKhz;
+  return rangesKhz.some(([low, high]) => frequencyKhz >= low && frequencyKhz <= high);
+}
+
 function matchesOf(blocks: readonly CatalogBlock[], text: string, frequenciesKhz: number[]): CatalogBlock[] {
-  const terms = text.split(/\s+/).map((term) => ` ${wordsOf(term).join('')}`);
+  const terms = text
+    .split(/\s+/)
+    .map((term) => ` ${wordsOf(term).join('')}`)
+    .filter((term) => term !== ' ');
   const matches = blocks.filter(
     (block) =>
       terms.every((term) => searchKeyOf(block).includes(term)) &&
-      frequenciesKhz.every((khz) => nominalRangesKhz(block).some(([low, high]) => khz >= low && khz <= high)),
+      frequenciesKhz.every((khz) => reaches(block, khz)),
   );
   // A term that ends the name is the whole band code: `a1` prefers A1 to A1B1.
   const namesBand = (block: CatalogBlock): boolean =>
@@ -62,14 +76,15 @@ function matchesOf(blocks: readonly CatalogBlock[], text: string, frequenciesKhz
  */
 export function searchCatalogue(blocks: readonly CatalogBlock[], text: string): CatalogBlock[] {
   if (text.trim() !== '' && wordsOf(text).length === 0) return [];
-  const frequency = /\b(\d{2,4}(?:[.,]\d+)?)(?:\s*mhz)?\b/gi;
+  const withId = blocks.filter((block) => block.id === text.trim());
+  const byName = withId.length > 0 ? withId : matchesOf(blocks, text, []);
+  if (byName.length > 0) return byName;
   const frequenciesKhz: number[] = [];
-  const rest = text.replace(frequency, (_, megahertz: string) => {
+  const rest = text.replace(/mhz/i.test(text) ? MARKED_FREQUENCY : BARE_FREQUENCY, (_, megahertz: string) => {
     frequenciesKhz.push(toKhz(Number(megahertz.replace(',', '.'))));
     return ' ';
   });
-  const byName = matchesOf(blocks, text, []);
-  return byName.length > 0 || frequenciesKhz.length === 0 ? byName : matchesOf(blocks, rest, frequenciesKhz);
+  return matchesOf(blocks, rest.replace(/mhz/gi, ''), frequenciesKhz);
 }
 
 type ItemFields = Pick<GearItem, 'id' | 'createdAt'> &
