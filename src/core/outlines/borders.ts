@@ -1,0 +1,45 @@
+import * as z from 'zod';
+import { readData, type DataSource } from '../dataSource';
+import { tilesAround, type LatLon } from '../geo';
+import type { Country } from '../places/place';
+import { countryAmong, TERRITORIAL_SEA_KM, type Area } from './areas';
+import { decodeLine, distanceToLineKm } from './lines';
+import { readOutlineTiles, tileName, type OutlineTile } from './outlineTiles';
+
+export const NEIGHBOURS = ['CA', 'MX'] as const;
+export type Neighbour = (typeof NEIGHBOURS)[number];
+export const NEIGHBOUR_CELL_DEG = 2;
+
+/** For each neighbour, a line of text for every cell that its outline crosses: the cell's name, then lines. */
+const neighboursSchema = z.object({ CA: z.string(), MX: z.string() });
+
+function areasOf(tiles: OutlineTile[]): Area[] {
+  return tiles
+    .flatMap((tile) => tile.areas)
+    .flatMap(({ country, rings }) => rings.map((ring) => ({ country, ring: decodeLine(ring) })));
+}
+
+/** The country at a point, or null outside all four. Within a few hundred metres of a border it can be wrong. */
+export async function countryAt(data: DataSource, point: LatLon): Promise<Country | null> {
+  const [own, around] = await Promise.all([
+    readOutlineTiles(data, point, 0),
+    readOutlineTiles(data, point, TERRITORIAL_SEA_KM),
+  ]);
+  return countryAmong(areasOf([...own, ...around.filter((tile) => !own.includes(tile))]), point);
+}
+
+function linesIn(cells: string, cell: LatLon): string[] {
+  const at = cells.indexOf(`\n${tileName(cell)} `);
+  return at < 0 ? [] : cells.slice(at, cells.indexOf('\n', at + 1)).split(' ').slice(1);
+}
+
+/** The neighbours whose border or coast is within reach of a point in the US, to about 2 km. */
+export async function bordersWithin(data: DataSource, point: LatLon, radiusKm: number): Promise<Neighbour[]> {
+  const outlines = await readData(data, 'outlines/neighbours', neighboursSchema);
+  const cells = tilesAround(point, radiusKm, NEIGHBOUR_CELL_DEG);
+  return NEIGHBOURS.filter((neighbour) =>
+    cells.some((cell) =>
+      linesIn(outlines[neighbour], cell).some((line) => distanceToLineKm(decodeLine(line), point) <= radiusKm),
+    ),
+  );
+}

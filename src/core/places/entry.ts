@@ -1,0 +1,66 @@
+// The gazetteer's files are strings of lines, which are searched without being parsed. They are kept ASCII,
+// because one accent would make Hermes store a whole file at two bytes a character.
+import type { LatLon } from '../geo';
+import type { Place } from './place';
+import { REGION_BY_CODE } from './regions';
+
+const STEPS_PER_DEGREE = 1e4;
+const STEPS_PER_LOG_WEIGHT = 50;
+const RADIX = 36;
+const KINDS: Place['kind'][] = ['city', 'zip', 'airport', 'venue'];
+
+/** The region of a large city in a country that isn't covered. It is listed only to be recognised. */
+export const ABROAD = '--';
+
+export interface Entry extends LatLon {
+  key: string;
+  region: string;
+  name: string;
+  kind: Place['kind'];
+  /** A population, or its like for a venue or an airport. */
+  weight: number;
+}
+
+export function escapeName(name: string): string {
+  return name.replace(/[^ -~]+|[%|]/g, encodeURIComponent);
+}
+
+export function formatEntry({ key, region, name, lat, lon, weight, kind }: Entry): string {
+  const numbers = [
+    lat * STEPS_PER_DEGREE,
+    -lon * STEPS_PER_DEGREE,
+    Math.round(Math.log(weight) * STEPS_PER_LOG_WEIGHT) * KINDS.length + KINDS.indexOf(kind),
+  ];
+  return [key, region, escapeName(name), ...numbers.map((value) => Math.round(value).toString(RADIX))].join('|');
+}
+
+export function parseEntry(line: string): Entry {
+  const [key, region, name, north, west, rank] = line.split('|');
+  const weightAndKind = parseInt(rank, RADIX);
+  return {
+    key,
+    region,
+    name: decodeURIComponent(name),
+    lat: parseInt(north, RADIX) / STEPS_PER_DEGREE,
+    lon: -parseInt(west, RADIX) / STEPS_PER_DEGREE,
+    weight: Math.exp(Math.floor(weightAndKind / KINDS.length) / STEPS_PER_LOG_WEIGHT),
+    kind: KINDS[weightAndKind % KINDS.length],
+  };
+}
+
+/** The same for every name that a place is filed under. */
+export function idOf({ kind, key, name, lat, lon }: Entry): string {
+  return kind === 'zip' ? `zip:${key}` : `${kind}:${lat},${lon}:${name}`;
+}
+
+/** The entry as a suggestion, or nothing when it is abroad. */
+export function placeOf(entry: Entry, note?: string): Place | undefined {
+  const region = REGION_BY_CODE.get(entry.region);
+  if (!region) return undefined;
+  const { code, name, country } = region;
+  const where = { US: code, CA: `${code}, Canada`, UK: `${name}, UK`, MX: `${name}, Mexico` }[country];
+  const { kind, lat, lon } = entry;
+  const parts = [kind === 'zip' ? entry.key : '', entry.name, where.replace(/^Mexico( City)?, /, '')];
+  const label = parts.filter(Boolean).join(', ');
+  return { id: idOf(entry), label, lat, lon, country, source: 'geocoder', kind, ...(note && { note }) };
+}

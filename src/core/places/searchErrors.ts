@@ -1,0 +1,12 @@
+import { InputError } from '../errors';
+
+export const PLACE_NOT_FOUND = "Couldn't find that place — try a city or full address";
+
+/** The place exists, but in none of the countries that the planner has data or rules for. */
+export class OutsideCoverageError extends InputError {
+  override name = 'OutsideCoverageError';
+
+  constructor(hint?: string) {
+    super(`That place is outside the US, Canada, the UK and Mexico${hint ? `. ${hint}` : ''}`);
+  }
+}

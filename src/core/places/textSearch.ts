@@ -1,0 +1,92 @@
+import { matchAddress } from './addressSearch';
+import { keyOf } from './fold';
+import { matchKey, matchSlip, matchStart, MAX_SUGGESTIONS, ranked, type Match, type Search } from './nameSearch';
+import { dropLastWords, endingsOf, readingsOf, type Reading } from './query';
+import { regionsStarting } from './regions';
+import { OutsideCoverageError } from './searchErrors';
+import { readLines, zipsStarting } from './shards';
+
+const MAX_COUNTRY_WORDS = 4;
+const MAX_HALF_TYPED_WORDS = 2;
+/** Texas, Ontario and Scotland are also US towns, which an address that ends with them does not mean. */
+const MIN_NAMESAKE_POPULATION = 500_000;
+
+type Matcher = (search: Search, reading: Reading) => Promise<Match[]>;
+
+const hasName = ({ parts, zip }: Reading): boolean => parts.length > 0 && !zip;
+
+async function matchName(search: Search, { parts, regions }: Reading): Promise<Match[]> {
+  const words = parts.flat();
+  const whole = await matchKey(search, keyOf(words), regions);
+  // A comma ends a name, so "Orange, CA" is not the start of "Orange Cay".
+  return parts.length > 1 ? whole : [...whole, ...(await matchStart(search, words, regions))];
+}
+
+/** "Portland, Ma" and "Portland Ma", on the way to Maine. */
+async function matchHalfTypedRegion(search: Search, { parts }: Reading): Promise<Match[]> {
+  for (const ending of endingsOf(parts, MAX_HALF_TYPED_WORDS)) {
+    const name = dropLastWords(parts, ending.length).flat();
+    const regions = regionsStarting(ending.join(''));
+    const matches = name.length > 0 && regions.length > 0 ? await matchKey(search, keyOf(name), regions) : [];
+    if (matches.length > 0) return matches;
+  }
+  return [];
+}
+
+async function matchZipStart({ data }: Search, { parts }: Reading): Promise<Match[]> {
+  const digits = parts.flat().join(' ');
+  const entries = /^\d{2,5}$/.test(digits) ? await zipsStarting(data, digits, MAX_SUGGESTIONS) : [];
+  return entries.map((entry) => ({ entry, score: entry.weight }));
+}
+
+/** Stops "Lima, Peru" before it is read as an address in Peru, Indiana. */
+async function refuseOtherCountries({ data }: Search, readings: Reading[]): Promise<void> {
+  const countries = await readLines(data, 'other-countries');
+  const { parts, regions } = readings[readings.length - 1];
+  const named = (words: string[]): boolean => countries.includes(`\n${keyOf(words)}\n`);
+  const [longest] = endingsOf(readings[0].parts, MAX_COUNTRY_WORDS).filter(named);
+  // "New Jersey" is not Jersey, but "British Virgin Islands" is not the US Virgin Islands.
+  const isAbroad = regions ? longest?.length > 2 : endingsOf(parts, MAX_COUNTRY_WORDS).some(named);
+  if (isAbroad) throw new OutsideCoverageError();
+}
+
+async function firstMatches(search: Search, readings: Reading[], matcher: Matcher): Promise<Match[]> {
+  for (const reading of readings) {
+    const matches = await matcher(search, reading);
+    if (matches.length > 0) return matches;
+  }
+  return [];
+}
+
+/** Best first. Each way of reading the text is tried only when the surer ones found nothing. */
+export async function matchText(search: Search, text: string): Promise<Match[]> {
+  const readings = readingsOf(text);
+  const names = readings.filter(hasName);
+  const [asTyped] = readings;
+  const direct = await Promise.all([
+    matchZipStart(search, asTyped),
+    ...names.map((reading) => matchName(search, reading)),
+  ]);
+  if (direct.flat().length > 0) return ranked(direct.flat());
+
+  await refuseOtherCountries(search, readings);
+  const halfTyped = asTyped.regions ? [] : await matchHalfTypedRegion(search, asTyped);
+  if (halfTyped.length > 0) return ranked(halfTyped);
+
+  // Once a ZIP or a region is given, no reading may ignore it. "Madison, New York" has two that respect it.
+  const qualified = readings.filter(({ regions }) => regions).reverse();
+  const mended = await firstMatches(search, names, (_, { parts, regions }) =>
+    parts.length > 1 ? Promise.resolve([]) : matchSlip(search, parts[0], regions),
+  );
+  if (mended.length > 0) return mended;
+  const addresses = qualified.length > 0 ? qualified : readings.slice(-1);
+  const address = await firstMatches(search, addresses, matchAddress);
+  return address.length > 0 || qualified.length === 0 ? address : matchStateAsCity(search, readings);
+}
+
+/** "350 5th Ave, New York" and "Kennedy Center, Washington" end with a city that is also a state. */
+async function matchStateAsCity(search: Search, readings: Reading[]): Promise<Match[]> {
+  const unqualified = readings.filter(({ regions }) => !regions).slice(-1);
+  const matches = await firstMatches(search, unqualified, matchAddress);
+  return matches.filter(({ entry }) => entry.kind !== 'city' || entry.weight >= MIN_NAMESAKE_POPULATION).slice(0, 1);
+}
