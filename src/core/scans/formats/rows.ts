@@ -1,0 +1,91 @@
+// Delimited text to rows of cells, a piece at a time, with one row for each line.
+import Papa from 'papaparse';
+import { kindOf } from './numbers';
+import { notAScan } from './problems';
+import { textPieces } from './textPieces';
+
+const MAX_LINE_LENGTH = 1_000_000;
+const SAMPLE_LENGTH = 6000;
+/** `470,025,-98,5`: RF Explorer, where the comma is both the delimiter and the decimal mark. */
+const COMMAS_FOR_BOTH = /^\d{2,4},\d{3,}, ?-\d+,\d+\s*$/gm;
+/** What is left of a level such as −104 or −98 when the file ends inside it. */
+const CUT_LEVEL = /^\s*-(\d|1[0-4])?$/;
+
+interface Dialect {
+  delimiter: string;
+  rewrite?: (text: string) => string;
+}
+
+const DIALECTS: Dialect[] = [
+  ...['\t', ';', '|', ','].map((delimiter) => ({ delimiter })),
+  { delimiter: '\t', rewrite: (text) => text.replace(/[ \t]+(?![ \t]|[([]|[kMG]?Hz|dB)/g, '\t') },
+];
+const SPLIT_AT_MINUS: Dialect = { delimiter: ';', rewrite: (text) => text.replace(/, ?-/g, ';-') };
+
+export interface RowBatch {
+  rows: string[][];
+  progress: number;
+}
+
+function parseLines(lines: string, { delimiter, rewrite }: Dialect): string[][] {
+  const text = rewrite ? rewrite(lines) : lines;
+  const parse = (part: string): string[][] => Papa.parse<string[]>(part, { delimiter, newline: '\n' }).data;
+  const rows = text === '' ? [['']] : parse(text);
+  if (!text.includes('"')) return rows;
+  // No scan quotes a line break, so a stray quote in a title must not swallow the lines after it.
+  const each = text.split('\n');
+  return rows.length === each.length ? rows : each.map((line) => parse(line)[0] ?? ['']);
+}
+
+/** The dialect that yields most numbers. Papa's own guess is misled by preambles and decimal commas. */
+function* findDialect(text: string): Generator<void, Dialect> {
+  const sample = text.slice(0, SAMPLE_LENGTH);
+  if ((sample.match(COMMAS_FOR_BOTH)?.length ?? 0) > sample.split('\n').length / 2) return SPLIT_AT_MINUS;
+  let best = { dialect: DIALECTS[0], score: 0 };
+  for (const dialect of DIALECTS) {
+    if (!dialect.rewrite && !sample.includes(dialect.delimiter)) continue;
+    let score = 0;
+    for (const cells of parseLines(sample, dialect)) {
+      const kinds = cells.map(kindOf);
+      const numbers = kinds.filter((kind) => kind === 'number' || kind === 'missing').length;
+      if (numbers > 1) score += numbers - kinds.filter((kind) => kind === 'text').length / 2;
+    }
+    if (score > best.score) best = { dialect, score };
+    yield;
+  }
+  return best.dialect;
+}
+
+/** A file that stops in the middle of a level would otherwise end on a false, very strong signal. */
+function dropCutLevel(cells: string[], before: readonly string[]): void {
+  const last = cells.length - 1;
+  const neighbour = before[last] ?? '';
+  if (CUT_LEVEL.test(cells[last]) && /^\s*-([2-9]\d|\d{3})/.test(neighbour)) cells[last] = '';
+}
+
+export function* rowBatches(input: Uint8Array | string): Generator<RowBatch, void> {
+  let dialect: Dialect | undefined;
+  let rest = '';
+  let previous: string[] = [];
+  for (const piece of textPieces(input)) {
+    const { progress } = piece;
+    rest += piece.text;
+    if (rest.length > MAX_LINE_LENGTH) throw notAScan('it has a line of over a million characters');
+    if (progress < 1 && !/[\r\n]/.test(piece.text)) continue;
+    // A carriage return at the end of a piece waits, in case its line feed starts the next.
+    const held = progress < 1 && rest.endsWith('\r') ? '\r' : '';
+    const text = rest.slice(0, rest.length - held.length).replace(/\r\n?/g, '\n');
+    const end = progress < 1 ? text.lastIndexOf('\n') : text.length;
+    rest = text.slice(end + 1) + held;
+    if (end < 0) continue;
+    for (const search = findDialect(text); !dialect;) {
+      const step = search.next();
+      if (step.done) dialect = step.value;
+      else yield { rows: [], progress };
+    }
+    const rows = parseLines(text.slice(0, end), dialect);
+    if (progress === 1) dropCutLevel(rows[rows.length - 1], rows[rows.length - 2] ?? previous);
+    previous = rows[rows.length - 1];
+    yield { rows, progress };
+  }
+}

@@ -1,0 +1,164 @@
+// Finds the table in a file with a row for each frequency: where it starts, and what its columns hold.
+import { decimalMarkOf, kindOf, parseNumber, parseSmallNumber, type DecimalMark } from './numbers';
+import { notAScan } from './problems';
+import { DBM, levelUnitIn, RELATIVE, type LevelUnit } from './units';
+
+const ROWS_TO_CONFIRM = 3;
+const MAX_COLUMNS = 64;
+const FREQUENCY_HEADING = /fr[eé]q|frecuencia|(^|[^a-z/])[kmg]?hz|^\s*x\d+\s*$/i;
+const LEVEL_HEADING = /db|level|ampl|power|rssi|trace|pegel|niveau|^\s*y\d+\s*$/i;
+const OTHER_HEADING = /%|memory|squelch|threshold|limit|phase|time|date|index|rbw|^\s*l(at|on)/i;
+
+export interface TraceColumns {
+  frequency: number;
+  level: number;
+}
+
+export interface TableLayout {
+  format: string;
+  firstLine: number;
+  /** WSM follows its points with other tables of numbers. */
+  endsAtText: boolean;
+  traces: TraceColumns[];
+  headings: string[];
+  mark: DecimalMark;
+  frequencyLabel: string;
+  levelUnit?: LevelUnit;
+  unlabelled: boolean;
+}
+
+interface Column {
+  index: number;
+  heading: string;
+  cells: string[];
+  values: number[];
+}
+
+function isBlank(cells: readonly string[]): boolean {
+  return cells.every((cell) => cell.trim() === '');
+}
+
+function isDataRow(cells: readonly string[]): boolean {
+  const kinds = cells.slice(0, MAX_COLUMNS).map(kindOf);
+  return (
+    kinds.includes('number') && kinds.filter((kind) => kind === 'number' || kind === 'missing').length > 1
+  );
+}
+
+/** Preambles hold numbers too, so the table starts where several such rows follow one another. */
+function findStart(rows: readonly string[][]): number {
+  const data = rows.map(isDataRow);
+  let start = data.findIndex((_, row) => data.slice(row, row + ROWS_TO_CONFIRM).every(Boolean));
+  if (start < 0) start = data.lastIndexOf(true);
+  if (start < 0) throw notAScan('it has no rows with a frequency and a level');
+  const column = rows[start].findIndex((cell) => kindOf(cell) === 'number');
+  const continues = (cells: string[]): boolean =>
+    kindOf(cells[column] ?? '') === 'number' &&
+    cells.slice(0, column).every((cell) => !/[a-z]{3}/i.test(cell));
+  while (start > 0 && continues(rows[start - 1])) start--;
+  return start;
+}
+
+function numericColumns(rows: readonly string[][], headings: readonly string[]): Column[] {
+  const width = Math.min(MAX_COLUMNS, Math.max(...rows.map((cells) => cells.length)));
+  return Array.from({ length: width }, (_, index) => {
+    const cells = rows.map((row) => row[index] ?? '').filter((cell) => /number|missing/.test(kindOf(cell)));
+    const mark = decimalMarkOf(cells, []);
+    const values = cells.map((cell) => parseNumber(cell, mark)).filter((value) => !Number.isNaN(value));
+    return { index, heading: headings[index] ?? '', cells, values };
+  }).filter(({ cells }) => cells.length > 0 && cells.length >= rows.length / 4);
+}
+
+function isRowNumber({ values }: Column): boolean {
+  return values[0] <= 1 && values.every((value, row) => value === values[0] + row);
+}
+
+function frequencyColumns(columns: readonly Column[]): Column[] {
+  const headed = columns.filter(({ heading }) => FREQUENCY_HEADING.test(heading) && !/rbw|db/i.test(heading));
+  if (headed.length > 0) return headed;
+  const positive = columns.filter(
+    ({ values }) => values.filter((value) => value < 0).length <= values.length / 2,
+  );
+  return (
+    columns.length > 2 && positive.length > 1 && isRowNumber(positive[0]) ? positive.slice(1) : positive
+  ).slice(0, 1);
+}
+
+/** The first of these that leaves any: named as levels, mostly negative, not named as something else, all. */
+function levelColumns(columns: readonly Column[]): Column[] {
+  const likely = columns.filter(({ heading }) => !OTHER_HEADING.test(heading));
+  const negative = likely.filter(({ cells }) => cells.some((cell) => !(parseSmallNumber(cell) >= 0)));
+  const named = likely.filter(({ heading }) => LEVEL_HEADING.test(heading));
+  const percent = columns.filter(({ heading }) => /level.*%/i.test(heading));
+  const namedNegative = named.filter((column) => negative.includes(column));
+  return [namedNegative, named, negative, percent, likely.slice(0, 1)].find((some) => some.length > 0) ?? [];
+}
+
+function formatOf(preamble: string, headings: readonly string[]): string {
+  if (/^RFUnit/im.test(preamble) || headings.some((heading) => /RF level \(%\)/i.test(heading))) {
+    return 'Sennheiser WSM CSV';
+  }
+  if (/^\s*x\d{4}\s*$/i.test(headings[0] ?? '')) return 'QSpectrumAnalyzer CSV';
+  return /Model Type.{0,4}PSA/i.test(preamble) ? 'Aim-TTi CSV' : 'Frequency and level CSV';
+}
+
+function levelUnitOf(format: string, preamble: string, level: Column): LevelUnit | undefined {
+  if (format.startsWith('QSpectrum') || level.heading.includes('%')) return RELATIVE;
+  const wsmUnit = /^RFUnit\s*([^\t\n]*)/im.exec(preamble)?.[1];
+  if (wsmUnit !== undefined) return wsmUnit.trim().toLowerCase() === 'dbm' ? DBM : RELATIVE;
+  const unitLines = preamble.split('\n').filter((line) => /unit/i.test(line));
+  return [level.heading, level.cells[0], ...unitLines].map(levelUnitIn).find(Boolean);
+}
+
+export function findTableLayout(sample: readonly string[][]): TableLayout {
+  const rows = sample.filter((cells) => !isBlank(cells));
+  const start = findStart(rows);
+  const before = rows.slice(0, start);
+  // Under a row of names there may be a row of units.
+  const nearest = before
+    .slice(-2)
+    .filter((cells) => cells.filter((cell) => kindOf(cell) !== 'number' && cell.trim()).length > 1);
+  const onlyUnits =
+    nearest.length === 2 && nearest[1].every((cell) => /^\W*([kmg]?hz|db.{0,3})?\W*$/i.test(cell));
+  const above = nearest[nearest.length - 1] ?? [];
+  const joined = onlyUnits ? above.map((unit, index) => `${nearest[0][index] ?? ''} ${unit}`) : above;
+  const headings = joined.some((cell) => /:\s*\S/.test(cell) && /\d/.test(cell)) ? [] : joined;
+
+  const preamble = before.map((cells) => cells.join('\t')).join('\n');
+  const format = formatOf(preamble, headings);
+  const endsAtText = format.startsWith('Sennheiser');
+  const after = rows.slice(start);
+  const end = after.findIndex((cells) => endsAtText && kindOf(cells[0]) === 'text');
+  const body = after.slice(0, end > 0 ? end : undefined).filter(isDataRow);
+  const columns = numericColumns(body, headings);
+  const frequencies = frequencyColumns(columns);
+  const levels = levelColumns(columns.filter((column) => !frequencies.includes(column)));
+  if (frequencies.length === 0 || levels.length === 0)
+    throw notAScan('it has no columns of frequency and level');
+
+  const unlabelled =
+    !FREQUENCY_HEADING.test(frequencies[0].heading) || !LEVEL_HEADING.test(levels[0].heading);
+  const namesThings = body.every((cells) =>
+    cells.some((cell) => kindOf(cell) === 'text' && /[a-z]{3}/i.test(cell)),
+  );
+  const headedOtherwise =
+    [frequencies[0], levels[0]].every(({ heading }) => heading.trim() !== '') &&
+    !FREQUENCY_HEADING.test(frequencies[0].heading) &&
+    levels[0].values.some((value) => value > 0);
+  if (unlabelled && (namesThings || headedOtherwise))
+    throw notAScan('no columns are headed as frequency and level');
+  return {
+    format,
+    firstLine: sample.indexOf(rows[start]) + 1,
+    endsAtText,
+    traces: levels.map(({ index }) => ({
+      level: index,
+      frequency: (frequencies.filter((column) => column.index < index).pop() ?? frequencies[0]).index,
+    })),
+    headings: levels.map(({ heading }) => heading.trim()),
+    mark: decimalMarkOf(frequencies[0].cells, levels[0].cells),
+    frequencyLabel: `${frequencies[0].heading} ${frequencies[0].cells[0]}`,
+    levelUnit: levelUnitOf(format, preamble, levels[0]),
+    unlabelled,
+  };
+}

@@ -1,0 +1,86 @@
+// What can be said of each channel before the noise floor is known.
+import { channelRangeKhz } from '../spectrum/channels';
+import { intersectRanges } from '../spectrum/ranges';
+import { BIN_KHZ, MIC_RANGES_KHZ, pointsWithin, type Point } from './bins';
+import { median, quantile, sorted } from './statistics';
+
+/** Leaves the middle 5 MHz, clear of a neighbour's skirt and of the channel's own pilot. */
+const EDGE_KHZ = 500;
+/** A raised stretch narrower than this may be a mic, and says nothing of the channel. */
+const MIN_SPAN_KHZ = 1500;
+const MIN_POINTS_FOR_CLEAR = 4;
+const MAX_GAP_STEPS = 2.5;
+const GAP_ALWAYS_ALLOWED_KHZ = 200;
+const GAP_NEVER_ALLOWED_KHZ = 1500;
+/** Television fills 5.4 to 5.8 MHz of its 6, which leaves a notch about this far each side of a boundary. */
+const NOTCH_REACH_KHZ = 100;
+const NOTCH_DEPTH_DB = 4;
+/** For Gaussian noise, the standard deviation over the median difference between neighbouring points. */
+const SIGMA_PER_MEDIAN_DIFFERENCE = 1.05;
+
+export interface ChannelMeasure {
+  channel: number;
+  /** Levels of the middle 5 MHz, ascending. */
+  levels: number[];
+  /** NaN when there are no levels. */
+  median: number;
+  /** The median of just the part that mics may use, which above 608 MHz is a piece. NaN when there is none. */
+  usableMedian: number;
+  /** Standard deviation of a single point. */
+  noiseDb: number;
+  stepKhz: number;
+  /** Enough was measured to show a wide signal. */
+  wide: boolean;
+  /** Enough was measured to show that there is none. */
+  whole: boolean;
+  /** The level in a notch at the channel's edge. Noise has none, so it shows television whatever the floor. */
+  notch?: number;
+}
+
+function differences(values: readonly number[]): number[] {
+  return values.slice(1).map((value, index) => Math.abs(value - values[index]));
+}
+
+function notchLevel(
+  points: readonly Point[],
+  channel: number,
+  lowLevel: number,
+  noiseDb: number,
+): number | undefined {
+  const notches = channelRangeKhz(channel).flatMap((edgeKhz) => {
+    const edge = pointsWithin(points, edgeKhz - NOTCH_REACH_KHZ, edgeKhz + NOTCH_REACH_KHZ);
+    const level = median(edge.map((point) => point.level));
+    return level < lowLevel - NOTCH_DEPTH_DB - (3 * noiseDb) / Math.sqrt(edge.length) ? [level] : [];
+  });
+  return notches.length > 0 ? Math.min(...notches) : undefined;
+}
+
+export function measureChannel(points: readonly Point[], channel: number): ChannelMeasure {
+  const [lowKhz, highKhz] = channelRangeKhz(channel);
+  const middle = pointsWithin(points, lowKhz + EDGE_KHZ, highKhz - EDGE_KHZ);
+  const frequencies = middle.map((point) => point.khz);
+  const inOrder = middle.map((point) => point.level);
+  const levels = sorted(inOrder);
+  const stepKhz = median(differences(frequencies)) || BIN_KHZ;
+  const noiseDb = SIGMA_PER_MEDIAN_DIFFERENCE * median(differences(inOrder)) || 0;
+  const widestGapKhz = Math.max(...differences([lowKhz + EDGE_KHZ, ...frequencies, highKhz - EDGE_KHZ]));
+  const allowedGapKhz = Math.min(
+    GAP_NEVER_ALLOWED_KHZ,
+    Math.max(GAP_ALWAYS_ALLOWED_KHZ, MAX_GAP_STEPS * stepKhz),
+  );
+  const wide = (middle.length - 1) * stepKhz >= MIN_SPAN_KHZ;
+  const usable = intersectRanges([[lowKhz, highKhz]], MIC_RANGES_KHZ).flatMap((range) =>
+    pointsWithin(points, ...range),
+  );
+  return {
+    channel,
+    usableMedian: median(usable.map((point) => point.level)),
+    levels,
+    median: quantile(levels, 0.5),
+    noiseDb,
+    stepKhz,
+    wide,
+    whole: middle.length >= MIN_POINTS_FOR_CLEAR && widestGapKhz <= allowedGapKhz,
+    notch: wide ? notchLevel(points, channel, quantile(levels, 0.1), noiseDb) : undefined,
+  };
+}

@@ -1,0 +1,92 @@
+// The floor starts at the quietest channel, however few are that quiet, and is followed outward through
+// quiet channels only. So it tracks a slope, and television cannot lift it.
+import type { ChannelMeasure } from './measureChannels';
+import { median } from './statistics';
+
+/** A channel's median must be within this of the floor to be clear, and past the next to be occupied. */
+const CLEAR_WITHIN_DB = 3;
+const OCCUPIED_FROM_DB = 5;
+const AGREE_WITHIN_DB = 2;
+const MAX_RISE_PER_CHANNEL_DB = 0.75;
+const MAX_RISE_AT_ONCE_DB = 2.5;
+/** The floor may have drifted while it was hidden under other channels. */
+const DRIFT_PER_CHANNEL_DB = 0.3;
+const MAX_DRIFT_DB = 2;
+/** Three standard errors of a median, for one point of unit noise. */
+const MEDIAN_DOUBT = 3 * 1.25;
+/** A calibrated level this low is noise, or harmless. */
+const SURELY_QUIET_DBM = -85;
+const WELL_APART_DB = 10;
+
+export interface BandFloor {
+  /** The channel that the floor was found in, and its level there. */
+  channel: number;
+  level: number;
+  noiseDb: number;
+  /** False when the level may be no floor, but the weakest of several stations. Then nothing is clear. */
+  trusted: boolean;
+}
+
+export interface ChannelLimits {
+  floor: number;
+  clearUpTo: number;
+  occupiedFrom: number;
+}
+
+function doubtDb(noiseDb: number, { levels }: ChannelMeasure): number {
+  return (MEDIAN_DOUBT * noiseDb) / Math.sqrt(Math.max(1, levels.length));
+}
+
+/** With no absolute level to go by, noise is known by channels that agree, or that lie far below the rest. */
+function looksLikeNoise(level: number, quiet: number, all: ChannelMeasure[], calibrated: boolean): boolean {
+  const loud = all.filter((measure) => measure.median >= level + WELL_APART_DB).length;
+  // Levels that claim to be dBm and are this high are more likely television, so they need more evidence.
+  if (calibrated && (all.length < 6 || loud === 0)) return false;
+  const manyAgree = quiet >= 3 && quiet >= all.length / 4;
+  const standsApart = loud > 0 && quiet + loud === all.length && (quiet >= 2 || all.length >= 8);
+  return manyAgree || standsApart;
+}
+
+/** The floor of one unbroken run of channels, if any of them was measured widely enough. */
+export function findFloor(band: readonly ChannelMeasure[], calibrated: boolean): BandFloor | undefined {
+  const all = band.filter((measure) => measure.wide).sort((a, b) => a.median - b.median);
+  if (all.length === 0) return undefined;
+  const noiseDb = median(all.map((measure) => measure.noiseDb));
+  const flat = all.filter((measure) => measure.notch === undefined);
+  const quiet = flat.filter(
+    (measure) => measure.median <= flat[0].median + AGREE_WITHIN_DB + 1.5 * doubtDb(noiseDb, measure),
+  );
+  const quietLevel = median(quiet.map((measure) => measure.median));
+  const notchLevel = Math.min(...all.map((measure) => measure.notch ?? Infinity));
+  if (quiet.length === 0 || notchLevel < quietLevel - OCCUPIED_FROM_DB - 3 * noiseDb) {
+    return { channel: all[0].channel, level: notchLevel, noiseDb, trusted: false };
+  }
+  const trusted =
+    (calibrated && quietLevel <= SURELY_QUIET_DBM) ||
+    looksLikeNoise(quietLevel, quiet.length, all, calibrated);
+  return { channel: quiet[quiet.length >> 1].channel, level: quietLevel, noiseDb, trusted };
+}
+
+/** The floor under each channel of the band, and the levels that decide its state. */
+export function followFloor(band: readonly ChannelMeasure[], start: BandFloor): ChannelLimits[] {
+  const limits: ChannelLimits[] = [];
+  const startIndex = Math.max(0, start.channel - band[0].channel);
+  for (const direction of [-1, 1]) {
+    let floor = start.level;
+    let seenAt = startIndex;
+    for (let index = startIndex; index >= 0 && index < band.length; index += direction) {
+      const measure = band[index];
+      const distance = Math.abs(index - seenAt);
+      const doubt = doubtDb(start.noiseDb, measure);
+      const slackDb = doubt + Math.min(MAX_DRIFT_DB, DRIFT_PER_CHANNEL_DB * Math.max(0, distance - 1));
+      const clearUpTo = floor + Math.min(CLEAR_WITHIN_DB + slackDb, OCCUPIED_FROM_DB);
+      limits[index] = { floor, clearUpTo, occupiedFrom: floor + OCCUPIED_FROM_DB + slackDb };
+      if (measure.wide && measure.notch === undefined && measure.median <= clearUpTo) {
+        const riseDb = Math.min(MAX_RISE_AT_ONCE_DB, MAX_RISE_PER_CHANNEL_DB * distance);
+        floor += Math.min((measure.median - floor) / (1 + doubt * doubt), riseDb);
+        seenAt = index;
+      }
+    }
+  }
+  return limits;
+}
