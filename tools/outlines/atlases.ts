@@ -1,7 +1,7 @@
 import type { Polygon, MultiPolygon } from 'geojson';
 import { feature, mesh } from 'topojson-client';
 import type { GeometryCollection, GeometryObject, Topology } from 'topojson-specification';
-import type { Line, Ring } from '@/core/outlines/lines';
+import type { Line, Point, Ring } from '@/core/outlines/lines';
 import type { Country } from '@/core/places/place';
 import { loadPackage } from '../places/packageFiles';
 import { clockwiseArea } from './geometry';
@@ -37,8 +37,14 @@ const countryOf = ({ id }: { id?: string | number }): Country | null => COUNTRY_
 
 /** Russia and Fiji cross 180°. Only their side that faces the US is needed, so they continue westward. */
 function unwrapped(line: Line): Line {
-  const crosses = line.some(([lon], index) => index > 0 && Math.abs(lon - line[index - 1][0]) > 180);
-  return crosses ? line.map(([lon, lat]) => [lon > 0 ? lon - 360 : lon, lat]) : line;
+  let [[previous]] = line;
+  const continuous = line.map(([lon, lat]): Point => {
+    previous = lon + 360 * Math.round((previous - lon) / 360);
+    return [previous, lat];
+  });
+  return continuous.some(([lon]) => lon > 180)
+    ? continuous.map(([lon, lat]) => [lon - 360, lat])
+    : continuous;
 }
 
 function outerRings(atlas: Topology, geometries: GeometryObject[]): Ring[] {
@@ -69,7 +75,11 @@ export function readAtlases(): Atlases {
     states: linesBetween(us, us.objects.states, (a, b) => a !== b),
     counties: linesBetween(us, us.objects.counties, (a, b) => a !== b && stateOf(a) === stateOf(b)),
     world: (country) => outerRings(world, shapesOf(country)),
-    foreignCoasts: linesBetween(world, countries, (a, b) => a === b && countryOf(a) !== 'US' && a.id !== ANTARCTICA),
+    foreignCoasts: linesBetween(
+      world,
+      countries,
+      (a, b) => a === b && countryOf(a) !== 'US' && a.id !== ANTARCTICA,
+    ),
     borders: linesBetween(world, countries, (a, b) => a !== b),
   };
 }

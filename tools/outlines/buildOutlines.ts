@@ -12,7 +12,16 @@ import { allAirports, allVenues } from '../places/sites';
 import { allZips } from '../places/zips';
 import { readAtlases } from './atlases';
 import { findFrontier } from './frontier';
-import { boxAt, clipLines, clipRings, clockwiseArea, latLonOf, simplifyLine, simplifyRing, type Box } from './geometry';
+import {
+  boxAt,
+  clipLines,
+  clipRings,
+  clockwiseArea,
+  latLonOf,
+  simplifyLine,
+  simplifyRing,
+  type Box,
+} from './geometry';
 
 /** How far from the US a map or a border note can reach. */
 const REACH_KM = 350;
@@ -29,7 +38,8 @@ const MIN_MAP_POPULATION = 4000;
 type Areas = OutlineTile['areas'];
 type Spot = LatLon & { region: string };
 
-const tileOf = (point: LatLon, sizeDeg = OUTLINE_TILE_DEG): string => tileName(tilesAround(point, 0, sizeDeg)[0]);
+const tileOf = (point: LatLon, sizeDeg = OUTLINE_TILE_DEG): string =>
+  tileName(tilesAround(point, 0, sizeDeg)[0]);
 
 function groupBy<T>(items: T[], groupOf: (item: T) => string): Record<string, T[] | undefined> {
   const groups: Record<string, T[]> = {};
@@ -49,23 +59,37 @@ function encodeRings(rings: Ring[]): string[] {
 
 /** A small square of the right country under each known place that the outlines put in the wrong one. */
 function patchesFor(spots: Spot[], areas: Areas): Areas {
-  const decoded: Area[] = areas.flatMap(({ country, rings }) => rings.map((ring) => ({ country, ring: decodeLine(ring) })));
+  const decoded: Area[] = areas.flatMap(({ country, rings }) =>
+    rings.map((ring) => ({ country, ring: decodeLine(ring) })),
+  );
   return spots.flatMap((spot): Areas => {
     const country = REGION_BY_CODE.get(spot.region)?.country;
     if (!country || countryAmong(decoded, spot) === country) return [];
     const { west, south, east, north } = boxAt(spot, 0, PATCH_DEG);
-    const square: Ring = [[west, south], [west, north], [east, north], [east, south], [west, south]];
+    const square: Ring = [
+      [west, south],
+      [west, north],
+      [east, north],
+      [east, south],
+      [west, south],
+    ];
     return [{ country, isLand: true, rings: [encodeLine(square)] }];
   });
 }
 
 function mapCities(cities: City[]): OutlineTile['cities'] {
   const towns = cities.filter(
-    ({ population, isDistrict, region }) => population >= MIN_MAP_POPULATION && !isDistrict && REGION_BY_CODE.has(region),
+    ({ population, isDistrict, region }) =>
+      population >= MIN_MAP_POPULATION && !isDistrict && REGION_BY_CODE.has(region),
   );
   return Object.values(groupBy(towns, (city) => tileOf(city, 1)))
     .flatMap((square = []) => square.slice(0, CITIES_PER_DEGREE_SQUARE))
-    .map(({ name, lat, lon, population }) => [escapeName(name), +lat.toFixed(3), +lon.toFixed(3), population]);
+    .map(({ name, lat, lon, population }) => [
+      escapeName(name),
+      +lat.toFixed(3),
+      +lon.toFixed(3),
+      population,
+    ]);
 }
 
 function neighbourCells(rings: Ring[], cells: Map<string, LatLon>): string {
@@ -83,12 +107,19 @@ export function buildOutlines(): DataFiles {
   const [us, canada, mexico, uk, others] = (['US', 'CA', 'MX', 'UK', null] as const).map(atlases.world);
   const coasts = [...frontier.coasts, ...atlases.foreignCoasts];
   const cities = allCities().filter(({ region }) => REGION_BY_CODE.has(region));
-  const spots: Spot[] = [...cities, ...allZips(cities).filter((zip) => zip.isCensus), ...allVenues(), ...allAirports()];
-  const [citiesByTile, spotsByTile] = [groupBy(cities, (city) => tileOf(city)), groupBy(spots, (spot) => tileOf(spot))];
+  const spots: Spot[] = [...cities, ...allZips(cities), ...allVenues(), ...allAirports()];
+  const [citiesByTile, spotsByTile] = [
+    groupBy(cities, (city) => tileOf(city)),
+    groupBy(spots, (spot) => tileOf(spot)),
+  ];
 
   const usPoints = [...atlases.census, ...atlases.counties].flat().map(latLonOf);
   const drawn = cornersNear(usPoints, REACH_KM, OUTLINE_TILE_DEG);
-  const shores = cornersNear([...us, ...canada, ...mexico, ...uk].flat().map(latLonOf), TERRITORIAL_SEA_KM, OUTLINE_TILE_DEG);
+  const shores = cornersNear(
+    [...us, ...canada, ...mexico, ...uk].flat().map(latLonOf),
+    TERRITORIAL_SEA_KM,
+    OUTLINE_TILE_DEG,
+  );
 
   const buildTile = (corner: LatLon): OutlineTile | undefined => {
     const name = tileName(corner);
@@ -107,14 +138,24 @@ export function buildOutlines(): DataFiles {
       area('MX', mexico, toleranceKm),
       area('UK', uk, toleranceKm),
     ];
-    if (!isDrawn && !shores.has(name) && covered.every(({ rings }) => rings.length === 0)) return undefined;
+    if (
+      !isDrawn &&
+      !shores.has(name) &&
+      !spotsByTile[name] &&
+      covered.every(({ rings }) => rings.length === 0)
+    )
+      return undefined;
     // Natural Earth's US adds the US side of the Great Lakes, and islets that the Census outline drops.
-    const areas = [...covered, area(null, others, toleranceKm), area('US', us, UNDRAWN_TOLERANCE_KM, false)].filter(
-      ({ rings }) => rings.length > 0,
-    );
+    const areas = [
+      ...covered,
+      area(null, others, toleranceKm),
+      area('US', us, UNDRAWN_TOLERANCE_KM, false),
+    ].filter(({ rings }) => rings.length > 0);
     if (areas.length === 0 && !spotsByTile[name]) return undefined;
     const layer = (lines: Line[], km = 0): string[] =>
-      (isDrawn ? clipLines(lines, boxAt(corner, OUTLINE_TILE_DEG)) : []).map((line) => encodeLine(simplifyLine(line, km)));
+      (isDrawn ? clipLines(lines, boxAt(corner, OUTLINE_TILE_DEG)) : []).map((line) =>
+        encodeLine(simplifyLine(line, km)),
+      );
     return {
       areas: [...patchesFor(spotsByTile[name] ?? [], areas), ...areas],
       coasts: layer(coasts, MAP_TOLERANCE_KM),

@@ -29,7 +29,9 @@ function stripAlong(line: Line): Ring[] {
     const block = [from, outward(from, from, to), outward(to, from, to), to, from];
     return next ? [block, [to, outward(to, from, to), outward(to, to, next), to]] : [block];
   });
-  return pieces.filter((ring) => clockwiseArea(ring) > 0 && distanceKm(latLonOf(ring[1]), latLonOf(ring[2])) > 0.1);
+  return pieces.filter(
+    (ring) => clockwiseArea(ring) > 0 && distanceKm(latLonOf(ring[1]), latLonOf(ring[2])) > 0.1,
+  );
 }
 
 export function findFrontier({ census, world, borders }: Atlases): Frontier {
@@ -47,12 +49,17 @@ export function findFrontier({ census, world, borders }: Atlases): Frontier {
   const onLand = [...canadian, ...mexican];
   const isDrawn = (point: Point): boolean =>
     onLand.some(
-      (line) => mayTouch(line, boxAt(latLonOf(point), 0, 0.2)) && distanceToLineKm(line, latLonOf(point)) < 2 * STRIP_KM,
+      (line) =>
+        mayTouch(line, boxAt(latLonOf(point), 0, 0.2)) &&
+        distanceToLineKm(line, latLonOf(point)) < 2 * STRIP_KM,
     );
   return {
     strips: { CA: canadian.flatMap(stripAlong), MX: mexican.flatMap(stripAlong) },
     // Natural Earth supplies the rest: across the Great Lakes, and between other countries.
-    borders: [...onLand, ...borders.flatMap((line) => stretchesOf(line, (from, to) => !isDrawn(middleOf(from, to))))],
+    borders: [
+      ...onLand,
+      ...borders.flatMap((line) => stretchesOf(line, (from, to) => !isDrawn(middleOf(from, to)))),
+    ],
     coasts: stretchesFacing(undefined),
   };
 }

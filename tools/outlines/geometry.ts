@@ -17,7 +17,12 @@ function boxOf(line: Line): Box {
   let box = boxes.get(line);
   if (!box) {
     const [lons, lats] = [0, 1].map((axis) => line.map((point) => point[axis]));
-    box = { west: Math.min(...lons), south: Math.min(...lats), east: Math.max(...lons), north: Math.max(...lats) };
+    box = {
+      west: Math.min(...lons),
+      south: Math.min(...lats),
+      east: Math.max(...lons),
+      north: Math.max(...lats),
+    };
     boxes.set(line, box);
   }
   return box;
@@ -35,7 +40,9 @@ export function mayTouch(line: Line, box: Box): boolean {
 
 /** Twice the area on a flat map, positive when the ring runs clockwise. */
 export function clockwiseArea(ring: Ring): number {
-  return ring.slice(1).reduce((sum, to, index) => sum + (to[0] - ring[index][0]) * (to[1] + ring[index][1]), 0);
+  return ring
+    .slice(1)
+    .reduce((sum, to, index) => sum + (to[0] - ring[index][0]) * (to[1] + ring[index][1]), 0);
 }
 
 /** Douglas–Peucker. */
@@ -48,7 +55,9 @@ export function simplifyLine(line: Line, toleranceKm: number): Line {
     if (km > furthestKm) [furthest, furthestKm] = [index, km];
   }
   if (furthest === 0) return ends;
-  const halves = [line.slice(0, furthest + 1), line.slice(furthest)].map((half) => simplifyLine(half, toleranceKm));
+  const halves = [line.slice(0, furthest + 1), line.slice(furthest)].map((half) =>
+    simplifyLine(half, toleranceKm),
+  );
   return [...halves[0], ...halves[1].slice(1)];
 }
 
@@ -81,7 +90,9 @@ function trace(stream: GeoStream, line: Line): void {
 }
 
 export function clipLines(lines: Line[], box: Box): Line[] {
-  return lines.filter((line) => mayTouch(line, box)).flatMap((line) => clip(box, (stream) => trace(stream, line)));
+  return lines
+    .filter((line) => mayTouch(line, box))
+    .flatMap((line) => clip(box, (stream) => trace(stream, line)));
 }
 
 export function clipRings(rings: Ring[], box: Box): Ring[] {

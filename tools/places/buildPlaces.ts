@@ -37,7 +37,9 @@ function cityEntries({ name, region, lat, lon, population }: City): Entry[] {
 function postalTowns(zips: Zip[], known: Entry[]): City[] {
   const listed = new Set(known.map(({ key, region }) => `${key} ${region}`));
   const towns = new Map<string, City>();
-  for (const { city, region, lat, lon } of [...zips].sort((a, b) => Number(b.isCensus) - Number(a.isCensus))) {
+  for (const { city, region, lat, lon } of [...zips].sort(
+    (a, b) => Number(b.isCensus) - Number(a.isCensus),
+  )) {
     const key = `${nameKey(city)} ${region}`;
     if (!city || listed.has(key)) continue;
     const town = towns.get(key) ?? { name: city, region, lat, lon, population: 0, isDistrict: false };
@@ -53,10 +55,16 @@ function siteEntries({ kind, name, code, city, region, lat, lon, otherNames, wei
   const isFoundByMiddle = REGION_BY_CODE.get(region)?.country === 'US' || weight >= BEST_KNOWN_WEIGHT;
   const middles = words
     .map((_, index) => words.slice(index))
-    .filter(([word], index) => isFoundByMiddle && index > 0 && word.length > 2 && !GENERIC_WORDS.has(keyOf([word])));
+    .filter(
+      ([word], index) => isFoundByMiddle && index > 0 && word.length > 2 && !GENERIC_WORDS.has(keyOf([word])),
+    );
   return [
     ...[...new Set([title, ...otherNames].map(nameKey))].map((key) => ({ ...entry, key, weight })),
-    ...middles.map((rest) => ({ ...entry, key: keyOf(rest) + MID_NAME_MARK, weight: weight / MID_NAME_HANDICAP })),
+    ...middles.map((rest) => ({
+      ...entry,
+      key: keyOf(rest) + MID_NAME_MARK,
+      weight: weight / MID_NAME_HANDICAP,
+    })),
   ];
 }
 

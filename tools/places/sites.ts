@@ -75,8 +75,9 @@ export function allAirports(): Site[] {
   });
 }
 
+/** The list is model-compiled. Positions are approximate, and a test checks each against its city. */
 export function allVenues(): Site[] {
-  return readTable<unknown>('data/venues.csv', { header: true, comments: '#' }).map((row) => {
+  return readTable<unknown>('data/venues.csv', { header: true }).map((row) => {
     const { state, other_names, ...venue } = venueSchema.parse(row);
     const otherNames = other_names.split(';').filter(Boolean);
     return { ...venue, kind: 'venue', region: state, otherNames, weight: VENUE_WEIGHT };

@@ -5,6 +5,8 @@ import { loadPackage } from './packageFiles';
 
 /** A postal point further than this from the town that it names is a mistake. */
 const MAX_KM_FROM_TOWN = 50;
+/** Only these have ZIPs at eastern longitudes (Wake Island's is filed under HI). Elsewhere a minus sign was lost. */
+const PAST_180 = ['AK', 'GU', 'HI', 'MP'];
 
 export interface Zip extends LatLon {
   zip: string;
@@ -35,7 +37,8 @@ export function allZips(cities: City[]): Zip[] {
   const zips = Object.values(postal).flatMap(({ zip, city, state, ...position }): Zip[] => {
     if (REGION_BY_CODE.get(state)?.country !== 'US') return [];
     const namesakes = towns.get(`${nameKey(city)} ${state}`) ?? [];
-    const listed = pointOf(position);
+    const { lat, lon } = pointOf(position);
+    const listed = { lat, lon: PAST_180.includes(state) ? lon : -Math.abs(lon) };
     const isPlausible =
       Boolean(listed.lat && listed.lon) &&
       (namesakes.length === 0 || namesakes.some((town) => distanceKm(town, listed) < MAX_KM_FROM_TOWN));

@@ -10,7 +10,9 @@ export function addPlacesCommand(program: Command, data: DataSource): void {
     .command('places')
     .description('find a city, ZIP code, venue, airport, address, coordinates or map link')
     .argument('<text...>', 'what to look for')
-    .addOption(new Option('--country <code>', 'the country to rank first').choices(COUNTRY_CODES).default('US'))
+    .addOption(
+      new Option('--country <code>', 'the country to rank first').choices(COUNTRY_CODES).default('US'),
+    )
     .action(async (words: string[], options: OutputOptions & { country: Country }) => {
       const { gazetteerGeocoder } = await import('@/core/places/gazetteerGeocoder');
       const places = await gazetteerGeocoder(data).search(words.join(' '), options.country);

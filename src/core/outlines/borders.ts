@@ -30,7 +30,12 @@ export async function countryAt(data: DataSource, point: LatLon): Promise<Countr
 
 function linesIn(cells: string, cell: LatLon): string[] {
   const at = cells.indexOf(`\n${tileName(cell)} `);
-  return at < 0 ? [] : cells.slice(at, cells.indexOf('\n', at + 1)).split(' ').slice(1);
+  return at < 0
+    ? []
+    : cells
+        .slice(at, cells.indexOf('\n', at + 1))
+        .split(' ')
+        .slice(1);
 }
 
 /** The neighbours whose border or coast is within reach of a point in the US, to about 2 km. */
@@ -39,7 +44,9 @@ export async function bordersWithin(data: DataSource, point: LatLon, radiusKm: n
   const cells = tilesAround(point, radiusKm, NEIGHBOUR_CELL_DEG);
   return NEIGHBOURS.filter((neighbour) =>
     cells.some((cell) =>
-      linesIn(outlines[neighbour], cell).some((line) => distanceToLineKm(decodeLine(line), point) <= radiusKm),
+      linesIn(outlines[neighbour], cell).some(
+        (line) => distanceToLineKm(decodeLine(line), point) <= radiusKm,
+      ),
     ),
   );
 }

@@ -35,7 +35,7 @@ export function decodeLine(text: string): Line {
     return bits & 1 ? ~(bits >> 1) : bits >> 1;
   };
   const line: Line = [];
-  for (let lon = 0, lat = 0; at < text.length; ) {
+  for (let lon = 0, lat = 0; at < text.length;) {
     lon += nextDelta();
     lat += nextDelta();
     line.push([lon / STEPS_PER_DEGREE, lat / STEPS_PER_DEGREE]);

@@ -22,7 +22,11 @@ export interface MapOutlines {
 }
 
 /** What a map draws within a circle, and beyond it to the edges of the tiles that it touches. */
-export async function loadMapOutlines(data: DataSource, centre: LatLon, radiusKm: number): Promise<MapOutlines> {
+export async function loadMapOutlines(
+  data: DataSource,
+  centre: LatLon,
+  radiusKm: number,
+): Promise<MapOutlines> {
   const tiles = await readOutlineTiles(data, centre, radiusKm);
   const layer = (name: 'coasts' | 'borders' | 'states' | 'counties'): Line[] =>
     tiles.flatMap((tile) => tile[name]).map(decodeLine);
@@ -31,7 +35,9 @@ export async function loadMapOutlines(data: DataSource, centre: LatLon, radiusKm
     borders: layer('borders'),
     states: layer('states'),
     counties: layer('counties'),
-    land: tiles.flatMap((tile) => tile.areas).flatMap(({ isLand, rings }) => (isLand ? rings.map(decodeLine) : [])),
+    land: tiles
+      .flatMap((tile) => tile.areas)
+      .flatMap(({ isLand, rings }) => (isLand ? rings.map(decodeLine) : [])),
     cities: tiles
       .flatMap((tile) => tile.cities)
       .map(([name, lat, lon, population]) => ({ name: decodeURIComponent(name), lat, lon, population }))

@@ -24,7 +24,11 @@ export function tileName({ lat, lon }: LatLon): string {
 }
 
 /** The tiles that a circle touches. Open sea and other countries have none. */
-export async function readOutlineTiles(data: DataSource, centre: LatLon, radiusKm: number): Promise<OutlineTile[]> {
+export async function readOutlineTiles(
+  data: DataSource,
+  centre: LatLon,
+  radiusKm: number,
+): Promise<OutlineTile[]> {
   const index = await readData(data, 'outlines/index', indexSchema);
   const names = tilesAround(centre, radiusKm, OUTLINE_TILE_DEG)
     .map(tileName)

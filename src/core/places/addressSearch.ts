@@ -16,6 +16,7 @@ const MAX_VENUES_COMPARED = 40;
 
 const ZIP_NOTE = 'Address placed at the center of its ZIP code';
 const CITY_NOTE = 'Address placed at the center of its city';
+const NO_STATE_NOTE = 'It names no state or country, so check that this is the right one';
 
 interface Cities {
   matches: Match[];
@@ -23,7 +24,7 @@ interface Cities {
   lead: Parts;
 }
 
-const isNumber = (word: string): boolean => /^\d+$/.test(word);
+export const isNumber = (word: string): boolean => /^\d+$/.test(word);
 const isNear = (a: Entry, b: Entry): boolean => distanceKm(a, b) <= SAME_AREA_KM;
 
 /** The cities that the words may end with. */
@@ -75,9 +76,7 @@ export async function matchAddress(search: Search, reading: Reading): Promise<Ma
   const lead = cities?.lead ?? reading.parts;
   // Other countries have five-digit postcodes too, and digits get mistyped: a ZIP must agree with its city.
   const zipAgrees =
-    zip &&
-    (!cities ||
-      cities.matches.some(({ entry }) => isNear(entry, zip) || entry.name === zip.name));
+    zip && (!cities || cities.matches.some(({ entry }) => isNear(entry, zip) || entry.name === zip.name));
   const areas = zipAgrees ? [{ entry: zip, score: zip.weight }] : (cities?.matches ?? []);
   if (areas.length === 0) return [];
 
@@ -86,5 +85,6 @@ export async function matchAddress(search: Search, reading: Reading): Promise<Ma
   if (venues.length > 0) return venues;
   if (areas[0].entry.region === ABROAD) return [areas[0]];
   if (zipAgrees) return [{ ...areas[0], note: lead.length > 0 ? ZIP_NOTE : undefined }];
-  return areas.map((area) => ({ ...area, note: area.note ? `${area.note}. ${CITY_NOTE}` : CITY_NOTE }));
+  const doubt = !reading.regions && areas.length > 1 && NO_STATE_NOTE;
+  return areas.map((area) => ({ ...area, note: [area.note, CITY_NOTE, doubt].filter(Boolean).join('. ') }));
 }

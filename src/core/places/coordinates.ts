@@ -6,7 +6,8 @@ const ONLY_COORDINATES = /^[\dNSEW\s.,;:/()[\]+°º˚'"`´′″‘’“”-]+$
 const DEGREE_MARK = /[°º˚NSEW]/;
 const TOKEN = /[NSEW]|[+-]?\d+(?:\.\d+)?/g;
 const DECIMAL_COMMA = /(\d),(?=\d)/g;
-const OUT_OF_RANGE = 'Latitude runs from −90 to 90, longitude from −180 to 180, and minutes and seconds up to 60';
+const OUT_OF_RANGE =
+  'Latitude runs from −90 to 90, longitude from −180 to 180, and minutes and seconds up to 60';
 
 export interface Coordinates extends LatLon {
   note?: string;
@@ -37,7 +38,8 @@ function angleOf(tokens: string[]): Angle | undefined {
   const [hemisphere, ...extraLetters] = tokens.filter(isLetter);
   const numbers = tokens.filter((token) => !isLetter(token));
   const hasEarlyFraction = numbers.slice(0, -1).some((number) => number.includes('.'));
-  if (extraLetters.length > 0 || numbers.length === 0 || numbers.length > 3 || hasEarlyFraction) return undefined;
+  if (extraLetters.length > 0 || numbers.length === 0 || numbers.length > 3 || hasEarlyFraction)
+    return undefined;
   const [whole, minutes = 0, seconds = 0] = numbers.map((number) => Math.abs(Number(number)));
   if (whole >= 1000) return undefined;
   if (minutes >= 60 || seconds > 60) throw new InputError(OUT_OF_RANGE);
@@ -64,7 +66,12 @@ export function parseCoordinates(text: string): Coordinates | undefined {
   if ((isLon(first) && isLon(second)) || (isLat(first) && isLat(second))) return undefined;
   const isLabelledLonFirst = /^\W*(?:lon|lng)/i.test(text);
   const isGuessedLonFirst = !first.hemisphere && !isLabelledLonFirst && Math.abs(first.degrees) > 90;
-  const [lat, lon] = isLon(first) || isLabelledLonFirst || isGuessedLonFirst ? [second, first] : [first, second];
+  const [lat, lon] =
+    isLon(first) || isLabelledLonFirst || isGuessedLonFirst ? [second, first] : [first, second];
   if (Math.abs(lat.degrees) > 90 || Math.abs(lon.degrees) > 180) throw new InputError(OUT_OF_RANGE);
-  return { lat: lat.degrees, lon: lon.degrees, ...(isGuessedLonFirst && { note: 'Read as longitude, then latitude' }) };
+  return {
+    lat: lat.degrees,
+    lon: lon.degrees,
+    ...(isGuessedLonFirst && { note: 'Read as longitude, then latitude' }),
+  };
 }

@@ -25,26 +25,33 @@ export function escapeName(name: string): string {
   return name.replace(/[^ -~]+|[%|]/g, encodeURIComponent);
 }
 
+/** Most towns are named by their key with a capital, so their name is not stored. */
+function impliedName(key: string, kind: Place['kind']): string {
+  return kind === 'zip' ? '' : key[0].toUpperCase() + key.slice(1);
+}
+
 export function formatEntry({ key, region, name, lat, lon, weight, kind }: Entry): string {
   const numbers = [
     lat * STEPS_PER_DEGREE,
     -lon * STEPS_PER_DEGREE,
     Math.round(Math.log(weight) * STEPS_PER_LOG_WEIGHT) * KINDS.length + KINDS.indexOf(kind),
   ];
-  return [key, region, escapeName(name), ...numbers.map((value) => Math.round(value).toString(RADIX))].join('|');
+  const storedName = name === impliedName(key, kind) ? '' : escapeName(name);
+  return [key, region, storedName, ...numbers.map((value) => Math.round(value).toString(RADIX))].join('|');
 }
 
 export function parseEntry(line: string): Entry {
   const [key, region, name, north, west, rank] = line.split('|');
   const weightAndKind = parseInt(rank, RADIX);
+  const kind = KINDS[weightAndKind % KINDS.length];
   return {
     key,
     region,
-    name: decodeURIComponent(name),
+    name: decodeURIComponent(name) || impliedName(key, kind),
     lat: parseInt(north, RADIX) / STEPS_PER_DEGREE,
     lon: -parseInt(west, RADIX) / STEPS_PER_DEGREE,
     weight: Math.exp(Math.floor(weightAndKind / KINDS.length) / STEPS_PER_LOG_WEIGHT),
-    kind: KINDS[weightAndKind % KINDS.length],
+    kind,
   };
 }
 

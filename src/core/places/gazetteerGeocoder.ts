@@ -12,6 +12,7 @@ import { matchText } from './textSearch';
 
 /** Room for a long map link. */
 const MAX_TEXT_LENGTH = 2000;
+const FAR_BIGGER = 10;
 
 async function placeAt(data: DataSource, point: Coordinates): Promise<Place> {
   const country = await countryAt(data, point);
@@ -23,12 +24,14 @@ async function placeAt(data: DataSource, point: Coordinates): Promise<Place> {
   return { id, label: formatCoordinates(point), ...point, country, source: 'geocoder', kind: 'coordinates' };
 }
 
-/** When the likeliest meaning is abroad, as for "Paris", its namesakes are offered with a warning. */
+/** When a far bigger city abroad has the name, as for "Paris", its namesakes are offered with a warning. */
 function suggestionsFrom(matches: Match[]): Place[] {
   if (matches.length === 0) throw new InputError(PLACE_NOT_FOUND);
   const [{ entry: best }] = matches;
-  const isAbroad = best.region === ABROAD;
-  const warning = isAbroad ? `Not ${best.name}, which isn’t covered` : undefined;
+  const abroad = matches.find(
+    ({ entry }) => entry.region === ABROAD && (entry === best || entry.weight > FAR_BIGGER * best.weight),
+  );
+  const warning = abroad && `Not ${abroad.entry.name}, which isn’t covered`;
   const places = matches
     .filter(({ entry }) => entry.region !== ABROAD)
     .slice(0, MAX_SUGGESTIONS)

@@ -82,5 +82,8 @@ export async function matchStart(
 export async function matchSlip(search: Search, words: string[], regions?: Region[]): Promise<Match[]> {
   const keys = await keysOneSlipFrom(search.data, keyOf(words));
   const matches = await Promise.all(keys.map((key) => matchKey(search, key, regions)));
-  return ranked(matches.flat()).map((match) => ({ ...match, note: `Closest spelling to “${words.join(' ')}”` }));
+  return ranked(matches.flat()).map((match) => ({
+    ...match,
+    note: `Closest spelling to “${words.join(' ')}”`,
+  }));
 }

@@ -46,14 +46,17 @@ function takeRegion(reading: Reading): Reading | undefined {
     const regions = regionsOrCountryNamed(ending.join('')).filter(
       (region) => reading.regions?.includes(region) ?? true,
     );
-    if (regions.length > 0) return { ...reading, parts: dropLastWords(reading.parts, ending.length), regions };
+    if (regions.length > 0)
+      return { ...reading, parts: dropLastWords(reading.parts, ending.length), regions };
   }
   return undefined;
 }
 
 function takeZip(reading: Reading): Reading | undefined {
   const [word] = endingsOf(reading.parts, 1)[0] ?? [''];
-  return isZip(word) && !reading.zip ? { ...reading, parts: dropLastWords(reading.parts, 1), zip: word } : undefined;
+  return isZip(word) && !reading.zip
+    ? { ...reading, parts: dropLastWords(reading.parts, 1), zip: word }
+    : undefined;
 }
 
 /** A state and a ZIP close an address. What follows on a call sheet is a gate, a stage or a contact. */

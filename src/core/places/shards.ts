@@ -21,7 +21,12 @@ export function readLines(data: DataSource, file: string): Promise<string> {
 }
 
 /** The first entries whose line begins with `start`. End that with `|` to match a whole key. */
-export function entriesStarting(lines: string, start: string, limit: number, accepts?: RegionFilter): Entry[] {
+export function entriesStarting(
+  lines: string,
+  start: string,
+  limit: number,
+  accepts?: RegionFilter,
+): Entry[] {
   const needle = `\n${start}`;
   const entries: Entry[] = [];
   let at = lines.indexOf(needle);

@@ -33,7 +33,10 @@ function slipsContaining(lines: string, needle: string, typed: string): string[]
  */
 export async function keysOneSlipFrom(data: DataSource, typed: string): Promise<string[]> {
   if (typed.length < MIN_LENGTH) return [];
-  const [shard, bestKnown] = await Promise.all([readLines(data, nameShardOf(typed)), readLines(data, 'best-known')]);
+  const [shard, bestKnown] = await Promise.all([
+    readLines(data, nameShardOf(typed)),
+    readLines(data, 'best-known'),
+  ]);
   const middle = Math.floor(typed.length / 2);
   const keys = [
     ...slipsContaining(shard, `\n${typed.slice(0, middle)}`, typed),

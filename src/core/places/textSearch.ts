@@ -1,6 +1,14 @@
-import { matchAddress } from './addressSearch';
+import { isNumber, matchAddress } from './addressSearch';
 import { keyOf } from './fold';
-import { matchKey, matchSlip, matchStart, MAX_SUGGESTIONS, ranked, type Match, type Search } from './nameSearch';
+import {
+  matchKey,
+  matchSlip,
+  matchStart,
+  MAX_SUGGESTIONS,
+  ranked,
+  type Match,
+  type Search,
+} from './nameSearch';
 import { dropLastWords, endingsOf, readingsOf, type Reading } from './query';
 import { regionsStarting } from './regions';
 import { OutsideCoverageError } from './searchErrors';
@@ -8,8 +16,13 @@ import { readLines, zipsStarting } from './shards';
 
 const MAX_COUNTRY_WORDS = 4;
 const MAX_HALF_TYPED_WORDS = 2;
+const MAX_LEADING_CITY_WORDS = 3;
+/** Shorter text that names a region, such as "al", is more often the start of a name. */
+const MIN_REGION_LETTERS = 4;
+const REGION_NOTE = 'A state or a country is too big to rate — these are places with that name';
 /** Texas, Ontario and Scotland are also US towns, which an address that ends with them does not mean. */
 const MIN_NAMESAKE_POPULATION = 500_000;
+const MIN_STREET_CITY_POPULATION = 50_000;
 
 type Matcher = (search: Search, reading: Reading) => Promise<Match[]>;
 
@@ -58,6 +71,26 @@ async function firstMatches(search: Search, readings: Reading[], matcher: Matche
   return [];
 }
 
+/** "California" finds California, Maryland, which needs saying. "New York" doesn't. */
+function notedIfRegion(matches: Match[], [asTyped, next]: Reading[]): Match[] {
+  const isRegion =
+    next?.parts.length === 0 && !next.zip && asTyped.parts.flat().join('').length >= MIN_REGION_LETTERS;
+  return isRegion && matches[0].entry.weight < MIN_NAMESAKE_POPULATION
+    ? matches.map((match) => ({ ...match, note: REGION_NOTE }))
+    : matches;
+}
+
+/** "Nashville Ryman". */
+async function matchCityThenVenue(search: Search, { parts }: Reading): Promise<Match[]> {
+  const words = parts.flat();
+  const turned = words
+    .slice(1, MAX_LEADING_CITY_WORDS + 1)
+    .map((_, index) => ({ parts: [words.slice(index + 1), words.slice(0, index + 1)] }));
+  return firstMatches(search, turned, async (_, reading) =>
+    (await matchAddress(search, reading)).filter(({ entry }) => entry.kind === 'venue'),
+  );
+}
+
 /** Best first. Each way of reading the text is tried only when the surer ones found nothing. */
 export async function matchText(search: Search, text: string): Promise<Match[]> {
   const readings = readingsOf(text);
@@ -67,7 +100,7 @@ export async function matchText(search: Search, text: string): Promise<Match[]> 
     matchZipStart(search, asTyped),
     ...names.map((reading) => matchName(search, reading)),
   ]);
-  if (direct.flat().length > 0) return ranked(direct.flat());
+  if (direct.flat().length > 0) return notedIfRegion(ranked(direct.flat()), readings);
 
   await refuseOtherCountries(search, readings);
   const halfTyped = asTyped.regions ? [] : await matchHalfTypedRegion(search, asTyped);
@@ -81,12 +114,17 @@ export async function matchText(search: Search, text: string): Promise<Match[]> 
   if (mended.length > 0) return mended;
   const addresses = qualified.length > 0 ? qualified : readings.slice(-1);
   const address = await firstMatches(search, addresses, matchAddress);
-  return address.length > 0 || qualified.length === 0 ? address : matchStateAsCity(search, readings);
+  if (address.length > 0) return address;
+  return qualified.length > 0 ? matchStateAsCity(search, readings) : matchCityThenVenue(search, asTyped);
 }
 
 /** "350 5th Ave, New York" and "Kennedy Center, Washington" end with a city that is also a state. */
 async function matchStateAsCity(search: Search, readings: Reading[]): Promise<Match[]> {
   const unqualified = readings.filter(({ regions }) => !regions).slice(-1);
   const matches = await firstMatches(search, unqualified, matchAddress);
-  return matches.filter(({ entry }) => entry.kind !== 'city' || entry.weight >= MIN_NAMESAKE_POPULATION).slice(0, 1);
+  // After nothing but a street, as in "100 Main St, Norfolk", there is no other city that it could be.
+  const [{ parts }] = readings;
+  const followsStreet = parts.length === 2 && parts[1].length === 1 && isNumber(parts[0][0]);
+  const minWeight = followsStreet ? MIN_STREET_CITY_POPULATION : MIN_NAMESAKE_POPULATION;
+  return matches.filter(({ entry }) => entry.kind !== 'city' || entry.weight >= minWeight).slice(0, 1);
 }

@@ -1,0 +1,33 @@
+import { join } from 'node:path';
+import { readCsv, realData, ROOT } from '../../../tests/support/data';
+import { distanceKm } from '../geo';
+import { gazetteerGeocoder } from './gazetteerGeocoder';
+
+const MAX_KM_FROM_CITY = 25;
+const venues = readCsv(join(ROOT, 'data/venues.csv'));
+const search = (text) => gazetteerGeocoder(realData).search(text, 'US');
+
+test('there are at least 300 venues, each near its city', async () => {
+  const strays = [];
+  for (const { name, city, state, lat, lon } of venues) {
+    const towns = (await search(`${city}, ${state}`).catch(() => [])).filter(
+      ({ kind, note }) => kind === 'city' && !note,
+    );
+    if (!towns.some((town) => distanceKm(town, { lat: +lat, lon: +lon }) < MAX_KM_FROM_CITY))
+      strays.push(name);
+  }
+  expect(venues.length).toBeGreaterThanOrEqual(300);
+  expect(strays).toEqual([]);
+});
+
+test('each venue is suggested for its name, its other names and its label', async () => {
+  const missed = [];
+  for (const { name, city, state, other_names } of venues) {
+    const label = `${name}, ${city}, ${state}`;
+    for (const text of [name, label, ...other_names.split(';').filter(Boolean)]) {
+      const places = await search(text).catch(() => []);
+      if (!places.some((place) => place.label === label)) missed.push(text);
+    }
+  }
+  expect(missed).toEqual([]);
+});
