@@ -3,6 +3,7 @@ import { indexFrom, type Point } from './bins';
 import type { ScanReading } from './reading';
 import { toTenths } from './statistics';
 
+const TOP_DEPTH_DB = 4;
 const SURELY_SKIRT_KHZ = 750;
 const SKIRT_FALL_DB = 4;
 
@@ -34,7 +35,7 @@ function skirtLength(outward: readonly Point[], { base, riseDb }: CarrierSearch)
 function describe(run: readonly Point[], stepKhz: number): Carrier {
   const peak = Math.max(...run.map((point) => point.level));
   // A receiver's filter flattens the top of a carrier, so its frequency is the middle of that top.
-  const top = run.filter((point) => point.level >= peak - 1);
+  const top = run.filter((point) => point.level >= peak - TOP_DEPTH_DB);
   const frequencyKhz = top[(top.length - 1) >> 1].khz;
   const reachKhz = Math.max(frequencyKhz - run[0].khz, run[run.length - 1].khz - frequencyKhz);
   return { frequencyKhz, widthKhz: Math.round(2 * reachKhz + stepKhz), levelDbm: toTenths(peak) };

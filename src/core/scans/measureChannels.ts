@@ -13,7 +13,9 @@ const MAX_GAP_STEPS = 2.5;
 const GAP_ALWAYS_ALLOWED_KHZ = 200;
 const GAP_NEVER_ALLOWED_KHZ = 1500;
 /** Television fills 5.4 to 5.8 MHz of its 6, which leaves a notch about this far each side of a boundary. */
-const NOTCH_REACH_KHZ = 100;
+const NOTCH_REACH_KHZ = 200;
+const NOTCH_WIDTH_KHZ = 75;
+const NOTCH_SIGMAS = 3;
 const NOTCH_DEPTH_DB = 4;
 /** For Gaussian noise, the standard deviation over the median difference between neighbouring points. */
 const SIGMA_PER_MEDIAN_DIFFERENCE = 1.05;
@@ -44,15 +46,21 @@ function differences(values: readonly number[]): number[] {
 function notchLevel(
   points: readonly Point[],
   channel: number,
-  lowLevel: number,
-  noiseDb: number,
+  { levels, noiseDb, stepKhz }: Pick<ChannelMeasure, 'levels' | 'noiseDb' | 'stepKhz'>,
 ): number | undefined {
-  const notches = channelRangeKhz(channel).flatMap((edgeKhz) => {
-    const edge = pointsWithin(points, edgeKhz - NOTCH_REACH_KHZ, edgeKhz + NOTCH_REACH_KHZ);
-    const level = median(edge.map((point) => point.level));
-    return level < lowLevel - NOTCH_DEPTH_DB - (3 * noiseDb) / Math.sqrt(edge.length) ? [level] : [];
-  });
-  return notches.length > 0 ? Math.min(...notches) : undefined;
+  const width = Math.min(levels.length, Math.ceil(NOTCH_WIDTH_KHZ / stepKhz));
+  const belowNoise = quantile(levels, 0.1) - NOTCH_DEPTH_DB - (NOTCH_SIGMAS * noiseDb) / Math.sqrt(width);
+  // An SDR's noise dips at every retune, inside the channel as much as at its edges.
+  const belowDips = levels[width - 1] - NOTCH_DEPTH_DB / 2;
+  let lowest = Infinity;
+  for (const edgeKhz of channelRangeKhz(channel)) {
+    const edge = pointsWithin(points, edgeKhz - NOTCH_REACH_KHZ, edgeKhz + NOTCH_REACH_KHZ).map(
+      (point) => point.level,
+    );
+    for (let end = width; end <= edge.length; end++)
+      lowest = Math.min(lowest, median(edge.slice(end - width, end)));
+  }
+  return lowest < Math.min(belowNoise, belowDips) ? lowest : undefined;
 }
 
 export function measureChannel(points: readonly Point[], channel: number): ChannelMeasure {
@@ -81,6 +89,6 @@ export function measureChannel(points: readonly Point[], channel: number): Chann
     stepKhz,
     wide,
     whole: middle.length >= MIN_POINTS_FOR_CLEAR && widestGapKhz <= allowedGapKhz,
-    notch: wide ? notchLevel(points, channel, quantile(levels, 0.1), noiseDb) : undefined,
+    notch: wide ? notchLevel(points, channel, { levels, noiseDb, stepKhz }) : undefined,
   };
 }

@@ -1,7 +1,7 @@
 // The floor starts at the quietest channel, however few are that quiet, and is followed outward through
 // quiet channels only. So it tracks a slope, and television cannot lift it.
 import type { ChannelMeasure } from './measureChannels';
-import { median } from './statistics';
+import { median, quantile } from './statistics';
 
 /** A channel's median must be within this of the floor to be clear, and past the next to be occupied. */
 const CLEAR_WITHIN_DB = 3;
@@ -17,12 +17,16 @@ const MEDIAN_DOUBT = 3 * 1.25;
 /** A calibrated level this low is noise, or harmless. */
 const SURELY_QUIET_DBM = -85;
 const WELL_APART_DB = 10;
+const RIPPLE_DB = 4;
 
-export interface BandFloor {
+interface FloorStart {
   /** The channel that the floor was found in, and its level there. */
   channel: number;
   level: number;
   noiseDb: number;
+}
+
+export interface BandFloor extends FloorStart {
   /** False when the level may be no floor, but the weakest of several stations. Then nothing is clear. */
   trusted: boolean;
 }
@@ -37,6 +41,11 @@ function doubtDb(noiseDb: number, { levels }: ChannelMeasure): number {
   return (MEDIAN_DOUBT * noiseDb) / Math.sqrt(Math.max(1, levels.length));
 }
 
+/** Echoes cut troughs into a station's plateau, deeper than the scatter of noise. */
+function isLevel(measure: ChannelMeasure): boolean {
+  return measure.median - quantile(measure.levels, 0.1) <= Math.max(RIPPLE_DB, 3 * measure.noiseDb);
+}
+
 /** With no absolute level to go by, noise is known by channels that agree, or that lie far below the rest. */
 function looksLikeNoise(level: number, quiet: number, all: ChannelMeasure[], calibrated: boolean): boolean {
   const loud = all.filter((measure) => measure.median >= level + WELL_APART_DB).length;
@@ -45,6 +54,16 @@ function looksLikeNoise(level: number, quiet: number, all: ChannelMeasure[], cal
   const manyAgree = quiet >= 3 && quiet >= all.length / 4;
   const standsApart = loud > 0 && quiet + loud === all.length && (quiet >= 2 || all.length >= 8);
   return manyAgree || standsApart;
+}
+
+/** On a sloping floor quiet channels agree only with their neighbours. */
+function countOnSlope(band: readonly ChannelMeasure[], start: FloorStart): number {
+  const limits = followFloor(band, start);
+  return band.filter(
+    (measure, index) =>
+      measure.median <= limits[index].clearUpTo &&
+      Math.abs(measure.median - band[index + 1]?.median) <= AGREE_WITHIN_DB / 2,
+  ).length;
 }
 
 /** The floor of one unbroken run of channels, if any of them was measured widely enough. */
@@ -61,14 +80,14 @@ export function findFloor(band: readonly ChannelMeasure[], calibrated: boolean):
   if (quiet.length === 0 || notchLevel < quietLevel - OCCUPIED_FROM_DB - 3 * noiseDb) {
     return { channel: all[0].channel, level: notchLevel, noiseDb, trusted: false };
   }
-  const trusted =
-    (calibrated && quietLevel <= SURELY_QUIET_DBM) ||
-    looksLikeNoise(quietLevel, quiet.length, all, calibrated);
-  return { channel: quiet[quiet.length >> 1].channel, level: quietLevel, noiseDb, trusted };
+  const start = { channel: quiet[quiet.length >> 1].channel, level: quietLevel, noiseDb };
+  const agreeing = Math.max(quiet.length, countOnSlope(band, start));
+  const surelyQuiet = calibrated && quietLevel <= SURELY_QUIET_DBM && quiet.some(isLevel);
+  return { ...start, trusted: surelyQuiet || looksLikeNoise(quietLevel, agreeing, all, calibrated) };
 }
 
 /** The floor under each channel of the band, and the levels that decide its state. */
-export function followFloor(band: readonly ChannelMeasure[], start: BandFloor): ChannelLimits[] {
+export function followFloor(band: readonly ChannelMeasure[], start: FloorStart): ChannelLimits[] {
   const limits: ChannelLimits[] = [];
   const startIndex = Math.max(0, start.channel - band[0].channel);
   for (const direction of [-1, 1]) {

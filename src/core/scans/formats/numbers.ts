@@ -8,11 +8,13 @@ const HIGHEST_LEVEL = 150;
 
 const PLAIN = /^\s*[-+]?\d+(\.\d*)?\s*$/;
 const NUMBER = /^[-+]?(\d+(\.\d*)?|\.\d+)(e[-+]?\d+)?$/i;
-const NUMBER_LIKE = /^[-+]?[.,]?\d[\d.,]*(e[-+]?\d+)?$/i;
+const NUMBER_LIKE = /^[-+]?[.,]?\d([\d.,]*[\d.])?(e[-+]?\d+)?$/i;
 /** C's infinities and NaNs (`-1.#J` on Windows), and a spreadsheet's errors and blanks. */
-const MISSING = /^[-+=]*(|inf(inity)?|∞|nan(\(\w*\))?|1[.,]#\w*|n\/?a|null|none|#[^\d]{2,12})$/i;
+const MISSING = /^[-+=]*(|inf(inity)?|∞|nan(\(\w*\))?|1[.,]#\w*|n\/?a|null|none|#[a-z/][^\s]{1,11})$/i;
 const UNIT_SUFFIX = /([kmg]?hz|db[a-zµμ\ufffd]{0,3}|%)$/i;
 const GROUPED = { '.': /^\d{1,3}(,\d{2,3})*,\d{3}(\.\d*)?$/, ',': /^\d{1,3}(\.\d{3})+(,\d*)?$/ };
+const FULL_WIDTH = /[\uff0b-\uff19]/g;
+const FULL_WIDTH_OFFSET = 0xfee0;
 const MAX_NUMBER_LENGTH = 60;
 
 export type DecimalMark = '.' | ',';
@@ -21,6 +23,7 @@ export type DecimalMark = '.' | ',';
 function tidy(cell: string): string {
   return cell
     .slice(0, MAX_NUMBER_LENGTH)
+    .replace(FULL_WIDTH, (letter) => String.fromCharCode(letter.charCodeAt(0) - FULL_WIDTH_OFFSET))
     .replace(/[\s\u200b-\u200f'’"]/g, '')
     .replace(UNIT_SUFFIX, '')
     .replace(/(\d)\ufffd(?=\d|$)/g, '$1')

@@ -6,8 +6,11 @@ import { badValue, notAScan } from './problems';
 import { highestOf, type RowReader } from './rawScan';
 import { DBM } from './units';
 
+/** After the sweep's number, date, time and milliseconds. */
+const FIRST_LEVEL = 4;
+
 function isHeading(cells: readonly string[]): boolean {
-  return cells.length > 4 && /^\s*sweep\s*$/i.test(cells[0]) && /^\s*date\s*$/i.test(cells[1]);
+  return cells.length > FIRST_LEVEL && /^\s*date\s*$/i.test(cells[1]) && /^\s*milli/i.test(cells[3]);
 }
 
 function preambleValue(sample: readonly string[][], key: RegExp): number {
@@ -22,7 +25,7 @@ export function rfExplorerSweepReader(sample: readonly string[][]): RowReader | 
   const stepMHz = preambleValue(sample, /^\s*Step Frequency/i) / 1000;
   if (!hasHeading && !(startMHz >= 0 && stepMHz > 0)) throw notAScan('this RF Explorer file has no sweeps');
   const points = new PointList();
-  let firstLevel = hasHeading ? Infinity : 1;
+  const firstLevel = hasHeading ? FIRST_LEVEL : 1;
   let frequencies: number[] | undefined;
   let held: number[] = [];
   let sweeps = 0;
@@ -36,15 +39,15 @@ export function rfExplorerSweepReader(sample: readonly string[][]): RowReader | 
     add(cells, line) {
       if (isHeading(cells)) {
         addHeld();
-        firstLevel = cells.findIndex((cell) => kindOf(cell) === 'number');
-        if (firstLevel < 0) throw notAScan(`line ${line} lists no frequencies`);
-        const listed = cells.slice(firstLevel).filter((cell) => cell.trim() !== '');
+        const listed = cells.slice(firstLevel);
+        while (listed.length > 0 && kindOf(listed[listed.length - 1]) !== 'number') listed.pop();
         const mark = decimalMarkOf(listed.slice(0, 200), []);
         frequencies = listed.map((cell) => parseFrequency(cell, mark, line));
       } else if (cells.length > firstLevel && kindOf(cells[0]) === 'number') {
         sweeps++;
         for (let index = 0; index < cells.length - firstLevel; index++) {
           const cell = cells[firstLevel + index];
+          if (frequencies && index >= frequencies.length && kindOf(cell) !== 'number') continue;
           const level = parseLevel(cell, line);
           if (Number.isNaN(level)) continue;
           if (frequencies && index >= frequencies.length)

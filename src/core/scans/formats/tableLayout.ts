@@ -3,6 +3,7 @@ import { decimalMarkOf, kindOf, parseNumber, parseSmallNumber, type DecimalMark 
 import { notAScan } from './problems';
 import { DBM, levelUnitIn, RELATIVE, type LevelUnit } from './units';
 
+const PLAIN_FORMAT = 'Frequency and level CSV';
 const ROWS_TO_CONFIRM = 3;
 const MAX_COLUMNS = 64;
 const FREQUENCY_HEADING = /fr[eé]q|frecuencia|(^|[^a-z/])[kmg]?hz|^\s*x\d+\s*$/i;
@@ -98,8 +99,8 @@ function formatOf(preamble: string, headings: readonly string[]): string {
   if (/^RFUnit/im.test(preamble) || headings.some((heading) => /RF level \(%\)/i.test(heading))) {
     return 'Sennheiser WSM CSV';
   }
-  if (/^\s*x\d{4}\s*$/i.test(headings[0] ?? '')) return 'QSpectrumAnalyzer CSV';
-  return /Model Type.{0,4}PSA/i.test(preamble) ? 'Aim-TTi CSV' : 'Frequency and level CSV';
+  if (/^y\d{4}\b.*x\d{4}|^x\d{4}\b.*y\d{4}/im.test(preamble)) return 'QSpectrumAnalyzer CSV';
+  return /Model Type.{0,4}PSA/i.test(preamble) ? 'Aim-TTi CSV' : PLAIN_FORMAT;
 }
 
 function levelUnitOf(format: string, preamble: string, level: Column): LevelUnit | undefined {
@@ -145,7 +146,7 @@ export function findTableLayout(sample: readonly string[][]): TableLayout {
     [frequencies[0], levels[0]].every(({ heading }) => heading.trim() !== '') &&
     !FREQUENCY_HEADING.test(frequencies[0].heading) &&
     levels[0].values.some((value) => value > 0);
-  if (unlabelled && (namesThings || headedOtherwise))
+  if (unlabelled && format === PLAIN_FORMAT && (namesThings || headedOtherwise))
     throw notAScan('no columns are headed as frequency and level');
   return {
     format,

@@ -1,0 +1,208 @@
+import fc from 'fast-check';
+import { scanCsv } from '../../../tests/support/scans';
+import { channelsBetween, TV_CHANNELS } from '../spectrum/channels';
+import { finish } from '../steps';
+import { attachScan } from './attachScan';
+import { workbenchScanCsv, wsmScanCsv } from './exportScan';
+import { unpackTrace } from './packedTrace';
+import { readScan } from './readScan';
+import { storedScanSchema } from './storedScan';
+import { traceColumns } from './traceColumns';
+
+const read = (file) => finish(readScan(typeof file === 'string' ? file : scanCsv(file), 'scan.csv'));
+const attach = (...files) => attachScan(files.map(read));
+const relative = (options) => `Frequency (MHz),Level (dB)\n${scanCsv({ floorDbm: -30, ...options })}`;
+const having = (state, scan) =>
+  scan.reading.channels.filter((row) => row.state === state).map((row) => row.channel);
+const except = (channels) => TV_CHANNELS.filter((channel) => !channels.includes(channel));
+const carriersOf = (scan) => scan.reading.carriers.map((carrier) => carrier.frequencyKhz);
+
+function expectStates(scan, occupied, clear = except(occupied)) {
+  expect({ occupied: having('occupied', scan), clear: having('clear', scan) }).toEqual({ occupied, clear });
+}
+
+describe('judging', () => {
+  test('a stored scan is small plain JSON, with a row for every channel', () => {
+    const scan = attach({ occupied: [20], stepKhz: 5 });
+    expect(storedScanSchema.parse(JSON.parse(JSON.stringify(scan)))).toEqual(scan);
+    expect(JSON.stringify(scan).length).toBeLessThan(35_000);
+    expect(scan.reading.channels.map((row) => row.channel)).toEqual(channelsBetween(7, 51));
+    expect(storedScanSchema.safeParse({ ...scan, trace: scan.trace.slice(4) }).success).toBe(false);
+  });
+
+  test.each([
+    ['noise alone', {}],
+    ['rough noise', { noiseDb: 4 }],
+    ['a few stations', { occupied: [14, 20, 21, 36] }],
+    ['one empty channel', { occupied: except([29]) }],
+    ['one empty channel between square plateaus', { occupied: except([29]), shaped: false }],
+    ['a rising floor', { occupied: [18, 19, 30], slopeDb: 12 }],
+    ['a falling floor', { occupied: [18, 19, 30], slopeDb: -12 }],
+    ['a peak hold', { occupied: [18, 30], floorDbm: -88, noiseDb: 0.4 }],
+    ['coarse steps', { occupied: [18, 30], stepKhz: 1000 }],
+  ])('%s, calibrated or not', (_, options: { occupied?: number[] }) => {
+    for (const scan of [attach(options), attach(relative({ ...options, floorDbm: -30 }))]) {
+      expectStates(scan, options.occupied ?? []);
+      expect(scan.reading.carriers).toEqual([]);
+    }
+  });
+
+  test('weak stations do not lift the floor', () => {
+    const heights = Object.fromEntries(except([15, 33]).map((channel) => [channel, 9 + (channel % 3)]));
+    const scan = attach({ occupied: heights, shaped: false });
+    expectStates(scan, except([15, 33]));
+    expect(scan.reading.floorDbm).toBeCloseTo(-105, 0);
+  });
+
+  test('a scan wholly on television has nothing clear', () => {
+    const narrow = { occupied: { 14: 45, 15: 30, 16: 30 }, highKhz: 488_000 };
+    expectStates(attach(narrow), [14, 15, 16], []);
+    expectStates(attach(relative({ occupied: TV_CHANNELS })), TV_CHANNELS, []);
+    expect(having('clear', attach({ ...narrow, shaped: false }))).toEqual([]);
+    expect(having('clear', attach({ occupied: TV_CHANNELS, shaped: false }))).toEqual([]);
+    expect(having('clear', attach(relative({ occupied: [14], highKhz: 475_900, shaped: false })))).toEqual(
+      [],
+    );
+  });
+
+  test('an SDR that reads 50 dB high is judged alike, and called uncalibrated', () => {
+    const scan = attach({ occupied: [20, 25], floorDbm: -55 });
+    expectStates(scan, [20, 25]);
+    expect(scan.reading.calibrated).toBe(false);
+  });
+
+  test('what was not measured is not clear', () => {
+    expect(having('clear', attach({ lowKhz: 473_000, highKhz: 485_000 }))).toEqual([15]);
+    expect(having('clear', attach({ stepKhz: 2000 }))).toEqual([]);
+    expectStates(attach(scanCsv().replace(/^(479\.\d+),.*/gm, '$1,-140')), [], except([15]));
+  });
+
+  test('part of a channel is enough to show television', () => {
+    expectStates(attach({ occupied: [17], highKhz: 491_000 }), [17], [14, 15, 16]);
+  });
+
+  test('a signal that fills only the usable piece of channel 38 occupies it', () => {
+    const scan = attach(scanCsv({ highKhz: 626_000 }).replace(/^(61[45]\.\d+),.*/gm, '$1,-70'));
+    expect(having('occupied', scan)).toEqual([38]);
+  });
+
+  test('the dips where an SDR retunes are not notches between stations', () => {
+    const dipped = relative({ noiseDb: 0.3 }).replace(/^(\d\d[02468]\.0[0-5]\d),.*/gm, '$1,-40');
+    expectStates(attach(dipped), []);
+  });
+
+  test('VHF has a floor of its own', () => {
+    const vhf = scanCsv({ lowKhz: 174_000, highKhz: 216_000, floorDbm: -96, occupied: [9] });
+    expectStates(attach(vhf + scanCsv()), [9], [7, 8, 10, 11, 12, 13, ...TV_CHANNELS]);
+  });
+
+  test('carriers are found, but not pilots, skirts or carriers inside television', () => {
+    const scan = attach({ occupied: { 16: 60, 18: 60 }, carriersKhz: [476_000, 484_000, 489_200, 550_125] });
+    expectStates(scan, [16, 18]);
+    expect(carriersOf(scan)).toEqual([476_000, 489_200, 550_125]);
+    expect(scan.reading.carriers[0]).toMatchObject({ widthKhz: 225, levelDbm: expect.closeTo(-64, -1) });
+  });
+
+  test('a wide signal that touches an occupied channel is not taken for its skirt', () => {
+    const scan = attach(scanCsv({ occupied: [16] }).replace(/^(48[01]\.\d+),.*/gm, '$1,-70'));
+    expect(scan.reading.carriers).toMatchObject([{ widthKhz: expect.closeTo(2000, -3) }]);
+  });
+
+  test('a station is never clear, and an empty channel never occupied', () => {
+    const options = fc.record({
+      occupied: fc.dictionary(fc.constantFrom(...TV_CHANNELS.map(String)), fc.integer({ min: 12, max: 55 }), {
+        maxKeys: 23,
+        size: 'max',
+      }),
+      stepKhz: fc.constantFrom(50, 100, 350),
+      floorDbm: fc.integer({ min: -115, max: -50 }),
+      noiseDb: fc.constantFrom(0.3, 1, 2),
+      slopeDb: fc.integer({ min: -3, max: 3 }),
+      seed: fc.nat(9999),
+    });
+    fc.assert(
+      fc.property(options, (scan) => {
+        const stored = attach(scan);
+        expect(having('clear', stored).filter((channel) => channel in scan.occupied)).toEqual([]);
+        expect(having('occupied', stored).filter((channel) => !(channel in scan.occupied))).toEqual([]);
+      }),
+      { seed: 3, numRuns: Number(process.env.FUZZ_RUNS ?? 500) / 10 },
+    );
+  });
+
+  test('a scan of another band says why it cannot be attached', () => {
+    expect(() => attach({ lowKhz: 620_000, highKhz: 650_000 })).toThrow(
+      'scan.csv covers 620–650 MHz, which measures none',
+    );
+    expect(attach({ lowKhz: 900_000, highKhz: 910_000 }, {}).sources[0].note).toMatch('Not used');
+  });
+});
+
+describe('merging', () => {
+  test('occupied in any file stays occupied, at once or later', () => {
+    const files = [
+      { occupied: [20], carriersKhz: [480_000, 540_000] },
+      { occupied: [25], carriersKhz: [480_000] },
+    ];
+    for (const scan of [attach(...files), attachScan([read(files[1])], attach(files[0]))]) {
+      expectStates(scan, [20, 25]);
+      expect(carriersOf(scan)).toEqual([480_000]);
+      expect(scan.sources).toHaveLength(2);
+    }
+  });
+
+  test('a higher floor is not television, and does not hide a weak station', () => {
+    const noisy = { lowKhz: 530_000, floorDbm: -88, stepKhz: 300 };
+    const scan = attach({ highKhz: 560_000, occupied: { 26: 12 } }, noisy);
+    expectStates(scan, [26]);
+    expect(attach(workbenchScanCsv(scan)).reading.carriers).toEqual([]);
+  });
+
+  test('relative levels are set on the calibrated floor', () => {
+    const scan = attach({ highKhz: 530_000 }, relative({ lowKhz: 530_000, occupied: [30] }));
+    expectStates(scan, [30]);
+    expect(scan.reading.calibrated).toBe(false);
+    expect(scan.reading.channels.find((row) => row.channel === 30).medianDbm).toBeCloseTo(-70, 0);
+  });
+
+  test('a channel split between two files is measured', () => {
+    expectStates(attach({ highKhz: 533_000, occupied: [20] }, { lowKhz: 533_000 }), [20]);
+  });
+
+  test('a loud file that has no floor of its own stops a channel being clear', () => {
+    expectStates(attach({}, { highKhz: 475_900, occupied: [14], shaped: false }), [], except([14]));
+  });
+});
+
+describe('exports', () => {
+  const small = attach('470.000,-104.5\n470.010,-110\n470.025,-103\n');
+
+  test('are written exactly, thinned to 25 kHz by the highest level', () => {
+    expect(workbenchScanCsv(small)).toBe('470.000,-104.5\n470.025,-103.0\n');
+    expect(wsmScanCsv(small, new Date(2027, 0, 6, 9))).toBe(
+      'Receiver;micplan\nDate/Time;2027-01-06 09:00:00\nRFUnit;dBm\nFrequency Range [kHz];470000;470025;25\n' +
+        'Frequency;RF level (%);RF level\n470000;;-104.5\n470025;;-103\n',
+    );
+  });
+
+  test('read back the same', () => {
+    const scan = attach({ occupied: [20], carriersKhz: [480_000] });
+    for (const text of [workbenchScanCsv(scan), wsmScanCsv(scan, new Date())]) {
+      expect(attach(text)).toMatchObject({ reading: scan.reading, trace: scan.trace });
+    }
+  });
+
+  test('of relative levels keep their states', () => {
+    const scan = attach(relative({ occupied: [20] }));
+    expectStates(attach(workbenchScanCsv(scan)), [20]);
+    expectStates(attach(wsmScanCsv(scan, new Date())), [20]);
+    expect(read(wsmScanCsv(scan, new Date())).calibrated).toBe(false);
+  });
+});
+
+test('columns keep peaks, join points when zoomed in, and leave gaps empty', () => {
+  const points = unpackTrace(attach('470.0,-100\n470.1,-60\n470.2,-100\n480.0,-90\n480.1,-90\n').trace);
+  const level = (min, max = min) => ({ min, max });
+  expect(traceColumns(points, [469_000, 481_000], 3)).toEqual([level(-100, -60), null, level(-90)]);
+  expect(traceColumns(points, [470_025, 470_075], 1)).toEqual([level(-80)]);
+});

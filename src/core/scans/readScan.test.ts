@@ -1,0 +1,228 @@
+import fc from 'fast-check';
+import { scanCsv, scanPoints } from '../../../tests/support/scans';
+import { InputError } from '../errors';
+import { finish } from '../steps';
+import { attachScan } from './attachScan';
+import { checkScanSize, MAX_SCAN_BYTES } from './limits';
+import { readScan } from './readScan';
+import { storedScanSchema } from './storedScan';
+
+const read = (input) => finish(readScan(input, 'scan.csv'));
+const pairs = (trace) =>
+  Array.from(trace.levels, (level: number, i) => [
+    Math.round(trace.frequenciesHz[i] / 1000),
+    +level.toFixed(2),
+  ]);
+
+const POINTS = scanPoints({ highKhz: 482_000, occupied: [15] });
+const lines = (row, points = POINTS) => points.map(([khz, level], i) => `${row(khz, level, i)}\n`).join('');
+const mhz = (khz) => (khz / 1000).toFixed(3);
+const comma = (value) => String(value).replace('.', ',');
+const group = (value, mark) => String(value).replace(/\B(?=(\d{3})+$)/g, mark);
+const PLAIN = lines((khz, level) => `${mhz(khz)},${level}`);
+
+const WSM_RELATIVE =
+  'Receiver;EM 500\nRFUnit;dB;MinimumRFValue;0\n\nFrequency Range [kHz];470000;470050;25\n' +
+  'Frequency;RF level (%);RF level;Memory (%);Memory;Squelch (%);Squelch\n' +
+  '470000;0;0;;;12.5;5\n470025;50;20;;;12.5;5\n470050;2.5;1;;;12.5;5\n' +
+  '\nMarker;0\nIndex;Comment\n\nScales;3\nLevel (%);Level (units)\n25;10\n50;20\n100;40\n';
+const RTL_POWER =
+  '2026-01-01, 10:00:00, 470200000, 470400000, 100000.00, 8, -20, nan, -22\n' +
+  '2026-01-01, 10:00:00, 470000000, 470200000, 100000.00, 8, -inf, -1.#J, -25\n' +
+  '2026-01-01, 10:00:10, 470200000, 470400000, 100000.00, 8, -21, -nan(ind), -19\n' +
+  '2026-01-01, 10:00:10, 470000000, 4702';
+const RF_EXPLORER = 'RF Explorer CSV data file: v005\nStart Frequency: 470MHZ\nStep Frequency: 500KHZ\n';
+const CUMULATIVE =
+  `${RF_EXPLORER}Sweep\tDate\tTime\tMilliseconds\t470.000\t470.500\n` +
+  '0\t1/2/2026\t10:00:00\t.282\t-100\t-90.5\n1\t1/2/2026\t10:00:01\t.470\t-99\t-101\n';
+const tags = (name, values) => values.map((value) => `<${name}>${value}</${name}>`).join('\n');
+const sdb2 = (...sets) =>
+  `<?xml version="1.0"?><scan_data_source><data_sets no_data_value="-140">
+  <freq_set>${tags('f', [470000, 470025, 470050])}</freq_set>
+  ${sets.map((set) => `<data_set freq_units="KHz" ampl_units="dBm">${tags('v', set)}</data_set>`).join('')}
+  </data_sets></scan_data_source>`;
+
+function sdb3(...sweeps) {
+  const FreqRanges = [{ StartFreq: 470000, EndFreq: 470050, StepFreq: 25 }];
+  const header = JSON.stringify({
+    AmplUnits: 'dBm',
+    FreqUnits: 'KHz',
+    BitWidth: 16,
+    NoDataValue: -1400,
+    'Scale Factor': 10,
+    BinarySchema: [{ Bytes: 4 }, { Bytes: 8 }, { Curve: { FreqRanges } }, { Bytes: 2 }],
+  });
+  const body = sweeps.flatMap((levels) => [
+    Buffer.from('@Swp00000000'),
+    Buffer.from(Int16Array.from(levels).buffer).swap16(),
+    Buffer.alloc(2),
+  ]);
+  return Buffer.concat([Buffer.from(`//@ShureScan\n${header}\n@Binary:`), ...body, Buffer.from('@End')]);
+}
+
+test.each([
+  ['MHz', PLAIN],
+  ['kHz', lines((khz, level) => `${khz},${level}`)],
+  ['Hz with padding and trailing commas', lines((khz, level) => `${khz * 1000},  ${level},`)],
+  ['tabs and CRLF', PLAIN.replace(/,/g, '\t').replace(/\n/g, '\r\n')],
+  ['bare carriage returns', PLAIN.replace(/\n/g, '\r')],
+  ['spaces', lines((khz, level) => `  ${mhz(khz)}   ${level}`)],
+  ['semicolons and decimal commas', lines((khz, level) => `${comma(khz / 1000)};${comma(level)}`)],
+  ['commas for both', lines((khz, level) => `${comma(mhz(khz))},${comma(level.toFixed(1))}`)],
+  ['quotes and grouped Hz', lines((khz, level) => `"${group(khz * 1000, ',')}","${level}"`)],
+  ['Hz grouped by points', lines((khz, level) => `${group(khz * 1000, '.')};${comma(level)}`)],
+  ['kHz grouped by spaces', lines((khz, level) => `${group(khz, '\u202f')};${comma(level)}`)],
+  [
+    'scientific notation',
+    lines((khz, level) => `${(khz * 1000).toExponential(6)},${level.toExponential(4)}`),
+  ],
+  ['a Unicode minus', Buffer.from(PLAIN.replace(/-/g, '−'))],
+  ['units in the cells', lines((khz, level) => `${mhz(khz)} MHz,${level} dBm`)],
+  ['full-width digits', PLAIN.replace(/[-.\d]/g, (c) => String.fromCharCode(c.charCodeAt(0) + 0xfee0))],
+  ['UTF-16', Buffer.from(`\ufeff${PLAIN}`, 'utf16le')],
+  ['a pasted byte-order mark', `\ufeff${PLAIN}`],
+  [
+    'a sep line, a title and a footer',
+    `sep=,\n"Stage 4\nPoints,481\n\nFrequency (MHz),Level\n${PLAIN}End,\n`,
+  ],
+  [
+    'TTi lines that hold numbers',
+    `Model Type: PSA2702,\nFixed Offset: Off,-010.0dB,\nGraticule Shift: 08,\n${PLAIN}`,
+  ],
+  ['rows out of order', lines((khz, level) => `${khz},${level}`, [...POINTS].reverse())],
+  ['repeated sweeps', lines((khz, level) => `${mhz(khz)},${level - 5}`) + PLAIN],
+  ['row numbers', lines((khz, level, i) => `${i + 1},${khz},${level}`)],
+  ['level before frequency', `dBm,GHz\n${lines((khz, level) => `${level},${khz / 1e6}`)}`],
+  ['tinySA traces', lines((khz, level) => `${khz * 1000}, ${level - 9}, ${level}, 0.00`)],
+  [
+    'dBµV',
+    Buffer.from(`Frequency,Level (dBµV)\n${lines((khz, level) => `${mhz(khz)},${level + 107}`)}`, 'latin1'),
+  ],
+  ['a last row cut inside its level', `${PLAIN}482.025,-1`],
+  ['a last row cut inside its frequency', `${PLAIN}48`],
+  ['missing values', `${PLAIN}483,-inf\n484,-1.#J\n485,-140\n486,NaN\n487,\n488,#N/A\n489,#DIV/0!\n`],
+])('reads %s', (_, input) => {
+  const trace = read(input);
+  expect(pairs(trace)).toEqual(POINTS);
+  expect(trace.calibrated).toBe(true);
+});
+
+test.each([
+  ['Sennheiser WSM CSV', WSM_RELATIVE, false, 'One trace', [470000, 0, 470025, 20, 470050, 1]],
+  ['rtl_power', RTL_POWER, false, '2 sweeps', [470200, -20, 470400, -19]],
+  [
+    'hackrf_sweep',
+    '"Jun 17, 2026", 3:55 PM, 470000000, 472000000, 1000000.00, 20, -70, -60\n',
+    false,
+    'One sweep',
+    [470500, -70, 471500, -60],
+  ],
+  ['RF Explorer cumulative CSV', CUMULATIVE, true, '2 sweeps', [470000, -99, 470500, -90.5]],
+  ['RF Explorer cumulative CSV', `${RF_EXPLORER}0,-99,-90\n`, true, 'One sweep', [470000, -99, 470500, -90]],
+  [
+    'QSpectrumAnalyzer CSV',
+    'x0000,y0000,x0001,y0001\n470e6,-99,480e6,-80\n471e6,-98,,\n',
+    false,
+    '2 traces',
+    [470000, -99, 471000, -98, 480000, -80],
+  ],
+  ['Workbench .sdb2', sdb2([-99, -140, -80], [-90, -140, -85]), true, '2 traces', [470000, -90, 470050, -80]],
+  [
+    'Workbench .sdb2',
+    sdb2([-99, -98, -104]).split('04</v>')[0],
+    true,
+    'One trace',
+    [470000, -99, 470025, -98],
+  ],
+  [
+    'Workbench .sdb3',
+    sdb3([-995, -1400, -800], [-900, -1400, -850]),
+    true,
+    '2 sweeps',
+    [470000, -90, 470050, -80],
+  ],
+])('reads %s (%#)', (format, input, calibrated, note, expected) => {
+  const trace = read(input);
+  expect(trace).toMatchObject({ format, calibrated, note: expect.stringContaining(note) });
+  expect(pairs(trace).flat()).toEqual(expected);
+});
+
+test('takes unlabelled levels that cannot be dBm as relative', () => {
+  expect(read(scanCsv({ floorDbm: 5, highKhz: 480_000 })).calibrated).toBe(false);
+});
+
+test.each([
+  [`${PLAIN}500.250.000,-90\n`, 'scan.csv: Line 482: "500.250.000" is not a frequency.'],
+  ['500.250.000,-90.5\n500.275.000,-91\n', 'Line 1: "500.250.000"'],
+  [`${PLAIN}482.025,loud\n`, 'Line 482: "loud" is not a signal level'],
+  [`${PLAIN}482025,-90\n`, 'Line 482: "482025" is not in the same unit'],
+  [`${scanCsv().replace(/\n/g, '\r\n')}1.2.3,-90`, 'Line 5522:'],
+  [sdb2([-99, 'x', -80]), 'Line 6: "x"'],
+  [sdb2([-99, -80]), '2 levels for 3 frequencies'],
+  [sdb3([1, 2, 3]).toString(), 'pick it instead of pasting it'],
+  [sdb3([1, 2, 3, 4]), 'damaged'],
+  ['', 'it is empty'],
+  ['Dear all,\nthe call is at 6.', 'not a scan'],
+  ['476.350\n477.125\n501.900\n', 'not a scan'],
+  ['476,35\n477,1\n501,9\n', 'not a scan'],
+  ['Boom,476.350,-20\nLav,477.125,-30\n', 'not a scan'],
+  ['<html><body>Not found</body></html>', 'no Workbench scan data'],
+  ['470,-140\n471,-inf\n472,-140\n', 'no measured levels'],
+  ['1,'.repeat(600_000), 'over a million characters'],
+])('refuses bad input (%#)', (input, message) => {
+  expect(() => read(input)).toThrow(InputError);
+  expect(() => read(input)).toThrow(message);
+});
+
+test('refuses a file past the limit before reading any of it', () => {
+  expect(MAX_SCAN_BYTES).toBeGreaterThanOrEqual(50e6);
+  expect(() => checkScanSize(MAX_SCAN_BYTES, 'big.csv')).not.toThrow();
+  expect(() => readScan(new Uint8Array(MAX_SCAN_BYTES + 1), 'big.csv').next()).toThrow('at most 64 MB');
+});
+
+test('reports progress that rises to 1, and splits no character between pieces', () => {
+  const bytes = Buffer.from(scanCsv({ stepKhz: 5 }).replace(/-/g, '−'));
+  const progress = [...readScan(bytes, 'scan.csv')];
+  expect(progress.length).toBeGreaterThan(bytes.length / 20_000);
+  expect(progress).toEqual([...progress].sort((a, b) => a - b));
+  expect(progress.pop()).toBe(1);
+  expect(read(bytes).levels).toHaveLength(27_601);
+});
+
+test('the order of rows never matters', () => {
+  fc.assert(
+    fc.property(fc.shuffledSubarray(POINTS, { minLength: POINTS.length }), (shuffled) => {
+      expect(pairs(read(lines((khz, level) => `${khz},${level}`, shuffled)))).toEqual(POINTS);
+    }),
+    { seed: 1, numRuns: 15 },
+  );
+});
+
+test('damaged files give a storable scan or an InputError', () => {
+  const samples = [scanCsv({ highKhz: 482_000, stepKhz: 500 }), WSM_RELATIVE, RTL_POWER, CUMULATIVE];
+  const files = [...samples, sdb2([-99, -98, -80]), sdb3([-995, -900, -800])].map((file) =>
+    Buffer.from(file),
+  );
+  const token = fc.constantFrom(...', ; \n \r " - . 0 e999 9999999 < > </v> nan \t'.split(' '), ' ', '');
+  const insert = fc.oneof(
+    token.map((text) => Buffer.from(text)),
+    fc.uint8Array({ maxLength: 4 }),
+  );
+  const edits = fc.array(fc.tuple(fc.integer({ min: 0, max: 9999 }), fc.nat(12), insert), { maxLength: 6 });
+  fc.assert(
+    fc.property(fc.constantFrom(...files), edits, (file, changes) => {
+      const damaged = changes.reduce((bytes, [where, cut, added]) => {
+        const at = where % (bytes.length + 1);
+        return Buffer.concat([bytes.subarray(0, at), added, bytes.subarray(at + cut)]);
+      }, file);
+      try {
+        const trace = read(damaged);
+        expect([...trace.levels, ...trace.frequenciesHz].every(Number.isFinite)).toBe(true);
+        storedScanSchema.parse(attachScan([trace]));
+      } catch (error) {
+        if (!(error instanceof InputError)) throw error;
+      }
+    }),
+    { seed: 6, numRuns: Number(process.env.FUZZ_RUNS ?? 500) },
+  );
+});

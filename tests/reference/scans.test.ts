@@ -1,0 +1,102 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { gunzipSync } from 'node:zlib';
+import { InputError } from '@/core/errors';
+import { attachScan } from '@/core/scans/attachScan';
+import { readScan } from '@/core/scans/readScan';
+import { median } from '@/core/scans/statistics';
+import { summariseScan } from '@/core/scans/summariseScan';
+import { channelsBetween } from '@/core/spectrum/channels';
+import { finish } from '@/core/steps';
+import { readCsv, referencePath } from '../support/data';
+
+function read(name, folder = 'formats') {
+  const bytes = readFileSync(referencePath(`scans/${folder}/${name}`));
+  return finish(readScan(name.endsWith('.gz') ? gunzipSync(bytes) : bytes, 'scan'));
+}
+
+/** The figures on each sample's "Expect" line, read from the samples' own README. */
+function expected(name) {
+  const section = readFileSync(referencePath('scans/README.md'), 'utf8').split(`### formats/${name}\n`)[1];
+  const line = /- Expect: (.*)/.exec(section)[1];
+  const figure = (pattern) => Number(pattern.exec(line)?.[1]);
+  return {
+    points: figure(/(\d+) points/),
+    sweeps: figure(/(\d+) sweep/),
+    lowMHz: figure(/([\d.]+) to /),
+    highMHz: figure(/ to ([\d.]+)/),
+    peakDbm: figure(/peak (-[\d.]+)/),
+    peakMHz: figure(/(?:at|near) ([\d.]+)/),
+    median: figure(/median (-\d+\.\d+)/),
+  };
+}
+
+const having = (state, trace) =>
+  summariseScan([trace]).channels.flatMap((row) => (row.state === state ? [row.channel] : []));
+
+test.each(readdirSync(referencePath('scans/formats')))('%s gives its expected values', (name) => {
+  const trace = read(name);
+  const summary = summariseScan([trace]);
+  const want = expected(name);
+  for (const key of ['lowMHz', 'highMHz', 'peakDbm', 'peakMHz'])
+    expect(summary[key]).toBeCloseTo(want[key], 2);
+  if (want.points) {
+    expect(summary.points).toBe(want.points);
+    expect(Math.abs(median([...trace.levels]) - want.median)).toBeLessThan(0.0051);
+  }
+  if (want.sweeps) expect(trace.note).toMatch(want.sweeps === 1 ? 'One sweep' : `${want.sweeps} sweeps`);
+  expect(summary.calibrated).toBe(!/rtl_power|hackrf|qspectrum/.test(name));
+});
+
+test.each([
+  ['wwb7-ulxd-g50.sdb3', [14, ...channelsBetween(18, 24)], [15, 16, 17]],
+  ['wwb6-ulxd.sdb2', [31, 32, 34, 35, 36, 38, 39, 40, 41], [33, 37]],
+  ['wwb-import-mhz.csv', [31, 32, 34, 35, 36, 38, 39, 40, 41], [33, 37]],
+  ['tti-psa2702.csv', [], channelsBetween(14, 23)],
+  ['qspectrumanalyzer.csv.gz', [], channelsBetween(14, 51)],
+  ['wwb-ad600-khz-excerpt.csv', [], []],
+])('%s has the right channels occupied and clear', (name, occupied, clear) => {
+  const trace = read(name);
+  expect([having('occupied', trace), having('clear', trace)]).toEqual([occupied, clear]);
+});
+
+test('the .sdb3 gives the published medians', () => {
+  const { channels } = summariseScan([read('wwb7-ulxd-g50.sdb3')]);
+  const rows = readCsv(referencePath('scans/measured-channels.csv')).filter((row) => row.kind === 'spectrum');
+  expect(rows).toHaveLength(11);
+  for (const row of rows) {
+    expect(channels.find(({ channel }) => channel === Number(row.channel)).medianDbm).toBe(
+      Number(row.median_dbm),
+    );
+  }
+});
+
+test.each([0, 50])('no stretch of a real scan, raised by %i dB, calls television clear', (shiftDb) => {
+  for (const name of ['wwb7-ulxd-g50.sdb3', 'wwb6-ulxd.sdb2']) {
+    const whole = read(name);
+    const television = having('occupied', whole);
+    const rows = Array.from(whole.levels, (level, i) => `${whole.frequenciesHz[i]},${level + shiftDb}\n`);
+    const stride = Math.floor(rows.length / 16);
+    for (let from = 0; from < rows.length - stride; from += stride) {
+      for (let to = from + stride; to <= rows.length; to += stride) {
+        const clear = having('clear', finish(readScan(rows.slice(from, to).join(''), 'part')));
+        expect([name, from, to, clear.filter((channel) => television.includes(channel))]).toEqual([
+          name,
+          from,
+          to,
+          [],
+        ]);
+      }
+    }
+  }
+});
+
+test.each(['rfexplorer-cumulative.csv', 'rtl_power.csv', 'wsm-layout-converted.csv'])(
+  '%s cannot be attached',
+  (name) => {
+    expect(() => attachScan([read(name)])).toThrow('measures none of the channels');
+  },
+);
+
+test.each(readdirSync(referencePath('scans/sites')))('%s is no scan', (name) => {
+  expect(() => read(name, 'sites')).toThrow(InputError);
+});
