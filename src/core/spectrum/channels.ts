@@ -29,6 +29,11 @@ export function channelRangeKhz(channel: number): RangeKhz {
   return [low, low + CHANNEL_WIDTH_KHZ];
 }
 
+export const UHF_TV_KHZ: RangeKhz = [
+  channelRangeKhz(FIRST_UHF_CHANNEL)[0],
+  channelRangeKhz(LAST_TV_CHANNEL)[1],
+];
+
 export function channelCentreMHz(channel: number): number {
   return (channelRangeKhz(channel)[0] + CHANNEL_WIDTH_KHZ / 2) / 1000;
 }

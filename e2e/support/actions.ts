@@ -1,0 +1,35 @@
+import { expect, type Page } from '@playwright/test';
+
+/** Screens lower in the stack stay in the page, hidden, so every look-up asks for what shows. */
+export const text = (page: Page, words: string | RegExp) =>
+  page.getByText(words).filter({ visible: true }).first();
+export const byId = (page: Page, id: string) => page.getByTestId(id).filter({ visible: true }).first();
+
+export const control = (page: Page, name: string | RegExp, role = 'button') =>
+  page.getByRole(role, { name, exact: true }).filter({ visible: true }).first();
+
+export const tap = (page: Page, name: string | RegExp, role = 'button') => control(page, name, role).click();
+
+export const fill = (page: Page, label: string | RegExp, value: string) =>
+  page.getByRole('textbox', { name: label }).filter({ visible: true }).first().fill(value);
+
+/** From Scout: searches, picks the suggestion and waits for the whole advisory. Returns its path. */
+export async function scout(page: Page, query: string, suggestion: string | RegExp) {
+  await fill(page, 'Where is the job?', query);
+  await expect(text(page, 'Suggestions')).toBeVisible();
+  await text(page, suggestion).click();
+  await expect(byId(page, 'spectrum-strip')).toBeVisible();
+  return new URL(page.url()).pathname;
+}
+
+/** Taps a button and returns the file that it downloads. */
+export async function download(page: Page, name: string | RegExp) {
+  const [file] = await Promise.all([page.waitForEvent('download'), tap(page, name)]);
+  return { name: file.suggestedFilename(), path: await file.path() };
+}
+
+/** Taps a button and gives its file picker these files. */
+export async function upload(page: Page, name: string | RegExp, files) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, name)]);
+  await chooser.setFiles(files);
+}

@@ -1,0 +1,50 @@
+import { randomUUID } from 'node:crypto';
+import { expect, type Page } from '@playwright/test';
+import { diskData } from '../../src/cli/diskData';
+import { runAdvisory } from '../../src/core/advisory/runAdvisory';
+import { writeBackup } from '../../src/core/backup';
+import { gearItemFrom, loadCatalogue } from '../../src/core/gear/catalogue';
+import { gazetteerGeocoder } from '../../src/core/places/gazetteerGeocoder';
+import { finish } from '../../src/core/steps';
+import { EMPTY_SURVEY } from '../../src/core/survey/survey';
+import { text, upload } from './actions';
+
+const data = diskData('public/data');
+
+export interface Seed {
+  /** Catalogue id, and optionally nickname, quantity and kind. */
+  gear?: [id: string, nickname?: string, quantity?: number, kind?: 'mic' | 'iem'][];
+  places?: string[];
+  settings?: object;
+}
+
+export async function backupOf({ gear = [], places = [], settings = {} }: Seed) {
+  let clock = Date.now() - 86_400_000;
+  const identity = () => ({ id: randomUUID(), createdAt: new Date((clock += 1000)).toISOString() });
+  const catalogue = await loadCatalogue(data);
+  const items = gear.map(([id, nickname, quantity, kind]) => {
+    const block = catalogue.find((each) => each.id === id);
+    if (!block) throw new Error(`No gear has the id ${id}`);
+    return gearItemFrom(block, { ...identity(), nickname, quantity, kind });
+  });
+  const jobs = [];
+  for (const query of places) {
+    const [place] = await gazetteerGeocoder(data).search(query, 'US');
+    jobs.push({ advisory: await runAdvisory(data, place, identity()), survey: EMPTY_SURVEY, plan: null });
+  }
+  const content = finish(writeBackup({ settings, gear: items, jobs }, new Date().toISOString()));
+  return { content, paths: jobs.map(({ advisory }) => `/advisory/${advisory.id}`) };
+}
+
+/** Fills a fresh app by restoring a backup, as a user would. Returns each advisory's path. */
+export async function seed(page: Page, contents: Seed) {
+  const { content, paths } = await backupOf(contents);
+  await page.goto('/about');
+  await upload(page, 'Restore', {
+    name: 'backup.json',
+    mimeType: 'application/json',
+    buffer: Buffer.from(content),
+  });
+  await expect(text(page, /\d+ .* added|already here/)).toBeVisible({ timeout: 120_000 });
+  return paths;
+}

@@ -1,0 +1,28 @@
+import { defineConfig } from '@playwright/test';
+import { CHROMIUM } from './tools/chromium';
+
+const PORT = '8137';
+/** Set E2E_URL to test a server that is already running, such as the development server. */
+const baseURL = process.env.E2E_URL ?? `http://127.0.0.1:${PORT}`;
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  use: {
+    baseURL,
+    launchOptions: CHROMIUM,
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+    // Storing the offline copy takes a while, so only the tests of it allow the worker.
+    serviceWorkers: 'block',
+  },
+  projects: [
+    { name: 'phone', use: { viewport: { width: 360, height: 780 }, hasTouch: true } },
+    { name: 'tablet', use: { viewport: { width: 1024, height: 768 } } },
+  ],
+  webServer: process.env.E2E_URL ? undefined : { command: 'npm run serve:web', env: { PORT }, url: baseURL },
+});

@@ -1,0 +1,1 @@
+export { AdvisoryScreen as default } from '@/features/advisory/AdvisoryScreen';

@@ -1,0 +1,107 @@
+// A row is a stored result as the user should see it now: in their units, and overruled by what they found on site.
+import { formatLevel, type Units } from '../format';
+import type { ChannelReading } from '../scans/reading';
+import { FIRST_UHF_CHANNEL } from '../spectrum/channels';
+import type { RangeKhz } from '../spectrum/ranges';
+import type { Mark, Survey } from '../survey/survey';
+import { publicSafetyUsersOf, resultsOf } from './advisory';
+import type { Advisory, Cause, ChannelResult, Estimate, Rating } from './advisory';
+import { describeCause } from './reasons';
+import { usablePieces } from './usableSpectrum';
+
+const CLOSED: Cause['kind'][] = ['reserved', 'mobile', 'hawaii', 'publicSafety'];
+const LIMITED: Cause['kind'][] = ['guardBand', 'duplexGap'];
+
+/** What was found on site, when it counts. */
+export interface Evidence {
+  state: 'busy' | 'clear';
+  source: 'scan' | 'mark';
+}
+
+export interface ChannelRow extends ChannelResult {
+  /** The rating before anything found on site. */
+  estimatedRating: Rating;
+  /** The spectrum that gear is matched against. Empty where the national rules close the channel. */
+  usableKhz: RangeKhz[];
+  /** Restricted, or in a public-safety fringe: never suggested, whatever a scan shows. */
+  offLimits: boolean;
+  evidence: Evidence | null;
+  mark: Mark | null;
+  /** The scan's figure for the channel, in words. */
+  measurement: string | null;
+}
+
+/** True when the scan measured channels that should carry strong TV and found none: its antenna may have been off. */
+export function scanSeemsDeaf(advisory: Advisory, { scan }: Survey): boolean {
+  const strong = resultsOf(advisory, 'terrain')
+    .filter(({ rating, cause }) => rating === 'Avoid' && cause.kind === 'coChannel')
+    .map(({ channel }) => scan?.reading.channels.find((reading) => reading.channel === channel)?.state);
+  return strong.includes('clear') && !strong.includes('occupied');
+}
+
+/** Busy from either source outweighs clear from the other. */
+function evidenceOf(
+  reading: ChannelReading | undefined,
+  mark: Mark | null,
+  trustScan: boolean,
+): Evidence | null {
+  if (reading?.state === 'occupied') return { state: 'busy', source: 'scan' };
+  if (mark?.state === 'busy') return { state: 'busy', source: 'mark' };
+  if (reading?.state === 'clear' && trustScan) return { state: 'clear', source: 'scan' };
+  return mark ? { state: 'clear', source: 'mark' } : null;
+}
+
+export function describeEvidence({ state, source }: Evidence): string {
+  if (source === 'mark') return `You marked it ${state}`;
+  return `${state === 'busy' ? 'Occupied' : 'Clear'} in your scan`;
+}
+
+function describeMeasurement({ scan }: Survey, reading: ChannelReading | undefined): string | null {
+  if (!scan || !reading || reading.state === 'unmeasured' || reading.medianDbm === null) return null;
+  const { calibrated, floorDbm } = scan.reading;
+  const aboveFloor = `${formatLevel(Math.max(0, reading.medianDbm - floorDbm), 'dB')} over the floor`;
+  return `${calibrated ? formatLevel(reading.medianDbm) : aboveFloor}, ${reading.state}`;
+}
+
+/** VHF and UHF rows of one estimate, in channel order. */
+export function rowsOf(advisory: Advisory, survey: Survey, estimate: Estimate, units: Units): ChannelRow[] {
+  const trustScan = Boolean(survey.scan?.confirmed) || !scanSeemsDeaf(advisory, survey);
+  const publicSafety = publicSafetyUsersOf(advisory);
+  const underTerrain = resultsOf(advisory, 'terrain');
+  const describe = (cause: Cause): string => describeCause(cause, estimate, units);
+
+  /** What holds a channel at Caution although it was found clear. */
+  function capOf({ channel, cause, insideContourOf }: ChannelResult, index: number): string | undefined {
+    const fringe = publicSafety.find((user) => user.channel === channel);
+    if (fringe) return describe({ kind: 'publicSafetyFringe', area: fringe.area });
+    if (LIMITED.includes(cause.kind)) return describe(cause);
+    if (insideContourOf) return describe({ kind: 'contour', callsign: insideContourOf });
+    if (channel < FIRST_UHF_CHANNEL && underTerrain[index].rating === 'Avoid') {
+      return 'A strong station is expected, and the contour rule is unchecked on VHF';
+    }
+    return undefined;
+  }
+
+  return resultsOf(advisory, estimate).map((result, index) => {
+    const { channel, cause } = result;
+    const reading = survey.scan?.reading.channels.find((each) => each.channel === channel);
+    const mark = survey.marks.find((each) => each.channel === channel) ?? null;
+    const closed = CLOSED.includes(cause.kind);
+    const evidence = closed ? null : evidenceOf(reading, mark, trustScan);
+    const row: ChannelRow = {
+      ...result,
+      reason: describe(cause),
+      estimatedRating: result.rating,
+      usableKhz: usablePieces(channel).map((piece) => piece.rangeKhz),
+      offLimits: closed || publicSafety.some((user) => user.channel === channel),
+      evidence,
+      mark,
+      measurement: describeMeasurement(survey, reading),
+    };
+    if (!evidence) return row;
+    const found = describeEvidence(evidence);
+    if (evidence.state === 'busy') return { ...row, rating: 'Avoid', reason: found };
+    const cap = capOf(result, index);
+    return { ...row, rating: cap ? 'Caution' : 'Recommended', reason: cap ? `${found}. ${cap}` : found };
+  });
+}

@@ -1,0 +1,62 @@
+import type { DataSource } from '../dataSource';
+import { InputError } from '../errors';
+import { bearingDeg } from '../geo';
+import { bordersWithin } from '../outlines/borders';
+import { COUNTRY_NAMES, type Place } from '../places/place';
+import { INDOOR_LOSS_DB } from '../propagation/buildingLoss';
+import { terrainLevelsDbm } from '../propagation/terrainLevel';
+import { worstCaseDbm } from '../propagation/worstCase';
+import { findTransmitters } from '../stations/lookup';
+import { loadTerrain } from '../terrain/terrain';
+import type { Advisory, Station } from './advisory';
+import { publicSafetyUsersAt } from './localUsers';
+import { rateChannels } from './rating';
+
+export const RADIUS_KM = 160;
+
+/** Three decimals keep a stored advisory small, and a level that is on a threshold exactly on it. */
+const rounded = (value: number): number => Math.round(value * 1000) / 1000;
+
+/** Rates every channel at a US place, by every estimate. Rejects if any data file that it needs is unreadable. */
+export async function runAdvisory(
+  data: DataSource,
+  place: Place,
+  run: Pick<Advisory, 'id' | 'createdAt'>,
+): Promise<Advisory> {
+  if (place.country !== 'US') {
+    throw new InputError(`${place.label} is in ${COUNTRY_NAMES[place.country]}. Ratings cover the US only.`);
+  }
+  const [{ dataSnapshot, transmitters }, terrain, borders] = await Promise.all([
+    findTransmitters(data, place, RADIUS_KM),
+    loadTerrain(data, place, RADIUS_KM),
+    bordersWithin(data, place, RADIUS_KM),
+  ]);
+  const terrainDbm = terrainLevelsDbm(terrain, place, transmitters);
+  const stations = transmitters
+    .map((transmitter, index): Station => ({
+      ...transmitter,
+      service: transmitter.service === 'TV' ? 'TV' : 'LPTV',
+      distanceKm: rounded(transmitter.distanceKm),
+      bearingDeg: rounded(bearingDeg(place, transmitter)),
+      levelsDbm: {
+        worstCase: rounded(worstCaseDbm(transmitter.erpKw, transmitter.channel, transmitter.distanceKm)),
+        terrain: rounded(terrainDbm[index]),
+        indoors: rounded(terrainDbm[index] - INDOOR_LOSS_DB),
+      },
+    }))
+    .sort((a, b) => a.distanceKm - b.distanceKm);
+  const publicSafety = publicSafetyUsersAt(place);
+  const surroundings = { place, stations, publicSafety, nearBorder: borders.length > 0 };
+  return {
+    ...run,
+    name: place.label,
+    place,
+    dataSnapshot,
+    radiusKm: RADIUS_KM,
+    ...rateChannels(surroundings, 'worstCase'),
+    transmitters: [...stations, ...publicSafety],
+    borders,
+    terrain: rateChannels(surroundings, 'terrain'),
+    indoors: rateChannels(surroundings, 'indoors'),
+  };
+}

@@ -1,0 +1,30 @@
+import { REGION_RULES } from '../rules/regionRules';
+import { channelRangeKhz } from '../spectrum/channels';
+import { intersectRanges, toKhz, type RangeKhz } from '../spectrum/ranges';
+
+export interface UsablePiece {
+  rangeKhz: RangeKhz;
+  needsLicence: boolean;
+  power: string;
+}
+
+/** The parts of a channel that the national rules open to microphones. Local users may still close it. */
+export function usablePieces(channel: number, licensed = false): UsablePiece[] {
+  const whole = channelRangeKhz(channel);
+  return REGION_RULES.US.ranges
+    .filter(
+      (rule) =>
+        rule.status !== 'restricted' && toKhz(rule.lowMHz) < whole[1] && toKhz(rule.highMHz) > whole[0],
+    )
+    .map((rule) => ({
+      rangeKhz: intersectRanges([whole], [[toKhz(rule.lowMHz), toKhz(rule.highMHz)]])[0],
+      needsLicence: rule.status === 'licensed',
+      power: (licensed && rule.licensedPower) || (rule.power ?? ''),
+    }));
+}
+
+/** The limit in the UHF TV band, as a sentence. */
+export function powerLimitText(licensed: boolean): string {
+  const [{ power }] = usablePieces(14, licensed);
+  return `Power limit in the TV band: ${power} ${licensed ? 'with your Part 74 licence' : 'without a licence'}.`;
+}

@@ -1,0 +1,15 @@
+import * as z from 'zod';
+import { countrySchema, placeSchema } from './places/place';
+
+/** A value that is missing or damaged falls back to its safe default, alone. */
+export const settingsSchema = z.object({
+  myGearOnly: z.boolean().catch(false),
+  units: z.enum(['km', 'mi']).catch('km'),
+  lastCountry: countrySchema.catch('US'),
+  licensed: z.boolean().catch(false),
+  model: z.enum(['worstCase', 'terrain']).catch('worstCase'),
+  indoors: z.boolean().catch(false),
+  searchOnDevice: z.boolean().catch(false),
+  recentSearches: z.array(placeSchema).catch([]),
+});
+export type Settings = z.infer<typeof settingsSchema>;

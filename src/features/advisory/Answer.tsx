@@ -1,0 +1,144 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { BEST_COUNT, bestFor, rankedForAny, whyNoBest, type GearAdvice } from '@/core/advisory/gearAdvice';
+import type { Outlook } from '@/core/advisory/outlook';
+import { powerLimitText } from '@/core/advisory/usableSpectrum';
+import {
+  CONTOUR_EXCEPTIONS,
+  describeFallback,
+  headlineOf,
+  WHY_ESTIMATES_DIFFER,
+} from '@/core/advisory/wording';
+import { blockLabel } from '@/core/gear/coverage';
+import { Button } from '@/ui/Button';
+import { Column, Panel } from '@/ui/Layout';
+import { ListItem } from '@/ui/ListItem';
+import { Text } from '@/ui/Text';
+import { BestChannel, BestChips } from '../shared/BestChannel';
+import { NoteLink } from '../shared/NoteLink';
+
+/** With more groups than this, only the first starts open. */
+const MAX_OPEN_GROUPS = 2;
+
+/** Items of one block get the same advice, so they share a card. */
+function groupAlike(advice: GearAdvice[]): GearAdvice[][] {
+  const groups = new Map<string, GearAdvice[]>();
+  for (const each of advice) {
+    const { block } = each.item;
+    const key = `${blockLabel(block)} ${block.rangesKhz.join()} ${each.barred} ${bestFor(each)
+      .map((best) => best.channel)
+      .join()}`;
+    groups.set(key, [...(groups.get(key) ?? []), each]);
+  }
+  return [...groups.values()];
+}
+
+function Alternatives({ advice }: { advice: GearAdvice }): ReactElement | null {
+  const { ranked, rankedVhf, fallbacks, legalStatus } = advice;
+  const isFull = headlineOf(ranked).isFull;
+  const lines = [
+    ...(ranked.length > 0 ? rankedVhf.slice(0, 1) : []).map((best) => `VHF ${best.channel}: ${best.verdict}`),
+    ...(legalStatus ? [] : fallbacks.map(describeFallback)),
+  ];
+  if (lines.length === 0 && (!isFull || ranked.length === 0)) return null;
+  return (
+    <Column gap="xs">
+      <Text variant="overline" color="muted">
+        What else it can legally tune
+      </Text>
+      <Text variant="small">{lines.join('\n') || 'Nothing: it tunes only the UHF TV band.'}</Text>
+    </Column>
+  );
+}
+
+function GearGroup({ group, startsOpen }: { group: GearAdvice[]; startsOpen: boolean }): ReactElement {
+  const [open, setOpen] = useState(startsOpen);
+  const [advice] = group;
+  const best = bestFor(advice);
+  const title = group.map(({ item }) => item.nickname).join(', ');
+  const label = blockLabel(advice.item.block);
+  const heading = title === label ? title : `${title} · ${label}`;
+  if (best.length === 0) {
+    return (
+      <ListItem title={heading} detail={whyNoBest(advice)}>
+        {advice.barred && (
+          <Button
+            kind="plain"
+            label="Edit in Gear"
+            onPress={() => router.navigate(`/gear/${advice.item.id}`)}
+          />
+        )}
+        <Alternatives advice={advice} />
+      </ListItem>
+    );
+  }
+  return (
+    <Column gap="none">
+      <ListItem title={heading} expanded={open} onPress={() => setOpen(!open)}>
+        {!open && <BestChips ranked={best} />}
+      </ListItem>
+      {open && (
+        <Column gap="md" style={{ paddingBottom: 12 }}>
+          {best.map((each) => (
+            <BestChannel key={each.channel} best={each} />
+          ))}
+          {advice.legalStatus && <Text variant="small">{advice.legalStatus}</Text>}
+          <Alternatives advice={advice} />
+        </Column>
+      )}
+    </Column>
+  );
+}
+
+/** The first thing a mixer needs: where to tune, and how good that is. */
+export function Answer({ outlook, advice }: { outlook: Outlook; advice: GearAdvice[] }): ReactElement {
+  const tunesUhf = advice.some(({ barred, legalStatus }) => !barred && !legalStatus);
+  const here = headlineOf(outlook.ranked);
+  const forGear = tunesUhf ? headlineOf(rankedForAny(advice, outlook)) : here;
+  const gearIsShutOut = forGear.isFull && !here.isFull;
+  const groups = groupAlike(advice);
+  return (
+    <Panel gap="md" testID="answer">
+      <Column gap="xs">
+        <Text variant="overline" color="muted">
+          {tunesUhf ? 'Best channels for your gear' : 'Best channels'}
+        </Text>
+        <Text variant="title" level={2}>
+          {gearIsShutOut ? 'Your bands are full here' : forGear.title}
+        </Text>
+        <Text variant="small" color="muted">
+          {gearIsShutOut ? `${forGear.detail} Another band has room.` : forGear.detail}
+        </Text>
+      </Column>
+      {!tunesUhf &&
+        outlook.ranked.slice(0, BEST_COUNT).map((best) => <BestChannel key={best.channel} best={best} />)}
+      {groups.length > 0 && (
+        <Column gap="none">
+          {groups.map((group, index) => (
+            <GearGroup
+              key={group[0].item.id}
+              group={group}
+              startsOpen={index === 0 || groups.length <= MAX_OPEN_GROUPS}
+            />
+          ))}
+        </Column>
+      )}
+      {forGear.isFull && (
+        <Column gap="none">
+          <Text variant="small">{CONTOUR_EXCEPTIONS}</Text>
+          <NoteLink note="contours" label="Working where UHF is full" />
+          <Button
+            kind="plain"
+            role="link"
+            icon="columns"
+            label="Other legal US bands"
+            onPress={() => router.navigate('/rules/US')}
+          />
+        </Column>
+      )}
+      <Text variant="small" color="muted">
+        {`${WHY_ESTIMATES_DIFFER} ${powerLimitText(outlook.viewpoint.licensed)}`}
+      </Text>
+    </Panel>
+  );
+}

@@ -1,0 +1,30 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { GearAdvice } from '@/core/advisory/gearAdvice';
+import type { Outlook } from '@/core/advisory/outlook';
+import { Segmented } from '@/ui/Segmented';
+import { SPACE, useColors } from '@/ui/theme';
+import { MapPane } from '../map/MapPane';
+import { BlockSummary } from './BlockSummary';
+
+const PANES = [
+  { value: 'blocks', label: 'Block summary' },
+  { value: 'map', label: 'Map' },
+];
+
+export function SidePane({ outlook, advice }: { outlook: Outlook; advice: GearAdvice[] }): ReactElement {
+  const [pane, setPane] = useState(advice.length > 0 ? 'blocks' : 'map');
+  return (
+    <View style={[styles.pane, { borderColor: useColors().rule }]}>
+      <View style={styles.chooser}>
+        <Segmented label="Right pane" options={PANES} value={pane} onChange={setPane} />
+      </View>
+      {pane === 'map' ? <MapPane outlook={outlook} /> : <BlockSummary outlook={outlook} advice={advice} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { flex: 1, borderLeftWidth: 1 },
+  chooser: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.md },
+});

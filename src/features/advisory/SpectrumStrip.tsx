@@ -1,0 +1,155 @@
+import { useState, type ReactElement } from 'react';
+import { Pressable, ScrollView, StyleSheet, View, type DimensionValue } from 'react-native';
+import { basisOf, type Outlook } from '@/core/advisory/outlook';
+import type { ChannelRow } from '@/core/advisory/rows';
+import { LAST_TV_CHANNEL, UHF_TV_KHZ } from '@/core/spectrum/channels';
+import { intersectRanges } from '@/core/spectrum/ranges';
+import { Button } from '@/ui/Button';
+import { RatingShape } from '@/ui/Chip';
+import { Column, Row, Section } from '@/ui/Layout';
+import { Text } from '@/ui/Text';
+import { SPACE, useColors } from '@/ui/theme';
+import { ScanTrace } from '../site/ScanTrace';
+import type { NamedBlock } from './gearBlocks';
+
+const HEIGHT = 88;
+const FLOOR_DBM = -115;
+const CEILING_DBM = -20;
+const MIN_BAR_HEIGHT = 3;
+const ZOOM_STEP = 3;
+const MAX_ZOOM = 9;
+const MAX_BRACKETS = 8;
+
+const percent = (widthKhz: number): DimensionValue =>
+  `${(100 * widthKhz) / (UHF_TV_KHZ[1] - UHF_TV_KHZ[0])}%`;
+
+function Bar({
+  row,
+  faint,
+  onPress,
+}: {
+  row: ChannelRow;
+  faint: boolean;
+  onPress: () => void;
+}): ReactElement {
+  const colors = useColors();
+  const share = Math.min(1, ((row.levelDbm ?? FLOOR_DBM) - FLOOR_DBM) / (CEILING_DBM - FLOOR_DBM));
+  const height = Math.max(MIN_BAR_HEIGHT, share * HEIGHT);
+  return (
+    <Pressable
+      role="button"
+      aria-label={`Go to channel ${row.channel}, ${row.rating}`}
+      onPress={onPress}
+      style={({ pressed }) => [styles.bar, pressed && { backgroundColor: colors.pressed }]}
+    >
+      <View style={[styles.well, row.offLimits && [styles.offLimits, { borderColor: colors[row.rating] }]]}>
+        <View style={{ height, backgroundColor: colors[row.rating], opacity: faint ? 0.35 : 0.85 }} />
+      </View>
+      <RatingShape rating={row.rating} />
+      <Text variant="label" color="muted" maxFontSizeMultiplier={1} style={styles.number}>
+        {row.channel}
+      </Text>
+    </Pressable>
+  );
+}
+
+function Bracket({ label, block }: Omit<NamedBlock, 'key'>): ReactElement {
+  const { accent } = useColors();
+  const spans = intersectRanges(block.rangesKhz, [UHF_TV_KHZ]);
+  const [before, after] = [spans[0][0] - UHF_TV_KHZ[0], UHF_TV_KHZ[1] - spans[spans.length - 1][1]];
+  return (
+    <View>
+      <View style={styles.bracketLine}>
+        {spans.map(([low, high]) => (
+          <View
+            key={low}
+            style={[
+              styles.bracket,
+              { borderColor: accent, left: percent(low - UHF_TV_KHZ[0]), width: percent(high - low) },
+            ]}
+          />
+        ))}
+      </View>
+      <Text
+        variant="label"
+        color="accent"
+        style={
+          before <= after
+            ? { marginLeft: percent(before) }
+            : { marginRight: percent(after), textAlign: 'right' }
+        }
+      >
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+interface Props {
+  outlook: Outlook;
+  blocks: NamedBlock[];
+  onPick: (channel: number) => void;
+}
+
+/** A bar for each TV channel, as tall as its level, with the scan over it and the user's blocks beneath. */
+export function SpectrumStrip({ outlook, blocks, onPick }: Props): ReactElement {
+  const [zoom, setZoom] = useState(1);
+  const { scan } = outlook.survey;
+  const rows = outlook.rows.filter(({ channel }) => channel <= LAST_TV_CHANNEL);
+  const inBand = blocks.filter(({ block }) => intersectRanges(block.rangesKhz, [UHF_TV_KHZ]).length > 0);
+  const legend = [
+    `470–608 MHz, ${basisOf(outlook)}. Taller is stronger.`,
+    rows.some((row) => row.offLimits) && 'A dashed bar belongs to other radio users.',
+    scan && 'The line is your scan, on its own scale.',
+    inBand.length > MAX_BRACKETS &&
+      `${inBand.length - MAX_BRACKETS} more of your blocks are in the list below.`,
+  ];
+  const zoomButtons = (
+    <Row gap="lg">
+      {zoom > 1 && (
+        <Button kind="plain" icon="minus" label="Zoom out" onPress={() => setZoom(zoom / ZOOM_STEP)} />
+      )}
+      <Button
+        kind="plain"
+        icon="plus"
+        label="Zoom in"
+        disabled={zoom === MAX_ZOOM}
+        onPress={() => setZoom(zoom * ZOOM_STEP)}
+      />
+    </Row>
+  );
+  return (
+    <Section title="Spectrum" aside={zoomButtons} testID="spectrum-strip">
+      <ScrollView horizontal scrollEnabled={zoom > 1} contentContainerStyle={{ width: `${zoom * 100}%` }}>
+        <Column grow gap="xs">
+          <Row gap="none">
+            {rows.map((row) => (
+              <Bar key={row.channel} row={row} faint={scan !== null} onPress={() => onPick(row.channel)} />
+            ))}
+            {scan && (
+              <View style={styles.trace}>
+                <ScanTrace scan={scan} rangeKhz={UHF_TV_KHZ} zoom={zoom} />
+              </View>
+            )}
+          </Row>
+          {inBand.slice(0, MAX_BRACKETS).map(({ key, ...named }) => (
+            <Bracket key={key} {...named} />
+          ))}
+        </Column>
+      </ScrollView>
+      <Text variant="small" color="muted">
+        {legend.filter(Boolean).join(' ')}
+      </Text>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flex: 1, alignItems: 'center', gap: SPACE.xs },
+  well: { height: HEIGHT, alignSelf: 'stretch', marginHorizontal: 1, justifyContent: 'flex-end' },
+  offLimits: { borderWidth: 1, borderStyle: 'dashed' },
+  number: { fontSize: 11, lineHeight: 14, letterSpacing: -0.4 },
+  trace: { position: 'absolute', top: 0, left: 0, right: 0, height: HEIGHT, pointerEvents: 'none' },
+  bracketLine: { height: 6 },
+  bracket: { position: 'absolute', height: 6, borderWidth: 2, borderTopWidth: 0 },
+});

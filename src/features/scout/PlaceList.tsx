@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { formatCoordinates } from '@/core/format';
+import type { Place } from '@/core/places/place';
+import type { IconName } from '@/ui/Icon';
+import { ListItem } from '@/ui/ListItem';
+
+const KIND_NAMES: Record<Place['kind'], string> = {
+  city: 'Town centre',
+  zip: 'ZIP code',
+  airport: 'Airport',
+  venue: 'Venue',
+  coordinates: 'Coordinates',
+};
+
+interface Props {
+  places: Place[];
+  icon: IconName;
+  onPick: (place: Place) => void;
+}
+
+export function PlaceList({ places, icon, onPick }: Props): ReactElement[] {
+  return places.map((place) => (
+    <ListItem
+      key={place.id}
+      icon={icon}
+      title={place.label}
+      detail={place.note ?? `${KIND_NAMES[place.kind]} · ${formatCoordinates(place)}`}
+      onPress={() => onPick(place)}
+    />
+  ));
+}

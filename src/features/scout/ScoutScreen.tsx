@@ -1,0 +1,159 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import { COUNTRIES, COUNTRY_NAMES, type Country, type Place } from '@/core/places/place';
+import { useIsOffline } from '@/services/network';
+import { Button } from '@/ui/Button';
+import { Dialog } from '@/ui/Dialog';
+import { Field } from '@/ui/Field';
+import { Column, Section } from '@/ui/Layout';
+import { Notice } from '@/ui/Notice';
+import { Screen } from '@/ui/Screen';
+import { Segmented } from '@/ui/Segmented';
+import { EmptyState, LoadingState } from '@/ui/States';
+import { Text } from '@/ui/Text';
+import { useGear } from '../shared/useGear';
+import { useRunAdvisory } from '../shared/useRunAdvisory';
+import { useChangeSettings, useSettings } from '../shared/useSettings';
+import { PlaceList } from './PlaceList';
+import { useSuggestions } from './useSuggestions';
+
+const MAX_RECENT = 8;
+const COUNTRY_OPTIONS = COUNTRIES.map((country) => ({ value: country, label: country }));
+
+export function ScoutScreen(): ReactElement {
+  const { lastCountry, recentSearches, searchOnDevice } = useSettings();
+  const changeSettings = useChangeSettings();
+  const isOffline = useIsOffline();
+  const canSearch = !isOffline || searchOnDevice;
+  const [text, setText] = useState('');
+  const [foreign, setForeign] = useState<Place | null>(null);
+  const suggestions = useSuggestions(text, canSearch);
+  const run = useRunAdvisory(({ place }) => {
+    const others = recentSearches.filter(({ id }) => id !== place.id);
+    changeSettings({ recentSearches: [place, ...others].slice(0, MAX_RECENT) });
+    setText('');
+  });
+
+  function chooseCountry(country: Country): void {
+    setForeign(null);
+    changeSettings({ lastCountry: country });
+    if (country !== 'US') router.navigate(`/rules/${country}`);
+  }
+
+  function pick(place: Place): void {
+    Keyboard.dismiss();
+    if (place.country === 'US') run.start({ place });
+    else setForeign(place);
+  }
+
+  function type(typed: string): void {
+    if (run.isError) run.reset();
+    // Only US places are searched, so typing goes back to that country without a tap.
+    if (lastCountry !== 'US') changeSettings({ lastCountry: 'US' });
+    setText(typed);
+  }
+
+  function results(): ReactElement | null {
+    if (run.isPending) return <LoadingState label={`Rating channels at ${run.variables.place.label}…`} />;
+    if (run.isError) {
+      return (
+        <Notice
+          kind="warning"
+          title={`Couldn’t rate ${run.variables.place.label}`}
+          message={run.error.message}
+        >
+          <Button label="Retry" icon="refresh" onPress={() => run.start(run.variables)} />
+        </Notice>
+      );
+    }
+    if (suggestions.problem) {
+      return (
+        <Notice kind="warning" message={suggestions.problem}>
+          <Button kind="plain" label="Retry" icon="refresh" onPress={suggestions.searchNow} />
+        </Notice>
+      );
+    }
+    if (suggestions.places) {
+      return (
+        <Section title="Suggestions" gap="none">
+          <PlaceList places={suggestions.places} icon="pin" onPick={pick} />
+        </Section>
+      );
+    }
+    if (!canSearch) return null;
+    if (recentSearches.length === 0) return <FirstSearch />;
+    const clear = (
+      <Button kind="plain" label="Clear" onPress={() => changeSettings({ recentSearches: [] })} />
+    );
+    return (
+      <Section title="Recent searches" gap="none" aside={clear}>
+        <PlaceList places={recentSearches} icon="clock" onPick={pick} />
+      </Section>
+    );
+  }
+
+  return (
+    <Screen title="Scout">
+      <Column gap="md">
+        <Segmented label="Country" options={COUNTRY_OPTIONS} value={lastCountry} onChange={chooseCountry} />
+        <Field
+          label="Where is the job?"
+          icon="search"
+          placeholder="US city, venue, ZIP or address"
+          value={text}
+          onChangeText={type}
+          onSubmitEditing={suggestions.searchNow}
+          readOnly={!canSearch}
+          enterKeyHint="search"
+          autoCapitalize="none"
+          autoComplete="off"
+          clearButtonMode="while-editing"
+        />
+        {isOffline && (
+          <Notice message="No connection — saved advisories are in Saved">
+            {!searchOnDevice && (
+              <Button
+                kind="primary"
+                label="Search on this device"
+                onPress={() => changeSettings({ searchOnDevice: true })}
+              />
+            )}
+          </Notice>
+        )}
+        {lastCountry !== 'US' && (
+          <Notice
+            message={`${COUNTRY_NAMES[lastCountry]} has band rules only. Channel ratings cover the US.`}
+          >
+            <Button
+              kind="plain"
+              icon="book"
+              label="Open Region Rules"
+              onPress={() => chooseCountry(lastCountry)}
+            />
+          </Notice>
+        )}
+      </Column>
+      {results()}
+      {foreign && (
+        <Dialog title={`Switch to ${COUNTRY_NAMES[foreign.country]}?`} onClose={() => setForeign(null)}>
+          <Text>{`${foreign.label} is outside the US, so it gets no channel ratings. You can check your gear against its band rules.`}</Text>
+          <Button kind="primary" label="Switch country" onPress={() => chooseCountry(foreign.country)} />
+        </Dialog>
+      )}
+    </Screen>
+  );
+}
+
+function FirstSearch(): ReactElement {
+  const hasGear = useGear().items.length > 0;
+  return (
+    <EmptyState
+      icon="scan"
+      title="Where can I tune here?"
+      message="Type a city, venue, ZIP or airport code, or paste coordinates, a map link or the address on your call sheet."
+    >
+      {!hasGear && <Button label="Add your gear" icon="plus" onPress={() => router.navigate('/gear/new')} />}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,80 @@
+import { QueryClientProvider, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useState, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { claimDatabase } from '@/services/databaseAccess';
+import { openStore } from '@/storage/store';
+import { Screen } from '@/ui/Screen';
+import { EmptyState, ErrorState } from '@/ui/States';
+import { FONTS, useColors } from '@/ui/theme';
+import { ToastHost } from '@/ui/toast';
+import { createQueryClient } from '../shared/query';
+import { gearQuery } from '../shared/useGear';
+import { settingsQuery } from '../shared/useSettings';
+import { StoreContext } from '../shared/useStore';
+import { APP_NAME } from './appName';
+import { CrashScreen } from './Fallbacks';
+
+const FONT_FILES = {
+  [FONTS.regular]: require('@expo-google-fonts/barlow/400Regular/Barlow_400Regular.ttf'),
+  [FONTS.medium]: require('@expo-google-fonts/barlow/500Medium/Barlow_500Medium.ttf'),
+  [FONTS.bold]: require('@expo-google-fonts/barlow/700Bold/Barlow_700Bold.ttf'),
+};
+
+function OpenedApp(): ReactElement | null {
+  const client = useQueryClient();
+  const { ground } = useColors();
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  const [waiting, setWaiting] = useState(false);
+  const opening = useQuery({
+    queryKey: ['store'],
+    gcTime: Infinity,
+    queryFn: async () => {
+      await claimDatabase(() => setWaiting(true));
+      const store = await openStore();
+      await Promise.all([client.fetchQuery(settingsQuery(store)), client.fetchQuery(gearQuery(store))]);
+      return store;
+    },
+  });
+
+  if (!fontsLoaded && !fontError) return null;
+  if (opening.data) {
+    return (
+      <StoreContext value={opening.data}>
+        <Stack
+          unstable_screenErrorBoundary={CrashScreen}
+          screenOptions={{ headerShown: false, title: APP_NAME, contentStyle: { backgroundColor: ground } }}
+        />
+      </StoreContext>
+    );
+  }
+  if (!opening.error && !waiting) return null;
+  return (
+    <Screen title={APP_NAME}>
+      {opening.error ? (
+        <ErrorState title="Your saved data didn’t open" error={opening.error} onRetry={opening.refetch} />
+      ) : (
+        <EmptyState
+          icon="columns"
+          title="Open in another tab"
+          message="Your saved data can be open in one tab at a time. Close the other tab, and this one carries on by itself."
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function AppShell(): ReactElement {
+  const [client] = useState(createQueryClient);
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: useColors().ground }}>
+      <QueryClientProvider client={client}>
+        <OpenedApp />
+      </QueryClientProvider>
+      <ToastHost />
+      <StatusBar style="auto" />
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,4 @@
+/** A sentence on whether the app works with no connection, or null where it always does. */
+export function useOfflineStatus(): string | null {
+  return null;
+}

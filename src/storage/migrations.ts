@@ -1,0 +1,15 @@
+/** Entry n takes the schema from version n to n + 1. Released entries never change: add a new one. */
+export const MIGRATIONS = [
+  // The large JSON columns come last, so that listing advisories never reads their pages.
+  `CREATE TABLE advisories (
+     id TEXT PRIMARY KEY NOT NULL,
+     name TEXT NOT NULL,
+     created_at TEXT NOT NULL,
+     summary TEXT NOT NULL,
+     plan TEXT,
+     survey TEXT NOT NULL,
+     advisory TEXT NOT NULL
+   );
+   CREATE TABLE gear_items (id TEXT PRIMARY KEY NOT NULL, created_at TEXT NOT NULL, item TEXT NOT NULL);
+   CREATE TABLE settings (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL);`,
+];

@@ -1,0 +1,64 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from './Button';
+import { Row } from './Layout';
+import { Text } from './Text';
+import { RADIUS, SPACE, useColors, useIsWide } from './theme';
+import { ToastHost } from './toast';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  closeLabel?: string;
+  children: ReactNode;
+}
+
+/** A sheet on phones and a centred box on tablets, open while rendered. A stray tap outside does not close it. */
+export function Dialog({ title, onClose, closeLabel = 'Cancel', children }: Props): ReactElement {
+  const { scrim, ground, rule } = useColors();
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.scrim,
+          { backgroundColor: scrim, paddingTop: insets.top + SPACE.xl },
+          isWide && styles.centred,
+        ]}
+      >
+        <View
+          style={[styles.box, { backgroundColor: ground, borderColor: rule, paddingBottom: insets.bottom }]}
+        >
+          <Row style={styles.header}>
+            <Text grow variant="heading" level={2}>
+              {title}
+            </Text>
+            <Button kind="plain" label={closeLabel} onPress={onClose} />
+          </Row>
+          <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+      {/* A modal covers the app's own host, and errors must still show. */}
+      <ToastHost />
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
+  centred: { justifyContent: 'center' },
+  box: { width: '100%', maxWidth: 520, flexShrink: 1, borderWidth: 1, borderRadius: RADIUS },
+  header: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm },
+  content: { padding: SPACE.lg, paddingTop: SPACE.sm, gap: SPACE.md },
+});

@@ -1,0 +1,53 @@
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { TOUCH_SIZE } from './theme';
+import { notifyError } from './toast';
+
+/** When it returns a promise, further taps are ignored until that settles, and a failure is shown. */
+export type Action = () => unknown;
+
+export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style' | 'children'> {
+  onPress: Action;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** The base of every control: thumb-sized, shows that it is pressed, and is safe to tap twice. */
+export function Touchable({
+  onPress,
+  style,
+  disabled,
+  role = 'button',
+  ...rest
+}: TouchableProps): ReactElement {
+  const running = useRef(false);
+  const [busy, setBusy] = useState(false);
+
+  function press(): void {
+    if (running.current) return;
+    const result = onPress();
+    if (!(result instanceof Promise)) return;
+    running.current = true;
+    setBusy(true);
+    result.catch(notifyError).finally(() => {
+      running.current = false;
+      setBusy(false);
+    });
+  }
+
+  return (
+    <Pressable
+      role={role}
+      aria-busy={busy || undefined}
+      disabled={disabled}
+      onPress={press}
+      style={({ pressed }) => [styles.target, style, (pressed || busy || disabled) && styles.dimmed]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH_SIZE },
+  dimmed: { opacity: 0.5 },
+});

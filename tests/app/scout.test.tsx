@@ -1,0 +1,80 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { geocoder } from '@/services/geocoder';
+import { bundledFiles } from '@generated/bundledFiles';
+import { openApp, scout, tap, type } from './support/app';
+import { device } from './support/device';
+import { disk } from './support/sqlite';
+
+const saved = () => disk.rows('SELECT name FROM advisories').map(({ name }) => name);
+const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+afterEach(() => jest.restoreAllMocks());
+
+test('suggestions wait for three characters and a pause of 300 ms', async () => {
+  const search = jest.spyOn(geocoder, 'search');
+  await openApp();
+  await type('Where is the job?', 'At');
+  await wait(1000);
+  await type('Where is the job?', 'Atl');
+  await wait(299);
+  expect(search).not.toHaveBeenCalled();
+  await wait(1);
+  expect(search.mock.calls).toEqual([['Atl', 'US']]);
+});
+
+test('a run is saved and becomes a recent search, after a restart too', async () => {
+  await openApp();
+  await scout('Atlanta', 'Atlanta, GA');
+  await openApp();
+  expect(await screen.findByText('Recent searches')).toBeTruthy();
+  expect(screen.getByText('Atlanta, GA')).toBeTruthy();
+  expect(saved()).toEqual(['Atlanta, GA']);
+});
+
+test('a double tap on a suggestion saves one advisory', async () => {
+  await openApp();
+  await type('Where is the job?', 'Boise');
+  const suggestion = await screen.findByText('Boise, ID');
+  await act(async () => [1, 2].forEach(() => fireEvent.press(suggestion)));
+  await screen.findByText('My gear only');
+  expect(saved()).toEqual(['Boise, ID']);
+});
+
+test('a foreign place prompts to switch country and gets no ratings', async () => {
+  await openApp();
+  await type('Where is the job?', 'Toronto');
+  fireEvent.press(await screen.findByText('Toronto, ON, Canada'));
+  await tap('Switch country');
+  expect(screen).toHavePathname('/rules/CA');
+  expect(saved()).toEqual([]);
+});
+
+test.each([
+  ['missing', () => Promise.reject(new Error('No such file')), /missing or damaged/],
+  ['invalid', async () => ({ not: 'a tile' }), /missing or damaged/],
+  ['silent for 15 s', () => new Promise(() => {}), /no answer in 15 s/],
+])('a tile that is %s gives an error with Retry and saves nothing', async (_, serve, message) => {
+  device.data = async (name) => (name === 'stations/33_-85' ? serve() : bundledFiles[name]());
+  await openApp();
+  await type('Where is the job?', 'Atlanta');
+  fireEvent.press(await screen.findByText('Atlanta, GA'));
+  await wait(15_000);
+  expect(await screen.findByText(message, {}, { timeout: 20_000 })).toBeTruthy();
+  expect(saved()).toEqual([]);
+
+  device.data = undefined;
+  await tap('Retry');
+  await screen.findByText('My gear only');
+  expect(saved()).toEqual(['Atlanta, GA']);
+});
+
+test('offline, "Search on this device" is remembered and the message stays', async () => {
+  device.online = false;
+  await openApp();
+  await tap('Search on this device');
+  await wait(10);
+  await openApp();
+  expect(screen.getByText('No connection — saved advisories are in Saved')).toBeTruthy();
+  await scout('Nashville', 'Nashville, TN');
+  expect(saved()).toEqual(['Nashville, TN']);
+});

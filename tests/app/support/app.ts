@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto';
+import { configure, fireEvent, screen } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import { runAdvisory } from '@/core/advisory/runAdvisory';
+import { gearItemFrom, loadCatalogue } from '@/core/gear/catalogue';
+import { gazetteerGeocoder } from '@/core/places/gazetteerGeocoder';
+import { EMPTY_SURVEY } from '@/core/survey/survey';
+import { bundledData } from '@/services/bundledData';
+import { writeGear } from '@/storage/gear';
+import { writeJob } from '@/storage/jobs';
+import { writeSettings } from '@/storage/settings';
+import { openStore } from '@/storage/store';
+
+configure({ asyncUtilTimeout: 5000 });
+
+/** Starts the app on its real routes. Call it again to restart on the same database. */
+export async function openApp(url = '/') {
+  if (!screen.isDetached) screen.unmount();
+  renderRouter('./src/app', { initialUrl: url });
+  await screen.findAllByRole('heading');
+}
+
+export async function tap(name: string | RegExp, role = 'button') {
+  fireEvent.press((await screen.findAllByRole(role, { name }))[0]);
+}
+
+export async function type(label: string | RegExp, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** From Scout: searches, picks the suggestion, and waits for the advisory. */
+export async function scout(text: string, suggestion: string) {
+  await type('Where is the job?', text);
+  fireEvent.press(await screen.findByText(suggestion));
+  await screen.findByText('My gear only');
+}
+
+const write = async (work) => (await openStore()).write(work);
+const identity = () => ({ id: randomUUID(), createdAt: new Date().toISOString() });
+
+// The rest put things in the database before the app starts.
+
+export async function seedGear(catalogId: string, fields = {}) {
+  const block = (await loadCatalogue(bundledData)).find(({ id }) => id === catalogId);
+  const item = { ...gearItemFrom(block, identity()), ...fields };
+  await write((db) => writeGear(db, item));
+  return item;
+}
+
+export async function seedJob(text: string, { survey = EMPTY_SURVEY, plan = null, ...fields } = {}) {
+  const [place] = await gazetteerGeocoder(bundledData).search(text, 'US');
+  const advisory = { ...(await runAdvisory(bundledData, place, identity())), ...fields };
+  await write((db) => writeJob(db, { advisory, survey, plan }));
+  return advisory;
+}
+
+export const seedSettings = (changes) => write((db) => writeSettings(db, changes));
