@@ -1,0 +1,56 @@
+import { readFileSync, statSync } from 'node:fs';
+import { InvalidArgumentError, Option, type Command } from 'commander';
+import { InputError } from '@/core/errors';
+import type { SpacingProfile } from '@/core/gear/gearItem';
+
+const MAX_FILE_BYTES = 1_000_000;
+const PROFILE_NAMES = { mic: 'analogueMic', iem: 'analogueIem', digital: 'digital' } as const;
+
+export interface ProfileOptions {
+  profile: keyof typeof PROFILE_NAMES;
+  spacing?: number;
+  im3Two?: number;
+  im3Three?: number;
+  im5Two?: number;
+}
+
+function wholeKhz(text: string): number {
+  if (!/^\d+$/.test(text)) throw new InvalidArgumentError('Use whole kHz, such as 350.');
+  return Number(text);
+}
+
+/** Adds the flags that set the profile of `carriers`. */
+export function addProfileOptions(command: Command, carriers: string): Command {
+  return command
+    .addOption(
+      new Option('--profile <name>', `the profile of ${carriers}`)
+        .choices(Object.keys(PROFILE_NAMES))
+        .default('mic'),
+    )
+    .option('--spacing <kHz>', 'their distance from other carriers', wholeKhz)
+    .option('--im3-two <kHz>', 'their margin from 2A-B products (0: not checked)', wholeKhz)
+    .option('--im3-three <kHz>', 'their margin from A+B-C products', wholeKhz)
+    .option('--im5-two <kHz>', 'their margin from 3A-2B products', wholeKhz);
+}
+
+export async function profileFrom(options: ProfileOptions): Promise<SpacingProfile> {
+  const { DEFAULT_PROFILES } = await import('@/core/gear/defaultProfiles');
+  const { spacingProfileSchema } = await import('@/core/gear/gearItem');
+  const base = DEFAULT_PROFILES[PROFILE_NAMES[options.profile]];
+  const { data, error } = spacingProfileSchema.safeParse({
+    spacingKhz: options.spacing ?? base.spacingKhz,
+    im3TwoKhz: options.im3Two ?? base.im3TwoKhz,
+    im3ThreeKhz: options.im3Three ?? base.im3ThreeKhz,
+    im5TwoKhz: options.im5Two ?? base.im5TwoKhz,
+  });
+  if (error) throw new InputError(`${String(error.issues[0].path[0])}: ${error.issues[0].message}`);
+  return data;
+}
+
+export async function readTextFile(path: string): Promise<string> {
+  const stats = statSync(path, { throwIfNoEntry: false });
+  if (!stats || stats.isDirectory()) throw new InputError(`There is no file ${path}.`);
+  if (stats.size > MAX_FILE_BYTES) throw new InputError(`${path} is too large. The limit is 1 MB.`);
+  const { legacyHookDecode } = await import('@exodus/bytes/encoding-lite.js');
+  return legacyHookDecode(readFileSync(path));
+}
