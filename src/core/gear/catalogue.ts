@@ -104,6 +104,13 @@ export function gearItemFrom(block: CatalogBlock, fields: ItemFields): GearItem 
   };
 }
 
+/** The label, or `label (2)` and so on when that is taken. */
+export function unusedNickname(label: string, taken: readonly string[]): string {
+  let nickname = label;
+  for (let repeat = 2; taken.includes(nickname); repeat++) nickname = `${label} (${repeat})`;
+  return nickname;
+}
+
 function unknownIdError(catalogue: readonly CatalogBlock[], id: string): InputError {
   const words = wordsOf(id);
   const near = catalogue
@@ -123,7 +130,7 @@ function unknownIdError(catalogue: readonly CatalogBlock[], id: string): InputEr
 export function gearFromSpec(catalogue: readonly CatalogBlock[], spec: string): GearItem[] {
   const entries = spec.split(',').filter((entry) => entry.trim() !== '');
   if (entries.length === 0) throw new InputError('Give gear as id[:quantity], separated by commas.');
-  const labelCounts = new Map<string, number>();
+  const nicknames: string[] = [];
   return entries.map((entry, index) => {
     const [id, ...rest] = entry.split(':').map((part) => part.trim());
     const block = catalogue.find((candidate) => candidate.id === id.toLowerCase());
@@ -131,10 +138,8 @@ export function gearFromSpec(catalogue: readonly CatalogBlock[], spec: string): 
     const count = rest.length === 0 ? '1' : rest.join(':');
     const quantity = gearItemSchema.shape.quantity.safeParse(/^\d+$/.test(count) ? Number(count) : NaN).data;
     if (!quantity) throw new InputError(`The quantity in "${entry}" must be a whole number from 1 to 64.`);
-    const label = blockLabel(block);
-    const repeat = (labelCounts.get(label) ?? 0) + 1;
-    labelCounts.set(label, repeat);
-    const nickname = repeat > 1 ? `${label} (${repeat})` : label;
+    const nickname = unusedNickname(blockLabel(block), nicknames);
+    nicknames.push(nickname);
     return gearItemFrom(block, { id: `gear-${index + 1}`, createdAt: SPEC_CREATED_AT, nickname, quantity });
   });
 }

@@ -1,0 +1,1 @@
+export { EditGearScreen as default } from '@/features/gear/EditGearScreen';

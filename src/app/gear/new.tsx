@@ -1,0 +1,1 @@
+export { AddGearScreen as default } from '@/features/gear/AddGearScreen';

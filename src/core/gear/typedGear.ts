@@ -1,0 +1,128 @@
+// Forms hold text. These schemas turn it into the values of `gearItem.ts`, with a message for each mistake.
+import * as z from 'zod';
+import { mergeRanges, toKhz, type RangeKhz } from '../spectrum/ranges';
+import {
+  blockSchema,
+  gearItemSchema,
+  spacingProfileSchema,
+  type Block,
+  type GearItem,
+  type SpacingProfile,
+} from './gearItem';
+
+export const MAX_RANGES = 8;
+const LOWEST_MHZ = 25;
+const HIGHEST_MHZ = 7200;
+const MIN_SPACING_KHZ = 25;
+
+function typedNumber(pattern: RegExp, message: string): z.ZodType<number, string> {
+  return z
+    .string()
+    .trim()
+    .regex(pattern, message)
+    .transform((text) => Number(text.replace(',', '.')));
+}
+
+const typedFrequencyKhz = typedNumber(/^\d+([.,]\d*)?$/, 'Enter MHz, such as 470.1')
+  .refine((mhz) => mhz >= LOWEST_MHZ && mhz <= HIGHEST_MHZ, `Enter ${LOWEST_MHZ} to ${HIGHEST_MHZ} MHz`)
+  .transform(toKhz);
+
+const typedRange = z
+  .object({ low: typedFrequencyKhz, high: typedFrequencyKhz })
+  .refine(({ low, high }) => low < high, {
+    path: ['high'],
+    message: 'Must be above the start',
+    when: ({ issues }) => issues.length === 0,
+  })
+  .transform(({ low, high }): RangeKhz => [low, high]);
+
+const typedRanges = z.array(typedRange).min(1).max(MAX_RANGES).transform(mergeRanges);
+
+const typedKhz = typedNumber(/^\d+$/, 'Enter whole kHz');
+const { maxValue } = spacingProfileSchema.shape.spacingKhz;
+const typedMargin = typedKhz.refine((khz) => khz <= Number(maxValue), `Enter ${maxValue} or less`);
+
+export const typedProfileSchema = z.object({
+  spacingKhz: typedMargin.refine((khz) => khz >= MIN_SPACING_KHZ, `Enter ${MIN_SPACING_KHZ} or more`),
+  im3TwoKhz: typedMargin,
+  im3ThreeKhz: typedMargin,
+  im5TwoKhz: typedMargin,
+});
+export type TypedProfile = z.input<typeof typedProfileSchema>;
+
+export const typedGearSchema = gearItemSchema
+  .pick({ nickname: true, kind: true, usCompliant: true, profile: true })
+  .extend({
+    quantity: typedNumber(/^\d+$/, 'Enter a whole number from 1 to 64').pipe(gearItemSchema.shape.quantity),
+    ranges: typedRanges,
+    /** The user has compared an unconfirmed range with their unit. */
+    rangeChecked: z.boolean(),
+    modulation: blockSchema.shape.modulation,
+    stepKhz: blockSchema.shape.stepKhz,
+  });
+export type TypedGear = z.input<typeof typedGearSchema>;
+export type GearValues = z.output<typeof typedGearSchema>;
+
+export function profileAsText(profile: SpacingProfile): TypedProfile {
+  const entries = Object.entries(profile).map(([name, khz]) => [name, String(khz)]);
+  return Object.fromEntries(entries) as TypedProfile;
+}
+
+export function gearAsText({ block, nickname, quantity, kind, usCompliant, profile }: GearItem): TypedGear {
+  const ranges = block.rangesKhz.map(([low, high]) => ({
+    low: String(low / 1000),
+    high: String(high / 1000),
+  }));
+  return {
+    nickname,
+    quantity: String(quantity),
+    kind,
+    usCompliant,
+    profile,
+    ranges: ranges.length > 0 ? ranges : [{ low: '', high: '' }],
+    rangeChecked: false,
+    modulation: block.modulation,
+    stepKhz: block.stepKhz,
+  };
+}
+
+/** A range that the user changed is what their unit tunes, so it is no longer an envelope or unconfirmed. */
+function withRanges(block: Block, rangesKhz: RangeKhz[]): Block {
+  const isChanged = String(rangesKhz) !== String(block.rangesKhz);
+  return isChanged ? { ...block, rangesKhz, extent: 'tuning', unconfirmed: false } : block;
+}
+
+/** The block while its ranges are being typed. It keeps its own until they are valid. */
+export function blockAsTyped(block: Block, ranges: TypedGear['ranges']): Block {
+  return withRanges(block, typedRanges.safeParse(ranges).data ?? block.rangesKhz);
+}
+
+export function withValues(item: GearItem, values: GearValues): GearItem {
+  const { ranges, rangeChecked, modulation, stepKhz, ...fields } = values;
+  const block = withRanges(item.block, ranges);
+  const unconfirmed = block.unconfirmed && !rangeChecked;
+  return { ...item, ...fields, block: { ...block, modulation, stepKhz, unconfirmed } };
+}
+
+/** The start of an item with a range of the user's own. It is not valid until it has that range. */
+export function customGearDraft(fields: Pick<GearItem, 'id' | 'createdAt' | 'nickname'>): GearItem {
+  const block: Block = {
+    maker: '',
+    series: '',
+    blockName: '',
+    rangesKhz: [],
+    extent: 'tuning',
+    stepKhz: 25,
+    modulation: 'analogue',
+    unconfirmed: false,
+  };
+  return {
+    ...fields,
+    catalogBlockId: null,
+    block,
+    quantity: 1,
+    kind: 'mic',
+    usCompliant: false,
+    profile: null,
+  };
+}

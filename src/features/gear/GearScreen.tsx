@@ -1,0 +1,91 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { countOf, formatRanges } from '@/core/format';
+import type { GearItem } from '@/core/gear/gearItem';
+import { Button } from '@/ui/Button';
+import { Column, Section } from '@/ui/Layout';
+import { ListItem } from '@/ui/ListItem';
+import { Notice } from '@/ui/Notice';
+import { Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+import { TOUCH_SIZE } from '@/ui/theme';
+import { NoGear } from '../shared/NoGear';
+import { useGear, useGearActions } from '../shared/useGear';
+import { BlockMarks, fullName } from './BlockMarks';
+
+const GROUPS = [
+  { kind: 'mic', title: 'Mics' },
+  { kind: 'iem', title: 'IEMs and IFB' },
+];
+
+function GearRow({ item }: { item: GearItem }): ReactElement {
+  const quantity = (
+    <Text variant="title" style={styles.quantity}>
+      {item.quantity}
+      <Text color="muted">×</Text>
+    </Text>
+  );
+  return (
+    <ListItem title={item.nickname} leading={quantity} onPress={() => router.navigate(`/gear/${item.id}`)}>
+      <Column gap="none">
+        <Text variant="small">{formatRanges(item.block.rangesKhz)}</Text>
+        <Text variant="small" color="muted">
+          {fullName(item.block)}
+        </Text>
+      </Column>
+      <BlockMarks block={item.block} usCompliant={item.usCompliant} />
+    </ListItem>
+  );
+}
+
+function GearGroup({ title, items }: { title: string; items: GearItem[] }): ReactElement | null {
+  if (items.length === 0) return null;
+  const units = items.reduce((sum, item) => sum + item.quantity, 0);
+  const total = (
+    <Text variant="label" color="muted">
+      {countOf(units, 'unit')}
+    </Text>
+  );
+  return (
+    <Section title={title} aside={total} gap="none">
+      {items.map((item) => (
+        <GearRow key={item.id} item={item} />
+      ))}
+    </Section>
+  );
+}
+
+export function GearScreen(): ReactElement {
+  const { items, damagedIds } = useGear();
+  const { remove } = useGearActions();
+  const add = (
+    <Button grow kind="primary" icon="plus" label="Add gear" onPress={() => router.navigate('/gear/new')} />
+  );
+  return (
+    <Screen title="Gear" footer={items.length > 0 && add}>
+      {damagedIds.length > 0 && (
+        <Notice
+          kind="warning"
+          title={`${countOf(damagedIds.length, 'item')} could not be read`}
+          message="The rest of your gear is safe. Add what is missing again."
+        >
+          <Button
+            kind="plain"
+            icon="trash"
+            label="Delete damaged gear"
+            onPress={() => Promise.all(damagedIds.map(remove))}
+          />
+        </Notice>
+      )}
+      {items.length === 0 && <NoGear />}
+      {GROUPS.map(({ kind, title }) => (
+        <GearGroup key={kind} title={title} items={items.filter((item) => item.kind === kind)} />
+      ))}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  quantity: { minWidth: TOUCH_SIZE, flexShrink: 0, alignSelf: 'flex-start' },
+});

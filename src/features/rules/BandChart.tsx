@@ -1,0 +1,112 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { formatRanges } from '@/core/format';
+import { blockLabel, coverage } from '@/core/gear/coverage';
+import type { GearItem } from '@/core/gear/gearItem';
+import type { Country } from '@/core/places/place';
+import { uhfGridOf } from '@/core/rules/channelGrids';
+import { overlapWithRules } from '@/core/rules/overlap';
+import { intersectRanges, type RangeKhz } from '@/core/spectrum/ranges';
+import { Column, Row } from '@/ui/Layout';
+import { Text } from '@/ui/Text';
+import { SPACE, useColors, useIsWide } from '@/ui/theme';
+import { STATUS_NAMES, STATUSES, Swatch, useStatusPaints } from './statuses';
+
+const UHF_KHZ: RangeKhz = [470_000, 710_000];
+const TICKS_MHZ = [500, 550, 600, 650, 700];
+/** A phone numbers every fourth channel, counted from the one that UK crews know best. */
+const NUMBERED = { every: 4, from: 38 };
+const LABEL_WIDTH = 40;
+
+function placed([low, high]: RangeKhz): ViewStyle {
+  const percent = (khz: number): `${number}%` => `${(100 * khz) / (UHF_KHZ[1] - UHF_KHZ[0])}%`;
+  return {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: percent(low - UHF_KHZ[0]),
+    width: percent(high - low),
+  };
+}
+
+function Axis({ marks }: { marks: { label: number; atKhz: number }[] }): ReactElement {
+  return (
+    <View style={styles.axis}>
+      {marks.map(({ label, atKhz }) => (
+        <View key={label} style={placed([atKhz, atKhz])}>
+          <Text variant="label" color="muted" maxFontSizeMultiplier={1} style={styles.mark}>
+            {label}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function Pieces({ rangesKhz, country }: { rangesKhz: RangeKhz[]; country: Country }): ReactElement[] {
+  const paints = useStatusPaints();
+  return overlapWithRules(intersectRanges(rangesKhz, [UHF_KHZ]), country).map(({ rangeKhz, rule }) => (
+    <View key={rangeKhz[0]} style={[placed(rangeKhz), paints[rule?.status ?? 'restricted']]} />
+  ));
+}
+
+/** The UHF band by status, with the country's channel numbers above it and the user's blocks beneath. */
+export function BandChart({ country, items }: { country: Country; items: GearItem[] }): ReactElement {
+  const { rule, outline } = useColors();
+  const isWide = useIsWide();
+  const grid = uhfGridOf(country);
+  const numbers = grid
+    .filter(({ channel }) => (channel - NUMBERED.from) % (isWide ? 1 : NUMBERED.every) === 0)
+    .map(({ channel, rangeKhz: [low, high] }) => ({ label: channel, atKhz: (low + high) / 2 }));
+  const blocks = items.map((item) => item.block).filter((block) => coverage(block, [UHF_KHZ]) !== 'none');
+  const lanes = new Map(blocks.map((block) => [`${blockLabel(block)} ${block.rangesKhz}`, block]));
+  return (
+    <Column gap="md">
+      <Column
+        accessible
+        role="img"
+        aria-label={`Chart of ${formatRanges([UHF_KHZ])}. The lists below give the same ranges.`}
+        gap="none"
+      >
+        <Axis marks={numbers} />
+        <View style={styles.ticks}>
+          {grid.map(({ channel, rangeKhz }) => (
+            <View key={channel} style={[placed(rangeKhz), styles.tick, { borderColor: outline }]} />
+          ))}
+        </View>
+        <View style={styles.band}>
+          <Pieces rangesKhz={[UHF_KHZ]} country={country} />
+        </View>
+        <Axis marks={TICKS_MHZ.map((mhz) => ({ label: mhz, atKhz: mhz * 1000 }))} />
+        {[...lanes].map(([key, block]) => (
+          <View key={key} style={styles.lane}>
+            <Text variant="label">{blockLabel(block)}</Text>
+            <View style={[styles.block, { borderColor: rule }]}>
+              <Pieces rangesKhz={block.rangesKhz} country={country} />
+            </View>
+          </View>
+        ))}
+      </Column>
+      <Row wrap gap="md">
+        {STATUSES.map((status) => (
+          <Row key={status} gap="xs">
+            <Swatch status={status} />
+            <Text variant="label" color="muted">
+              {STATUS_NAMES[status]}
+            </Text>
+          </Row>
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  axis: { height: 18, marginVertical: 2 },
+  mark: { width: LABEL_WIDTH, marginLeft: -LABEL_WIDTH / 2, textAlign: 'center' },
+  ticks: { height: SPACE.xs },
+  tick: { borderLeftWidth: 1 },
+  band: { height: 40 },
+  lane: { marginTop: SPACE.xs, gap: 2 },
+  block: { height: 11, borderBottomWidth: 1 },
+});
