@@ -10,7 +10,7 @@ const FREQUENCY_HEADING = /fr[eé]q|frecuencia|(^|[^a-z/])[kmg]?hz|^\s*x\d+\s*$/
 const LEVEL_HEADING = /db|level|ampl|power|rssi|trace|pegel|niveau|^\s*y\d+\s*$/i;
 const OTHER_HEADING = /%|memory|squelch|threshold|limit|phase|time|date|index|rbw|^\s*l(at|on)/i;
 
-export interface TraceColumns {
+interface TraceColumns {
   frequency: number;
   level: number;
 }
