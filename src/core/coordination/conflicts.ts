@@ -3,8 +3,8 @@ import { InputError } from '../errors';
 import { formatFrequency, listOf } from '../format';
 import type { Carrier } from './problem';
 
-export const MAX_CHECKED_CARRIERS = 1000;
-export const MAX_CONFLICTS = 20_000;
+const MAX_CHECKED_CARRIERS = 1000;
+const MAX_CONFLICTS = 20_000;
 
 export type ConflictKind = 'spacing' | 'im3Two' | 'im3Three' | 'im5Two';
 

@@ -48,6 +48,8 @@ function ambiguous(text: string): InputError {
 
 /** Splits digits joined by commas into numbers, unless the comma is a decimal one. */
 function splitAtCommas(text: string): string[] {
+  // Row 1 at 445.250 MHz, or the 1.4 GHz band with its thousands grouped.
+  if (/^1,4[3-6]\d\./.test(text)) throw ambiguous(text);
   const parts = text.split(',');
   const couldBeDecimal = (part: string, index: number): boolean =>
     /^\d{2,4}$/.test(part) &&

@@ -30,6 +30,7 @@ test.each([
   'Name,Frequency (MHz),Power,Serial\nA,500.250,250,123456\n,,,\nB,"501,300",100,654321',
   'Name,Frequency,Spare\nA,500.250,501.300',
   'Name,Frequency\nA,500.250\n501.300',
+  'Name,Frequency\nA,500.250\nB,n/a\nC,501.300\nTotal,1001.550',
   'Frequencies, Tuesday\n500.250, 501.300',
   'Channel;MHz;kHz\n19;500,25;500250\n19;501,3;501300',
 ])('reads %j', (text) => expect(khzOf(text)).toEqual([500_250, 501_300]));
@@ -59,6 +60,7 @@ test('keeps whole numbers, repeats and other bands', () => {
 test.each([
   '500.250.000',
   '500,525,550',
+  '1,445.250',
   '500,501.3',
   '500,250.00',
   '500 525',
@@ -74,6 +76,10 @@ test.each([
   'Boom 501 Lav 502.5',
 ])('refuses %j and names its line', (line) => {
   expect(() => readFrequencyList(`500.250\n\n${line}`)).toThrow(/^Line 3: "/);
+});
+
+test.each(['#REF!', 'NaN', '50'])('refuses %s in a frequency column', (cell) => {
+  expect(() => readFrequencyList(`Name,MHz\nBoom,${cell}`)).toThrow(/^Line 2: /);
 });
 
 test('reads back every export', () => {

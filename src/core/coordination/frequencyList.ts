@@ -12,6 +12,9 @@ const OTHER_KHZ_HEADING = /min|max|low|high|start|stop|range|band|step|spacing|t
 const NAME_HEADINGS = [/name/i, /unit|label|talent|user|mic|transmitter/i];
 /** Wireless Systems Manager's rows for a band and for a range to avoid, which are not carriers. */
 const WSM_RANGE_TYPES = ['2', '3'];
+const SUMMARY_ROW = /^\W*(?:(?:grand |sub)?totals?|sum|average)\s*(?:[^\w\s]|\t)/i;
+/** What a spreadsheet or script leaves where a frequency was lost. */
+const LOST_VALUE = /^(?:#.+|nan|-?inf(?:inity)?|[\d.,]*[1-9][\d.,]*)$/i;
 
 interface Table {
   delimiter: string;
@@ -47,6 +50,7 @@ function readRow(
   line: string,
   { delimiter, headings, frequencyColumns, nameColumn }: Table,
 ): ListedFrequency[] {
+  if (SUMMARY_ROW.test(line)) return [];
   const cells = splitCells(line, delimiter);
   if (cells.slice(headings.length).some(Boolean)) return readFrequencyLine(line);
   if (headings.includes('minfrequency') && WSM_RANGE_TYPES.includes(cells[headings.indexOf('type')]))
@@ -57,7 +61,12 @@ function readRow(
     const looksTuned = /^\d{3}[.,]\d{3}$/.test(cell) && !OTHER_KHZ_HEADING.test(headings[column] ?? '');
     return frequencyColumns.includes(column) || looksTuned ? readFrequencyLine(cell) : [];
   });
-  if (found.length === 0) return readFrequencyLine(line);
+  if (found.length === 0) {
+    const elsewhere = readFrequencyLine(line);
+    const lost = frequencyColumns.map((column) => cells[column] ?? '').find((cell) => LOST_VALUE.test(cell));
+    if (lost && elsewhere.length === 0) throw new InputError(`"${lost}" is not a frequency.`);
+    return elsewhere;
+  }
   // A row may give its frequency in both MHz and kHz.
   const distinctKhz = [...new Set(found.map(({ frequencyKhz }) => frequencyKhz))];
   return distinctKhz.map((frequencyKhz) => (name ? { name, frequencyKhz } : { frequencyKhz }));
@@ -72,14 +81,14 @@ export function readFrequencyList(text: string): ListedFrequency[] {
     throw new InputError('This is not a text file. Save the list as CSV or text in UTF-8.');
   let table: Table | undefined;
   return text
-    .replace(/[\ufeff\u200b-\u200f]/g, '')
+    .replace(/[\ufeff\u200b\u200e\u200f]/g, '')
     .split(/\r\n|[\n\r\u2028\u2029]/)
     .flatMap((line, index) => {
       try {
         if (line.length > MAX_LINE_CHARACTERS)
           throw new InputError(`it is over ${MAX_LINE_CHARACTERS} characters long.`);
         table = readHeader(line) ?? table;
-        if (!/[\d\uff10-\uff19]/.test(line)) return [];
+        if (line.trim() === '') return [];
         return table ? readRow(line, table) : readFrequencyLine(line);
       } catch (error) {
         throw error instanceof InputError ? new InputError(`Line ${index + 1}: ${error.message}`) : error;
