@@ -15,11 +15,16 @@ function linkedNoteId(href: string): NoteId {
   return id;
 }
 
+/** Joins wrapped lines, and keeps a figure on one line with its unit. */
+function typeset(text: string): string {
+  return text.replace(/\s+/g, ' ').replace(/(\d) ([kMG]Hz|mW|dB[mu]?|[kc]?m)\b/g, '$1\u00a0$2');
+}
+
 function spansOf(tokens: Token[]): Spans {
   return (tokens as MarkedToken[]).flatMap((token): Spans => {
     switch (token.type) {
       case 'text':
-        return token.tokens ? spansOf(token.tokens) : [{ text: token.text.replace(/\s+/g, ' ') }];
+        return token.tokens ? spansOf(token.tokens) : [{ text: typeset(token.text) }];
       case 'paragraph':
         return spansOf(token.tokens);
       case 'strong':

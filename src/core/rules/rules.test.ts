@@ -109,6 +109,7 @@ test.each([
   ['shure-ulx-d-x52', 'UK', 'Can’t be used here', ''],
   ['lectrosonics-digital-a1b1-us', 'UK', 'Needs a licence', 'Use only 470.1–606, 606.5–607.95 MHz.'],
   ['shure-ulx-d-l50a', 'US', 'Part needs no licence', 'Without a licence, use only 657–663 MHz.'],
+  ['sound-devices-a20-mini-spectraband', 'UK', 'Needs a licence', expect.stringContaining('for 470–608 MHz')],
   ['shure-ulx-d-j50', 'US', 'May be barred here', expect.stringContaining('mobile bands')],
 ] as const)('%s in %s: %s', async (id, country, headline, caveat) => {
   expect(verdictOn(await item(id), country)).toMatchObject({ headline, caveat });

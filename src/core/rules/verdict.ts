@@ -2,7 +2,7 @@ import { formatRanges } from '../format';
 import { mayBeBarredInUs } from '../gear/coverage';
 import type { GearItem } from '../gear/gearItem';
 import type { Country } from '../places/place';
-import { mergeRanges, totalWidthKhz, type RangeKhz } from '../spectrum/ranges';
+import { intersectRanges, mergeRanges, totalWidthKhz, type RangeKhz } from '../spectrum/ranges';
 import { overlapWithRules } from './overlap';
 import type { RuleStatus } from './regionRules';
 
@@ -16,10 +16,14 @@ export interface GearVerdict {
 
 /** Less than one microphone's width is no use, whatever its terms. */
 const MIN_USABLE_KHZ = 200;
+const UHF_TV_KHZ: RangeKhz = [470_000, 608_000];
 
 /** The short answer to "can I use this there?". */
 export function verdictOn(item: Pick<GearItem, 'block' | 'usCompliant'>, country: Country): GearVerdict {
-  const pieces = overlapWithRules(item.block.rangesKhz, country);
+  // Nobody knows which parts of an envelope a unit tunes, so a free band at its far end must not set the answer.
+  const inTvBand =
+    item.block.extent === 'envelope' ? intersectRanges(item.block.rangesKhz, [UHF_TV_KHZ]) : [];
+  const pieces = overlapWithRules(inTvBand.length > 0 ? inTvBand : item.block.rangesKhz, country);
   const usable = (status: RuleStatus): RangeKhz[] =>
     mergeRanges(pieces.filter(({ rule }) => rule?.status === status).map(({ rangeKhz }) => rangeKhz)).filter(
       ([low, high]) => high - low >= MIN_USABLE_KHZ,
@@ -42,6 +46,7 @@ export function verdictOn(item: Pick<GearItem, 'block' | 'usCompliant'>, country
     licensed: isAllUnconfirmed ? 'May need a licence' : 'Needs a licence',
   };
   const caveats = [
+    inTvBand.length > 0 && `This answer is for ${formatRanges(inTvBand)}.`,
     !isWhole && `${status === 'permitted' ? 'Without a licence, use' : 'Use'} only ${formatRanges(ranges)}.`,
     isUnconfirmed && (isAllUnconfirmed ? 'This is unconfirmed.' : 'Some of this is unconfirmed.'),
   ];

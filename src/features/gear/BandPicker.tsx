@@ -16,7 +16,11 @@ const MAX_RESULTS = 30;
 const MAX_SEARCH_LENGTH = 80;
 
 function openStep(params: { maker: string } | { band: string }): void {
-  router.push({ pathname: '/gear/new', params });
+  // Every step has the same path, so it takes a push. An id for each step keeps a double tap from opening it twice.
+  router.push(
+    { pathname: '/gear/new', params },
+    { dangerouslySingular: (_, step) => `${step.maker} ${step.band}` },
+  );
 }
 
 function groupBy(blocks: CatalogBlock[], field: 'maker' | 'series'): [string, CatalogBlock[]][] {

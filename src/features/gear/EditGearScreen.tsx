@@ -6,8 +6,7 @@ import { EmptyState } from '@/ui/States';
 import { useGear } from '../shared/useGear';
 import { GearForm } from './GearForm';
 
-export function EditGearScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
+function EditItem({ id }: { id: string }): ReactElement {
   const { items } = useGear();
   // Held from the start, so that the form stays up while the screen closes after a delete.
   const [item] = useState(() => items.find((candidate) => candidate.id === id));
@@ -19,4 +18,9 @@ export function EditGearScreen(): ReactElement {
       </EmptyState>
     </Screen>
   );
+}
+
+export function EditGearScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <EditItem key={id} id={id} />;
 }

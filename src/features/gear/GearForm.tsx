@@ -74,7 +74,7 @@ export function GearForm({ item, isNew, onDone }: Props): ReactElement {
   const deleteGear = useDeleteGear();
   const form = useForm({ resolver: zodResolver(typedGearSchema), defaultValues: gearAsText(item) });
   const { control, setValue } = form;
-  const guard = useDiscardGuard(form.formState.isDirty);
+  const guard = useDiscardGuard(form);
   const [kind, usCompliant, profile, ranges, rangeChecked, modulation, stepKhz] = useWatch({
     control,
     name: ['kind', 'usCompliant', 'profile', 'ranges', 'rangeChecked', 'modulation', 'stepKhz'],

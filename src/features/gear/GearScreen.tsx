@@ -59,11 +59,12 @@ function GearGroup({ title, items }: { title: string; items: GearItem[] }): Reac
 export function GearScreen(): ReactElement {
   const { items, damagedIds } = useGear();
   const { remove } = useGearActions();
+  // In the header, because the notice that follows each save or delete would cover a bar at the bottom.
   const add = (
-    <Button grow kind="primary" icon="plus" label="Add gear" onPress={() => router.navigate('/gear/new')} />
+    <Button kind="primary" icon="plus" label="Add gear" onPress={() => router.navigate('/gear/new')} />
   );
   return (
-    <Screen title="Gear" footer={items.length > 0 && add}>
+    <Screen title="Gear" action={items.length > 0 && add}>
       {damagedIds.length > 0 && (
         <Notice
           kind="warning"

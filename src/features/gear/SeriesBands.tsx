@@ -31,7 +31,7 @@ function Tiles({ series, bands, onPick }: Props): ReactElement {
               <Text variant="heading" color="accent">
                 {band.blockName}
               </Text>
-              <Text variant="small">{range}</Text>
+              <Text variant="small">{range.replace(/, /g, ',\n')}</Text>
               {band.unconfirmed && (
                 <Text variant="label" color="muted">
                   Unconfirmed

@@ -14,8 +14,8 @@ import { STATUS_NAMES, STATUSES, Swatch, useStatusPaints } from './statuses';
 
 const UHF_KHZ: RangeKhz = [470_000, 710_000];
 const TICKS_MHZ = [500, 550, 600, 650, 700];
-/** A phone numbers every fourth channel, counted from the one that UK crews know best. */
-const NUMBERED = { every: 4, from: 38 };
+/** Channels are numbered as closely as fits, counted from the one that UK crews know best. */
+const NUMBERED = { from: 38, mostOnPhones: 10, mostOnTablets: 30 };
 const LABEL_WIDTH = 40;
 
 function placed([low, high]: RangeKhz): ViewStyle {
@@ -55,8 +55,9 @@ export function BandChart({ country, items }: { country: Country; items: GearIte
   const { rule, outline } = useColors();
   const isWide = useIsWide();
   const grid = uhfGridOf(country);
+  const every = Math.ceil(grid.length / (isWide ? NUMBERED.mostOnTablets : NUMBERED.mostOnPhones));
   const numbers = grid
-    .filter(({ channel }) => (channel - NUMBERED.from) % (isWide ? 1 : NUMBERED.every) === 0)
+    .filter(({ channel }) => (channel - NUMBERED.from) % every === 0)
     .map(({ channel, rangeKhz: [low, high] }) => ({ label: channel, atKhz: (low + high) / 2 }));
   const blocks = items.map((item) => item.block).filter((block) => coverage(block, [UHF_KHZ]) !== 'none');
   const lanes = new Map(blocks.map((block) => [`${blockLabel(block)} ${block.rangesKhz}`, block]));
@@ -87,7 +88,7 @@ export function BandChart({ country, items }: { country: Country; items: GearIte
           </View>
         ))}
       </Column>
-      <Row wrap gap="md">
+      <Row wrap>
         {STATUSES.map((status) => (
           <Row key={status} gap="xs">
             <Swatch status={status} />

@@ -8,6 +8,7 @@ import { verdictOn } from '@/core/rules/verdict';
 import { Column, Row } from '@/ui/Layout';
 import { ListItem } from '@/ui/ListItem';
 import { Text } from '@/ui/Text';
+import { SPACE } from '@/ui/theme';
 import { STATUS_NAMES, Swatch } from './statuses';
 
 function Piece({
@@ -22,7 +23,7 @@ function Piece({
     ? [`${STATUS_NAMES[rule.status]}${rule.unconfirmed ? ' (unconfirmed)' : ''}`, rule.power ?? rule.name]
     : ['Not listed for microphones'];
   return (
-    <Column gap="none">
+    <Column gap="none" style={{ marginTop: SPACE.sm }}>
       <Text variant="label">{[formatRanges(rangesKhz), channels].filter(Boolean).join(', ')}</Text>
       <Text variant="small" color="muted">
         {terms.join(' · ')}
@@ -41,7 +42,12 @@ export function GearOverlap({ item, country }: { item: GearItem; country: Countr
     caveat,
   ];
   return (
-    <ListItem title={item.nickname} expanded={isOpen} onPress={() => setOpen(!isOpen)}>
+    <ListItem
+      title={item.nickname}
+      expanded={isOpen}
+      testID={`overlap-${item.nickname}`}
+      onPress={() => setOpen(!isOpen)}
+    >
       <Row>
         <Swatch status={status} />
         <Text variant="strong">{headline}</Text>

@@ -34,7 +34,10 @@ function CountryRules({ country }: { country: Country }): ReactElement {
         <Text>{summary}</Text>
         <Text variant="label" color="muted">{`${regulator} rules, compiled ${formatDate(date)}`}</Text>
       </Panel>
-      <Section title={`UHF band: ${country} channels and MHz`}>
+      <Section
+        title="UHF band"
+        aside={<Text variant="label" color="muted">{`${country} channels above, MHz below`}</Text>}
+      >
         <BandChart country={country} items={items} />
       </Section>
       <Section title="Your gear" gap="none">

@@ -25,4 +25,4 @@ export function Swatch({ status }: { status: RuleStatus }): ReactElement {
   return <View style={[styles.swatch, useStatusPaints()[status]]} />;
 }
 
-const styles = StyleSheet.create({ swatch: { width: 14, height: 14, borderRadius: 2 } });
+const styles = StyleSheet.create({ swatch: { width: 20, height: 10 } });
