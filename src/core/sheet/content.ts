@@ -1,0 +1,81 @@
+// Everything that the sheet has to say, before any of it is given a place.
+import { adviseOn } from '../advisory/gearAdvice';
+import type { Outlook } from '../advisory/outlook';
+import { powerLimitText } from '../advisory/usableSpectrum';
+import {
+  cautionsOf,
+  CONTOUR_EXCEPTIONS,
+  headlineFor,
+  VHF_CAVEAT,
+  WHY_ESTIMATES_DIFFER,
+  type Headline,
+} from '../advisory/wording';
+import { countOf } from '../format';
+import { distinctBlocks, type NamedBlock } from '../gear/distinctBlocks';
+import type { GearItem } from '../gear/gearItem';
+import type { Plan } from '../plan/plan';
+import { planLeftovers, planNotes, planRows } from '../plan/planRows';
+import { staleUnits } from '../plan/staleUnits';
+import { FIRST_UHF_CHANNEL } from '../spectrum/channels';
+import type { Paper } from './page';
+import { STALE_MARK, type PlanContent } from './planTable';
+import { suggestionsFor, type Suggestion } from './suggestions';
+
+export interface SheetInput {
+  outlook: Outlook;
+  gear: GearItem[];
+  plan: Plan | null;
+  paper: Paper;
+  now: Date;
+}
+
+export interface Content {
+  outlook: Outlook;
+  headline: Headline;
+  powerLimit: string;
+  warnings: string[];
+  suggestions: Suggestion[];
+  blocks: NamedBlock[];
+  withVhf: boolean;
+  plan: PlanContent | null;
+  /** The small print of the sheet, and of the plan's own list. */
+  notes: string[];
+  planNotes: string[];
+}
+
+function staleWarning(stale: string[]): string[] {
+  if (stale.length === 0) return [];
+  return [
+    `The plan is out of date for ${countOf(stale.length, 'unit')}, marked “${STALE_MARK}”. Plan again before transmitting.`,
+  ];
+}
+
+export function contentOf({ outlook, gear, plan, now }: SheetInput): Content {
+  const advice = gear.map((item) => adviseOn(item, outlook));
+  const suggestions = suggestionsFor(advice, outlook);
+  const withVhf = advice.some(({ rows }) => rows.some(({ channel }) => channel < FIRST_UHF_CHANNEL));
+  const planned = plan?.units.length
+    ? { rows: planRows(plan), leftovers: planLeftovers(plan), stale: staleUnits(plan, outlook) }
+    : null;
+  const powerLimit = powerLimitText(outlook.viewpoint.licensed);
+  const plansInside = planned?.rows.some(({ insideContour }) => insideContour);
+  const suggestsInside = suggestions.some(({ best }) => best.some(({ grade }) => grade === 'inside'));
+  const ofPlan = plan ? planNotes(plan) : [];
+  return {
+    outlook,
+    headline: headlineFor(outlook, advice),
+    powerLimit,
+    warnings: [...staleWarning(planned?.stale ?? []), ...cautionsOf(outlook, now)],
+    suggestions,
+    blocks: distinctBlocks(gear),
+    withVhf,
+    plan: planned,
+    notes: [
+      WHY_ESTIMATES_DIFFER,
+      ...ofPlan.filter((note) => note !== powerLimit),
+      ...(suggestsInside || plansInside ? [CONTOUR_EXCEPTIONS] : []),
+      ...(withVhf ? [VHF_CAVEAT] : []),
+    ],
+    planNotes: [...ofPlan, ...(plansInside ? [CONTOUR_EXCEPTIONS] : [])],
+  };
+}

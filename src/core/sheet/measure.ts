@@ -1,0 +1,90 @@
+import { BOLD_WIDTHS, REGULAR_WIDTHS } from './helvetica';
+
+/** Other scripts and emoji come from whatever font the device has, so they get generous room. */
+const OTHER_SCRIPT_WIDTH = 1000;
+const SYMBOL_WIDTH = 1300;
+const SYMBOL = /[\u2190-\u2bff\ud800-\udbff]/;
+
+/** A character with the accents and emoji modifiers that belong to it. */
+const CLUSTER = /.(?:[\u0300-\u036f\u20e3\ufe0f\u{1f3fb}-\u{1f3ff}]|\u200d[^ ])*/gu;
+/** Controls and half characters, which XML refuses, and the marks that would reverse a line. */
+const UNPRINTABLE = /[\s\0-\x1f\x7f-\x9f\u202a-\u202e\u2066-\u2069\ud800-\udfff\ufffe\uffff]+/gu;
+
+const LOOKALIKES: Record<string, string | undefined> = {
+  '−': '–',
+  ʻ: '‘',
+  ʼ: '’',
+  Ł: 'L',
+  ł: 'l',
+  Đ: 'Ð',
+  đ: 'd',
+  ı: 'i',
+};
+
+export interface Font {
+  size: number;
+  bold?: boolean;
+}
+
+export function clustersOf(text: string): string[] {
+  return text.match(CLUSTER) ?? [];
+}
+
+/** The cluster itself if Helvetica has it, or else what reads the same there: `ī` gives `i`. */
+export function inHelvetica(cluster: string): string | undefined {
+  if (REGULAR_WIDTHS.has(cluster)) return cluster;
+  const plain = LOOKALIKES[cluster] ?? cluster.normalize('NFD')[0];
+  return REGULAR_WIDTHS.has(plain) ? plain : undefined;
+}
+
+export function widthOf(text: string, { size, bold }: Font): number {
+  const widths = bold ? BOLD_WIDTHS : REGULAR_WIDTHS;
+  let total = 0;
+  for (const character of text) {
+    total +=
+      widths.get(character) ??
+      widths.get(inHelvetica(character) ?? '') ??
+      (SYMBOL.test(character) ? SYMBOL_WIDTH : OTHER_SCRIPT_WIDTH);
+  }
+  return (total * size) / 1000;
+}
+
+/** As much of the start of the text as fits, in whole clusters. */
+function startWithin(text: string, font: Font, width: number): string {
+  let start = '';
+  let room = width;
+  for (const cluster of clustersOf(text)) {
+    room -= widthOf(cluster, font);
+    if (room < 0) break;
+    start += cluster;
+  }
+  return start;
+}
+
+/** Breaks at spaces, and inside a word only when it is wider than a line. Past `maxLines` it ends in an ellipsis. */
+export function wrap(text: string, font: Font, width: number, maxLines = Infinity): string[] {
+  const clean = text.replace(UNPRINTABLE, ' ').normalize('NFC').trim();
+  const space = widthOf(' ', font);
+  const lines: string[] = [];
+  let room = 0;
+  for (let word of clean ? clean.split(' ') : []) {
+    if (lines.length > maxLines) break;
+    let needed = widthOf(word, font);
+    if (space + needed <= room) {
+      lines[lines.length - 1] += ` ${word}`;
+      room -= space + needed;
+      continue;
+    }
+    while (needed > width && lines.length <= maxLines) {
+      const start = startWithin(word, font, width) || [...word][0];
+      lines.push(start);
+      word = word.slice(start.length);
+      needed = widthOf(word, font);
+    }
+    if (word) lines.push(word);
+    room = word ? width - needed : 0;
+  }
+  if (lines.length <= maxLines) return lines;
+  const last = startWithin(lines[maxLines - 1], font, width - widthOf('…', font));
+  return [...lines.slice(0, maxLines - 1), `${last.trimEnd()}…`];
+}

@@ -1,0 +1,126 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo, useState, type ReactElement } from 'react';
+import { countOf } from '@/core/format';
+import { PAPERS, type Page, type Paper } from '@/core/sheet/page';
+import { makePdf, printPages } from '@/services/print';
+import { Button } from '@/ui/Button';
+import { Column, Row } from '@/ui/Layout';
+import { Notice } from '@/ui/Notice';
+import { Screen } from '@/ui/Screen';
+import { Segmented } from '@/ui/Segmented';
+import { ErrorState, LoadingState } from '@/ui/States';
+import { Text } from '@/ui/Text';
+import { Toggle } from '@/ui/Toggle';
+import { jobRoute, type JobProps } from '../shared/JobRoute';
+import { fileName, sendFile } from '../shared/sendFile';
+import { useGear } from '../shared/useGear';
+import { useOutlook } from '../shared/useOutlook';
+import { PagePreview } from './PagePreview';
+
+const TITLE = 'Cheat sheet';
+const PAPER_OPTIONS = (['letter', 'a4'] as const).map((value) => ({ value, label: PAPERS[value].name }));
+
+function Preview({ page }: { page: Page }): ReactElement {
+  const [zoomed, setZoomed] = useState(false);
+  const [asText, setAsText] = useState(false);
+  return (
+    <Column>
+      <Row wrap style={{ justifyContent: 'space-between' }}>
+        <Toggle label="Read as text" value={asText} onChange={setAsText} />
+        {!asText && (
+          <Button
+            kind="plain"
+            icon={zoomed ? 'minus' : 'plus'}
+            label={zoomed ? 'Zoom out' : 'Zoom in'}
+            onPress={() => setZoomed(!zoomed)}
+          />
+        )}
+      </Row>
+      {asText ? (
+        page.transcript.map((line, index) => (
+          <Text key={index} variant="small" selectable>
+            {line}
+          </Text>
+        ))
+      ) : (
+        <PagePreview page={page} zoomed={zoomed} />
+      )}
+    </Column>
+  );
+}
+
+function CheatSheet({ job }: JobProps): ReactElement {
+  const { advisory, plan } = job;
+  const outlook = useOutlook(job);
+  const { items: gear } = useGear();
+  const [paper, setPaper] = useState<Paper>('letter');
+  const [now] = useState(() => new Date());
+  const {
+    data: layout,
+    error,
+    refetch,
+  } = useQuery({ queryKey: ['sheetLayout'], queryFn: () => import('@/core/sheet/layOutSheet') });
+  const sheet = useMemo(
+    () => layout?.layOutSheet({ outlook, gear, plan, paper, now }),
+    [layout, outlook, gear, plan, paper, now],
+  );
+
+  async function share(pages: Page[], ending: string): Promise<void> {
+    await sendFile({
+      name: fileName(advisory.name, ending),
+      mimeType: 'application/pdf',
+      content: await makePdf(pages),
+    });
+  }
+
+  return (
+    <Screen
+      title={TITLE}
+      back={`/advisory/${advisory.id}`}
+      footer={
+        sheet && (
+          <>
+            <Button grow icon="print" label="Print" onPress={() => printPages([sheet])} />
+            <Button
+              grow
+              kind="primary"
+              icon="share"
+              label="Share/Save"
+              onPress={() => share([sheet], 'cheat-sheet.pdf')}
+            />
+          </>
+        )
+      }
+    >
+      {sheet ? (
+        <Column>
+          <Segmented label="Paper" options={PAPER_OPTIONS} value={paper} onChange={setPaper} />
+          <Preview page={sheet} />
+          {sheet.leftOff.length > 0 && (
+            <Notice title="Not everything fits on one page" message={sheet.leftOff.join('\n')}>
+              {sheet.planPages.length > 0 && (
+                <>
+                  <Text variant="strong">{`Frequency list · ${countOf(sheet.planPages.length, 'page')}`}</Text>
+                  <Row wrap>
+                    <Button icon="print" label="Print list" onPress={() => printPages(sheet.planPages)} />
+                    <Button
+                      icon="share"
+                      label="Share list"
+                      onPress={() => share(sheet.planPages, 'frequency-list.pdf')}
+                    />
+                  </Row>
+                </>
+              )}
+            </Notice>
+          )}
+        </Column>
+      ) : error ? (
+        <ErrorState title="Couldn’t make the cheat sheet" error={error} onRetry={refetch} />
+      ) : (
+        <LoadingState label="Laying out the page…" />
+      )}
+    </Screen>
+  );
+}
+
+export const SheetScreen = jobRoute(TITLE, CheatSheet);
