@@ -1,0 +1,9 @@
+import type { PublicSafetyUser, Station } from '@/core/advisory/advisory';
+import type { Outlook } from '@/core/advisory/outlook';
+
+/** What passes the channel filter. The map and the list draw the same. */
+export interface Shown {
+  outlook: Outlook;
+  stations: Station[];
+  users: PublicSafetyUser[];
+}

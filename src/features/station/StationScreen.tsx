@@ -1,0 +1,90 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { stationsOf } from '@/core/advisory/advisory';
+import { estimateOf } from '@/core/advisory/outlook';
+import { stationFigures, stationTitle } from '@/core/advisory/stationText';
+import { formatCoordinates } from '@/core/format';
+import { describeAntenna, describeChannel, describeContour } from '@/core/map/explainStation';
+import { Button } from '@/ui/Button';
+import { Column, Section } from '@/ui/Layout';
+import { Notice } from '@/ui/Notice';
+import { Screen } from '@/ui/Screen';
+import { EmptyState } from '@/ui/States';
+import { Text } from '@/ui/Text';
+import { jobRoute, type JobProps } from '../shared/JobRoute';
+import { NoteLink } from '../shared/NoteLink';
+import { useViewpoint } from '../shared/useOutlook';
+import { ContourGauge } from './ContourGauge';
+import { EstimateFigures } from './EstimateFigures';
+import { openStationOnMap } from './links';
+import { StationPath } from './StationPath';
+
+const TITLE = 'Station';
+const SERVICE_NAMES = { TV: 'Full-power TV', LPTV: 'Low-power TV' };
+
+function StationDetail({ job: { advisory } }: JobProps): ReactElement {
+  const { stationId } = useLocalSearchParams<{ stationId: string }>();
+  const viewpoint = useViewpoint();
+  const { units } = viewpoint;
+  const estimate = estimateOf(viewpoint);
+  const station = stationsOf(advisory).find(({ id }) => id === stationId);
+  const back = `/advisory/${advisory.id}`;
+  if (!station) {
+    return (
+      <Screen title={TITLE} back={back}>
+        <EmptyState
+          icon="search"
+          title="This advisory has no such station"
+          message="Go back, and pick one from a channel or from the map."
+        />
+      </Screen>
+    );
+  }
+  const contour = describeContour(station, units);
+  return (
+    <Screen
+      title={stationTitle(station)}
+      back={back}
+      footer={
+        <Button
+          grow
+          kind="primary"
+          icon="map"
+          label="Show on map"
+          onPress={() => openStationOnMap(advisory.id, station.id)}
+        />
+      }
+    >
+      <Column gap="xs">
+        <Text variant="title">{describeChannel(station.channel)}</Text>
+        <Text>{stationFigures(station, estimate, units)}</Text>
+        <Text variant="small" color="muted">
+          {`${SERVICE_NAMES[station.service]} · ${formatCoordinates(station)}`}
+        </Text>
+        {station.unconfirmed && (
+          <Notice message="This station is not taken from a record, and may be wrong." />
+        )}
+      </Column>
+      <Section title={`Signal at ${advisory.place.label}`}>
+        <EstimateFigures station={station} inUse={estimate} />
+      </Section>
+      <Section title="Path">
+        <StationPath advisory={advisory} station={station} units={units} />
+      </Section>
+      <Section title="Antenna height" gap="none">
+        <Text>{describeAntenna(station, units)}</Text>
+        <NoteLink note="estimates" label="How this app estimates" />
+      </Section>
+      <Section title="Service area">
+        <Text variant="strong">{contour.title}</Text>
+        {station.contourKm !== null && (
+          <ContourGauge contourKm={station.contourKm} distanceKm={station.distanceKm} units={units} />
+        )}
+        <Text variant="small">{contour.detail}</Text>
+        <NoteLink note="contours" label="What the contour rule says" />
+      </Section>
+    </Screen>
+  );
+}
+
+export const StationScreen = jobRoute(TITLE, StationDetail);

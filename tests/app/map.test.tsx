@@ -1,0 +1,196 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { stationsOf } from '@/core/advisory/advisory';
+import { stationFigures, stationTitle } from '@/core/advisory/stationText';
+import * as labels from '@/core/map/labels';
+import { bundledFiles } from '@generated/bundledFiles';
+import { openApp, seedJob, seedSettings, tap } from './support/app';
+import { device } from './support/device';
+
+const HIDDEN = { includeHiddenElements: true };
+const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+const settle = () => wait(600);
+const inside = async (testID) => within(await screen.findByTestId(testID));
+const named = (advisory, callsign) => stationsOf(advisory).find((each) => each.callsign === callsign);
+const markerNames = () =>
+  screen.getAllByLabelText(/^\d+ stations, |, channel \d+/).map(({ props }) => props.accessibilityLabel);
+const failing = (folder, how) => (name) =>
+  name.startsWith(folder) ? how() : Promise.resolve(bundledFiles[name]());
+const refuse = () => Promise.reject(new Error('unreadable'));
+
+async function openMap(place = 'Los Angeles', fields = {}) {
+  const advisory = await seedJob(place, fields);
+  await openApp(`/advisory/${advisory.id}/map`);
+  return advisory;
+}
+
+async function openStation(callsign) {
+  const advisory = await seedJob('Los Angeles');
+  const station = named(advisory, callsign);
+  await openApp(`/advisory/${advisory.id}/station/${encodeURIComponent(station.id)}`);
+  return station;
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('the map', () => {
+  test('a marker gives the figures of its channel’s row, by the estimate and units in use', async () => {
+    await seedSettings({ model: 'terrain', units: 'mi' });
+    const advisory = await openMap();
+    const station = named(advisory, 'KSMV-LD');
+    await tap(/^KSMV-LD, channel 23/);
+    const card = await inside('marker-card');
+    expect(card.getByText('Channel 23 · 524–530 MHz')).toBeTruthy();
+    expect(card.getByText(stationFigures(station, 'terrain', 'mi'))).toBeTruthy();
+    expect(screen.getByText(/Estimate: Terrain$/)).toBeTruthy();
+    expect(screen.getByText('50 mi', HIDDEN)).toBeTruthy();
+    expect(screen.getByText('Public safety 14, 15, 16, 20', HIDDEN)).toBeTruthy();
+  });
+
+  test('a cluster zooms in until it is one site, whose stations can each be picked', async () => {
+    await openMap();
+    await screen.findByTestId('map');
+    for (let taps = 0; taps < 5 && !screen.queryByTestId('site-list'); taps++) {
+      await tap(/^2\d stations, around/);
+      await settle();
+    }
+    for (const callsign of ['KTLA', 'KNBC']) {
+      fireEvent.press((await inside('site-list')).getByText(callsign));
+      expect((await inside('marker-card')).getByText(callsign)).toBeTruthy();
+      await tap(/^\d+ more here$/);
+    }
+  });
+
+  test('a pan and a pinch change what is in view, and Recentre brings it back', async () => {
+    await openMap();
+    await screen.findByTestId('map');
+    const atHome = markerNames();
+    const moves = {
+      'map-pan': [0, 0, 400, 400].map((translationX) => ({ translationX })),
+      'map-pinch': [1, 1, 4, 4].map((scale) => ({ scale, focalX: 375, focalY: 660 })),
+    };
+    for (const [gesture, events] of Object.entries(moves)) {
+      act(() => fireGestureHandler(getByGestureTestId(gesture), events));
+      await settle();
+      expect(markerNames()).not.toEqual(atHome);
+      await tap('Recentre');
+      await settle();
+      expect(markerNames()).toEqual(atHome);
+    }
+  });
+
+  test('the channel filter holds for the map and the list', async () => {
+    const advisory = await openMap();
+    await tap('All channels');
+    await tap(/^Channel 35,/, 'radio');
+    const onChannel = stationsOf(advisory).filter(({ channel }) => channel === 35);
+    const counts = markerNames().map((name) => Number(/^(\d+) stations/.exec(name)?.[1] ?? 1));
+    expect(counts.reduce((a, b) => a + b)).toBe(onChannel.length);
+    await tap('Show list');
+    const list = await inside('transmitter-list');
+    expect(list.getAllByRole('button')).toHaveLength(onChannel.length);
+    expect(list.queryByText(/Public safety/)).toBeNull();
+  });
+
+  test('a link to a station that is not there opens the plain map', async () => {
+    const advisory = await seedJob('Boise');
+    await openApp(`/advisory/${advisory.id}/map?station=nobody`);
+    await screen.findByTestId('map');
+    expect(screen.queryByTestId('marker-card')).toBeNull();
+  });
+});
+
+describe('the list', () => {
+  async function expectFallbackThenRetry(advisory, mend) {
+    expect(await screen.findByText('Map unavailable')).toBeTruthy();
+    const [nearest] = stationsOf(advisory);
+    const list = await inside('transmitter-list');
+    expect(list.getAllByText(stationTitle(nearest))[0]).toBeTruthy();
+    expect(list.getAllByText(stationFigures(nearest, 'worstCase', 'km'))[0]).toBeTruthy();
+    mend();
+    await tap('Retry');
+    expect(await screen.findByTestId('map')).toBeTruthy();
+  }
+
+  test('stands in when the outlines cannot be read', async () => {
+    const advisory = await seedJob('Boise');
+    device.data = failing('outlines/', refuse);
+    await openApp(`/advisory/${advisory.id}/map`);
+    await expectFallbackThenRetry(advisory, () => (device.data = undefined));
+  });
+
+  test('stands in after 10 s without a map, and not before', async () => {
+    const advisory = await seedJob('Boise');
+    device.data = failing('outlines/', () => new Promise(() => {}));
+    await openApp(`/advisory/${advisory.id}/map`);
+    await screen.findByText('Drawing the map…');
+    await wait(9500);
+    expect(screen.queryByText('Map unavailable')).toBeNull();
+    await wait(600);
+    expect(screen.getByText('Map unavailable')).toBeTruthy();
+    await expectFallbackThenRetry(advisory, () => (device.data = undefined));
+  });
+
+  test('stands in when drawing crashes', async () => {
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    const broken = jest.spyOn(labels, 'placeLabels').mockImplementation(() => {
+      throw new Error('broken');
+    });
+    await expectFallbackThenRetry(await openMap('Boise'), () => broken.mockRestore());
+  });
+
+  test('opens first when offline, with public safety, and the map one tap away', async () => {
+    device.online = false;
+    await openMap();
+    expect(
+      (await inside('transmitter-list')).getByText('Public safety: Los Angeles County, CA'),
+    ).toBeTruthy();
+    expect(screen.queryByTestId('map')).toBeNull();
+    await tap('Show map');
+    expect(await screen.findByTestId('map')).toBeTruthy();
+  });
+
+  test('mounts only a few of several hundred stations', async () => {
+    const advisory = await openMap('Richfield, UT');
+    await tap('Show list');
+    expect(stationsOf(advisory).length).toBeGreaterThan(200);
+    expect((await inside('transmitter-list')).getAllByRole('button').length).toBeLessThan(60);
+  });
+
+  test('says so when there is nothing in range', async () => {
+    await openMap('Boise', { transmitters: [] });
+    await screen.findByTestId('map');
+    await tap('Show list');
+    expect(await screen.findByText('No transmitters listed')).toBeTruthy();
+  });
+});
+
+describe('a station', () => {
+  test('shows its estimates, path and contour, and opens the map on itself, offline too', async () => {
+    device.online = false;
+    const { levelsDbm } = await openStation('KTLA');
+    expect(await screen.findByLabelText(/The sight line is clear/)).toBeTruthy();
+    for (const [estimate, level] of Object.entries(levelsDbm)) {
+      expect(screen.getByTestId(`estimate-${estimate}`)).toHaveTextContent(
+        RegExp(`−${-Math.round(level)} dBm`),
+      );
+    }
+    expect(screen.getByText('Probably inside its service area')).toBeTruthy();
+    await tap('Show on map');
+    expect((await inside('marker-card')).getByText('KTLA')).toBeTruthy();
+    expect(screen.getByTestId('contour', HIDDEN)).toBeTruthy();
+    await tap(/Show contour/, 'switch');
+    expect(screen.queryByTestId('contour', HIDDEN)).toBeNull();
+  });
+
+  test('on VHF says that the contour rule is unchecked', async () => {
+    await openStation('KTTV');
+    expect(await screen.findByText('Contour unchecked on VHF')).toBeTruthy();
+  });
+
+  test('that the advisory lacks is named as missing', async () => {
+    const advisory = await seedJob('Boise');
+    await openApp(`/advisory/${advisory.id}/station/nobody`);
+    expect(await screen.findByText('This advisory has no such station')).toBeTruthy();
+  });
+});
