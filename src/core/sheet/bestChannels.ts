@@ -1,53 +1,80 @@
 import { ESTIMATE_NAMES } from '../advisory/advisory';
-import { BEST_COUNT } from '../advisory/gearAdvice';
 import type { Outlook } from '../advisory/outlook';
 import type { RankedChannel } from '../advisory/ranking';
 import { channelRangeKhz } from '../spectrum/channels';
-import { padded, paragraph, stack, type Box } from './boxes';
-import { heading, paragraphs, rated, RATING_WIDTH, rule, table, TYPE } from './parts';
+import { group, padded, paragraph, stack, type Box, type OptionalBox } from './boxes';
+import { heading, isWide, paragraphs, rated, ratingWidth, rule, table, TYPE } from './parts';
 import type { Column, Table } from './parts';
 import type { Suggestion } from './suggestions';
 
-const PLACES = ['Best', '2nd', '3rd'].slice(0, BEST_COUNT);
+const PLACES = ['Best', '2nd', '3rd'];
+/** In a wide table, an item's name stands beside its channels. */
+const SIDE_TITLE_WIDTH = 112;
 
-function verdictTable({ rankedBy }: Outlook, width: number, air: number): Table<RankedChannel> {
+const channelsOf = (suggestions: Suggestion[]): RankedChannel[] => [
+  ...new Set(suggestions.flatMap(({ best }) => best)),
+];
+
+function verdictTable(
+  channels: RankedChannel[],
+  { rankedBy }: Outlook,
+  width: number,
+  air: number,
+): Table<RankedChannel> {
   const range = ({ channel }: RankedChannel): string =>
     channelRangeKhz(channel)
       .map((khz) => khz / 1000)
       .join('–');
+  const estimate = (title: string, key: 'terrainRating' | 'worstCaseRating'): Column<RankedChannel> => ({
+    title,
+    width: ratingWidth(channels.map((best) => best[key])),
+    cell: (best) => rated(best[key]),
+  });
   return table<RankedChannel>(
     [
       { title: 'Ch', width: 18, style: TYPE.figure, cell: ({ channel }) => String(channel) },
-      { title: 'MHz', width: 36, cell: range },
+      { title: 'MHz', width: 37, cell: range },
       { title: 'Verdict', cell: ({ verdict }) => verdict },
-      { title: ESTIMATE_NAMES[rankedBy], width: RATING_WIDTH, cell: (best) => rated(best.terrainRating) },
-      { title: ESTIMATE_NAMES.worstCase, width: RATING_WIDTH, cell: (best) => rated(best.worstCaseRating) },
+      estimate(ESTIMATE_NAMES[rankedBy], 'terrainRating'),
+      estimate(ESTIMATE_NAMES.worstCase, 'worstCaseRating'),
     ],
     width,
     air,
   );
 }
 
-function notesBox({ notes }: Suggestion, width: number): Box | false {
-  return notes.length > 0 && padded(paragraphs(notes, TYPE.small, width), 1.5);
+function section(boxes: OptionalBox[], width: number): Box {
+  return stack([heading('Best channels', width, 'Best first'), ...boxes]);
 }
 
-function section(boxes: Box[], width: number): Box {
-  return stack(boxes.length > 0 ? [heading('Best channels', width, 'Best first'), ...boxes] : []);
-}
-
-/** Each item's channels in full, under its name. */
+/** Each item's channels in full. */
 export function bestInFull(suggestions: Suggestion[], outlook: Outlook, width: number, air: number): Box {
-  const { head, row } = verdictTable(outlook, width, air);
-  const groups = suggestions.map((suggestion) =>
-    stack([
-      suggestion.title !== '' &&
-        stack([padded(paragraph(suggestion.title, TYPE.strong, width), air + 3, 1.5), rule(width)]),
-      ...suggestion.best.map(row),
-      notesBox(suggestion, width),
-    ]),
-  );
-  return section(suggestions.some(({ best }) => best.length > 0) ? [head, ...groups] : groups, width);
+  const indent = isWide(width) && suggestions.some(({ title }) => title) ? SIDE_TITLE_WIDTH : 0;
+  const channels = channelsOf(suggestions);
+  const { head, row } = verdictTable(channels, outlook, width - indent, air);
+
+  function beside(side: Box, main: Box): Box {
+    const { height } = group([
+      [0, 0, side],
+      [0, 0, main],
+    ]);
+    const line = rule(width);
+    return group([
+      [0, 0, side],
+      [indent, 0, main],
+      [0, height - line.height, line],
+    ]);
+  }
+  const items = suggestions.map(({ title, best, notes }) => {
+    const small = notes.length > 0 && padded(paragraphs(notes, TYPE.small, width - indent), air + 1);
+    const advice = stack([...best.map(row), small]);
+    if (indent > 0) return beside(padded(paragraph(title, TYPE.strong, indent - 6), air + 1.9), advice);
+    return stack([
+      title !== '' && stack([padded(paragraph(title, TYPE.strong, width), air + 3, 1.5), rule(width)]),
+      advice,
+    ]);
+  });
+  return section([channels.length > 0 && beside(stack([]), head), ...items], width);
 }
 
 /** A line for each item, and then each channel's verdict once. Items that share a note share its number. */
@@ -58,40 +85,29 @@ export function bestInBrief(suggestions: Suggestion[], outlook: Outlook, width: 
     width: 31,
     style: TYPE.strong,
     cell: ({ best }) => {
-      if (index >= best.length) return '';
+      if (index >= best.length) return index === 0 ? 'None' : '';
       const { rating, channel, grade } = best[index];
       return rated(rating, `${channel}${grade === 'inside' ? ' †' : ''}`, TYPE.strong);
     },
   }));
   const numbers = (suggestion: Suggestion): string =>
     suggestion.notes.map((note) => notes.indexOf(note) + 1).join(', ');
+  const noteColumn = notes.length > 0 ? [{ title: 'Note', width: 22, style: TYPE.small, cell: numbers }] : [];
   const items = table<Suggestion>(
-    [
-      { title: 'Gear', cell: ({ title }) => title },
-      ...places,
-      ...(notes.length > 0 ? [{ title: 'Note', width: 22, style: TYPE.small, cell: numbers }] : []),
-    ],
+    [{ title: 'Gear', cell: ({ title }) => title }, ...places, ...noteColumn],
     width,
     air,
   );
-  const channels = [...new Set(suggestions.flatMap(({ best }) => best))].sort(
-    (a, b) => a.channel - b.channel,
-  );
-  const verdicts = verdictTable(outlook, width, air / 2);
-  const numbered = paragraphs(
-    notes.map((note, index) => `${index + 1}. ${note}`),
-    TYPE.small,
-    width,
-  );
+  const channels = channelsOf(suggestions).sort((a, b) => a.channel - b.channel);
+  const verdicts = verdictTable(channels, outlook, width, air / 2);
+  const numbered = notes.map((note, index) => `${index + 1}. ${note}`);
   return section(
-    suggestions.length > 0
-      ? [
-          items.head,
-          ...suggestions.map(items.row),
-          padded(numbered, 3),
-          ...(channels.length > 0 ? [verdicts.head, ...channels.map(verdicts.row)] : []),
-        ]
-      : [],
+    [
+      items.head,
+      ...suggestions.map(items.row),
+      padded(paragraphs(numbered, TYPE.small, width), 3),
+      channels.length > 0 && stack([verdicts.head, ...channels.map(verdicts.row)]),
+    ],
     width,
   );
 }

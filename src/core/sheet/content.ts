@@ -1,5 +1,5 @@
 // Everything that the sheet has to say, before any of it is given a place.
-import { adviseOn } from '../advisory/gearAdvice';
+import { adviseOn, tunesVhf } from '../advisory/gearAdvice';
 import type { Outlook } from '../advisory/outlook';
 import { powerLimitText } from '../advisory/usableSpectrum';
 import {
@@ -11,12 +11,13 @@ import {
   type Headline,
 } from '../advisory/wording';
 import { countOf } from '../format';
+import { coverage } from '../gear/coverage';
 import { distinctBlocks, type NamedBlock } from '../gear/distinctBlocks';
 import type { GearItem } from '../gear/gearItem';
 import type { Plan } from '../plan/plan';
 import { planLeftovers, planNotes, planRows } from '../plan/planRows';
 import { staleUnits } from '../plan/staleUnits';
-import { FIRST_UHF_CHANNEL } from '../spectrum/channels';
+import { channelLines, type ChannelLine } from './channelLines';
 import type { Paper } from './page';
 import { STALE_MARK, type PlanContent } from './planTable';
 import { suggestionsFor, type Suggestion } from './suggestions';
@@ -35,8 +36,11 @@ export interface Content {
   powerLimit: string;
   warnings: string[];
   suggestions: Suggestion[];
+  /** Those that tune some channel of the table. */
   blocks: NamedBlock[];
-  withVhf: boolean;
+  uhf: ChannelLine[];
+  /** Empty unless some gear tunes there. */
+  vhf: ChannelLine[];
   plan: PlanContent | null;
   /** The small print of the sheet, and of the plan's own list. */
   notes: string[];
@@ -53,7 +57,9 @@ function staleWarning(stale: string[]): string[] {
 export function contentOf({ outlook, gear, plan, now }: SheetInput): Content {
   const advice = gear.map((item) => adviseOn(item, outlook));
   const suggestions = suggestionsFor(advice, outlook);
-  const withVhf = advice.some(({ rows }) => rows.some(({ channel }) => channel < FIRST_UHF_CHANNEL));
+  const uhf = channelLines(outlook.rows, outlook);
+  const vhf = channelLines(tunesVhf(advice) ? outlook.vhfRows : [], outlook);
+  const tabledKhz = [...uhf, ...vhf].flatMap(({ usableKhz }) => usableKhz);
   const planned = plan?.units.length
     ? { rows: planRows(plan), leftovers: planLeftovers(plan), stale: staleUnits(plan, outlook) }
     : null;
@@ -67,14 +73,15 @@ export function contentOf({ outlook, gear, plan, now }: SheetInput): Content {
     powerLimit,
     warnings: [...staleWarning(planned?.stale ?? []), ...cautionsOf(outlook, now)],
     suggestions,
-    blocks: distinctBlocks(gear),
-    withVhf,
+    blocks: distinctBlocks(gear).filter(({ block }) => coverage(block, tabledKhz) !== 'none'),
+    uhf,
+    vhf,
     plan: planned,
     notes: [
       WHY_ESTIMATES_DIFFER,
-      ...ofPlan.filter((note) => note !== powerLimit),
+      ofPlan.filter((note) => note !== powerLimit).join(' '),
       ...(suggestsInside || plansInside ? [CONTOUR_EXCEPTIONS] : []),
-      ...(withVhf ? [VHF_CAVEAT] : []),
+      ...(vhf.length > 0 ? [VHF_CAVEAT] : []),
     ],
     planNotes: [...ofPlan, ...(plansInside ? [CONTOUR_EXCEPTIONS] : [])],
   };

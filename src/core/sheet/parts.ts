@@ -27,11 +27,19 @@ const RATING_MARKS = {
 const MARK_SIZE = 5.2;
 const MARK_ROOM = 7.5;
 const CELL_GAP = 4;
+/** A table across the whole page has room for more words than one in a column. */
+const WIDE_FROM = 500;
 
-/** Room for a rating's shape and its longest word. */
-export const RATING_WIDTH = 63;
+export const INSIDE_KEY = `† Probably ${insideText('a TV station')}: FCC rules bar use.`;
 
-export const INSIDE_KEY = `† Probably ${insideText('a TV station')}, where FCC rules bar use.`;
+export function isWide(width: number): boolean {
+  return width >= WIDE_FROM;
+}
+
+/** Room for the longest of these ratings. */
+export function ratingWidth(ratings: Rating[]): number {
+  return ratings.includes('Recommended') ? 63 : 42;
+}
 
 export function rule(width: number, weight = 0.4, color = INK.rule): Box {
   return shape('rectangle', width, weight, color);
@@ -71,6 +79,19 @@ export interface Column<Row> {
   width?: number;
   style?: Style;
   cell: (row: Row) => string | Box;
+}
+
+/** A column as wide as its widest cell, up to `most`. False when every cell is empty. */
+export function snugColumn<Row>(
+  title: string,
+  style: Style,
+  rows: Row[],
+  cell: (row: Row) => string,
+  most = Infinity,
+): Column<Row> | false {
+  const widest = rows.reduce((width, row) => Math.max(width, widthOf(cell(row), style)), 0);
+  const width = Math.max(widthOf(title, TYPE.label), Math.min(widest, most)) + 1.75 * CELL_GAP;
+  return widest > 0 && { title, style, cell, width };
 }
 
 export interface Table<Row> {

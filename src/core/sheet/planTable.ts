@@ -1,10 +1,8 @@
 import { countOf, formatFrequency, listOf } from '../format';
 import { INSIDE_MARK, type Leftover, type PlanRow } from '../plan/planRows';
 import { padded, paragraph, stack, type Box } from './boxes';
-import { heading, paragraphs, rule, table, TYPE, type Column } from './parts';
+import { heading, isWide, paragraphs, rule, snugColumn, table, TYPE, type Column } from './parts';
 
-/** A narrower table has no room for each unit's verdict, and lists them by channel. */
-const VERDICTS_FROM = 450;
 export const STALE_MARK = 'recheck';
 
 export interface PlanContent {
@@ -31,32 +29,31 @@ function leftoverLines(leftovers: Leftover[], width: number, air: number): Box[]
   }
   return [...alike.values()].map((units) => {
     const names = paragraph(`No frequency: ${units.map(({ name }) => name).join(', ')}`, TYPE.strong, width);
-    return stack([padded(stack([names, paragraph(units[0].text, TYPE.body, width)]), air), rule(width)]);
+    return stack([padded(stack([names, paragraph(units[0].text, TYPE.body, width)]), air + 1), rule(width)]);
   });
 }
 
 /** The head, and the lines apart so that a long list can break between them. */
 export function planTable(plan: PlanContent, width: number, air: number): { head: Box; lines: Box[] } {
   const { rows, leftovers, stale } = plan;
-  const isWide = width >= VERDICTS_FROM;
+  // A narrow table has no room for each unit's verdict, and lists them by channel.
+  const wide = isWide(width);
+  const nameOf = ({ name }: PlanRow): string => name;
   const marksOf = ({ name, insideContour, channel, power }: PlanRow): string =>
-    [stale.includes(name) && STALE_MARK, insideContour && INSIDE_MARK, !isWide && channel === null && power]
+    [stale.includes(name) && STALE_MARK, insideContour && INSIDE_MARK, !wide && channel === null && power]
       .filter(Boolean)
       .join(', ');
   const columns: (Column<PlanRow> | false)[] = [
-    { title: 'Unit', width: isWide ? 84 : undefined, style: TYPE.strong, cell: ({ name }) => name },
-    { title: 'MHz', width: 44, style: TYPE.figure, cell: (row) => formatFrequency(row.frequencyKhz) },
-    rows.some(({ switchCode }) => switchCode) && {
-      title: 'Switch',
-      width: 28,
-      style: TYPE.strong,
-      cell: (row) => row.switchCode ?? '',
-    },
-    { title: 'Ch', width: 17, cell: ({ channel }) => String(channel ?? '') },
-    { title: 'Gear', width: isWide ? 76 : undefined, style: TYPE.small, cell: ({ gear }) => gear },
-    isWide && { title: 'Power', width: 52, style: TYPE.small, cell: ({ power }) => power },
-    isWide && { title: 'Verdict', style: TYPE.small, cell: ({ verdict }) => verdict },
-    rows.some(marksOf) && { title: 'Note', width: 54, style: { ...TYPE.strong, size: 7 }, cell: marksOf },
+    wide
+      ? snugColumn('Unit', TYPE.strong, rows, nameOf, 120)
+      : { title: 'Unit', style: TYPE.strong, cell: nameOf },
+    snugColumn('MHz', TYPE.figure, rows, ({ frequencyKhz }) => formatFrequency(frequencyKhz)),
+    snugColumn('Switch', TYPE.body, rows, ({ switchCode }) => switchCode ?? ''),
+    snugColumn('Ch', TYPE.body, rows, ({ channel }) => String(channel ?? '')),
+    snugColumn('Gear', TYPE.small, rows, ({ gear }) => gear, 70),
+    wide && snugColumn('Power', TYPE.small, rows, ({ power }) => power, 50),
+    wide && { title: 'Verdict', style: TYPE.small, cell: ({ verdict }) => verdict },
+    snugColumn('Note', { ...TYPE.strong, size: 7 }, rows, marksOf, 50),
   ];
   const { head, row } = table(
     columns.filter((column) => column !== false),
@@ -65,7 +62,7 @@ export function planTable(plan: PlanContent, width: number, air: number): { head
   );
   const verdicts = [...rows]
     .sort((a, b) => a.frequencyKhz - b.frequencyKhz)
-    .flatMap(({ channel, verdict }) => (isWide || channel === null ? [] : `Ch ${channel} · ${verdict}.`));
+    .flatMap(({ channel, verdict }) => (wide || channel === null ? [] : `Ch ${channel} · ${verdict}.`));
   return {
     head: stack([heading('Frequency plan', width, planSummary(plan)), rows.length > 0 && head]),
     lines: [

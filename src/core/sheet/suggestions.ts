@@ -31,5 +31,5 @@ export function suggestionsFor(advice: GearAdvice[], outlook: Outlook): Suggesti
   }
   if (tunesUhf(advice) || outlook.ranked.length === 0) return [...alike.values()];
   const title = advice.length > 0 ? 'Any UHF gear' : '';
-  return [...alike.values(), { names: [], title, best: outlook.ranked.slice(0, BEST_COUNT), notes: [] }];
+  return [{ names: [], title, best: outlook.ranked.slice(0, BEST_COUNT), notes: [] }, ...alike.values()];
 }
