@@ -3,8 +3,6 @@ import * as z from 'zod';
 import { RATINGS } from '../advisory/advisory';
 import { gearItemSchema } from '../gear/gearItem';
 
-export const MAX_OTHER_FREQUENCIES = 150;
-
 /** From best to worst. `lowPower` is a piece above 614 MHz, and `inside` is probably barred by the contour rule. */
 export const PLAN_GRADES = ['clear', 'usable', 'lowPower', 'noisy', 'inside'] as const;
 export type PlanGrade = (typeof PLAN_GRADES)[number];
@@ -47,13 +45,20 @@ const unitSchema = z.object({
   locked: z.boolean(),
   /** Why it has no frequency, and what would help. */
   shortfall: z.string().nullable(),
+  /** For gear that gets channels and no frequency, those that `shortfall` names. */
+  suggested: z.array(channelVerdictSchema),
 });
 export type PlanUnit = z.infer<typeof unitSchema>;
 
 const spareSchema = z.object({ gearId: z.string(), tuning: tuningSchema });
 export type Spare = z.infer<typeof spareSchema>;
 
-const otherFrequencySchema = z.object({ name: z.string().optional(), frequencyKhz });
+const otherFrequencySchema = z.object({
+  name: z.string().optional(),
+  frequencyKhz,
+  /** Too far off to mix with ours, so only the spacing is kept. */
+  distant: z.boolean(),
+});
 export type OtherFrequency = z.infer<typeof otherFrequencySchema>;
 
 export const planSchema = z
@@ -69,7 +74,7 @@ export const planSchema = z
     units: z.array(unitSchema),
     spares: z.array(spareSchema),
     /** Other people's transmitters, which the plan works around. */
-    others: z.array(otherFrequencySchema).max(MAX_OTHER_FREQUENCIES),
+    others: z.array(otherFrequencySchema),
     badKhz: z.array(frequencyKhz),
     otherSites: z.array(otherSiteSchema),
   })

@@ -5,7 +5,7 @@ import { blockLabel } from '../gear/coverage';
 import type { GearItem } from '../gear/gearItem';
 import { switchCode } from '../gear/switchCode';
 import { FIRST_UHF_CHANNEL, LAST_TV_CHANNEL } from '../spectrum/channels';
-import type { Plan, Tuning } from './plan';
+import type { Plan, PlanUnit, Tuning } from './plan';
 
 export const INSIDE_MARK = 'inside contour';
 
@@ -30,35 +30,51 @@ export interface Leftover {
   text: string;
 }
 
-function rowOf(name: string, item: GearItem, tuning: Tuning, spare: boolean): PlanRow {
-  const { frequencyKhz, channel, verdict, power, grade } = tuning;
-  return {
-    name,
-    group: item.nickname,
-    gear: blockLabel(item.block),
-    frequencyKhz,
-    switchCode: switchCode(item.block, frequencyKhz),
-    channel: channel > LAST_TV_CHANNEL ? null : channel,
-    verdict,
-    power,
-    insideContour: grade === 'inside',
-    spare,
-  };
+/** A unit that has a frequency, or a spare. */
+export interface PlanEntry {
+  name: string;
+  item: GearItem;
+  tuning: Tuning;
+  /** Null for a spare. */
+  unit: PlanUnit | null;
 }
 
-/** The units that have a frequency, by gear, and then the spares. `channel` is null above the TV band. */
-export function planRows({ gear, units, spares }: Plan): PlanRow[] {
-  const unitRows = gear.flatMap((item) =>
-    units.flatMap(({ gearId, name, tuning }) =>
-      gearId === item.id && tuning ? rowOf(name, item, tuning, false) : [],
+/** The units that have a frequency, by gear, and then the spares. */
+export function entriesOf({ gear, units, spares }: Plan): PlanEntry[] {
+  const tuned = gear.flatMap((item) =>
+    units.flatMap((unit) =>
+      unit.gearId === item.id && unit.tuning ? { name: unit.name, item, tuning: unit.tuning, unit } : [],
     ),
   );
-  const spareRows = gear.flatMap((item) =>
+  const held = gear.flatMap((item) =>
     spares
       .filter(({ gearId }) => gearId === item.id)
-      .map(({ tuning }, index) => rowOf(`${item.nickname} spare ${index + 1}`, item, tuning, true)),
+      .map(({ tuning }, index) => ({
+        name: `${item.nickname} spare ${index + 1}`,
+        item,
+        tuning,
+        unit: null,
+      })),
   );
-  return [...unitRows, ...spareRows];
+  return [...tuned, ...held];
+}
+
+/** The entries as flat rows. `channel` is null above the TV band. */
+export function planRows(plan: Plan): PlanRow[] {
+  return entriesOf(plan).map(
+    ({ name, item, unit, tuning: { frequencyKhz, channel, verdict, power, grade } }) => ({
+      name,
+      group: item.nickname,
+      gear: blockLabel(item.block),
+      frequencyKhz,
+      switchCode: switchCode(item.block, frequencyKhz),
+      channel: channel > LAST_TV_CHANNEL ? null : channel,
+      verdict,
+      power,
+      insideContour: grade === 'inside',
+      spare: unit === null,
+    }),
+  );
 }
 
 /** The units that have no frequency, each with the reason and what would help, or the channels to use. */
@@ -77,9 +93,9 @@ export function planNotes({ units, spares, licensed, otherSites }: Plan): string
   const aboveTv = tunings.find(({ channel }) => channel > LAST_TV_CHANNEL);
   return [
     powerLimitText(licensed),
-    aboveTv && `Power limit above 614 MHz: ${aboveTv.power}.`,
+    aboveTv && `Power limit above the TV band: ${aboveTv.power}.`,
     onVhf && `Power limit on VHF: ${onVhf.power}. The contour rule is unchecked there.`,
-    tunings.some(({ grade }) => grade === 'inside') &&
+    [...tunings, ...units.flatMap(({ suggested }) => suggested)].some(({ grade }) => grade === 'inside') &&
       `Frequencies marked “${INSIDE_MARK}” are probably inside a TV station’s service area, where FCC rules bar mics unless a licensee’s exception applies.`,
     otherSites.length > 0 && `Also planned for ${listOf(otherSites.map(({ name }) => name))}.`,
   ].filter((note) => typeof note === 'string');

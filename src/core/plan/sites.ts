@@ -6,7 +6,14 @@ import type { RankedChannel } from '../advisory/ranking';
 import { usablePieces } from '../advisory/usableSpectrum';
 import { LAST_TV_CHANNEL } from '../spectrum/channels';
 import type { RangeKhz } from '../spectrum/ranges';
-import { PLAN_GRADES, type ChannelVerdict, type OtherSite, type PlanGrade, type Site } from './plan';
+import {
+  PLAN_GRADES,
+  type ChannelVerdict,
+  type OtherSite,
+  type PlanGrade,
+  type Site,
+  type Tuning,
+} from './plan';
 
 /** Where carriers may sit in one channel, edges included. */
 export interface Stretch extends ChannelVerdict {
@@ -19,6 +26,11 @@ export interface Spectrum {
   /** Best first. */
   stretches: Stretch[];
   carriers: Site['carriers'];
+}
+
+interface Signal {
+  frequencyKhz: number;
+  widthKhz?: number;
 }
 
 export function gradeRank(grade: PlanGrade): number {
@@ -98,15 +110,24 @@ export function spectrumOf(outlook: Outlook, otherSites: readonly Site[]): Spect
   return { stretches, carriers: sites.flatMap(({ carriers }) => carriers) };
 }
 
-export function stretchAt({ stretches }: Spectrum, frequencyKhz: number): Stretch | undefined {
+export function stretchAt(
+  { stretches }: Pick<Spectrum, 'stretches'>,
+  frequencyKhz: number,
+): Stretch | undefined {
   return stretches.find(({ rangeKhz: [low, high] }) => frequencyKhz >= low && frequencyKhz <= high);
 }
 
+export function tuningIn({ channel, grade, rating, verdict, power }: Stretch, frequencyKhz: number): Tuning {
+  return { frequencyKhz, channel, grade, rating, verdict, power };
+}
+
 /** The frequencies too near a narrow signal for a unit with this spacing. The edges are far enough. */
-export function keepOutKhz(
-  { frequencyKhz, widthKhz }: Site['carriers'][number],
-  spacingKhz: number,
-): RangeKhz {
+export function keepOutKhz({ frequencyKhz, widthKhz = 0 }: Signal, spacingKhz: number): RangeKhz {
   const reachKhz = Math.max(spacingKhz, Math.ceil(widthKhz / 2) + EDGE_GUARD_KHZ);
   return [frequencyKhz - reachKhz, frequencyKhz + reachKhz];
+}
+
+export function isTooNear(frequencyKhz: number, signal: Signal, spacingKhz: number): boolean {
+  const [low, high] = keepOutKhz(signal, spacingKhz);
+  return frequencyKhz > low && frequencyKhz < high;
 }

@@ -3,40 +3,60 @@ import type { Outlook } from '../advisory/outlook';
 import { formatFrequency } from '../format';
 import type { GearItem } from '../gear/gearItem';
 import { profileOf } from '../gear/profiles';
-import type { Plan, Tuning } from './plan';
+import type { ChannelVerdict, Plan, PlanUnit, Tuning } from './plan';
 import { planRows } from './planRows';
-import { gradeRank, keepOutKhz, spectrumOf, stretchAt, type Spectrum } from './sites';
+import { gradeRank, isTooNear, spectrumOf, stretchAt, type Spectrum } from './sites';
 
-function whyStale(tuning: Tuning, item: GearItem, spectrum: Spectrum): string | undefined {
-  const { frequencyKhz, channel } = tuning;
-  const stretch = stretchAt(spectrum, frequencyKhz);
-  if (!stretch) return `Channel ${channel} is now busy or closed to you.`;
-  if (gradeRank(stretch.grade) > Math.max(gradeRank(tuning.grade), gradeRank('lowPower'))) {
-    return `Channel ${channel} is worse than when it was planned. ${stretch.verdict}.`;
-  }
-  const { spacingKhz } = profileOf(item).profile;
-  const carrier = spectrum.carriers.find((each) => {
-    const [low, high] = keepOutKhz(each, spacingKhz);
-    return frequencyKhz > low && frequencyKhz < high;
-  });
-  return carrier && `A scan found a signal at ${formatFrequency(carrier.frequencyKhz)} MHz.`;
+export interface Staleness {
+  /** The reason for each unsafe frequency, spares included. */
+  frequencies: Map<number, string>;
+  /** Units whose frequency, or one of whose suggested channels, is unsafe. */
+  units: { unit: PlanUnit; reason: string }[];
 }
 
-/** Why each unsafe frequency of the plan, spares included, is unsafe. */
-export function staleFrequencies(plan: Plan, spectrum: Spectrum): Map<number, string> {
-  const reasons = new Map<number, string>();
+function whyWorse(planned: ChannelVerdict, now: ChannelVerdict | undefined): string | undefined {
+  if (!now) return `Channel ${planned.channel} is now busy, or closed to you.`;
+  const isWorse = gradeRank(now.grade) > Math.max(gradeRank(planned.grade), gradeRank('lowPower'));
+  return isWorse
+    ? `Channel ${planned.channel} is worse than when it was planned. ${now.verdict}.`
+    : undefined;
+}
+
+function whyUnsafe(tuning: Tuning, item: GearItem, spectrum: Spectrum): string | undefined {
+  const { spacingKhz } = profileOf(item).profile;
+  const carrier = spectrum.carriers.find((each) => isTooNear(tuning.frequencyKhz, each, spacingKhz));
+  return (
+    whyWorse(tuning, stretchAt(spectrum, tuning.frequencyKhz)) ??
+    (carrier && `A scan found a signal at ${formatFrequency(carrier.frequencyKhz)} MHz.`)
+  );
+}
+
+export function stalenessOf(plan: Plan, spectrum: Spectrum): Staleness {
+  const frequencies = new Map<number, string>();
   for (const item of plan.gear) {
     for (const { gearId, tuning } of [...plan.units, ...plan.spares]) {
       if (gearId !== item.id || !tuning) continue;
-      const reason = whyStale(tuning, item, spectrum);
-      if (reason) reasons.set(tuning.frequencyKhz, reason);
+      const reason = whyUnsafe(tuning, item, spectrum);
+      if (reason) frequencies.set(tuning.frequencyKhz, reason);
     }
   }
-  return reasons;
+  const whyChannelWorse = (planned: ChannelVerdict): string | undefined =>
+    whyWorse(
+      planned,
+      spectrum.stretches.find(({ channel }) => channel === planned.channel),
+    );
+  const units = plan.units.flatMap((unit) => {
+    const reason = unit.tuning
+      ? frequencies.get(unit.tuning.frequencyKhz)
+      : unit.suggested.map(whyChannelWorse).find(Boolean);
+    return reason ? { unit, reason } : [];
+  });
+  return { frequencies, units };
 }
 
-/** The names, as in `planRows`, of the units and spares whose frequency is no longer safe. */
+/** The names, as in `planRows` and `planLeftovers`, of the units and spares that are no longer safe. */
 export function staleUnits(plan: Plan, outlook: Outlook): string[] {
-  const stale = staleFrequencies(plan, spectrumOf(outlook, plan.otherSites));
-  return planRows(plan).flatMap(({ name, frequencyKhz }) => (stale.has(frequencyKhz) ? name : []));
+  const { frequencies, units } = stalenessOf(plan, spectrumOf(outlook, plan.otherSites));
+  const spares = planRows(plan).filter(({ spare, frequencyKhz }) => spare && frequencies.has(frequencyKhz));
+  return [...units.map(({ unit }) => unit), ...spares].map(({ name }) => name);
 }

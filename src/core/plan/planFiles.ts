@@ -1,0 +1,164 @@
+// A plan as text and files for other people and programs.
+import { EDGE_GUARD_KHZ } from '../advisory/gearAdvice';
+import type { Outlook } from '../advisory/outlook';
+import { formatFrequency, listOf } from '../format';
+import { asciiText } from '../handoff/asciiText';
+import { messageText } from '../handoff/messageText';
+import type { ExclusionRow } from '../handoff/rows';
+import { spreadsheetCsv } from '../handoff/spreadsheetCsv';
+import { workbenchExclusions, workbenchFrequencyList } from '../handoff/workbench';
+import { wsmExclusionList, wsmFrequencyList } from '../handoff/wsm';
+import { channelRangeKhz, LAST_TV_CHANNEL } from '../spectrum/channels';
+import { subtractRanges, type RangeKhz } from '../spectrum/ranges';
+import { clashesOf } from './clashes';
+import type { Plan } from './plan';
+import { INSIDE_MARK, planNotes, planRows, type PlanRow } from './planRows';
+import { keepOutKhz, spectrumOf } from './sites';
+import { staleUnits } from './staleUnits';
+
+export type PlanFormat = 'csv' | 'workbench' | 'workbenchExclusions' | 'wsm' | 'wsmExclusions';
+
+export interface PlanFile {
+  /** The end of the file's name. */
+  ending: string;
+  mimeType: string;
+  content: string;
+}
+
+const CSV_HEADER = [
+  'Name',
+  'Frequency (MHz)',
+  'Switch code',
+  'Gear',
+  'TV channel',
+  'Power limit',
+  'Verdict',
+  'Note',
+];
+
+/** What has gone wrong since the plan was made, which whoever gets a copy must know. */
+export function planWarnings(plan: Plan, outlook: Outlook): string[] {
+  const stale = staleUnits(plan, outlook);
+  const clashingKhz = new Set(clashesOf(plan).flatMap(({ oursKhz }) => oursKhz));
+  const clashing = planRows(plan).flatMap(({ name, frequencyKhz }) =>
+    clashingKhz.has(frequencyKhz) ? name : [],
+  );
+  return [
+    stale.length > 0 && `No longer safe: ${listOf(stale)}.`,
+    clashing.length > 0 && `Clashing with other frequencies: ${listOf(clashing)}.`,
+    plan.licensed &&
+      !outlook.viewpoint.licensed &&
+      'Planned with a licence that is now turned off, so the power limit may be lower.',
+  ].filter((warning) => typeof warning === 'string');
+}
+
+function notesOf(plan: Plan, outlook: Outlook): string[] {
+  return [...planWarnings(plan, outlook), ...planNotes(plan)];
+}
+
+function markedName({ name, insideContour }: PlanRow): string {
+  return insideContour ? `${name} (${INSIDE_MARK})` : name;
+}
+
+/** These name no MHz, which a program that reads the list would take for a frequency. */
+function briefLeftovers({ units }: Plan): { name: string; text: string }[] {
+  return units.flatMap(({ name, tuning, suggested }) => {
+    const channels = suggested
+      .filter(({ channel }) => channel <= LAST_TV_CHANNEL)
+      .map(({ channel, grade }) => `TV ${channel}${grade === 'inside' ? ` (${INSIDE_MARK})` : ''}`);
+    return tuning
+      ? []
+      : { name, text: channels.length > 0 ? `use ${channels.join(' or ')}` : 'no frequency' };
+  });
+}
+
+export function planMessage(plan: Plan, outlook: Outlook): string {
+  const rows = planRows(plan).map((row) => {
+    const parts = [
+      row.channel ? `TV ${row.channel}` : row.power,
+      row.switchCode,
+      row.insideContour && INSIDE_MARK,
+    ];
+    return { ...row, note: parts.filter(Boolean).join(', ') };
+  });
+  const leftovers = briefLeftovers(plan).map(({ name, text }) => `${name}: ${text}`);
+  const tail = [...leftovers, '', ...notesOf(plan, outlook)].map((line) => `${asciiText(line)}\n`);
+  return messageText(`Frequency plan: ${outlook.advisory.name}`, rows) + tail.join('');
+}
+
+function planCsv(plan: Plan, outlook: Outlook): string {
+  const noteRow = (name: string, text: string): string[] => [
+    name,
+    ...CSV_HEADER.slice(2).map(() => ''),
+    text,
+  ];
+  return spreadsheetCsv([
+    CSV_HEADER,
+    ...planRows(plan).map((row) => [
+      row.name,
+      formatFrequency(row.frequencyKhz),
+      row.switchCode ?? '',
+      row.gear,
+      row.channel ?? '',
+      row.power,
+      row.verdict,
+      row.insideContour ? INSIDE_MARK : '',
+    ]),
+    ...briefLeftovers(plan).map(({ name, text }) => noteRow(name, text)),
+    ...notesOf(plan, outlook).map((note) => noteRow('', note)),
+  ]);
+}
+
+/** Closed and busy spectrum, the noisy and barred channels that the plan does not use, and every known signal. */
+function exclusionsOf(plan: Plan, outlook: Outlook): ExclusionRow[] {
+  const { stretches, carriers } = spectrumOf(outlook, plan.otherSites);
+  const used = new Set([...plan.units, ...plan.spares].map(({ tuning }) => tuning?.channel));
+  const openKhz = stretches
+    .filter(({ grade, channel }) => used.has(channel) || (grade !== 'noisy' && grade !== 'inside'))
+    .map(({ rangeKhz: [low, high] }): RangeKhz => [low - EDGE_GUARD_KHZ, high + EDGE_GUARD_KHZ]);
+  const channels = [...outlook.vhfRows, ...outlook.rows].flatMap(
+    ({ channel, reason, offLimits, evidence }) => {
+      const isClosedHere = offLimits || evidence?.state === 'busy' || channel > LAST_TV_CHANNEL;
+      const verdict = stretches.find((stretch) => stretch.channel === channel)?.verdict;
+      const name = `TV ${channel}: ${isClosedHere ? reason : (verdict ?? 'Closed at another location')}`;
+      return subtractRanges([channelRangeKhz(channel)], openKhz).map((rangeKhz) => ({ name, rangeKhz }));
+    },
+  );
+  const signals = [
+    ...carriers.map((carrier) => ({ ...carrier, name: 'Signal in the scan' })),
+    ...plan.badKhz.map((frequencyKhz) => ({ frequencyKhz, name: 'Marked bad' })),
+    ...plan.others.map((other) => ({ ...other, name: other.name ?? 'Another user' })),
+  ];
+  // No wider than our own units are sure to keep, so that the list never shuts out the plan.
+  return [...channels, ...signals.map((signal) => ({ name: signal.name, rangeKhz: keepOutKhz(signal, 0) }))];
+}
+
+export function planFile(format: PlanFormat, plan: Plan, outlook: Outlook, now: Date): PlanFile {
+  const rows = planRows(plan);
+  // These lists have no room for the warning, so their names carry it.
+  const mark = rows.some(({ insideContour }) => insideContour) ? '-INSIDE-CONTOUR' : '';
+  switch (format) {
+    case 'csv':
+      return { ending: 'plan.csv', mimeType: 'text/csv', content: planCsv(plan, outlook) };
+    case 'workbench':
+      return {
+        ending: `workbench${mark}.txt`,
+        mimeType: 'text/plain',
+        content: workbenchFrequencyList(rows),
+      };
+    case 'workbenchExclusions': {
+      const content = workbenchExclusions(exclusionsOf(plan, outlook), now);
+      return { ending: `workbench-exclusions${mark}.fxl`, mimeType: 'application/xml', content };
+    }
+    case 'wsm': {
+      const content = wsmFrequencyList(rows.map((row) => ({ ...row, name: markedName(row) })));
+      return { ending: `wsm${mark}.csv`, mimeType: 'text/csv', content };
+    }
+    case 'wsmExclusions':
+      return {
+        ending: `wsm-exclusions${mark}.csv`,
+        mimeType: 'text/csv',
+        content: wsmExclusionList(exclusionsOf(plan, outlook)),
+      };
+  }
+}

@@ -1,0 +1,92 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { blockLabel } from '@/core/gear/coverage';
+import type { GearItem } from '@/core/gear/gearItem';
+import { withItem } from '@/core/plan/edits';
+import { entriesOf, type PlanEntry } from '@/core/plan/planRows';
+import { changeGear } from '@/core/plan/replan';
+import { Button } from '@/ui/Button';
+import { Section } from '@/ui/Layout';
+import { notifyError } from '@/ui/toast';
+import { ProfileEditor } from '../gear/ProfileEditor';
+import { FrequencyDialog } from './FrequencyDialog';
+import { FrequencyRow } from './FrequencyRow';
+import type { TroubleProps } from './PlanWarnings';
+
+const FOLDED_ROWS = 28;
+
+function titleOf({ nickname, block }: GearItem): string {
+  return nickname === blockLabel(block) ? nickname : `${nickname} · ${blockLabel(block)}`;
+}
+
+/** Each gear item's frequencies, and then its spares. */
+export function Frequencies({ planner, staleness, clashes }: TroubleProps): ReactElement {
+  const { plan, outlook, retunedIds } = planner;
+  const [openKhz, setOpenKhz] = useState<number>();
+  const [editing, setEditing] = useState<GearItem>();
+  const [unfoldedIds, setUnfoldedIds] = useState<string[]>([]);
+  const entries = entriesOf(plan);
+  const open = entries.find(({ tuning }) => tuning.frequencyKhz === openKhz);
+  const clashingKhz = new Set(clashes.flatMap(({ oursKhz }) => oursKhz));
+
+  function flagsOf({ unit, tuning }: PlanEntry): string[] {
+    return [
+      staleness.frequencies.has(tuning.frequencyKhz) && 'No longer safe',
+      clashingKhz.has(tuning.frequencyKhz) && 'Clashes',
+      unit && retunedIds.includes(unit.id) && 'New',
+      unit?.locked && 'Locked',
+    ].filter((flag) => typeof flag === 'string');
+  }
+
+  function saveProfile(item: GearItem, profile: GearItem['profile']): void {
+    const gear = withItem(plan.gear, { ...item, profile });
+    planner.apply(changeGear(plan, outlook, gear), 'Profile changed for this plan.').catch(notifyError);
+  }
+
+  return (
+    <>
+      {plan.gear.map((item) => {
+        const own = entries.filter((entry) => entry.item === item);
+        const shown = unfoldedIds.includes(item.id) ? own : own.slice(0, FOLDED_ROWS);
+        const profileButton = (
+          <Button
+            kind="plain"
+            label="Profile"
+            aria-label={`Profile of ${item.nickname}`}
+            onPress={() => setEditing(item)}
+          />
+        );
+        return own.length === 0 ? null : (
+          <Section key={item.id} title={titleOf(item)} aside={profileButton} style={{ gap: 0 }}>
+            <View>
+              {shown.map((entry) => (
+                <FrequencyRow
+                  key={entry.unit?.id ?? entry.name}
+                  entry={entry}
+                  flags={flagsOf(entry)}
+                  onPress={() => setOpenKhz(entry.tuning.frequencyKhz)}
+                />
+              ))}
+              {shown.length < own.length && (
+                <Button
+                  kind="plain"
+                  icon="down"
+                  label={`Show all ${own.length}`}
+                  onPress={() => setUnfoldedIds([...unfoldedIds, item.id])}
+                />
+              )}
+            </View>
+          </Section>
+        );
+      })}
+      {open && <FrequencyDialog planner={planner} entry={open} onClose={() => setOpenKhz(undefined)} />}
+      {editing && (
+        <ProfileEditor
+          item={editing}
+          onSave={(profile) => saveProfile(editing, profile)}
+          onClose={() => setEditing(undefined)}
+        />
+      )}
+    </>
+  );
+}

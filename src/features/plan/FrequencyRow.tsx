@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { formatFrequency } from '@/core/format';
+import { switchCode } from '@/core/gear/switchCode';
+import type { Tuning } from '@/core/plan/plan';
+import type { PlanEntry } from '@/core/plan/planRows';
+import { FIRST_UHF_CHANNEL } from '@/core/spectrum/channels';
+import { Chip, RatingChip } from '@/ui/Chip';
+import { Row } from '@/ui/Layout';
+import { ListItem } from '@/ui/ListItem';
+import { Text } from '@/ui/Text';
+
+interface Props {
+  entry: PlanEntry;
+  /** Short words about its state, such as `Locked`. */
+  flags: string[];
+  onPress: () => void;
+}
+
+export function ChannelChips({
+  tuning: { channel, rating, grade, power },
+}: {
+  tuning: Tuning;
+}): ReactElement {
+  return (
+    <>
+      <RatingChip rating={rating} label={grade === 'lowPower' ? rating : `TV ${channel} ${rating}`} />
+      {(grade === 'lowPower' || channel < FIRST_UHF_CHANNEL) && <Chip label={`Max ${power}`} />}
+      {grade === 'inside' && <Chip kind="dashed" label="Inside contour" />}
+    </>
+  );
+}
+
+export function FrequencyRow({ entry: { name, item, unit, tuning }, flags, onPress }: Props): ReactElement {
+  const code = switchCode(item.block, tuning.frequencyKhz);
+  const color = unit ? 'text' : 'muted';
+  return (
+    <ListItem onPress={onPress} testID={`${unit ? 'unit' : 'spare'}-${name}`}>
+      <Row wrap style={styles.spread}>
+        <Text variant={unit ? 'heading' : 'strong'} color={color}>
+          {name}
+        </Text>
+        <Text variant={unit ? 'figure' : 'heading'} color={color}>
+          {formatFrequency(tuning.frequencyKhz)}
+          <Text variant="label" color="muted">
+            {' MHz'}
+          </Text>
+        </Text>
+      </Row>
+      <Row wrap gap="xs" style={styles.spread}>
+        <Row wrap gap="xs" style={styles.chips}>
+          <ChannelChips tuning={tuning} />
+          {flags.map((flag) => (
+            <Chip key={flag} kind="accent" label={flag} />
+          ))}
+        </Row>
+        {code && (
+          <Text variant="strong" color={color}>
+            {code}
+          </Text>
+        )}
+      </Row>
+      <Text variant="small" color="muted">
+        {tuning.verdict}
+      </Text>
+    </ListItem>
+  );
+}
+
+const styles = StyleSheet.create({
+  spread: { justifyContent: 'space-between' },
+  chips: { flex: 1, minWidth: 130 },
+});

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { readFrequencyList, type ListedFrequency } from '@/core/coordination/frequencyList';
+import { InputError } from '@/core/errors';
+import { Field } from '@/ui/Field';
+import type { Planner } from './usePlanner';
+
+export interface ListDialogProps {
+  planner: Planner;
+  text: string;
+  onChangeText: (text: string) => void;
+  onClose: () => void;
+}
+
+export function readTypedList(text: string): ListedFrequency[] {
+  const listed = readFrequencyList(text);
+  if (listed.length === 0) throw new InputError('Enter at least one frequency, such as 540.125');
+  return listed;
+}
+
+export function ListField(
+  props: Pick<ListDialogProps, 'text' | 'onChangeText'> & { error?: string },
+): ReactElement {
+  return (
+    <Field
+      multiline
+      label="Frequencies"
+      placeholder={'News crew 540.125\n566.400'}
+      hint="Type or paste a list in MHz, with or without names."
+      autoCapitalize="none"
+      value={props.text}
+      onChangeText={props.onChangeText}
+      error={props.error}
+    />
+  );
+}
