@@ -34,6 +34,7 @@ module.exports = {
   projects: [
     inNode('core', ['<rootDir>/(src|tools)/**/*.test.ts']),
     inNode('reference', ['<rootDir>/tests/reference/**/*.test.ts']),
+    inNode('packaging', ['<rootDir>/tests/packaging/**/*.test.ts']),
     onPhone('ios'),
     onPhone('android'),
   ],

@@ -23,7 +23,10 @@ for (const command of program.commands) command.option('--json', 'print one JSON
 // A reader such as `head` may close the pipe early.
 process.stdout.on('error', (error: NodeJS.ErrnoException) => process.exit(error.code === 'EPIPE' ? 0 : 1));
 
-program.parseAsync().catch((error: Error) => {
+// Coordinates south of the equator start with a minus sign, which would read as an option.
+const args = process.argv.map((arg) => (/^-\d.*[,°]/.test(arg) ? ` ${arg}` : arg));
+
+program.parseAsync(args).catch((error: Error) => {
   process.stderr.write(`micplan: ${error.message}\n`);
   process.exitCode = 1;
 });

@@ -2,3 +2,6 @@
 export function useOfflineStatus(): string | null {
   return null;
 }
+
+/** A phone app is already all on the device. */
+export function keepOfflineCopy(): void {}

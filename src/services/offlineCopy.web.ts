@@ -8,3 +8,9 @@ export function useOfflineStatus(): string | null {
     ? 'Ready offline: this browser holds the whole app and its data.'
     : 'Not ready offline yet. Keep this page open and online while it stores the app and its data.';
 }
+
+/** Starts storing the app and its data in the background. Only an exported build has the worker. */
+export function keepOfflineCopy(): void {
+  // A failure needs no message of its own: About goes on saying that the copy is not ready.
+  if (!__DEV__) navigator.serviceWorker?.register('/sw.js').catch(() => undefined);
+}

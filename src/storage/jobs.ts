@@ -23,7 +23,7 @@ export function readRow(db: Database, id: string): Promise<JobRow | null> {
   return db.getFirstAsync<JobRow>('SELECT * FROM advisories WHERE id = ?', id);
 }
 
-export async function writeRow(db: Database, row: JobRow): Promise<void> {
+async function writeRow(db: Database, row: JobRow): Promise<void> {
   await db.runAsync(
     'INSERT OR REPLACE INTO advisories (id, name, created_at, summary, plan, survey, advisory) VALUES (?, ?, ?, ?, ?, ?, ?)',
     [row.id, row.name, row.created_at, row.summary, row.plan, row.survey, row.advisory],
@@ -56,9 +56,8 @@ export async function countSaved(db: Database): Promise<number> {
   return (await db.getFirstAsync<{ count: number }>('SELECT count(*) AS count FROM advisories'))?.count ?? 0;
 }
 
-/** Adds the job, or replaces the one with its id, with no regard to the limit. */
-export function writeJob(db: Database, job: Job): Promise<void> {
-  return writeRow(db, {
+export function rowFromJob(job: Job): JobRow {
+  return {
     id: job.advisory.id,
     name: job.advisory.name,
     created_at: job.advisory.createdAt,
@@ -66,19 +65,24 @@ export function writeJob(db: Database, job: Job): Promise<void> {
     plan: job.plan && JSON.stringify(job.plan),
     survey: JSON.stringify(job.survey),
     advisory: JSON.stringify(job.advisory),
-  });
+  };
+}
+
+/** Adds the job, or replaces the one with its id, with no regard to the limit. */
+export function writeJob(db: Database, job: Job): Promise<void> {
+  return writeRow(db, rowFromJob(job));
 }
 
 export class SavedFullError extends StorageError {}
 
-export async function addJob(db: Database, job: Job): Promise<void> {
-  await deleteJob(db, job.advisory.id);
-  if ((await countSaved(db)) >= MAX_SAVED) {
+/** Run it in a transaction, which the limit then rolls back. */
+export async function addRow(db: Database, row: JobRow): Promise<void> {
+  await writeRow(db, row);
+  if ((await countSaved(db)) > MAX_SAVED) {
     throw new SavedFullError(
       `You have ${MAX_SAVED} saved advisories, the limit. Delete an old one to keep this.`,
     );
   }
-  await writeJob(db, job);
 }
 
 /** Writes only the changed parts, after checking that they will read back. */

@@ -4,7 +4,7 @@ import { countRatings } from '@/core/advisory/outlook';
 import { rowsOf } from '@/core/advisory/rows';
 import type { Job } from '@/core/job';
 import { placeSchema } from '@/core/places/place';
-import { isEmptySurvey } from '@/core/survey/survey';
+import { hasFindings, isEmptySurvey } from '@/core/survey/survey';
 import { parseColumn, type Database } from './store';
 
 const summarySchema = z.object({
@@ -12,6 +12,8 @@ const summarySchema = z.object({
   dataSnapshot: z.iso.date(),
   counts: z.record(z.enum(ESTIMATES), z.record(z.enum(RATINGS), z.int())),
   hasSurvey: z.boolean(),
+  /** A scan or marks have a part in the counts. */
+  hasFindings: z.boolean(),
   hasPlan: z.boolean(),
 });
 /** The little that lists need, stored apart so that they never load whole advisories. */
@@ -34,6 +36,7 @@ export function summarise({ advisory, survey, plan }: Job): Summary {
     dataSnapshot: advisory.dataSnapshot,
     counts: { worstCase, terrain, indoors },
     hasSurvey: !isEmptySurvey(survey),
+    hasFindings: hasFindings(survey),
     hasPlan: plan !== null,
   };
 }

@@ -12,7 +12,12 @@ interface BoxProps extends ViewProps {
 const GROW = { flex: 1, minWidth: 0 };
 
 export function Column({ gap = 'sm', align, grow, style, ...rest }: BoxProps): ReactElement {
-  return <View style={[{ gap: SPACE[gap], alignItems: align }, grow && GROW, style]} {...rest} />;
+  return (
+    <View
+      style={[{ rowGap: SPACE[gap], columnGap: SPACE[gap], alignItems: align }, grow && GROW, style]}
+      {...rest}
+    />
+  );
 }
 
 export function Row({ wrap, align = 'center', style, ...rest }: BoxProps & { wrap?: boolean }): ReactElement {

@@ -17,6 +17,10 @@ const light = {
   CautionWash: '#FCEFCB',
   Avoid: '#B3261E',
   AvoidWash: '#FCE7E4',
+  // For bars, where amber dark enough for text would read as brown.
+  RecommendedFill: '#1E9E5A',
+  CautionFill: '#D99400',
+  AvoidFill: '#D9453A',
   scrim: '#12161B99',
 };
 
@@ -40,6 +44,9 @@ const dark: Palette = {
   CautionWash: '#33270C',
   Avoid: '#FF8F85',
   AvoidWash: '#381714',
+  RecommendedFill: '#3DBE78',
+  CautionFill: '#E5A92E',
+  AvoidFill: '#E8655A',
   scrim: '#000000B3',
 };
 

@@ -1,12 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { geocoder } from '@/services/geocoder';
 import { bundledFiles } from '@generated/bundledFiles';
-import { openApp, scout, tap, type } from './support/app';
+import { openApp, savedNames, scout, tap, type, wait } from './support/app';
 import { device } from './support/device';
-import { disk } from './support/sqlite';
-
-const saved = () => disk.rows('SELECT name FROM advisories').map(({ name }) => name);
-const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -28,7 +24,7 @@ test('a run is saved and becomes a recent search, after a restart too', async ()
   await openApp();
   expect(await screen.findByText('Recent searches')).toBeTruthy();
   expect(screen.getByText('Atlanta, GA')).toBeTruthy();
-  expect(saved()).toEqual(['Atlanta, GA']);
+  expect(savedNames()).toEqual(['Atlanta, GA']);
 });
 
 test('a double tap on a suggestion saves one advisory', async () => {
@@ -37,7 +33,7 @@ test('a double tap on a suggestion saves one advisory', async () => {
   const suggestion = await screen.findByText('Boise, ID');
   await act(async () => [1, 2].forEach(() => fireEvent.press(suggestion)));
   await screen.findByText('My gear only');
-  expect(saved()).toEqual(['Boise, ID']);
+  expect(savedNames()).toEqual(['Boise, ID']);
 });
 
 test('a foreign place prompts to switch country and gets no ratings', async () => {
@@ -46,7 +42,7 @@ test('a foreign place prompts to switch country and gets no ratings', async () =
   fireEvent.press(await screen.findByText('Toronto, ON, Canada'));
   await tap('Switch country');
   expect(screen).toHavePathname('/rules/CA');
-  expect(saved()).toEqual([]);
+  expect(savedNames()).toEqual([]);
 });
 
 test.each([
@@ -60,12 +56,12 @@ test.each([
   fireEvent.press(await screen.findByText('Atlanta, GA'));
   await wait(15_000);
   expect(await screen.findByText(message, {}, { timeout: 20_000 })).toBeTruthy();
-  expect(saved()).toEqual([]);
+  expect(savedNames()).toEqual([]);
 
   device.data = undefined;
   await tap('Retry');
   await screen.findByText('My gear only');
-  expect(saved()).toEqual(['Atlanta, GA']);
+  expect(savedNames()).toEqual(['Atlanta, GA']);
 });
 
 test('offline, "Search on this device" is remembered and the message stays', async () => {
@@ -76,5 +72,5 @@ test('offline, "Search on this device" is remembered and the message stays', asy
   await openApp();
   expect(screen.getByText('No connection — saved advisories are in Saved')).toBeTruthy();
   await scout('Nashville', 'Nashville, TN');
-  expect(saved()).toEqual(['Nashville, TN']);
+  expect(savedNames()).toEqual(['Nashville, TN']);
 });

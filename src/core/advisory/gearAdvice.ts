@@ -2,7 +2,7 @@ import { coverage, mayBeBarredInUs } from '../gear/coverage';
 import type { GearItem } from '../gear/gearItem';
 import { needsWholeChannel, profileOf } from '../gear/profiles';
 import { describeLegalStatus, overlapByBand } from '../rules/overlap';
-import { channelRangeKhz, UHF_TV_KHZ } from '../spectrum/channels';
+import { channelRangeKhz, FIRST_UHF_CHANNEL, UHF_TV_KHZ } from '../spectrum/channels';
 import { intersectRanges, subtractRanges, type RangeKhz } from '../spectrum/ranges';
 import type { Outlook } from './outlook';
 import type { RankedChannel } from './ranking';
@@ -92,4 +92,12 @@ export function whyNoBest({ barred, legalStatus, rows }: GearAdvice): string {
 export function rankedForAny(advice: GearAdvice[], outlook: Outlook): RankedChannel[] {
   if (advice.length === 0) return outlook.ranked;
   return outlook.ranked.filter((channel) => advice.some(({ ranked }) => ranked.includes(channel)));
+}
+
+export function tunesUhf(advice: GearAdvice[]): boolean {
+  return advice.some(({ barred, legalStatus }) => !barred && !legalStatus);
+}
+
+export function tunesVhf(advice: GearAdvice[]): boolean {
+  return advice.some(({ rows }) => rows[0]?.channel < FIRST_UHF_CHANNEL);
 }

@@ -1,6 +1,6 @@
 import type { Units } from '../format';
 import { FIRST_UHF_CHANNEL, LAST_TV_CHANNEL } from '../spectrum/channels';
-import { isEmptySurvey, type Survey } from '../survey/survey';
+import { hasFindings, type Survey } from '../survey/survey';
 import { ESTIMATE_NAMES, stationsOf, type Advisory, type Estimate, type Rating } from './advisory';
 import { rankChannels, type RankedChannel } from './ranking';
 import { rowsOf, scanSeemsDeaf, type ChannelRow } from './rows';
@@ -71,7 +71,7 @@ export function outlookOf(advisory: Advisory, survey: Survey, viewpoint: Viewpoi
 
 /** Names what the ratings rest on, such as `Terrain, indoors + site findings`. */
 export function basisOf({ estimate, survey }: Pick<Outlook, 'estimate' | 'survey'>): string {
-  return `${ESTIMATE_NAMES[estimate]}${isEmptySurvey({ ...survey, note: null }) ? '' : ' + site findings'}`;
+  return `${ESTIMATE_NAMES[estimate]}${hasFindings(survey) ? ' + site findings' : ''}`;
 }
 
 /** Counts channels 14 to 36: the rest are rated alike everywhere. */

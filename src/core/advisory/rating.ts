@@ -97,7 +97,8 @@ function rateChannel(
     if (onAir && onAir.levelDbm >= AVOID_DBM) return ['Avoid', signalCause('coChannel', onAir)];
     if (rule) return rule;
     if (knowsTerrain && contour) return ['Caution', { kind: 'contour', callsign: contour }];
-    if (all && all.levelDbm >= CAUTION_DBM) return ['Caution', signalCause('coChannel', all)];
+    const weak = [onAir, all].find((signal) => signal && signal.levelDbm >= CAUTION_DBM);
+    if (weak) return ['Caution', signalCause('coChannel', weak)];
     const [neighbour] = adjacentChannels(channel)
       .flatMap((other) => signalOf(stationsOn(other), estimate) ?? [])
       .sort((a, b) => b.levelDbm - a.levelDbm);

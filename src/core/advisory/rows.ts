@@ -31,12 +31,13 @@ export interface ChannelRow extends ChannelResult {
   measurement: string | null;
 }
 
-/** True when the scan measured channels that should carry strong TV and found none: its antenna may have been off. */
+/** True when a file measured channels that should carry strong TV and found none: its antenna may have been off. */
 export function scanSeemsDeaf(advisory: Advisory, { scan }: Survey): boolean {
   const strong = resultsOf(advisory, 'terrain')
     .filter(({ rating, cause }) => rating === 'Avoid' && cause.kind === 'coChannel')
-    .map(({ channel }) => scan?.reading.channels.find((reading) => reading.channel === channel)?.state);
-  return strong.includes('clear') && !strong.includes('occupied');
+    .map(({ channel }) => channel);
+  const hasStrong = (channels: number[]): boolean => channels.some((channel) => strong.includes(channel));
+  return scan?.sources.some(({ clear, occupied }) => hasStrong(clear) && !hasStrong(occupied)) ?? false;
 }
 
 /** Busy from either source outweighs clear from the other. */

@@ -3,7 +3,7 @@ import { countOf, formatDate, formatRanges, listOf } from '../format';
 import { distanceKm } from '../geo';
 import { COUNTRY_NAMES } from '../places/place';
 import { stationsOf } from './advisory';
-import type { Fallback } from './gearAdvice';
+import { BEST_COUNT, rankedForAny, tunesUhf, type Fallback, type GearAdvice } from './gearAdvice';
 import type { Outlook } from './outlook';
 import type { RankedChannel } from './ranking';
 import type { UsablePiece } from './usableSpectrum';
@@ -45,13 +45,43 @@ export function headlineOf(ranked: RankedChannel[]): Headline {
       'Every channel left is probably inside a TV station’s service area. These are the quietest.';
     return { title: 'UHF is full here', detail, isFull: true };
   }
+  const detail = `${countOf(outside.length, 'channel')} probably outside every listed station’s service area.`;
   const clear = outside.filter(({ grade }) => grade === 'clear');
-  const how = clear.every(({ foundClear }) => foundClear) ? 'found clear' : 'likely clear';
+  if (clear.length > 0) {
+    const found = clear.filter(({ foundClear }) => foundClear).length;
+    const title =
+      found > 0
+        ? `${countOf(found, 'channel')} found clear`
+        : `${countOf(clear.length, 'channel')} likely clear`;
+    return { title, detail, isFull: false };
+  }
+  const usable = outside.slice(0, BEST_COUNT).filter(({ grade }) => grade === 'usable');
+  if (usable.length === 0) return { title: 'Only noisy channels are open', detail, isFull: false };
+  const title = `Try ${listOf(usable.map(({ channel }) => channel))}`;
+  return { title, detail: `Nothing here is sure to be clear, so scan first. ${detail}`, isFull: false };
+}
+
+/** The headline for the user's gear, or for the place when none of it tunes UHF. */
+export function headlineFor(outlook: Outlook, advice: GearAdvice[]): Headline {
+  const here = headlineOf(outlook.ranked);
+  if (!tunesUhf(advice)) return here;
+  const forGear = headlineOf(rankedForAny(advice, outlook));
+  if (!forGear.isFull || here.isFull) return forGear;
   return {
-    title: clear.length > 0 ? `${countOf(clear.length, 'channel')} ${how}` : 'No sure channel: scan first',
-    detail: `${countOf(outside.length, 'channel')} probably outside every listed station’s service area.`,
-    isFull: false,
+    title: 'Your bands are full here',
+    detail: `${forGear.detail} Another band has room.`,
+    isFull: true,
   };
+}
+
+/** What an item can legally tune besides the channels suggested for it. */
+export function alternativesOf({ ranked, rankedVhf, fallbacks, legalStatus }: GearAdvice): string[] {
+  if (legalStatus) return [];
+  const vhf = ranked.length > 0 ? rankedVhf.slice(0, 1) : [];
+  return [
+    ...vhf.map(({ channel, verdict }) => `VHF ${channel}: ${verdict}`),
+    ...fallbacks.map(describeFallback),
+  ];
 }
 
 export function describeFallback({ rangesKhz, power, needsLicence, needsCoordination }: Fallback): string {

@@ -4,6 +4,7 @@ import { MIC_RANGES_KHZ, pointsOf, pointsWithin } from './bins';
 import { judgeScan } from './judgeScan';
 import { mergeScans, type JudgedScan } from './mergeScans';
 import { packTrace, unpackTrace } from './packedTrace';
+import type { ChannelReading } from './reading';
 import type { StoredScan } from './storedScan';
 import type { Trace } from './trace';
 
@@ -14,6 +15,10 @@ export function judgeTrace(trace: Trace): JudgedScan {
 
 function coversMicSpectrum({ points }: JudgedScan): boolean {
   return MIC_RANGES_KHZ.some((range) => pointsWithin(points, ...range).length > 1);
+}
+
+function channelsFound({ reading }: JudgedScan, state: ChannelReading['state']): number[] {
+  return reading.channels.filter((each) => each.state === state).map(({ channel }) => channel);
 }
 
 function describeRange({ name, lowHz, highHz }: Trace): string {
@@ -36,6 +41,8 @@ export function attachScan(traces: Trace[], existing?: StoredScan): StoredScan {
     name,
     format,
     note: used.includes(judged[index]) ? note : 'Not used: it measures none of the channels that mics use',
+    occupied: channelsFound(judged[index], 'occupied'),
+    clear: channelsFound(judged[index], 'clear'),
   }));
   return { sources: [...(existing?.sources ?? []), ...sources], reading, trace: packTrace(bins) };
 }

@@ -5,10 +5,19 @@ import { scanReadingSchema } from './reading';
 const PACKED_LENGTH = Math.ceil((BIN_COUNT * 2) / 3) * 4;
 const PADDING = (3 - ((BIN_COUNT * 2) % 3)) % 3;
 
+const sourceSchema = z.object({
+  name: z.string(),
+  format: z.string(),
+  /** Which traces or sweeps of the file were used. */
+  note: z.string(),
+  /** The channels as this file alone found them, so that a sound file cannot vouch for a deaf one. */
+  occupied: z.array(z.int()),
+  clear: z.array(z.int()),
+});
+
 /** The scans of one site, merged, as plain JSON for the database and backups. */
 export const storedScanSchema = z.object({
-  /** `note` says which traces or sweeps of the file were used. */
-  sources: z.array(z.object({ name: z.string(), format: z.string(), note: z.string() })).min(1),
+  sources: z.array(sourceSchema).min(1),
   reading: scanReadingSchema,
   /** Packed levels: read them with `unpackTrace`. */
   trace: z

@@ -1,7 +1,6 @@
 import { judgeTrace } from './attachScan';
 import { mergeScans } from './mergeScans';
 import type { ScanReading } from './reading';
-import type { StoredScan } from './storedScan';
 import type { Trace } from './trace';
 
 export interface ScanSummary extends Omit<ScanReading, 'floorDbm'> {
@@ -12,7 +11,7 @@ export interface ScanSummary extends Omit<ScanReading, 'floorDbm'> {
   highMHz: number;
   peakDbm: number;
   peakMHz: number;
-  sources: StoredScan['sources'];
+  sources: Pick<Trace, 'name' | 'format' | 'note'>[];
 }
 
 const toMHz = (hz: number): number => Math.round(hz) / 1e6;

@@ -22,8 +22,13 @@ export type Mark = Survey['marks'][number];
 
 export const EMPTY_SURVEY: Survey = { scan: null, marks: [], note: null };
 
-export function isEmptySurvey({ scan, marks, note }: Survey): boolean {
-  return !scan && !note && marks.length === 0;
+/** A note alone changes no rating. */
+export function hasFindings({ scan, marks }: Survey): boolean {
+  return scan !== null || marks.length > 0;
+}
+
+export function isEmptySurvey(survey: Survey): boolean {
+  return !hasFindings(survey) && !survey.note;
 }
 
 /** Marks a channel, or with no state takes its mark off. */
@@ -38,12 +43,21 @@ export function withMark(
   return { ...survey, marks: marks.sort((a, b) => a.channel - b.channel) };
 }
 
+/** The parts of `other` for which `own` has nothing. */
+export function missingFrom(own: Survey, other: Survey): Survey {
+  return {
+    scan: own.scan ? null : other.scan,
+    marks: other.marks.filter((mark) => own.marks.every(({ channel }) => channel !== mark.channel)),
+    note: own.note ? null : other.note,
+  };
+}
+
 /** Fills what `own` lacks from `other`. Nothing of `own` is replaced. */
 export function mergeSurveys(own: Survey, other: Survey): Survey {
-  const unmarked = other.marks.filter((mark) => own.marks.every(({ channel }) => channel !== mark.channel));
+  const { scan, marks, note } = missingFrom(own, other);
   return {
-    scan: own.scan ?? other.scan,
-    marks: [...own.marks, ...unmarked].sort((a, b) => a.channel - b.channel),
-    note: own.note ?? other.note,
+    scan: scan ?? own.scan,
+    marks: [...own.marks, ...marks].sort((a, b) => a.channel - b.channel),
+    note: note ?? own.note,
   };
 }

@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
-import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { Linking } from 'react-native';
 import { DISCLAIMER, staleDataWarning } from '@/core/advisory/wording';
 import { formatDate } from '@/core/format';
 import { useOfflineStatus } from '@/services/offlineCopy';
@@ -68,7 +68,7 @@ function RateTheApp(): ReactElement | ReactElement[] {
   const pages = reviewPages();
   if (pages.length > 0) {
     return pages.map(({ store, url }) => (
-      <ListItem key={store} title="Rate the app" detail={store} onPress={() => openURL(url)} />
+      <ListItem key={store} title="Rate the app" detail={store} onPress={() => Linking.openURL(url)} />
     ));
   }
   const detail = asked ? 'The app isn’t listed in a store yet, so there is no review page.' : undefined;

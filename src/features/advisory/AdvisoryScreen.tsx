@@ -21,7 +21,7 @@ import { useChangeSettings, useSettings } from '../shared/useSettings';
 import { SiteNotices } from '../site/SiteNotices';
 import { Answer } from './Answer';
 import { ChannelList } from './ChannelList';
-import { distinctBlocks } from './gearBlocks';
+import { distinctBlocks } from '@/core/gear/distinctBlocks';
 import { GearGroups } from './GearGroups';
 import type { Reveal } from './reveal';
 import { SaveProblems } from './SaveProblems';

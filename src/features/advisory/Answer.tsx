@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { BEST_COUNT, bestFor, rankedForAny, whyNoBest, type GearAdvice } from '@/core/advisory/gearAdvice';
+import { BEST_COUNT, bestFor, tunesUhf, whyNoBest, type GearAdvice } from '@/core/advisory/gearAdvice';
 import type { Outlook } from '@/core/advisory/outlook';
 import { powerLimitText } from '@/core/advisory/usableSpectrum';
 import {
   CONTOUR_EXCEPTIONS,
-  describeFallback,
-  headlineOf,
+  alternativesOf,
+  headlineFor,
   WHY_ESTIMATES_DIFFER,
 } from '@/core/advisory/wording';
 import { blockLabel } from '@/core/gear/coverage';
@@ -34,13 +34,9 @@ function groupAlike(advice: GearAdvice[]): GearAdvice[][] {
 }
 
 function Alternatives({ advice }: { advice: GearAdvice }): ReactElement | null {
-  const { ranked, rankedVhf, fallbacks, legalStatus } = advice;
-  const isFull = headlineOf(ranked).isFull;
-  const lines = [
-    ...(ranked.length > 0 ? rankedVhf.slice(0, 1) : []).map((best) => `VHF ${best.channel}: ${best.verdict}`),
-    ...(legalStatus ? [] : fallbacks.map(describeFallback)),
-  ];
-  if (lines.length === 0 && (!isFull || ranked.length === 0)) return null;
+  const lines = alternativesOf(advice);
+  const needsAnother = advice.ranked[0]?.grade === 'inside';
+  if (lines.length === 0 && !needsAnother) return null;
   return (
     <Column gap="xs">
       <Text variant="overline" color="muted">
@@ -92,25 +88,23 @@ function GearGroup({ group, startsOpen }: { group: GearAdvice[]; startsOpen: boo
 
 /** The first thing a mixer needs: where to tune, and how good that is. */
 export function Answer({ outlook, advice }: { outlook: Outlook; advice: GearAdvice[] }): ReactElement {
-  const tunesUhf = advice.some(({ barred, legalStatus }) => !barred && !legalStatus);
-  const here = headlineOf(outlook.ranked);
-  const forGear = tunesUhf ? headlineOf(rankedForAny(advice, outlook)) : here;
-  const gearIsShutOut = forGear.isFull && !here.isFull;
+  const forGear = tunesUhf(advice);
+  const { title, detail, isFull } = headlineFor(outlook, advice);
   const groups = groupAlike(advice);
   return (
     <Panel gap="md" testID="answer">
       <Column gap="xs">
         <Text variant="overline" color="muted">
-          {tunesUhf ? 'Best channels for your gear' : 'Best channels'}
+          {forGear ? 'Best channels for your gear' : 'Best channels'}
         </Text>
         <Text variant="title" level={2}>
-          {gearIsShutOut ? 'Your bands are full here' : forGear.title}
+          {title}
         </Text>
         <Text variant="small" color="muted">
-          {gearIsShutOut ? `${forGear.detail} Another band has room.` : forGear.detail}
+          {detail}
         </Text>
       </Column>
-      {!tunesUhf &&
+      {!forGear &&
         outlook.ranked.slice(0, BEST_COUNT).map((best) => <BestChannel key={best.channel} best={best} />)}
       {groups.length > 0 && (
         <Column gap="none">
@@ -123,7 +117,7 @@ export function Answer({ outlook, advice }: { outlook: Outlook; advice: GearAdvi
           ))}
         </Column>
       )}
-      {forGear.isFull && (
+      {isFull && (
         <Column gap="none">
           <Text variant="small">{CONTOUR_EXCEPTIONS}</Text>
           <NoteLink note="contours" label="Working where UHF is full" />

@@ -12,7 +12,7 @@ import { Row } from '@/ui/Layout';
 import { ListItem } from '@/ui/ListItem';
 import { Text } from '@/ui/Text';
 import { ChannelDetail } from './ChannelDetail';
-import type { NamedBlock } from './gearBlocks';
+import type { NamedBlock } from '@/core/gear/distinctBlocks';
 import { useRevealable, type Reveal } from './reveal';
 
 const MAX_CHIPS = 4;

@@ -1,16 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import type { GearAdvice } from '@/core/advisory/gearAdvice';
+import { tunesVhf, type GearAdvice } from '@/core/advisory/gearAdvice';
 import { basisOf, type Outlook } from '@/core/advisory/outlook';
 import type { ChannelRow } from '@/core/advisory/rows';
 import { VHF_CAVEAT } from '@/core/advisory/wording';
-import { FIRST_UHF_CHANNEL, LAST_TV_CHANNEL } from '@/core/spectrum/channels';
+import { LAST_TV_CHANNEL } from '@/core/spectrum/channels';
 import { RatingChip } from '@/ui/Chip';
 import { Row, Section } from '@/ui/Layout';
 import { ListItem } from '@/ui/ListItem';
 import { Text } from '@/ui/Text';
 import { ChannelItem } from './ChannelItem';
-import type { NamedBlock } from './gearBlocks';
+import type { NamedBlock } from '@/core/gear/distinctBlocks';
 import type { Reveal } from './reveal';
 
 interface Props {
@@ -59,7 +59,6 @@ export function ChannelList({ outlook, advice, blocks, reveal }: Props): ReactEl
       reveal={reveal?.channel === row.channel ? reveal : undefined}
     />
   );
-  const tunesVhf = advice.some(({ rows }) => rows[0]?.channel < FIRST_UHF_CHANNEL);
   return (
     <>
       <Section title={`UHF TV channels · ${basisOf(outlook)}`} gap="none">
@@ -76,7 +75,7 @@ export function ChannelList({ outlook, advice, blocks, reveal }: Props): ReactEl
           ),
         )}
       </Section>
-      {tunesVhf && (
+      {tunesVhf(advice) && (
         <Section title="VHF TV channels">
           <Text variant="small">{VHF_CAVEAT}</Text>
           <View>{outlook.vhfRows.map(item)}</View>

@@ -1,18 +1,17 @@
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { whyNoBest, type GearAdvice } from '@/core/advisory/gearAdvice';
+import { tunesVhf, whyNoBest, type GearAdvice } from '@/core/advisory/gearAdvice';
 import { basisOf, countRatings, type Outlook } from '@/core/advisory/outlook';
 import { VHF_CAVEAT } from '@/core/advisory/wording';
 import { formatRanges } from '@/core/format';
 import { blockLabel } from '@/core/gear/coverage';
-import { FIRST_UHF_CHANNEL } from '@/core/spectrum/channels';
 import { Section } from '@/ui/Layout';
 import { ListItem } from '@/ui/ListItem';
 import { Text } from '@/ui/Text';
 import { CountChips } from '../shared/CountChips';
 import { NoGear } from '../shared/NoGear';
 import { ChannelItem } from './ChannelItem';
-import { distinctBlocks } from './gearBlocks';
+import { distinctBlocks } from '@/core/gear/distinctBlocks';
 import { useRevealable, type Reveal } from './reveal';
 
 /** With more items than this, the groups start closed. */
@@ -29,10 +28,7 @@ function Group({ advice, outlook, startsOpen, reveal }: GroupProps): ReactElemen
   const { item, rows, barred, legalStatus } = advice;
   const [open, toggle] = useRevealable(startsOpen, reveal);
   const blocks = useMemo(() => distinctBlocks([item]), [item]);
-  const notes = [
-    (barred || legalStatus) && whyNoBest(advice),
-    rows[0]?.channel < FIRST_UHF_CHANNEL && VHF_CAVEAT,
-  ];
+  const notes = [(barred || legalStatus) && whyNoBest(advice), tunesVhf([advice]) && VHF_CAVEAT];
   const hasRows = rows.length > 0;
   return (
     <View testID={`group-${item.nickname}`}>

@@ -3,22 +3,15 @@ import type { ReactElement } from 'react';
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/Layout';
 import { Notice } from '@/ui/Notice';
-import { notify, notifyError } from '@/ui/toast';
 import type { JobProps } from '../shared/JobRoute';
-import { useAddJob } from '../shared/useJob';
+import { useSaveNow } from '../shared/useJob';
 
 const PART_NAMES = { survey: 'site findings', plan: 'plan' };
 
 /** Says when a result is not saved, or a part of it could not be read. */
 export function SaveProblems({ job }: JobProps): ReactElement | null {
-  const addJob = useAddJob();
+  const saveNow = useSaveNow();
   const { unsaved, damaged } = job;
-
-  async function saveNow(): Promise<void> {
-    const { unsaved: still } = await addJob(job);
-    if (still) notifyError(still.message);
-    else notify('Saved');
-  }
 
   if (unsaved) {
     return (
@@ -30,7 +23,7 @@ export function SaveProblems({ job }: JobProps): ReactElement | null {
               onPress={() => router.navigate(`/advisory/${job.advisory.id}/make-room`)}
             />
           )}
-          <Button label="Save now" onPress={saveNow} />
+          <Button label="Save now" onPress={() => saveNow(job)} />
         </Row>
       </Notice>
     );

@@ -10,7 +10,7 @@ import { Column, Row, Section } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import { SPACE, useColors } from '@/ui/theme';
 import { ScanTrace } from '../site/ScanTrace';
-import type { NamedBlock } from './gearBlocks';
+import type { NamedBlock } from '@/core/gear/distinctBlocks';
 
 const HEIGHT = 88;
 const FLOOR_DBM = -115;
@@ -43,7 +43,7 @@ function Bar({
       style={({ pressed }) => [styles.bar, pressed && { backgroundColor: colors.pressed }]}
     >
       <View style={[styles.well, row.offLimits && [styles.offLimits, { borderColor: colors[row.rating] }]]}>
-        <View style={{ height, backgroundColor: colors[row.rating], opacity: faint ? 0.35 : 0.85 }} />
+        <View style={{ height, backgroundColor: colors[`${row.rating}Fill`], opacity: faint ? 0.4 : 1 }} />
       </View>
       <RatingShape rating={row.rating} />
       <Text variant="label" color="muted" maxFontSizeMultiplier={1} style={styles.number}>

@@ -17,7 +17,8 @@ interface Suggestions {
 }
 
 function describe(error: Error): string {
-  return error instanceof InputError || error instanceof DataError ? error.message : PLACE_NOT_FOUND;
+  if (error instanceof InputError) return error.message;
+  return error instanceof DataError ? `${PLACE_NOT_FOUND}\n${error.message}.` : PLACE_NOT_FOUND;
 }
 
 export function useSuggestions(typed: string, allowed: boolean): Suggestions {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { RankedChannel } from '@/core/advisory/ranking';
-import { formatRanges } from '@/core/format';
+import { formatRanges, listOf } from '@/core/format';
 import { channelRangeKhz } from '@/core/spectrum/channels';
 import { RatingChip } from '@/ui/Chip';
 import { Column, Row } from '@/ui/Layout';
@@ -11,40 +11,41 @@ import { Text } from '@/ui/Text';
 export function BestChannel({ best }: { best: RankedChannel }): ReactElement {
   const { channel, verdict, terrainRating, worstCaseRating } = best;
   return (
-    <Row gap="md" align="flex-start" testID={`best-${channel}`}>
-      <Column gap="none" style={styles.number}>
-        <Text variant="figure">{channel}</Text>
-        <Text variant="label" color="muted" style={styles.range}>
-          {formatRanges([channelRangeKhz(channel)])}
+    <Column gap="xs" testID={`best-${channel}`}>
+      <Row gap="md">
+        <Text variant="figure" style={styles.number}>
+          {channel}
         </Text>
-      </Column>
-      <Column grow gap="xs">
-        <Text variant="strong">{verdict}</Text>
-        <Row wrap gap="xs">
-          <RatingChip rating={terrainRating} label={`Terrain: ${terrainRating}`} />
-          <RatingChip rating={worstCaseRating} label={`Worst case: ${worstCaseRating}`} />
-        </Row>
-      </Column>
-    </Row>
+        <Column grow gap="none">
+          <Text variant="label" color="muted">
+            {formatRanges([channelRangeKhz(channel)])}
+          </Text>
+          <Text variant="strong">{verdict}</Text>
+        </Column>
+      </Row>
+      <Row wrap gap="xs">
+        <RatingChip rating={terrainRating} label={`Terrain: ${terrainRating}`} />
+        <RatingChip rating={worstCaseRating} label={`Worst case: ${worstCaseRating}`} />
+      </Row>
+    </Column>
   );
 }
 
-/** The same channels in one line. */
+/** The same channels in brief. */
 export function BestChips({ ranked }: { ranked: RankedChannel[] }): ReactElement {
+  const inside = ranked.filter(({ grade }) => grade === 'inside').map(({ channel }) => channel);
   return (
-    <Row wrap gap="xs">
-      {ranked.map(({ channel, rating, grade }) => (
-        <RatingChip
-          key={channel}
-          rating={rating}
-          label={`${channel} ${grade === 'inside' ? 'in service area' : rating}`}
-        />
-      ))}
-    </Row>
+    <Column gap="xs">
+      <Row wrap gap="xs">
+        {ranked.map(({ channel, rating }) => (
+          <RatingChip key={channel} rating={rating} label={`${channel} ${rating}`} />
+        ))}
+      </Row>
+      {inside.length > 0 && (
+        <Text variant="small" color="muted">{`Probably inside a service area: ${listOf(inside)}`}</Text>
+      )}
+    </Column>
   );
 }
 
-const styles = StyleSheet.create({
-  number: { maxWidth: '40%' },
-  range: { maxWidth: 64 },
-});
+const styles = StyleSheet.create({ number: { minWidth: 34, flexShrink: 0 } });

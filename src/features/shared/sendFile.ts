@@ -1,3 +1,4 @@
+import { plainWords } from '@/core/plainWords';
 import { shareFile } from '@/services/files';
 import type { OutgoingFile } from '@/services/fileTypes';
 import { notify } from '@/ui/toast';
@@ -5,10 +6,8 @@ import { notify } from '@/ui/toast';
 /** A name that every file system takes, from the user's own words: `fileName('Ryman, TN', 'plan.csv')`. */
 export function fileName(title: string, ending: string): string {
   const words =
-    title
-      .normalize('NFD')
-      .replace(/[\u0300-\u036f\u02bb’']/g, '')
-      .toLowerCase()
+    plainWords(title)
+      .join(' ')
       .match(/[a-z0-9]+/g) ?? [];
   return [...words.slice(0, 6), ending].join('-');
 }

@@ -1,9 +1,17 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import type { Job } from '@/core/job';
-import { addJob, changeJob, readJob, SavedFullError, type JobChange, type StoredJob } from '@/storage/jobs';
+import {
+  addRow,
+  rowFromJob,
+  changeJob,
+  readJob,
+  SavedFullError,
+  type JobChange,
+  type StoredJob,
+} from '@/storage/jobs';
 import type { Store } from '@/storage/store';
 import { listSaved, type SavedEntry } from '@/storage/summaries';
-import { messageOf } from '@/ui/toast';
+import { messageOf, notify } from '@/ui/toast';
 import type { Query } from './query';
 import { useStore } from './useStore';
 
@@ -34,7 +42,7 @@ export function useAddJob(): (job: Job) => Promise<OpenJob> {
   const client = useQueryClient();
   return async (job) => {
     const unsaved = await store
-      .write((db) => addJob(db, job))
+      .write((db) => addRow(db, rowFromJob(job)))
       .then(
         () => undefined,
         (error: unknown) => ({ message: messageOf(error), isFull: error instanceof SavedFullError }),
@@ -43,6 +51,16 @@ export function useAddJob(): (job: Job) => Promise<OpenJob> {
     client.setQueryData(jobQuery(store, job.advisory.id).queryKey, open);
     void client.invalidateQueries({ queryKey: SAVED_KEY });
     return open;
+  };
+}
+
+/** Tries again to save a result that is only in memory. Rejects with the reason if it still cannot. */
+export function useSaveNow(): (job: Job) => Promise<void> {
+  const addJob = useAddJob();
+  return async (job) => {
+    const { unsaved } = await addJob(job);
+    if (unsaved) throw new Error(unsaved.message);
+    notify('Saved');
   };
 }
 

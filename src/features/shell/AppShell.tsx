@@ -5,6 +5,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { claimDatabase } from '@/services/databaseAccess';
+import { keepOfflineCopy } from '@/services/offlineCopy';
 import { openStore } from '@/storage/store';
 import { Screen } from '@/ui/Screen';
 import { EmptyState, ErrorState } from '@/ui/States';
@@ -35,6 +36,7 @@ function OpenedApp(): ReactElement | null {
       await claimDatabase(() => setWaiting(true));
       const store = await openStore();
       await Promise.all([client.fetchQuery(settingsQuery(store)), client.fetchQuery(gearQuery(store))]);
+      keepOfflineCopy();
       return store;
     },
   });

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { configure, fireEvent, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, screen, within } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { runAdvisory } from '@/core/advisory/runAdvisory';
 import { gearItemFrom, loadCatalogue } from '@/core/gear/catalogue';
@@ -10,6 +10,7 @@ import { writeGear } from '@/storage/gear';
 import { writeJob } from '@/storage/jobs';
 import { writeSettings } from '@/storage/settings';
 import { openStore } from '@/storage/store';
+import { disk } from './sqlite';
 
 configure({ asyncUtilTimeout: 5000 });
 
@@ -55,3 +56,11 @@ export async function seedJob(text: string, { survey = EMPTY_SURVEY, plan = null
 }
 
 export const seedSettings = (changes) => write((db) => writeSettings(db, changes));
+
+/** Lets timers and the work that waits on them run. */
+export const wait = (ms = 50) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+export const savedNames = () =>
+  disk.rows('SELECT name FROM advisories ORDER BY name').map(({ name }) => name);
+
+export const channel = async (number: number) => within(await screen.findByTestId(`channel-${number}`));

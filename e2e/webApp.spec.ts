@@ -1,0 +1,122 @@
+import { readFileSync } from 'node:fs';
+import { byId, control, download, fill, scout, tap, text, upload } from './support/actions';
+import { backupOf, seed } from './support/seed';
+import { expect, test } from './support/test';
+
+test.describe('installed', () => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('with the network off, deep links, reloads, a new place, the map and the PDF all work', async ({
+    page,
+    context,
+  }) => {
+    await page.goto('/about');
+    await expect(text(page, /^Ready offline/)).toBeVisible({ timeout: 150_000 });
+    const devTools = await context.newCDPSession(page);
+    const { errors, data } = await devTools.send('Page.getAppManifest');
+    expect([errors, JSON.parse(data).display]).toEqual([[], 'standalone']);
+    const { installabilityErrors } = await devTools.send('Page.getInstallabilityErrors');
+    // A test's browser context counts as a private window, which is the only thing in the way.
+    expect(installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')).toEqual([]);
+
+    await context.setOffline(true);
+    await page.goto('/note/repack');
+    await expect(text(page, /600 MHz/)).toBeVisible();
+    await page.goto('/');
+    await tap(page, 'Search on this device');
+    await scout(page, 'Ryman', /^Ryman Auditorium/);
+    await page.reload();
+    await tap(page, 'Map');
+    await tap(page, 'Show map');
+    await expect(byId(page, 'map')).toBeVisible();
+    await tap(page, 'Back');
+    await tap(page, 'Cheat sheet');
+    expect(readFileSync((await download(page, 'Share/Save')).path, 'latin1')).toMatch(/^%PDF-/);
+  });
+});
+
+test('a second tab explains itself, and carries on when the first closes', async ({ page, context }) => {
+  await seed(page, { places: ['Boise', 'Denver'] });
+  const second = await context.newPage();
+  await second.goto('/saved');
+  await expect(text(second, 'Open in another tab')).toBeVisible();
+  await page.close();
+  await expect(text(second, 'Boise, ID')).toBeVisible();
+});
+
+test('the first screen asks for persistent storage, and loads no data or lazy code', async ({ page }) => {
+  const paths = [];
+  page.on('request', (request) => paths.push(new URL(request.url()).pathname));
+  await page.addInitScript(() => {
+    navigator.storage.persist = async () => (window.askedToPersist = true);
+  });
+  await page.goto('/', { waitUntil: 'networkidle' });
+  await expect(text(page, 'Where is the job?')).toBeVisible();
+  expect(await page.evaluate(() => window.askedToPersist)).toBe(true);
+  expect(paths.filter((path) => /^\/data\/|drawing|renderPdf|layOutSheet|scanTools/.test(path))).toEqual([]);
+});
+
+test('a kill in the middle of a restore leaves all of it or none, and what was there before', async ({
+  page,
+  context,
+}) => {
+  await seed(page, { gear: [['shure-ulx-d-g50']], places: ['Marfa'] });
+  const { content } = await backupOf({ places: Array(30).fill('Salt Lake City') });
+  // Holds back the database worker's twentieth insert, so the transaction is open when the tab dies.
+  await page.evaluate(() => {
+    const post = Worker.prototype.postMessage;
+    let inserts = 0;
+    Worker.prototype.postMessage = function (message, ...rest) {
+      if (String(message?.data?.source).includes('INTO advisories') && ++inserts === 20)
+        document.title = 'mid-save';
+      else post.call(this, message, ...rest);
+    };
+  });
+  await upload(page, 'Restore', {
+    name: 'backup.json',
+    mimeType: 'application/json',
+    buffer: Buffer.from(content),
+  });
+  await expect(page).toHaveTitle('mid-save');
+  await page.close();
+  const reopened = await context.newPage();
+  await reopened.goto('/saved');
+  await expect(text(reopened, /^1 of 200 saved/)).toBeVisible();
+  await tap(reopened, /^Marfa, TX/);
+  await expect(byId(reopened, 'channel-14')).toBeVisible();
+});
+
+test('a swipe deletes a saved advisory, and Undo brings it back', async ({ page }) => {
+  await seed(page, { places: ['Boise', 'Denver'] });
+  await tap(page, 'Saved', 'tab');
+  const { x, y, width } = await byId(page, 'saved-Boise, ID').boundingBox();
+  await page.mouse.move(x + width - 20, y + 30);
+  await page.mouse.down();
+  await page.mouse.move(x + width - 260, y + 30, { steps: 15 });
+  await page.mouse.up();
+  await expect(text(page, /^1 of 200 saved/)).toBeVisible();
+  await tap(page, 'Undo');
+  await expect(byId(page, 'saved-Boise, ID')).toBeVisible();
+  await expect(page).toHaveURL('/saved');
+});
+
+test('the main job works by keyboard alone', async ({ page }) => {
+  async function press(target, key) {
+    await expect(target).toBeVisible();
+    for (
+      let tabs = 0;
+      tabs < 60 && !(await target.evaluate((node) => node === document.activeElement));
+      tabs++
+    ) {
+      await page.keyboard.press('Tab');
+    }
+    await expect(target).toBeFocused();
+    await page.keyboard.press(key);
+  }
+  await page.goto('/');
+  await fill(page, 'Where is the job?', 'Boise');
+  await press(control(page, /^Boise, ID/), 'Enter');
+  await press(control(page, 'Terrain', 'radio'), 'Space');
+  await press(control(page, 'Indoors', 'switch'), 'Space');
+  await expect(text(page, 'UHF TV channels · Terrain, indoors')).toBeVisible();
+});

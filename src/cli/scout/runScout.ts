@@ -1,0 +1,93 @@
+import { randomUUID } from 'node:crypto';
+import { writeFile } from 'node:fs/promises';
+import { adviseOn } from '@/core/advisory/gearAdvice';
+import { outlookOf, type Outlook } from '@/core/advisory/outlook';
+import { runAdvisory } from '@/core/advisory/runAdvisory';
+import type { DataSource } from '@/core/dataSource';
+import { InputError } from '@/core/errors';
+import { gearFromSpec, loadCatalogue } from '@/core/gear/catalogue';
+import type { GearItem } from '@/core/gear/gearItem';
+import { gazetteerGeocoder } from '@/core/places/gazetteerGeocoder';
+import type { Plan } from '@/core/plan/plan';
+import { finish } from '@/core/steps';
+import { EMPTY_SURVEY, type Survey } from '@/core/survey/survey';
+import { print, type OutputOptions } from '../output';
+import { scoutJson, scoutText } from './scoutOutput';
+
+export interface ScoutOptions extends OutputOptions {
+  gear?: string[];
+  model?: 'worst-case' | 'terrain';
+  indoors?: boolean;
+  licensed?: boolean;
+  compliant?: boolean;
+  scan?: string[];
+  trustScan?: boolean;
+  plan?: boolean;
+  insideContours?: boolean;
+  pdf?: string;
+  paper: 'letter' | 'a4';
+}
+
+function checkOptions({ gear, model, indoors, plan, insideContours }: ScoutOptions): void {
+  if (indoors && model === 'worst-case') throw new InputError('--indoors needs --model terrain.');
+  if (plan && !gear) throw new InputError('--plan needs --gear. Run "micplan gear <text>" to find an id.');
+  if (insideContours && !plan) throw new InputError('--inside-contours needs --plan.');
+}
+
+async function gearOf(data: DataSource, { gear, compliant = false }: ScoutOptions): Promise<GearItem[]> {
+  if (!gear) return [];
+  return gearFromSpec(await loadCatalogue(data), gear.join(',')).map((item) => ({
+    ...item,
+    usCompliant: compliant,
+  }));
+}
+
+async function surveyOf({ scan, trustScan = false }: ScoutOptions, importedAt: string): Promise<Survey> {
+  if (!scan) return EMPTY_SURVEY;
+  const { readScanFiles } = await import('../readScanFiles');
+  const { attachScan } = await import('@/core/scans/attachScan');
+  return {
+    ...EMPTY_SURVEY,
+    scan: { ...attachScan(await readScanFiles(scan)), importedAt, confirmed: trustScan },
+  };
+}
+
+async function planOf(
+  outlook: Outlook,
+  gear: GearItem[],
+  { plan, insideContours = false }: ScoutOptions,
+): Promise<Plan | null> {
+  if (!plan) return null;
+  const { makePlan } = await import('@/core/plan/makePlan');
+  return finish(
+    makePlan({ outlooks: [outlook], gear, insideContours, createdAt: outlook.advisory.createdAt }),
+  );
+}
+
+export async function runScout(data: DataSource, text: string, options: ScoutOptions): Promise<void> {
+  checkOptions(options);
+  const now = new Date();
+  const createdAt = now.toISOString();
+  const [[place], gear, survey] = await Promise.all([
+    gazetteerGeocoder(data).search(text, 'US'),
+    gearOf(data, options),
+    surveyOf(options, createdAt),
+  ]);
+  const { indoors = false, licensed = false } = options;
+  const model = indoors || options.model === 'terrain' ? 'terrain' : 'worstCase';
+  const advisory = await runAdvisory(data, place, { id: randomUUID(), createdAt });
+  const outlook = outlookOf(advisory, survey, { model, indoors, licensed, units: 'km' });
+  const plan = await planOf(outlook, gear, options);
+  if (options.pdf) {
+    const [{ layOutSheet }, { renderPdf }] = await Promise.all([
+      import('@/core/sheet/layOutSheet'),
+      import('@/core/sheet/renderPdf'),
+    ]);
+    await writeFile(
+      options.pdf,
+      await renderPdf([layOutSheet({ outlook, gear, plan, paper: options.paper, now })]),
+    );
+  }
+  const result = { outlook, advice: gear.map((item) => adviseOn(item, outlook)), plan, now };
+  print(options, scoutJson(result), () => scoutText(result));
+}

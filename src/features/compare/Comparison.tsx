@@ -1,0 +1,164 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { ESTIMATE_NAMES, RATINGS, type Rating } from '@/core/advisory/advisory';
+import { adviseOn, BEST_COUNT, bestFor } from '@/core/advisory/gearAdvice';
+import { countRatings, type Outlook } from '@/core/advisory/outlook';
+import type { RankedChannel } from '@/core/advisory/ranking';
+import { headlineOf } from '@/core/advisory/wording';
+import { formatDate, listOf } from '@/core/format';
+import { blockLabel } from '@/core/gear/coverage';
+import type { GearItem } from '@/core/gear/gearItem';
+import { TV_CHANNELS } from '@/core/spectrum/channels';
+import { hasFindings } from '@/core/survey/survey';
+import { RatingChip } from '@/ui/Chip';
+import { Column, Row, Section } from '@/ui/Layout';
+import { CONTENT_STYLE } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+import { SPACE, useColors, useIsWide } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+import { EstimateControl } from '../shared/EstimateControl';
+import { useGear } from '../shared/useGear';
+import { GridLine, RatedCell } from './CompareGrid';
+
+const SHORT_RATINGS: Record<Rating, string> = { Recommended: 'Rec.', Caution: 'Caut.', Avoid: 'Avoid' };
+
+function BestCells({ best, place }: { best: RankedChannel[]; place: string }): ReactElement | ReactElement[] {
+  if (best.length === 0)
+    return (
+      <Text variant="small" color="muted">
+        None
+      </Text>
+    );
+  return best.map(({ channel, rating, grade, verdict }) => (
+    <RatedCell
+      key={channel}
+      rating={rating}
+      text={`${channel}${grade === 'inside' ? ' *' : ''}`}
+      spoken={`${place}, channel ${channel}: ${verdict}`}
+    />
+  ));
+}
+
+function GearLine({ item, outlooks }: { item: GearItem; outlooks: Outlook[] }): ReactElement {
+  const cells = outlooks.map((outlook, index) => (
+    <BestCells key={index} best={bestFor(adviseOn(item, outlook))} place={outlook.advisory.name} />
+  ));
+  return (
+    <Column gap="xs" testID={`compare-${item.nickname}`}>
+      <Text variant="strong">{[...new Set([item.nickname, blockLabel(item.block)])].join(' · ')}</Text>
+      <GridLine cells={cells} />
+    </Column>
+  );
+}
+
+function PlaceHeading({ outlook: { advisory, survey } }: { outlook: Outlook }): ReactElement {
+  return (
+    <Touchable role="link" onPress={() => router.navigate(`/advisory/${advisory.id}`)}>
+      <Text variant="label" color="accent" numberOfLines={3}>
+        {advisory.name}
+      </Text>
+      <Text variant="label" color="muted" style={styles.date}>
+        {`${formatDate(advisory.createdAt)}${hasFindings(survey) ? ', site findings' : ''}`}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function Comparison({ outlooks }: { outlooks: Outlook[] }): ReactElement {
+  const { items } = useGear();
+  const { rule } = useColors();
+  const isRoomy = useIsWide();
+  const [{ estimate, rankedBy }] = outlooks;
+  const word = (rating: Rating): string => (isRoomy ? rating : SHORT_RATINGS[rating]);
+  const outsideEverywhere = TV_CHANNELS.filter((channel) =>
+    outlooks.every(({ ranked }) =>
+      ranked.some((each) => each.channel === channel && each.grade !== 'inside'),
+    ),
+  );
+  return (
+    <>
+      <Column style={[CONTENT_STYLE, styles.headings, { borderColor: rule }]}>
+        <GridLine
+          cells={outlooks.map((outlook, index) => (
+            <PlaceHeading key={index} outlook={outlook} />
+          ))}
+        />
+      </Column>
+      <ScrollView contentContainerStyle={[CONTENT_STYLE, styles.content]}>
+        <Section title={`Best channels · ${ESTIMATE_NAMES[rankedBy]}`} gap="md">
+          <GridLine
+            cells={outlooks.map(({ ranked }, index) => (
+              <Text key={index} variant="label">
+                {headlineOf(ranked).title}
+              </Text>
+            ))}
+          />
+          {items.length === 0 && (
+            <GridLine
+              cells={outlooks.map(({ ranked, advisory }, index) => (
+                <BestCells key={index} best={ranked.slice(0, BEST_COUNT)} place={advisory.name} />
+              ))}
+            />
+          )}
+          {items.map((item) => (
+            <GearLine key={item.id} item={item} outlooks={outlooks} />
+          ))}
+          <Text variant="small" color="muted">
+            {'* Probably inside a station’s service area, where FCC rules bar use. '}
+            {outsideEverywhere.length > 0
+              ? `Outside every listed service area at all these places: ${listOf(outsideEverywhere)}.`
+              : 'No channel is outside the service areas at all these places.'}
+          </Text>
+        </Section>
+        <Section title={`Channel by channel · ${ESTIMATE_NAMES[estimate]}`} gap="xs">
+          <EstimateControl />
+          <Row wrap gap="xs" style={styles.legend}>
+            {RATINGS.map((rating) => (
+              <RatingChip key={rating} rating={rating} />
+            ))}
+          </Row>
+          <GridLine
+            label="All"
+            cells={outlooks.map(({ rows, advisory }) => {
+              const counts = countRatings(rows);
+              return RATINGS.map((rating) => (
+                <RatedCell
+                  key={rating}
+                  rating={rating}
+                  text={`× ${counts[rating]}`}
+                  spoken={`${advisory.name}: ${counts[rating]} ${rating}`}
+                />
+              ));
+            })}
+          />
+          <Column gap="xs" style={styles.channels}>
+            {TV_CHANNELS.map((channel, index) => (
+              <GridLine
+                key={channel}
+                testID={`compare-${channel}`}
+                label={String(channel)}
+                cells={outlooks.map(({ rows, advisory }, column) => (
+                  <RatedCell
+                    key={column}
+                    rating={rows[index].rating}
+                    text={word(rows[index].rating)}
+                    spoken={`${advisory.name}, channel ${channel}: ${rows[index].rating}`}
+                  />
+                ))}
+              />
+            ))}
+          </Column>
+        </Section>
+      </ScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  headings: { paddingTop: SPACE.sm, paddingBottom: SPACE.sm, borderBottomWidth: 1 },
+  date: { fontSize: 12 },
+  content: { paddingTop: SPACE.lg, gap: SPACE.xl },
+  legend: { paddingBottom: SPACE.sm },
+  channels: { paddingTop: SPACE.md },
+});

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { FlatList } from 'react-native';
+import { MAX_SAVED } from '@/storage/jobs';
+import { Button } from '@/ui/Button';
+import { ListItem } from '@/ui/ListItem';
+import { CONTENT_STYLE, goBack, Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+import { SPACE } from '@/ui/theme';
+import { jobRoute, type JobProps } from '../shared/JobRoute';
+import { useSavedList, useSaveNow } from '../shared/useJob';
+import { describeEntry } from './SavedItem';
+import { useDeleteSaved } from './useDeleteSaved';
+
+function MakeRoom({ job }: JobProps): ReactElement {
+  const entries = useSavedList().data ?? [];
+  const deleteSaved = useDeleteSaved();
+  const saveNow = useSaveNow();
+  const back = `/advisory/${job.advisory.id}`;
+  const save = (): Promise<void> => saveNow(job).then(() => goBack(back));
+  return (
+    <Screen
+      title="Make room"
+      back={back}
+      scroll={false}
+      footer={
+        <Button
+          grow
+          kind="primary"
+          label="Save the new advisory"
+          disabled={entries.length >= MAX_SAVED}
+          onPress={save}
+        />
+      }
+    >
+      <FlatList
+        data={[...entries].reverse()}
+        keyExtractor={({ id }) => id}
+        contentContainerStyle={CONTENT_STYLE}
+        ListHeaderComponent={
+          <Text style={{ paddingVertical: SPACE.md }}>
+            {`${entries.length} of ${MAX_SAVED} are saved, oldest first. Delete at least one to keep “${job.advisory.name}”.`}
+          </Text>
+        }
+        renderItem={({ item }) => (
+          <ListItem
+            title={item.name}
+            detail={describeEntry(item)}
+            trailing={
+              <Button label="Delete" aria-label={`Delete ${item.name}`} onPress={() => deleteSaved(item)} />
+            }
+          />
+        )}
+      />
+    </Screen>
+  );
+}
+
+export const MakeRoomScreen = jobRoute('Make room', MakeRoom);

@@ -1,0 +1,23 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { addRow, deleteJob, readRow } from '@/storage/jobs';
+import type { SavedEntry } from '@/storage/summaries';
+import { notifyWithUndo } from '@/ui/toast';
+import { jobQuery, SAVED_KEY } from '../shared/useJob';
+import { useStore } from '../shared/useStore';
+
+/** Deletes an advisory with its plan and site findings, and offers to put it back. */
+export function useDeleteSaved(): (entry: SavedEntry) => Promise<void> {
+  const store = useStore();
+  const client = useQueryClient();
+  const refresh = (): Promise<void> => client.invalidateQueries({ queryKey: SAVED_KEY });
+  return async ({ id, name }) => {
+    const row = await store.write(async (db) => {
+      const before = await readRow(db, id);
+      await deleteJob(db, id);
+      return before;
+    });
+    client.removeQueries(jobQuery(store, id));
+    await refresh();
+    if (row) notifyWithUndo(`Deleted “${name}”`, () => store.write((db) => addRow(db, row)).then(refresh));
+  };
+}

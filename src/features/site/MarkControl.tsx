@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import type { ChannelRow } from '@/core/advisory/rows';
+import { formatDate } from '@/core/format';
+import { withMark, type Mark } from '@/core/survey/survey';
+import { Column } from '@/ui/Layout';
+import { Segmented } from '@/ui/Segmented';
+import { Text } from '@/ui/Text';
+import { useChangeJob } from '../shared/useJob';
+
+const OPTIONS = [
+  { value: null, label: 'No mark' },
+  { value: 'busy', label: 'Busy' },
+  { value: 'clear', label: 'Clear' },
+] as const;
+
+/** Records what the user heard or saw on a channel. */
+export function MarkControl({
+  advisoryId,
+  row: { channel, mark },
+}: {
+  advisoryId: string;
+  row: ChannelRow;
+}): ReactElement {
+  const changeJob = useChangeJob(advisoryId);
+  const change = (state: Mark['state'] | null): Promise<void> =>
+    changeJob(({ survey }) => ({ survey: withMark(survey, channel, state, new Date().toISOString()) }));
+  return (
+    <Column gap="xs">
+      <Text variant="label" color="muted">
+        {mark ? `Marked on ${formatDate(mark.markedAt)}` : 'What did you find on site?'}
+      </Text>
+      <Segmented
+        label={`Mark channel ${channel}`}
+        options={OPTIONS}
+        value={mark?.state ?? null}
+        onChange={change}
+      />
+    </Column>
+  );
+}

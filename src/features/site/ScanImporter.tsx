@@ -1,0 +1,82 @@
+import { getStringAsync } from 'expo-clipboard';
+import { useState, type ReactElement } from 'react';
+import { CAN_DROP_FILES, useFileDrop } from '@/services/fileDrop';
+import { pickFiles } from '@/services/files';
+import { Button } from '@/ui/Button';
+import { Dialog } from '@/ui/Dialog';
+import { Field } from '@/ui/Field';
+import { Column, Row } from '@/ui/Layout';
+import { Notice } from '@/ui/Notice';
+import { ProgressBar } from '@/ui/States';
+import { Text } from '@/ui/Text';
+import { useScanImport } from './useScanImport';
+
+export function ScanImporter({
+  advisoryId,
+  hasScan,
+}: {
+  advisoryId: string;
+  hasScan: boolean;
+}): ReactElement {
+  const { reading, problem, start, cancel } = useScanImport(advisoryId);
+  const dragging = useFileDrop(start);
+  /** The text in the paste box, or null while it is closed. */
+  const [pasted, setPasted] = useState<string | null>(null);
+  const importText = (text: string): Promise<boolean> =>
+    start([{ name: 'Pasted scan', size: text.length, bytes: async () => text }]);
+
+  // Straight from the clipboard, as a text box stalls on a long scan. The box is for when that is refused.
+  async function paste(): Promise<void> {
+    const text = await getStringAsync().catch(() => '');
+    if (text === '') setPasted('');
+    else await importText(text);
+  }
+
+  async function importPasted(text: string): Promise<void> {
+    if (await importText(text)) setPasted(null);
+  }
+
+  if (reading && pasted === null) {
+    return (
+      <Column>
+        <ProgressBar label={`Reading ${reading.name}`} done={reading.done} />
+        <Button label="Cancel" onPress={cancel} />
+      </Column>
+    );
+  }
+  return (
+    <Column>
+      <Text variant="small" color="muted">
+        {hasScan
+          ? 'More files from this site merge with it.'
+          : 'Bring a scan from Wireless Workbench, RF Explorer, tinySA, TTi, WSM or an SDR. What it shows overrules the estimate.'}
+        {CAN_DROP_FILES && ' You can drop files here too.'}
+      </Text>
+      <Row wrap>
+        <Button
+          grow
+          kind={hasScan ? 'outline' : 'primary'}
+          icon="import"
+          label="Import scan"
+          onPress={async () => start(await pickFiles(true))}
+        />
+        <Button grow label="Paste" onPress={paste} />
+      </Row>
+      {dragging && <Notice title="Drop to import" />}
+      {problem && pasted === null && <Notice kind="warning" title="Nothing was imported" message={problem} />}
+      {pasted !== null && (
+        <Dialog title="Paste a scan" onClose={() => setPasted(null)}>
+          <Field
+            label="Frequencies and levels"
+            multiline
+            autoFocus
+            value={pasted}
+            onChangeText={setPasted}
+            error={problem ?? undefined}
+          />
+          <Button kind="primary" label="Import" onPress={() => importPasted(pasted)} />
+        </Dialog>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,45 @@
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { formatDate } from '@/core/format';
+import { MAX_NOTE_LENGTH, type Survey } from '@/core/survey/survey';
+import { Field } from '@/ui/Field';
+import { messageOf, notifyError } from '@/ui/toast';
+import { useChangeJob } from '../shared/useJob';
+
+const PAUSE_MS = 500;
+
+/** Saves itself as the user types, and on leaving. */
+export function VenueNote({ advisoryId, note }: { advisoryId: string; note: Survey['note'] }): ReactElement {
+  const changeJob = useChangeJob(advisoryId);
+  const [draft, setDraft] = useState<string>();
+  const [error, setError] = useState<string>();
+  const isSaved = draft === undefined || draft.trim() === (note?.text ?? '');
+
+  const save = useEffectEvent((onFailure: (failure: unknown) => void): void => {
+    if (isSaved) return;
+    const text = draft.trim();
+    const next = text ? { text, writtenAt: new Date().toISOString() } : null;
+    changeJob(({ survey }) => ({ survey: { ...survey, note: next } })).then(
+      () => setError(undefined),
+      onFailure,
+    );
+  });
+  useEffect(() => {
+    const timer = setTimeout(() => save((failure) => setError(messageOf(failure))), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [draft]);
+  useEffect(() => () => save(notifyError), []);
+
+  return (
+    <Field
+      label="Note on the venue"
+      placeholder="House frequencies, LED walls, who to ask"
+      multiline
+      autoCorrect
+      maxLength={MAX_NOTE_LENGTH}
+      value={draft ?? note?.text ?? ''}
+      onChangeText={setDraft}
+      error={error}
+      hint={note && isSaved ? `Saved ${formatDate(note.writtenAt)}` : 'It saves as you type'}
+    />
+  );
+}

@@ -1,0 +1,101 @@
+import { screen } from '@testing-library/react-native';
+import * as gearAdvice from '@/core/advisory/gearAdvice';
+import { channel, openApp, savedNames, scout, seedGear, seedJob, tap, type, wait } from './support/app';
+import { disk } from './support/sqlite';
+
+afterEach(() => jest.restoreAllMocks());
+
+test('a full disk shows the result unsaved, loses nothing, and saves once there is room', async () => {
+  await seedJob('Marfa');
+  const [{ page_count: pages }] = disk.rows('PRAGMA page_count');
+  disk.db.exec(`PRAGMA max_page_count = ${pages}`);
+  await openApp();
+  await scout('Atlanta', 'Atlanta, GA');
+  expect(screen.getByText(/out of storage/)).toBeTruthy();
+  expect(savedNames()).toEqual(['Marfa, TX']);
+  disk.db.exec('PRAGMA max_page_count = 100000');
+  await tap('Save now');
+  await screen.findByText('Saved');
+  expect(savedNames()).toEqual(['Atlanta, GA', 'Marfa, TX']);
+});
+
+test('a failed write is shown, and keeps both the typed text and the old value', async () => {
+  await seedJob('Marfa');
+  await openApp('/saved');
+  await tap('Rename Marfa, TX');
+  await type('Name', 'Ranch');
+  disk.beforeStatement = (sql) => {
+    if (sql === 'COMMIT') throw new Error('disk I/O error');
+  };
+  await tap('Save name');
+  expect(await screen.findByText(/couldn’t be saved/)).toBeTruthy();
+  expect(screen.getByDisplayValue('Ranch')).toBeTruthy();
+  expect(savedNames()).toEqual(['Marfa, TX']);
+});
+
+test('a kill between the statements of one save leaves the row as it was', async () => {
+  const { id } = await seedJob('Boise');
+  const before = disk.rows('SELECT * FROM advisories');
+  await openApp(`/advisory/${id}/site`);
+  await tap(/Mark channel 17/);
+  disk.beforeStatement = (sql) => (sql.includes('SET survey') ? new Promise(() => {}) : undefined);
+  await tap('Busy', 'radio');
+  await wait();
+  expect(disk.rows('SELECT * FROM advisories')).not.toEqual(before);
+  disk.db.exec('ROLLBACK'); // What SQLite's journal does after a kill.
+  await disk.reset(disk.db.export());
+  await openApp(`/advisory/${id}`);
+  expect(await channel(17)).toBeTruthy();
+  expect(disk.rows('SELECT * FROM advisories')).toEqual(before);
+});
+
+test('damaged rows and parts do not take the others with them', async () => {
+  const [body, summary, plan] = [await seedJob('Boise'), await seedJob('Denver'), await seedJob('Marfa')];
+  await seedGear('shure-ulx-d-g50');
+  disk.db.run(`UPDATE advisories SET advisory = '{"id":' WHERE id = ?`, [body.id]);
+  disk.db.run(`UPDATE advisories SET summary = '[]' WHERE id = ?`, [summary.id]);
+  disk.db.run(`UPDATE advisories SET plan = 'x' WHERE id = ?`, [plan.id]);
+  disk.db.run(`INSERT INTO gear_items VALUES ('bad', '2027', 'null')`);
+  disk.db.run(`INSERT INTO settings VALUES ('licensed', '"yes"'), ('units', '"mi"')`);
+  const before = disk.rows('SELECT * FROM advisories');
+
+  await openApp('/saved');
+  expect(await screen.findAllByTestId(/^saved-/)).toHaveLength(3);
+  await openApp(`/advisory/${body.id}`);
+  expect(await screen.findByText(/This advisory is damaged/)).toBeTruthy();
+  await openApp(`/advisory/${summary.id}`);
+  expect((await channel(20)).getByText(/\d mi,/)).toBeTruthy();
+  await openApp(`/advisory/${plan.id}`);
+  expect(await screen.findByText(/saved plan of this advisory couldn’t be read/)).toBeTruthy();
+  expect(screen.getByText(/without a licence/)).toBeTruthy();
+  expect(disk.rows('SELECT * FROM advisories')).toEqual(before);
+});
+
+test('a database from a newer version is refused and left untouched', async () => {
+  await seedJob('Marfa');
+  disk.db.exec('PRAGMA user_version = 99');
+  disk.statements = [];
+  await openApp();
+  expect(await screen.findByText(/saved by a newer version/)).toBeTruthy();
+  expect(disk.statements).toEqual(['PRAGMA user_version']);
+});
+
+test('a screen that crashes shows a message, and Retry brings it back', async () => {
+  const { id } = await seedJob('Marfa');
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const broken = jest.spyOn(gearAdvice, 'tunesVhf').mockImplementation(() => {
+    throw new Error('Out of cheese');
+  });
+  await openApp(`/advisory/${id}`);
+  expect(await screen.findByText('Out of cheese')).toBeTruthy();
+  broken.mockRestore();
+  await tap('Retry');
+  expect(await channel(14)).toBeTruthy();
+});
+
+test('an unknown address and an unknown advisory each say so', async () => {
+  await openApp('/nowhere');
+  expect(screen.getByText('There is nothing at this address')).toBeTruthy();
+  await openApp('/advisory/gone');
+  expect(await screen.findByText('This advisory isn’t saved on this device.')).toBeTruthy();
+});

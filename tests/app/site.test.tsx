@@ -1,0 +1,98 @@
+import { screen } from '@testing-library/react-native';
+import { getStringAsync } from 'expo-clipboard';
+import { scanCsv } from '../support/scans';
+import { channel, openApp, seedJob, tap, type, wait } from './support/app';
+import { device } from './support/device';
+import { disk } from './support/sqlite';
+
+jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
+
+const SOUND = scanCsv({ occupied: [18, 19, 22, 25, 28, 31, 35], stepKhz: 100 });
+const EARLIER = '2026-12-01T12:00:00.000Z';
+
+async function importScans(id, ...contents) {
+  device.toPick = contents.map((content, index) => ({ name: `scan${index + 1}.csv`, content }));
+  await openApp(`/advisory/${id}/site`);
+  await tap('Import scan');
+}
+
+test('a scan shows beside the estimate and overrules it, and removing it brings the estimate back', async () => {
+  const { id } = await seedJob('Los Angeles');
+  const stored = disk.rows('SELECT advisory FROM advisories');
+  await importScans(id, SOUND);
+  await screen.findByText('Scan attached');
+  await tap('Workbench CSV');
+  await wait();
+  expect(device.shared[0].content).toMatch(/^470\.000,-10\d\.\d\s+470\.100,/);
+
+  await openApp(`/advisory/${id}`);
+  expect((await channel(17)).getByText('Recommended')).toBeTruthy();
+  expect((await channel(17)).getByText('Scan: −105 dBm, clear. Estimate: Avoid, est. −67 dBm')).toBeTruthy();
+  expect((await channel(19)).getByText('Occupied in your scan')).toBeTruthy();
+  expect(screen.getByText('1 channel found clear')).toBeTruthy();
+
+  await tap('On site');
+  await tap('Remove scan');
+  await screen.findByText(/Scan removed/);
+  await tap('Back');
+  expect(await (await channel(17)).findByText('Avoid')).toBeTruthy();
+  expect(disk.rows('SELECT advisory FROM advisories')).toEqual(stored);
+});
+
+test.each([
+  ['no scan', 'Dear crew,\nlunch is at one.\n', /scan2\.csv/],
+  ['ambiguous', '500.000.000,-100\n500.250.000,-99\n500.500.000,-98\n', /scan2\.csv.*[Ll]ine 1/],
+])('when one file is %s, it is named and nothing is attached', async (_, content, message) => {
+  await importScans((await seedJob('Boise')).id, SOUND, content);
+  expect(await screen.findByText(message)).toBeTruthy();
+  await screen.findByText('Nothing was imported');
+  expect(disk.rows(`SELECT survey ->> 'scan' AS scan FROM advisories`)).toEqual([{ scan: null }]);
+});
+
+test('a scan of another band says why it cannot be attached', async () => {
+  await importScans((await seedJob('Boise')).id, scanCsv({ lowKhz: 900_000, highKhz: 905_000 }));
+  expect(await screen.findByText(/covers 900–905 MHz, which measures none of the channels/)).toBeTruthy();
+});
+
+test('a pasted scan that may be deaf clears nothing until it is confirmed', async () => {
+  const { id } = await seedJob('Los Angeles');
+  jest.mocked(getStringAsync).mockResolvedValue(scanCsv({ stepKhz: 100 }));
+  await openApp(`/advisory/${id}/site`);
+  await tap('Paste');
+  await screen.findByText('Was the antenna connected?');
+  expect(screen.getByLabelText('Mark channel 17, no mark, Avoid')).toBeTruthy();
+  await tap('The scan is sound');
+  expect(await screen.findByLabelText('Mark channel 17, no mark, Recommended')).toBeTruthy();
+});
+
+test('a mark and a note are kept, the note even when the user leaves at once', async () => {
+  const { id } = await seedJob('Los Angeles');
+  await openApp(`/advisory/${id}`);
+  await tap('On site');
+  await tap(/Mark channel 17/);
+  await tap('Busy', 'radio');
+  await screen.findByText('You marked it busy');
+  await tap('Done');
+  await type('Note on the venue', 'LED wall upstage');
+  await tap('Back');
+  await wait();
+  await openApp(`/advisory/${id}`);
+  expect((await channel(17)).getByText('You marked it busy')).toBeTruthy();
+  expect(screen.getByText(/LED wall upstage/)).toBeTruthy();
+  expect(screen.queryByTestId('best-17')).toBeNull();
+});
+
+test('a later advisory within 1 km offers the earlier findings with their date', async () => {
+  const marks = [{ channel: 17, state: 'busy', markedAt: EARLIER }];
+  await seedJob('34.050, -118.24', { createdAt: EARLIER, survey: { scan: null, marks, note: null } });
+  const [far, near] = [await seedJob('34.060, -118.24'), await seedJob('34.058, -118.24')];
+  await openApp(`/advisory/${far.id}`);
+  await channel(17);
+  await wait();
+  expect(screen.queryByText('You have been here before')).toBeNull();
+  await openApp(`/advisory/${near.id}`);
+  await screen.findByText('1 channel mark, made 1 Dec 2026');
+  expect((await channel(17)).queryByText('You marked it busy')).toBeNull();
+  await tap('Use these findings');
+  expect(await screen.findByText('You marked it busy')).toBeTruthy();
+});

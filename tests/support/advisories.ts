@@ -1,0 +1,47 @@
+import { outlookOf } from '@/core/advisory/outlook';
+import { runAdvisory } from '@/core/advisory/runAdvisory';
+import { gearFromSpec, loadCatalogue } from '@/core/gear/catalogue';
+import { destination } from '@/core/geo';
+import { attachScan } from '@/core/scans/attachScan';
+import { readScan } from '@/core/scans/readScan';
+import { channelCentreMHz } from '@/core/spectrum/channels';
+import { finish } from '@/core/steps';
+import { EMPTY_SURVEY } from '@/core/survey/survey';
+import { realData } from './data';
+import { scanCsv } from './scans';
+
+export const NOW = '2027-01-06T12:00:00.000Z';
+export const WICHITA = { lat: 37.69, lon: -97.34 };
+export const LOS_ANGELES = { lat: 34.05, lon: -118.24 };
+
+export const advisoryAt = ({ lat, lon }, data = realData) =>
+  runAdvisory(
+    data,
+    { id: 'test', label: 'Test', lat, lon, country: 'US', source: 'geocoder', kind: 'coordinates' },
+    { id: '00000000-0000-4000-8000-000000000000', createdAt: NOW },
+  );
+
+export const view = (advisory, viewpoint = {}, survey = {}) =>
+  outlookOf(
+    advisory,
+    { ...EMPTY_SURVEY, ...survey },
+    { model: 'worstCase', indoors: false, licensed: false, units: 'km', ...viewpoint },
+  );
+
+export const rowOf = ({ rows, vhfRows }, channel) =>
+  [...rows, ...vhfRows].find((row) => row.channel === channel);
+
+export const gearOf = async (spec) => gearFromSpec(await loadCatalogue(realData), spec);
+
+/** A station north of `from`, with the power that the spec's formula turns into this level. */
+export function stationAt(from, channel, levelDbm, lengthKm = 42) {
+  const lossDb = 32.44 + 20 * Math.log10(lengthKm) + 20 * Math.log10(channelCentreMHz(channel)) + 10;
+  return { channel, erpKw: 10 ** ((levelDbm + lossDb) / 10) / 1e6, ...destination(from, 0, lengthKm) };
+}
+
+/** One synthetic file for each set of options, merged. */
+export const scanOf = (...files) => ({
+  ...attachScan(files.map((options) => finish(readScan(scanCsv(options), 'scan.csv')))),
+  importedAt: NOW,
+  confirmed: false,
+});
