@@ -1,15 +1,18 @@
 // The characters of PDF's built-in Helvetica, by width in thousandths of the type size.
 // Kept here so that laying a page out needs no PDF library. A test holds them to the library's metrics.
 
-function byCharacter(byWidth: Record<number, string>): Map<string, number> {
-  return new Map(
-    Object.entries(byWidth).flatMap(([width, characters]) =>
-      [...characters].map((character) => [character, Number(width)] as const),
-    ),
-  );
+/** By character code. */
+export type Widths = (number | undefined)[];
+
+function byCode(byWidth: Record<number, string>): Widths {
+  const widths: Widths = [];
+  for (const [width, characters] of Object.entries(byWidth)) {
+    for (const character of characters) widths[character.charCodeAt(0)] = Number(width);
+  }
+  return widths;
 }
 
-export const REGULAR_WIDTHS = byCharacter({
+export const REGULAR_WIDTHS = byCode({
   '191': "'",
   '222': 'ijl‘’‚',
   '260': '|¦',
@@ -40,7 +43,7 @@ export const REGULAR_WIDTHS = byCharacter({
   '1015': '@',
 });
 
-export const BOLD_WIDTHS = byCharacter({
+export const BOLD_WIDTHS = byCode({
   '238': "'",
   '278': ' ,./I\\ijl·ÌÍÎÏìíîï‘’‚',
   '280': '|¦',

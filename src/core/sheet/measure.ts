@@ -1,9 +1,10 @@
-import { BOLD_WIDTHS, REGULAR_WIDTHS } from './helvetica';
+import { BOLD_WIDTHS, REGULAR_WIDTHS, type Widths } from './helvetica';
 
 /** Other scripts and emoji come from whatever font the device has, so they get generous room. */
 const OTHER_SCRIPT_WIDTH = 1000;
 const SYMBOL_WIDTH = 1300;
 const SYMBOL = /[\u2190-\u2bff\ud800-\udbff]/;
+const SECOND_HALF = /[\udc00-\udfff]/;
 
 /** A character with the accents and emoji modifiers that belong to it. */
 const CLUSTER = /.(?:[\u0300-\u036f\u20e3\ufe0f\u{1f3fb}-\u{1f3ff}]|\u200d[^ ])*/gu;
@@ -32,20 +33,24 @@ export function clustersOf(text: string): string[] {
 
 /** The cluster itself if Helvetica has it, or else what reads the same there: `ī` gives `i`. */
 export function inHelvetica(cluster: string): string | undefined {
-  if (REGULAR_WIDTHS.has(cluster)) return cluster;
+  if (cluster.length === 1 && REGULAR_WIDTHS[cluster.charCodeAt(0)]) return cluster;
   const plain = LOOKALIKES[cluster] ?? cluster.normalize('NFD')[0];
-  return REGULAR_WIDTHS.has(plain) ? plain : undefined;
+  return REGULAR_WIDTHS[plain.charCodeAt(0)] ? plain : undefined;
+}
+
+function foreignWidth(character: string, widths: Widths): number {
+  if (SECOND_HALF.test(character)) return 0;
+  const standIn = inHelvetica(character);
+  return (
+    (standIn && widths[standIn.charCodeAt(0)]) || (SYMBOL.test(character) ? SYMBOL_WIDTH : OTHER_SCRIPT_WIDTH)
+  );
 }
 
 export function widthOf(text: string, { size, bold }: Font): number {
   const widths = bold ? BOLD_WIDTHS : REGULAR_WIDTHS;
   let total = 0;
-  for (const character of text) {
-    total +=
-      widths.get(character) ??
-      widths.get(inHelvetica(character) ?? '') ??
-      (SYMBOL.test(character) ? SYMBOL_WIDTH : OTHER_SCRIPT_WIDTH);
-  }
+  for (let index = 0; index < text.length; index++)
+    total += widths[text.charCodeAt(index)] ?? foreignWidth(text[index], widths);
   return (total * size) / 1000;
 }
 
@@ -64,10 +69,11 @@ function startWithin(text: string, font: Font, width: number): string {
 /** Breaks at spaces, and inside a word only when it is wider than a line. Past `maxLines` it ends in an ellipsis. */
 export function wrap(text: string, font: Font, width: number, maxLines = Infinity): string[] {
   const clean = text.replace(UNPRINTABLE, ' ').normalize('NFC').trim();
+  if (widthOf(clean, font) <= width) return clean ? [clean] : [];
   const space = widthOf(' ', font);
   const lines: string[] = [];
   let room = 0;
-  for (let word of clean ? clean.split(' ') : []) {
+  for (let word of clean.split(' ')) {
     if (lines.length > maxLines) break;
     let needed = widthOf(word, font);
     if (space + needed <= room) {

@@ -95,7 +95,6 @@ function CheatSheet({ job }: JobProps): ReactElement {
       {sheet ? (
         <Column>
           <Segmented label="Paper" options={PAPER_OPTIONS} value={paper} onChange={setPaper} />
-          <Preview page={sheet} />
           {sheet.leftOff.length > 0 && (
             <Notice title="Not everything fits on one page" message={sheet.leftOff.join('\n')}>
               {sheet.planPages.length > 0 && (
@@ -113,6 +112,7 @@ function CheatSheet({ job }: JobProps): ReactElement {
               )}
             </Notice>
           )}
+          <Preview page={sheet} />
         </Column>
       ) : error ? (
         <ErrorState title="Couldn’t make the cheat sheet" error={error} onRetry={refetch} />
