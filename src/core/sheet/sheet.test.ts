@@ -38,10 +38,8 @@ const NAMES = [
   '</text><script>x()</script>&amp;',
   'W'.repeat(40),
 ];
-
 const advisories = {};
 let catalogue, bag, thirty, bigPlan;
-
 const kit = (...items) =>
   items.map(([id, nickname, quantity], index) =>
     gearItemFrom(
