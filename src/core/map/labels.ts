@@ -1,7 +1,7 @@
 import { RADIANS_PER_DEGREE } from '../geo';
 import type { Basemap } from './basemap';
 import { ORIGIN, type Box, type Point } from './camera';
-import { MARKER_SIZE, type Marker } from './markers';
+import { MARKER_SIZE, PIN_RISE, type Marker } from './markers';
 import type { DistanceRing } from './rings';
 import type { Zone } from './zones';
 
@@ -10,9 +10,12 @@ export const LABEL_HEIGHT = 18;
 const CHARACTER_WIDTH = 7;
 const LABEL_PADDING = 8;
 const MARKER_REACH = MARKER_SIZE / 2 - 4;
-const PIN_REACH = 12;
 /** Clear ground kept round a city's name, so that names thin out as the map zooms out. */
 const CITY_AIR = 10;
+/** A ring of this radius may run out of view, so it is named on both sides. */
+const WIDE_RING = 180;
+/** A zone is named near the pin, and above or below it rather than beside it, where a phone has no room. */
+const SIDEWAYS_COST = 0.5;
 const BEARINGS_DEG = [0, 180, 20, 340, 160, 200, 45, 315, 135, 225, 70, 290, 110, 250, 90, 270];
 
 /** Its position is that of its middle, in km. */
@@ -45,7 +48,10 @@ export function placeLabels({ basemap, markers, rings, zones }: Labelled, scale:
     top: y * scale - halfHeight,
     bottom: y * scale + halfHeight,
   });
-  const taken = [boxAt(ORIGIN, PIN_REACH), ...markers.map((marker) => boxAt(marker, MARKER_REACH))];
+  const taken = [
+    boxAt({ x: 0, y: -PIN_RISE / scale }, PIN_RISE),
+    ...markers.map((marker) => boxAt(marker, MARKER_REACH)),
+  ];
   const isFree = ({ left, top, right, bottom }: Box): boolean => {
     for (let index = 0; index < taken.length; index++) {
       const box = taken[index];
@@ -68,10 +74,18 @@ export function placeLabels({ basemap, markers, rings, zones }: Labelled, scale:
   const belowOrAbove = ({ x, y }: Point): Point[] => [stepKm, -stepKm].map((step) => ({ x, y: y + step }));
   zones.forEach((zone, index) => {
     const edge = around(basemap.projection.point(zone), zone.radiusKm);
+    const remoteness = ({ x, y }: Point): number => Math.hypot(x, y) + SIDEWAYS_COST * Math.abs(x);
+    edge.sort((a, b) => remoteness(a) - remoteness(b));
     place('zone', index, `Public safety ${zone.channels.join(', ')}`, edge);
   });
-  for (const { label, radiusKm } of [...rings].reverse())
-    place('ring', label, label, around(ORIGIN, radiusKm));
+  for (const { label, radiusKm } of [...rings].reverse()) {
+    const spots = around(ORIGIN, radiusKm);
+    const sides =
+      radiusKm * scale < WIDE_RING
+        ? [spots]
+        : [spots.filter(({ y }) => y < 0), spots.filter(({ y }) => y >= 0)];
+    sides.forEach((side, index) => place('ring', `${label} ${index}`, label, side));
+  }
   for (const marker of markers) {
     if (marker.stations.length > 1) continue;
     place('callsign', marker.key, marker.stations[0].callsign, belowOrAbove(marker));

@@ -6,7 +6,9 @@ import type { Projection } from './projection';
 
 /** The side of a marker's touch target, in screen points. No two targets overlap. */
 export const MARKER_SIZE = 44;
-/** How far a marker's middle keeps from the pin, so that both can be read. */
+/** The pin stands on the place, and its middle is this far above it. */
+export const PIN_RISE = 13;
+/** How far a marker's middle keeps from the pin's, so that both can be read. */
 const PIN_CLEARANCE = 30;
 /** Masts this close are one site, such as an antenna farm, and zooming would not part their stations. */
 const SITE_SPAN_KM = 3;
@@ -37,10 +39,17 @@ function markerOf(masts: Mast[], scale: number): Marker {
   const mean = (axis: keyof Point): number =>
     masts.reduce((sum, mast) => sum + mast[axis] * mast.stations.length, 0) / stations.length;
   const x = mean('x');
-  const y = mean('y');
+  const riseKm = PIN_RISE / scale;
+  const y = mean('y') + riseKm;
   const reachKm = Math.max(Math.hypot(x, y), PIN_CLEARANCE / scale);
   const angle = Math.atan2(y, x);
-  return { key: stations[0].id, stations, masts, x: reachKm * Math.cos(angle), y: reachKm * Math.sin(angle) };
+  return {
+    key: stations[0].id,
+    stations,
+    masts,
+    x: reachKm * Math.cos(angle),
+    y: reachKm * Math.sin(angle) - riseKm,
+  };
 }
 
 /** Cluster centres can end up nearer than the cluster radius. The bigger one takes in the other. */

@@ -9,6 +9,9 @@ import type { DistanceRing } from '@/core/map/rings';
 import type { Zone } from '@/core/map/zones';
 import { useColors } from '@/ui/theme';
 
+/** A teardrop with its tip at the origin. */
+const PIN = 'M0 0C-5 -7 -9.5 -11 -9.5 -17a9.5 9.5 0 0 1 19 0C9.5 -11 5 -7 0 0Z';
+
 interface Layers {
   basemap: Basemap;
   rings: DistanceRing[];
@@ -80,8 +83,8 @@ export function Ground({ camera, sheet, ...layers }: Layers & { camera: Camera; 
         <Shapes {...layers} scale={camera.scale} />
       </G>
       <G testID="pin" transform={`translate(${x} ${y})`}>
-        <Circle r={10} fill={text} stroke={ground} strokeWidth={2} />
-        <Path d="M-6 0H6M0 -6V6" stroke={ground} strokeWidth={2} />
+        <Path d={PIN} fill={text} stroke={ground} strokeWidth={1.5} strokeLinejoin="round" />
+        <Circle cy={-17} r={3.5} fill={ground} />
       </G>
     </Svg>
   );

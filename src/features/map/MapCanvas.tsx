@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Station } from '@/core/advisory/advisory';
 import { CONTOUR_MARGIN_KM } from '@/core/advisory/rating';
@@ -6,12 +6,12 @@ import type { Basemap } from '@/core/map/basemap';
 import { boxAround, dragged, framing, ORIGIN, toScreen, type Camera, type Size } from '@/core/map/camera';
 import { cameraThatSplits, MARKER_SIZE, type Marker } from '@/core/map/markers';
 import { useColors } from '@/ui/theme';
-import { createCameraRig } from './cameraRig';
 import { CARD_COVER, MarkerCard } from './MarkerCard';
+import { ScaleBar } from './ScaleBar';
 import { Scene } from './Scene';
 import type { Shown } from './shown';
 import { SiteDialog } from './SiteDialog';
-import { useSettledCamera } from './useSettledCamera';
+import { useCamera } from './useCamera';
 import { Viewport } from './Viewport';
 import { ZoomButtons } from './ZoomButtons';
 
@@ -41,9 +41,14 @@ export function MapCanvas({ basemap, size, focusId, ...shown }: Props): ReactEle
   const [listsSite, setListsSite] = useState(false);
   const selected = stations.find(({ id }) => id === selectedId);
   const atSite = site.filter((station) => stations.includes(station));
-  const home = framing(boxAround([ORIGIN], outlook.advisory.radiusKm), size);
-  const [rig] = useState(() => createCameraRig(selected ? framingStation(selected, basemap, size) : home));
-  const camera = useSettledCamera(rig);
+  const { radiusKm, place } = outlook.advisory;
+  const home = useMemo(() => framing(boxAround([ORIGIN], radiusKm), size), [radiusKm, size]);
+  const [openedOn] = useState(selected);
+  const opening = useMemo(
+    () => (openedOn ? framingStation(openedOn, basemap, size) : home),
+    [openedOn, basemap, size, home],
+  );
+  const { rig, camera } = useCamera(opening);
 
   const select = useCallback(
     (station: Station) => {
@@ -77,12 +82,13 @@ export function MapCanvas({ basemap, size, focusId, ...shown }: Props): ReactEle
     <View
       testID="map"
       role="group"
-      aria-label={`Map of transmitters around ${outlook.advisory.place.label}`}
+      aria-label={`Map of transmitters around ${place.label}`}
       style={[styles.fill, { backgroundColor: panel }]}
     >
       <Viewport rig={rig} drawn={camera} size={size}>
         <Scene {...shown} {...{ basemap, camera, size, selected, showsContour }} onPress={press} />
       </Viewport>
+      <ScaleBar scale={camera.scale} units={outlook.viewpoint.units} searchKm={radiusKm} />
       <ZoomButtons rig={rig} scale={camera.scale} home={home} />
       {selected && (
         <MarkerCard

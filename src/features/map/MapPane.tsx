@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { startTransition, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ESTIMATE_NAMES, publicSafetyUsersOf, stationsOf } from '@/core/advisory/advisory';
 import type { Outlook } from '@/core/advisory/outlook';
@@ -32,11 +32,11 @@ export function MapPane({ outlook, focusId }: Props): ReactElement {
     return { stations: stationsOf({ transmitters }), users: publicSafetyUsersOf({ transmitters }) };
   }, [advisory, channel]);
   const shown = { outlook, stations, users };
-  const reach = `${countOf(stations.length, 'station')} within ${formatDistance(advisory.radiusKm, viewpoint.units)}`;
+  const reach = `${stations.length > 0 ? countOf(stations.length, 'station') : 'No station listed'} within ${formatDistance(advisory.radiusKm, viewpoint.units)}`;
 
   // Once the map is in use, losing the connection must not take it away.
   function keepMap(): boolean {
-    setChosenView('map');
+    if (!chosenView) startTransition(() => setChosenView('map'));
     return false;
   }
 

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import type { Station } from '@/core/advisory/advisory';
 import type { Basemap } from '@/core/map/basemap';
@@ -26,7 +26,7 @@ interface Props extends Shown {
 }
 
 /** The map as it looks from one camera. Markers and labels are laid out once for each scale. */
-export function Scene(props: Props): ReactElement {
+export const Scene = memo(function Scene(props: Props): ReactElement {
   const { outlook, stations, users, basemap, camera, size, selected, showsContour, onPress } = props;
   const { units } = outlook.viewpoint;
   const { radiusKm } = outlook.advisory;
@@ -72,7 +72,7 @@ export function Scene(props: Props): ReactElement {
       ))}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   labels: { position: 'absolute', inset: 0, pointerEvents: 'none' },

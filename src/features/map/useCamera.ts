@@ -1,12 +1,18 @@
-import { startTransition, useEffect, useState } from 'react';
+import { startTransition, useEffect, useRef, useState } from 'react';
 import type { Camera } from '@/core/map/camera';
-import type { CameraRig } from './cameraRig';
+import { createCameraRig, type CameraRig } from './cameraRig';
 
 const SETTLE_MS = 100;
 
-/** The camera to draw for. It catches up when the rig rests, in a render that the next gesture can interrupt. */
-export function useSettledCamera(rig: CameraRig): Camera {
-  const [camera, setCamera] = useState(rig.current);
+/**
+ * The moving rig, and the camera to draw for, which catches up when the rig rests, in a render that the next
+ * gesture can interrupt. `opening` changes with the view's size, and is followed until the user moves the map.
+ */
+export function useCamera(opening: Camera): { rig: CameraRig; camera: Camera } {
+  const [rig] = useState(() => createCameraRig(opening));
+  const [camera, setCamera] = useState(opening);
+  const lastOpening = useRef(opening);
+
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;
     const unsubscribe = rig.subscribe(() => {
@@ -19,5 +25,11 @@ export function useSettledCamera(rig: CameraRig): Camera {
       rig.stop();
     };
   }, [rig]);
-  return camera;
+
+  useEffect(() => {
+    if (rig.target() === lastOpening.current) rig.jumpTo(opening);
+    lastOpening.current = opening;
+  }, [rig, opening]);
+
+  return { rig, camera };
 }

@@ -36,6 +36,7 @@ export function PathChart({ profile, callsign, units }: Props): ReactElement {
     `M${heightsM.map((heightM, point) => `${x(point).toFixed(1)} ${y(heightM).toFixed(1)}`).join('L')}`;
   const land = `${through(groundM)}V${HEIGHT}H${x(0)}Z`;
   const curve = through(groundM.map((_, point) => bulgeM((lengthKm * point) / last, lengthKm)));
+  const showsSea = bulgeM(lengthKm / 2, lengthKm) >= lowestM;
   const sight = `M${x(0)} ${y(antennaM)}L${x(last)} ${y(receiverM)}`;
   const end = (name: string, heightM: number, align: 'flex-start' | 'flex-end'): ReactElement => (
     <Column grow gap="none" align={align}>
@@ -63,7 +64,7 @@ export function PathChart({ profile, callsign, units }: Props): ReactElement {
           </Defs>
           <Path d={land} fill={colors.pressed} />
           <Path d={land} fill={colors.outline} clipPath={`url(#${clipId})`} />
-          <Path d={curve} fill="none" stroke={colors.outline} strokeDasharray={[2, 4]} />
+          {showsSea && <Path d={curve} fill="none" stroke={colors.outline} strokeDasharray={[2, 4]} />}
           <Path
             d={through(groundM)}
             fill="none"
@@ -92,8 +93,9 @@ export function PathChart({ profile, callsign, units }: Props): ReactElement {
         {end('You', receiverM, 'flex-end')}
       </Row>
       <Text variant="small" color="muted">
-        The straight line is the sight line, and the dotted one is sea level. Heights are stretched. The
-        ground is a coarse grid that flattens summits, and has no buildings or trees.
+        {`The straight line is the sight line${showsSea ? ', and the dotted curve is sea level' : ''}. `}
+        Heights are stretched. The ground is a coarse grid that flattens summits, and has no buildings or
+        trees.
       </Text>
     </Column>
   );
