@@ -119,7 +119,8 @@ test('6. Offline reopen', async ({ page, context }) => {
 });
 
 test('7. Offline search', async ({ page, context }) => {
-  await page.goto('/', { waitUntil: 'networkidle' });
+  await page.goto('/');
+  await expect(page.getByRole('textbox')).toBeEditable();
   await context.setOffline(true);
   const requests = [];
   page.on('request', (request) => requests.push(request.url()));

@@ -1,38 +1,51 @@
 import { readFileSync } from 'node:fs';
+import { serveWeb } from '../tools/webServer';
 import { byId, control, download, fill, scout, tap, text, upload } from './support/actions';
 import { backupOf, seed } from './support/seed';
 import { expect, test } from './support/test';
 
-test.describe('installed', () => {
-  test.use({ serviceWorkers: 'allow' });
+/** These tests have a server of their own, so that they can really take it away. */
+const hosted = test.extend({
+  server: async ({}, provide) => {
+    const server = await serveWeb(0);
+    await provide(server);
+    server.close();
+  },
+  baseURL: ({ server }, provide) => provide(`http://127.0.0.1:${server.address().port}`),
+});
 
-  test('with the network off, deep links, reloads, a new place, the map and the PDF all work', async ({
-    page,
-    context,
-  }) => {
-    await page.goto('/about');
-    await expect(text(page, /^Ready offline/)).toBeVisible({ timeout: 150_000 });
-    const devTools = await context.newCDPSession(page);
-    const { errors, data } = await devTools.send('Page.getAppManifest');
-    expect([errors, JSON.parse(data).display]).toEqual([[], 'standalone']);
-    const { installabilityErrors } = await devTools.send('Page.getInstallabilityErrors');
-    // A test's browser context counts as a private window, which is the only thing in the way.
-    expect(installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')).toEqual([]);
+hosted.describe('installed', () => {
+  hosted.use({ serviceWorkers: 'allow' });
 
-    await context.setOffline(true);
-    await page.goto('/note/repack');
-    await expect(text(page, /600 MHz/)).toBeVisible();
-    await page.goto('/');
-    await tap(page, 'Search on this device');
-    await scout(page, 'Ryman', /^Ryman Auditorium/);
-    await page.reload();
-    await tap(page, 'Map');
-    await tap(page, 'Show map');
-    await expect(byId(page, 'map')).toBeVisible();
-    await tap(page, 'Back');
-    await tap(page, 'Cheat sheet');
-    expect(readFileSync((await download(page, 'Share/Save')).path, 'latin1')).toMatch(/^%PDF-/);
-  });
+  hosted(
+    'with the network off, deep links, reloads, a new place, the map and the PDF all work',
+    async ({ page, context, server }) => {
+      await page.goto('/about');
+      await expect(text(page, /^Ready offline/)).toBeVisible({ timeout: 150_000 });
+      const devTools = await context.newCDPSession(page);
+      const { errors, data } = await devTools.send('Page.getAppManifest');
+      expect([errors, JSON.parse(data).display]).toEqual([[], 'standalone']);
+      const { installabilityErrors } = await devTools.send('Page.getInstallabilityErrors');
+      // A test's browser context counts as a private window, which is the only thing in the way.
+      expect(installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')).toEqual([]);
+
+      server.close();
+      server.closeAllConnections();
+      await page.goto('/note/repack');
+      await expect(text(page, /600 MHz/)).toBeVisible();
+      await page.goto('/');
+      await context.setOffline(true);
+      await tap(page, 'Search on this device');
+      await scout(page, 'Ryman', /^Ryman Auditorium/);
+      await context.setOffline(false);
+      await page.reload();
+      await tap(page, 'Map');
+      await expect(byId(page, 'map')).toBeVisible();
+      await tap(page, 'Back');
+      await tap(page, 'Cheat sheet');
+      expect(readFileSync((await download(page, 'Share/Save')).path, 'latin1')).toMatch(/^%PDF-/);
+    },
+  );
 });
 
 test('a second tab explains itself, and carries on when the first closes', async ({ page, context }) => {

@@ -1,14 +1,17 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type FileChooser, type Page } from '@playwright/test';
+
+export type Role = Parameters<Page['getByRole']>[0];
 
 /** Screens lower in the stack stay in the page, hidden, so every look-up asks for what shows. */
 export const text = (page: Page, words: string | RegExp) =>
   page.getByText(words).filter({ visible: true }).first();
 export const byId = (page: Page, id: string) => page.getByTestId(id).filter({ visible: true }).first();
 
-export const control = (page: Page, name: string | RegExp, role = 'button') =>
+export const control = (page: Page, name: string | RegExp, role: Role = 'button') =>
   page.getByRole(role, { name, exact: true }).filter({ visible: true }).first();
 
-export const tap = (page: Page, name: string | RegExp, role = 'button') => control(page, name, role).click();
+export const tap = (page: Page, name: string | RegExp, role: Role = 'button') =>
+  control(page, name, role).click();
 
 export const fill = (page: Page, label: string | RegExp, value: string) =>
   page.getByRole('textbox', { name: label }).filter({ visible: true }).first().fill(value);
@@ -29,7 +32,11 @@ export async function download(page: Page, name: string | RegExp) {
 }
 
 /** Taps a button and gives its file picker these files. */
-export async function upload(page: Page, name: string | RegExp, files) {
+export async function upload(
+  page: Page,
+  name: string | RegExp,
+  files: Parameters<FileChooser['setFiles']>[0],
+) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, name)]);
   await chooser.setFiles(files);
 }

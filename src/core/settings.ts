@@ -9,6 +9,7 @@ export const settingsSchema = z.object({
   licensed: z.boolean().catch(false),
   model: z.enum(['worstCase', 'terrain']).catch('worstCase'),
   indoors: z.boolean().catch(false),
+  paper: z.enum(['letter', 'a4']).catch('letter'),
   searchOnDevice: z.boolean().catch(false),
   recentSearches: z.array(placeSchema).catch([]),
 });

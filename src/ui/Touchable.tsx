@@ -1,5 +1,12 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { TOUCH_SIZE } from './theme';
 import { notifyError } from './toast';
 
@@ -35,6 +42,13 @@ export function Touchable({
     });
   }
 
+  // In a browser, Space presses only buttons, though keyboard users expect it on switches and radios too.
+  function onKeyDown(event: KeyboardEvent): void {
+    if (event.key !== ' ' || role === 'button' || disabled) return;
+    event.preventDefault();
+    if (!event.repeat) press();
+  }
+
   return (
     <Pressable
       role={role}
@@ -42,6 +56,7 @@ export function Touchable({
       disabled={disabled}
       onPress={press}
       style={({ pressed }) => [styles.target, style, (pressed || busy || disabled) && styles.dimmed]}
+      {...(Platform.OS === 'web' && { onKeyDown })}
       {...rest}
     />
   );

@@ -9,6 +9,8 @@ import { gearFromSpec, loadCatalogue } from '@/core/gear/catalogue';
 import type { GearItem } from '@/core/gear/gearItem';
 import { gazetteerGeocoder } from '@/core/places/gazetteerGeocoder';
 import type { Plan } from '@/core/plan/plan';
+import type { SheetInput } from '@/core/sheet/content';
+import type { Paper } from '@/core/sheet/page';
 import { finish } from '@/core/steps';
 import { EMPTY_SURVEY, type Survey } from '@/core/survey/survey';
 import { print, type OutputOptions } from '../output';
@@ -25,7 +27,7 @@ export interface ScoutOptions extends OutputOptions {
   plan?: boolean;
   insideContours?: boolean;
   pdf?: string;
-  paper: 'letter' | 'a4';
+  paper: Paper;
 }
 
 function checkOptions({ gear, model, indoors, plan, insideContours }: ScoutOptions): void {
@@ -64,6 +66,19 @@ async function planOf(
   );
 }
 
+async function writeSheet(path: string, input: SheetInput): Promise<void> {
+  const [{ layOutSheet }, { renderPdf }] = await Promise.all([
+    import('@/core/sheet/layOutSheet'),
+    import('@/core/sheet/renderPdf'),
+  ]);
+  const sheet = layOutSheet(input);
+  await writeFile(path, await renderPdf([sheet]));
+  if (sheet.planPages.length === 0) return;
+  const listPath = `${path.replace(/\.pdf$/i, '')}-frequencies.pdf`;
+  await writeFile(listPath, await renderPdf(sheet.planPages));
+  process.stderr.write(`The plan is too long for the sheet, so its list is in ${listPath}.\n`);
+}
+
 export async function runScout(data: DataSource, text: string, options: ScoutOptions): Promise<void> {
   checkOptions(options);
   const now = new Date();
@@ -78,16 +93,7 @@ export async function runScout(data: DataSource, text: string, options: ScoutOpt
   const advisory = await runAdvisory(data, place, { id: randomUUID(), createdAt });
   const outlook = outlookOf(advisory, survey, { model, indoors, licensed, units: 'km' });
   const plan = await planOf(outlook, gear, options);
-  if (options.pdf) {
-    const [{ layOutSheet }, { renderPdf }] = await Promise.all([
-      import('@/core/sheet/layOutSheet'),
-      import('@/core/sheet/renderPdf'),
-    ]);
-    await writeFile(
-      options.pdf,
-      await renderPdf([layOutSheet({ outlook, gear, plan, paper: options.paper, now })]),
-    );
-  }
+  if (options.pdf) await writeSheet(options.pdf, { outlook, gear, plan, paper: options.paper, now });
   const result = { outlook, advice: gear.map((item) => adviseOn(item, outlook)), plan, now };
   print(options, scoutJson(result), () => scoutText(result));
 }

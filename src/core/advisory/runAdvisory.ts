@@ -1,12 +1,13 @@
 import type { DataSource } from '../dataSource';
 import { InputError } from '../errors';
-import { bearingDeg } from '../geo';
+import { bearingDeg, type LatLon } from '../geo';
 import { bordersWithin } from '../outlines/borders';
 import { COUNTRY_NAMES, type Place } from '../places/place';
 import { INDOOR_LOSS_DB } from '../propagation/buildingLoss';
 import { terrainLevelsDbm } from '../propagation/terrainLevel';
 import { worstCaseDbm } from '../propagation/worstCase';
 import { findTransmitters } from '../stations/lookup';
+import type { NearbyTransmitter } from '../stations/stationTile';
 import { loadTerrain } from '../terrain/terrain';
 import type { Advisory, Station } from './advisory';
 import { publicSafetyUsersAt } from './localUsers';
@@ -16,6 +17,23 @@ export const RADIUS_KM = 160;
 
 /** Three decimals keep a stored advisory small, and a level that is on a threshold exactly on it. */
 const rounded = (value: number): number => Math.round(value * 1000) / 1000;
+
+/** The transmitters with their bearings and levels at the place, nearest first. */
+export function seenFrom(place: LatLon, transmitters: NearbyTransmitter[], terrainDbm: number[]): Station[] {
+  return transmitters
+    .map((transmitter, index): Station => ({
+      ...transmitter,
+      service: transmitter.service === 'TV' ? 'TV' : 'LPTV',
+      distanceKm: rounded(transmitter.distanceKm),
+      bearingDeg: rounded(bearingDeg(place, transmitter)),
+      levelsDbm: {
+        worstCase: rounded(worstCaseDbm(transmitter.erpKw, transmitter.channel, transmitter.distanceKm)),
+        terrain: rounded(terrainDbm[index]),
+        indoors: rounded(terrainDbm[index] - INDOOR_LOSS_DB),
+      },
+    }))
+    .sort((a, b) => a.distanceKm - b.distanceKm);
+}
 
 /** Rates every channel at a US place, by every estimate. Rejects if any data file that it needs is unreadable. */
 export async function runAdvisory(
@@ -31,20 +49,7 @@ export async function runAdvisory(
     loadTerrain(data, place, RADIUS_KM),
     bordersWithin(data, place, RADIUS_KM),
   ]);
-  const terrainDbm = terrainLevelsDbm(terrain, place, transmitters);
-  const stations = transmitters
-    .map((transmitter, index): Station => ({
-      ...transmitter,
-      service: transmitter.service === 'TV' ? 'TV' : 'LPTV',
-      distanceKm: rounded(transmitter.distanceKm),
-      bearingDeg: rounded(bearingDeg(place, transmitter)),
-      levelsDbm: {
-        worstCase: rounded(worstCaseDbm(transmitter.erpKw, transmitter.channel, transmitter.distanceKm)),
-        terrain: rounded(terrainDbm[index]),
-        indoors: rounded(terrainDbm[index] - INDOOR_LOSS_DB),
-      },
-    }))
-    .sort((a, b) => a.distanceKm - b.distanceKm);
+  const stations = seenFrom(place, transmitters, terrainLevelsDbm(terrain, place, transmitters));
   const publicSafety = publicSafetyUsersAt(place);
   const surroundings = { place, stations, publicSafety, nearBorder: borders.length > 0 };
   return {

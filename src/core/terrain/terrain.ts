@@ -19,7 +19,7 @@ export interface Terrain {
 
 const manifestSchema = z.object({ cellsPerDegree: z.int().positive(), tiles: tileIndexSchema });
 
-function tileSchema(side: number): z.ZodType<Int16Array> {
+export function terrainTileSchema(side: number): z.ZodType<Int16Array> {
   return z
     .string()
     .regex(/^[#-[\]-~]+$/)
@@ -48,7 +48,7 @@ export async function loadTerrain(data: DataSource, centre: LatLon, radiusKm: nu
   const tilesWide = corners.filter(({ lat }) => lat === corners[0].lat).length;
   const terrain = flatTerrain(corners[0], corners.length / tilesWide, tilesWide, cellsPerDegree);
   const side = TERRAIN_TILE_DEG * cellsPerDegree;
-  const schema = tileSchema(side);
+  const schema = terrainTileSchema(side);
   await Promise.all(
     corners.map(async (corner, index) => {
       if (!isListed(tiles, corner)) return;

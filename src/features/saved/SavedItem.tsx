@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type { Estimate } from '@/core/advisory/advisory';
@@ -40,6 +40,8 @@ interface Props {
 export function SavedItem({ entry, estimate, onRename, onDelete, onRunAgain }: Props): ReactElement {
   const { ground, panel, rule } = useColors();
   const { id, name, summary } = entry;
+  // In a browser, letting go of a swipe also counts as a click.
+  const swiping = useRef(false);
   const behind = (): ReactElement => (
     <View aria-hidden style={[styles.behind, { backgroundColor: panel }]}>
       <Text variant="strong">Delete</Text>
@@ -50,10 +52,12 @@ export function SavedItem({ entry, estimate, onRename, onDelete, onRunAgain }: P
       renderRightActions={behind}
       rightThreshold={SWIPE_WIDTH}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => (swiping.current = true)}
+      onSwipeableClose={() => (swiping.current = false)}
       onSwipeableOpen={() => void onDelete().catch(notifyError)}
     >
       <View style={[styles.item, { backgroundColor: ground, borderColor: rule }]} testID={`saved-${name}`}>
-        <Touchable onPress={() => router.navigate(`/advisory/${id}`)}>
+        <Touchable onPress={() => swiping.current || router.navigate(`/advisory/${id}`)}>
           <Column gap="xs">
             <Text variant="heading">{name}</Text>
             <Text variant="small" color="muted">

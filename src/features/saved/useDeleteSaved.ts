@@ -9,14 +9,17 @@ import { useStore } from '../shared/useStore';
 export function useDeleteSaved(): (entry: SavedEntry) => Promise<void> {
   const store = useStore();
   const client = useQueryClient();
-  const refresh = (): Promise<void> => client.invalidateQueries({ queryKey: SAVED_KEY });
   return async ({ id, name }) => {
+    const refresh = (): Promise<unknown> =>
+      Promise.all([
+        client.resetQueries(jobQuery(store, id)),
+        client.invalidateQueries({ queryKey: SAVED_KEY }),
+      ]);
     const row = await store.write(async (db) => {
       const before = await readRow(db, id);
       await deleteJob(db, id);
       return before;
     });
-    client.removeQueries(jobQuery(store, id));
     await refresh();
     if (row) notifyWithUndo(`Deleted “${name}”`, () => store.write((db) => addRow(db, row)).then(refresh));
   };

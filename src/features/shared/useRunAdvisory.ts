@@ -2,12 +2,13 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useRef } from 'react';
 import type { Advisory } from '@/core/advisory/advisory';
-import { DataError } from '@/core/dataSource';
 import type { Place } from '@/core/places/place';
 import { EMPTY_SURVEY } from '@/core/survey/survey';
 import { bundledData } from '@/services/bundledData';
+import { messageOf } from '@/ui/toast';
 import { newIdentity } from './identity';
 import { useAddJob } from './useJob';
+import { withDeadline } from './withDeadline';
 
 const TIMEOUT_MS = 15_000;
 
@@ -16,20 +17,10 @@ async function runInTime(place: Place): Promise<Advisory> {
   const run = import('@/core/advisory/runAdvisory').then(({ runAdvisory }) =>
     runAdvisory((name) => bundledData(name), place, newIdentity()),
   );
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const timeout = new Promise<never>((_, reject) => {
-    timer = setTimeout(
-      reject,
-      TIMEOUT_MS,
-      new Error('The transmitter data gave no answer in 15 s. Nothing was saved.'),
-    );
-  });
   try {
-    return await Promise.race([run, timeout]);
+    return await withDeadline(run, TIMEOUT_MS, 'The transmitter data gave no answer in 15 s');
   } catch (error) {
-    throw error instanceof DataError ? new Error(`${error.message}. Nothing was saved.`) : error;
-  } finally {
-    clearTimeout(timer);
+    throw new Error(`${messageOf(error)}. Nothing was saved.`);
   }
 }
 

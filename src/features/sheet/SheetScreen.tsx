@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo, useState, type ReactElement } from 'react';
 import { countOf } from '@/core/format';
-import { PAPERS, type Page, type Paper } from '@/core/sheet/page';
+import { PAPERS, type Page } from '@/core/sheet/page';
 import { makePdf, printPages } from '@/services/print';
 import { Button } from '@/ui/Button';
 import { Column, Row } from '@/ui/Layout';
@@ -15,6 +15,7 @@ import { jobRoute, type JobProps } from '../shared/JobRoute';
 import { fileName, sendFile } from '../shared/sendFile';
 import { useGear } from '../shared/useGear';
 import { useOutlook } from '../shared/useOutlook';
+import { useChangeSettings, useSettings } from '../shared/useSettings';
 import { PagePreview } from './PagePreview';
 
 const TITLE = 'Cheat sheet';
@@ -53,7 +54,8 @@ function CheatSheet({ job }: JobProps): ReactElement {
   const { advisory, plan } = job;
   const outlook = useOutlook(job);
   const { items: gear } = useGear();
-  const [paper, setPaper] = useState<Paper>('letter');
+  const { paper } = useSettings();
+  const changeSettings = useChangeSettings();
   const [now] = useState(() => new Date());
   const {
     data: layout,
@@ -94,7 +96,12 @@ function CheatSheet({ job }: JobProps): ReactElement {
     >
       {sheet ? (
         <Column>
-          <Segmented label="Paper" options={PAPER_OPTIONS} value={paper} onChange={setPaper} />
+          <Segmented
+            label="Paper"
+            options={PAPER_OPTIONS}
+            value={paper}
+            onChange={(value) => changeSettings({ paper: value })}
+          />
           {sheet.leftOff.length > 0 && (
             <Notice title="Not everything fits on one page" message={sheet.leftOff.join('\n')}>
               {sheet.planPages.length > 0 && (

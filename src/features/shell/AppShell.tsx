@@ -8,15 +8,19 @@ import { claimDatabase } from '@/services/databaseAccess';
 import { keepOfflineCopy } from '@/services/offlineCopy';
 import { openStore } from '@/storage/store';
 import { Screen } from '@/ui/Screen';
-import { EmptyState, ErrorState } from '@/ui/States';
+import { EmptyState, ErrorState, LoadingState } from '@/ui/States';
 import { FONTS, useColors } from '@/ui/theme';
 import { ToastHost } from '@/ui/toast';
 import { createQueryClient } from '../shared/query';
 import { gearQuery } from '../shared/useGear';
 import { settingsQuery } from '../shared/useSettings';
 import { StoreContext } from '../shared/useStore';
+import { withDeadline } from '../shared/withDeadline';
 import { APP_NAME } from './appName';
 import { CrashScreen } from './Fallbacks';
+
+/** On the web the database is a worker, which says nothing when its script fails to load. */
+const OPEN_LIMIT_MS = 30_000;
 
 const FONT_FILES = {
   [FONTS.regular]: require('@expo-google-fonts/barlow/400Regular/Barlow_400Regular.ttf'),
@@ -34,7 +38,12 @@ function OpenedApp(): ReactElement | null {
     gcTime: Infinity,
     queryFn: async () => {
       await claimDatabase(() => setWaiting(true));
-      const store = await openStore();
+      setWaiting(false);
+      const store = await withDeadline(
+        openStore(),
+        OPEN_LIMIT_MS,
+        'The database gave no answer. Close the app and open it again.',
+      );
       await Promise.all([client.fetchQuery(settingsQuery(store)), client.fetchQuery(gearQuery(store))]);
       keepOfflineCopy();
       return store;
@@ -52,7 +61,7 @@ function OpenedApp(): ReactElement | null {
       </StoreContext>
     );
   }
-  if (!opening.error && !waiting) return null;
+  if (!opening.error && !waiting) return <LoadingState label="Opening…" />;
   return (
     <Screen title={APP_NAME}>
       {opening.error ? (
