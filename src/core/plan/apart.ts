@@ -7,7 +7,7 @@ import { tierRank, type Spectrum } from './sites';
 
 type Kind = GearItem['kind'];
 
-export interface Occupant {
+interface Occupant {
   channel: number;
   kind: Kind;
 }

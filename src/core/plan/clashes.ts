@@ -8,7 +8,7 @@ import type { OtherFrequency, Plan } from './plan';
 /** Other people's gear is unknown, so it is taken to be an analogue mic. */
 export const OTHERS_PROFILE = DEFAULT_PROFILES.analogueMic;
 
-export interface NamedCarrier extends Carrier {
+interface NamedCarrier extends Carrier {
   name?: string;
 }
 

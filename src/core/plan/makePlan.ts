@@ -6,7 +6,7 @@ import { placeUnits } from './placeUnits';
 import type { Plan } from './plan';
 import { otherSiteOf } from './sites';
 
-export interface PlanInput {
+interface PlanInput {
   /** This place first, then any others across which the plan must hold. */
   outlooks: Outlook[];
   gear: GearItem[];

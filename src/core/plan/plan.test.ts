@@ -198,7 +198,7 @@ test('the 20 mW pieces come after the good channels, and 653–657 MHz needs the
 
 test.each([
   ['shure-blx-h10', /only presets. Choose one inside TV \d\d/],
-  ['sennheiser-spectera-uhf', /whole TV channel. Choose from TV \d\d/],
+  ['sennheiser-spectera-uhf', /whole TV channel. Use TV \d\d/],
   ['sound-devices-a20-mini-spectraband', /outer limit.*stay inside TV \d\d/],
   ['lectrosonics-digital-941', /prior coordination/],
 ])('%s gets words and no invented frequency', (id, words) => {

@@ -18,7 +18,7 @@ import { staleUnits } from './staleUnits';
 
 export type PlanFormat = 'csv' | 'workbench' | 'workbenchExclusions' | 'wsm' | 'wsmExclusions';
 
-export interface PlanFile {
+interface PlanFile {
   /** The end of the file's name. */
   ending: string;
   mimeType: string;

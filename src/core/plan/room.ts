@@ -9,7 +9,7 @@ import type { Spectrum, Stretch } from './sites';
 /** US carriers sit on multiples of this (47 CFR 15.236(f)(1), 74.802(c)). */
 const US_GRID_KHZ = 25;
 
-export interface Grid {
+interface Grid {
   /** Each range starts on a frequency that the unit may take. */
   tuningKhz: RangeKhz[];
   stepKhz: number;
@@ -25,7 +25,7 @@ export interface Room {
 }
 
 /** The unit's own steps that are also on the US grid. A listed edge may be nominal, so none is near one. */
-export function gridOf(block: Block): Grid | null {
+function gridOf(block: Block): Grid | null {
   const { stepKhz: ownStepKhz, rangesKhz, extent } = block;
   if (ownStepKhz === null || extent === 'envelope' || needsWholeChannel(block)) return null;
   let stepKhz = ownStepKhz;

@@ -1,7 +1,7 @@
 // The words for a unit that gets no frequency.
 import { BEST_COUNT, whyNoBest } from '../advisory/gearAdvice';
 import type { ShortfallCause } from '../coordination/problem';
-import { formatRanges, listOf } from '../format';
+import { formatRanges } from '../format';
 import { needsWholeChannel, profileOf } from '../gear/profiles';
 import { REGION_RULES, ruleRangeKhz } from '../rules/regionRules';
 import { channelRangeKhz, UHF_TV_KHZ, VHF_CHANNELS } from '../spectrum/channels';
@@ -25,7 +25,7 @@ export const LEGAL_ALTERNATIVES = REGION_RULES.US.ranges
   .filter(({ rangeKhz: [low] }) => low >= channelRangeKhz(VHF_CHANNELS[0])[0] && low !== UHF_TV_KHZ[0])
   .map(
     ({ rule, rangeKhz }) =>
-      `${formatRanges([rangeKhz])}: ${rule.power}${rule.unconfirmed ? ' (unconfirmed)' : ''}`,
+      `${formatRanges([rangeKhz])}, ${rule.name}: ${rule.power}${rule.unconfirmed ? ' (unconfirmed)' : ''}`,
   );
 
 function whatWouldHelp(room: Room, plan: Plan, cause: ShortfallCause): string {
@@ -63,14 +63,13 @@ function whyNoRoom(room: Room, plan: Plan, cause: ShortfallCause): string {
     : 'Every open channel that it tunes is probably inside a TV station’s service area.';
 }
 
-function describeChannel({ channel, grade, power, rangeKhz, verdict }: Stretch): string {
+function describeChannel({ channel, grade, power, rangeKhz, rating }: Stretch): string {
   if (grade === 'lowPower') return `${formatRanges([rangeKhz])} (${power})`;
-  const caveat = grade === 'inside' ? `, ${INSIDE_MARK}` : grade === 'clear' ? '' : `: ${verdict}`;
-  return `TV ${channel} (${formatRanges([channelRangeKhz(channel)])}${caveat})`;
+  return `TV ${channel} (${formatRanges([channelRangeKhz(channel)])}, ${grade === 'inside' ? INSIDE_MARK : rating})`;
 }
 
 function channelAdvice({ item: { block } }: Room, channels: string): string {
-  if (needsWholeChannel(block)) return `It fills a whole TV channel. Choose from ${channels}.`;
+  if (needsWholeChannel(block)) return `It fills a whole TV channel. Use ${channels}.`;
   if (block.stepKhz === null)
     return `It tunes only presets. Choose one inside ${channels}, then check it against the plan.`;
   return `Its range is an outer limit, of which a unit may tune only part. Say what yours tunes to get frequencies, or stay inside ${channels}.`;
@@ -97,7 +96,7 @@ export function shortfallOf(room: Room, plan: Plan, cause: ShortfallCause = 'noS
   const stretches = grid ? [] : suggestedStretches(room, plan);
   if (stretches.length > 0) {
     return {
-      shortfall: channelAdvice(room, listOf(stretches.map(describeChannel))),
+      shortfall: channelAdvice(room, stretches.map(describeChannel).join(' or ')),
       suggested: stretches.map(({ channel, grade, rating, verdict }) => ({
         channel,
         grade,

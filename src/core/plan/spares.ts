@@ -29,7 +29,7 @@ function demandOf(room: Room, plan: Plan): Demand {
   const { id, kind } = room.item;
   const tunings = plan.units.flatMap(({ gearId, tuning }) => (gearId === id && tuning) || []);
   const wanted = Math.min(MAX_SPARES_PER_ITEM, Math.ceil(tunings.length / UNITS_PER_SPARE));
-  const mayGoInside = tunings.some(({ grade }) => grade === 'inside');
+  const mayGoInside = plan.insideContours && tunings.some(({ grade }) => grade === 'inside');
   const reserved = new Set(plan.units.map(({ suggested }) => suggested[0]?.channel));
   const occupants = occupantsOf(plan);
   const order = (stretch: Stretch): number =>

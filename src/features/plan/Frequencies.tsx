@@ -2,16 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { blockLabel } from '@/core/gear/coverage';
 import type { GearItem } from '@/core/gear/gearItem';
-import { withItem } from '@/core/plan/edits';
 import { entriesOf, type PlanEntry } from '@/core/plan/planRows';
-import { changeGear } from '@/core/plan/replan';
 import { Button } from '@/ui/Button';
-import { Section } from '@/ui/Layout';
-import { notifyError } from '@/ui/toast';
-import { ProfileEditor } from '../gear/ProfileEditor';
+import { Row, Section } from '@/ui/Layout';
 import { FrequencyDialog } from './FrequencyDialog';
 import { FrequencyRow } from './FrequencyRow';
 import type { TroubleProps } from './PlanWarnings';
+import { ProfileButton } from './ProfileButton';
 
 const FOLDED_ROWS = 28;
 
@@ -21,9 +18,9 @@ function titleOf({ nickname, block }: GearItem): string {
 
 /** Each gear item's frequencies, and then its spares. */
 export function Frequencies({ planner, staleness, clashes }: TroubleProps): ReactElement {
-  const { plan, outlook, retunedIds } = planner;
+  const { plan, retunedIds } = planner;
   const [openKhz, setOpenKhz] = useState<number>();
-  const [editing, setEditing] = useState<GearItem>();
+
   const [unfoldedIds, setUnfoldedIds] = useState<string[]>([]);
   const entries = entriesOf(plan);
   const open = entries.find(({ tuning }) => tuning.frequencyKhz === openKhz);
@@ -38,26 +35,22 @@ export function Frequencies({ planner, staleness, clashes }: TroubleProps): Reac
     ].filter((flag) => typeof flag === 'string');
   }
 
-  function saveProfile(item: GearItem, profile: GearItem['profile']): void {
-    const gear = withItem(plan.gear, { ...item, profile });
-    planner.apply(changeGear(plan, outlook, gear), 'Profile changed for this plan.').catch(notifyError);
-  }
-
   return (
     <>
       {plan.gear.map((item) => {
         const own = entries.filter((entry) => entry.item === item);
         const shown = unfoldedIds.includes(item.id) ? own : own.slice(0, FOLDED_ROWS);
-        const profileButton = (
-          <Button
-            kind="plain"
-            label="Profile"
-            aria-label={`Profile of ${item.nickname}`}
-            onPress={() => setEditing(item)}
-          />
-        );
         return own.length === 0 ? null : (
-          <Section key={item.id} title={titleOf(item)} aside={profileButton} style={{ gap: 0 }}>
+          <Section
+            key={item.id}
+            title={titleOf(item)}
+            aside={
+              <Row>
+                <ProfileButton planner={planner} item={item} />
+              </Row>
+            }
+            style={{ gap: 0 }}
+          >
             <View>
               {shown.map((entry) => (
                 <FrequencyRow
@@ -80,13 +73,6 @@ export function Frequencies({ planner, staleness, clashes }: TroubleProps): Reac
         );
       })}
       {open && <FrequencyDialog planner={planner} entry={open} onClose={() => setOpenKhz(undefined)} />}
-      {editing && (
-        <ProfileEditor
-          item={editing}
-          onSave={(profile) => saveProfile(editing, profile)}
-          onClose={() => setEditing(undefined)}
-        />
-      )}
     </>
   );
 }

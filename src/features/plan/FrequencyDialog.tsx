@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { formatFrequency } from '@/core/format';
 import { switchCode } from '@/core/gear/switchCode';
 import { renameUnit, withUnit } from '@/core/plan/edits';
+import type { Plan } from '@/core/plan/plan';
 import type { PlanEntry } from '@/core/plan/planRows';
 import { markBad } from '@/core/plan/replan';
 import { Button } from '@/ui/Button';
@@ -11,7 +12,7 @@ import { Panel, Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import { messageOf } from '@/ui/toast';
 import { Toggle } from '@/ui/Toggle';
-import { ChannelChips } from './FrequencyRow';
+import { ChannelChips, SwitchCode } from './FrequencyRow';
 import type { Planner } from './usePlanner';
 
 interface Props {
@@ -33,9 +34,8 @@ export function FrequencyDialog({
   const code = switchCode(item.block, tuning.frequencyKhz);
 
   /** Both ways out keep the typed name. A name that is refused holds the dialog open, unless it is blank. */
-  async function leave(then?: (named: typeof plan) => Promise<void>): Promise<void> {
-    const rename = (old: typeof plan): typeof plan =>
-      unit && text.trim() ? renameUnit(old, unit.id, text) : old;
+  async function leave(then?: (named: Plan) => Promise<unknown>): Promise<void> {
+    const rename = (old: Plan): Plan => (unit && text.trim() ? renameUnit(old, unit.id, text) : old);
     try {
       if (text !== name) await planner.edit(rename);
     } catch (failure) {
@@ -54,7 +54,7 @@ export function FrequencyDialog({
     <Dialog title={name} closeLabel="Done" onClose={() => leave()}>
       <Panel>
         <Text variant="figure">{`${frequency} MHz`}</Text>
-        {code && <Text variant="heading">{code}</Text>}
+        {code && <SwitchCode code={code} />}
         <Row wrap gap="xs">
           <ChannelChips tuning={tuning} />
         </Row>

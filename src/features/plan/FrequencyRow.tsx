@@ -9,6 +9,7 @@ import { Chip, RatingChip } from '@/ui/Chip';
 import { Row } from '@/ui/Layout';
 import { ListItem } from '@/ui/ListItem';
 import { Text } from '@/ui/Text';
+import { SPACE } from '@/ui/theme';
 
 interface Props {
   entry: PlanEntry;
@@ -31,15 +32,33 @@ export function ChannelChips({
   );
 }
 
+/** The block is set apart from the hex digits, so that `Block 21 32` can't be misread. */
+export function SwitchCode({ code }: { code: string }): ReactElement {
+  const split = code.lastIndexOf(' ');
+  return (
+    <Text variant="heading">
+      <Text variant="label" color="muted">
+        {code.slice(0, split)}
+      </Text>
+      {code.slice(split)}
+    </Text>
+  );
+}
+
 export function FrequencyRow({ entry: { name, item, unit, tuning }, flags, onPress }: Props): ReactElement {
   const code = switchCode(item.block, tuning.frequencyKhz);
   const color = unit ? 'text' : 'muted';
   return (
     <ListItem onPress={onPress} testID={`${unit ? 'unit' : 'spare'}-${name}`}>
       <Row wrap style={styles.spread}>
-        <Text variant={unit ? 'heading' : 'strong'} color={color}>
-          {name}
-        </Text>
+        <Row wrap gap="xs" style={styles.start}>
+          <Text variant={unit ? 'heading' : 'strong'} color={color} style={styles.name}>
+            {name}
+          </Text>
+          {flags.map((flag) => (
+            <Chip key={flag} kind="accent" label={flag} />
+          ))}
+        </Row>
         <Text variant={unit ? 'figure' : 'heading'} color={color}>
           {formatFrequency(tuning.frequencyKhz)}
           <Text variant="label" color="muted">
@@ -48,17 +67,10 @@ export function FrequencyRow({ entry: { name, item, unit, tuning }, flags, onPre
         </Text>
       </Row>
       <Row wrap gap="xs" style={styles.spread}>
-        <Row wrap gap="xs" style={styles.chips}>
+        <Row wrap gap="xs" style={styles.start}>
           <ChannelChips tuning={tuning} />
-          {flags.map((flag) => (
-            <Chip key={flag} kind="accent" label={flag} />
-          ))}
         </Row>
-        {code && (
-          <Text variant="strong" color={color}>
-            {code}
-          </Text>
-        )}
+        {code && <SwitchCode code={code} />}
       </Row>
       <Text variant="small" color="muted">
         {tuning.verdict}
@@ -69,5 +81,6 @@ export function FrequencyRow({ entry: { name, item, unit, tuning }, flags, onPre
 
 const styles = StyleSheet.create({
   spread: { justifyContent: 'space-between' },
-  chips: { flex: 1, minWidth: 130 },
+  start: { flex: 1, minWidth: 120 },
+  name: { marginRight: SPACE.xs },
 });

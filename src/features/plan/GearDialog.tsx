@@ -13,7 +13,7 @@ import { useGear } from '../shared/useGear';
 interface Props {
   /** The plan's own copies. */
   planned: GearItem[];
-  onSave: (gear: GearItem[]) => Promise<void>;
+  onSave: (gear: GearItem[]) => Promise<unknown>;
   onClose: () => void;
 }
 
@@ -55,7 +55,7 @@ export function GearDialog({ planned, onSave, onClose }: Props): ReactElement {
   const [chosenIds, setChosenIds] = useState(planned.map(({ id }) => id));
   const change = (item: GearItem): void => setChoices(withItem(choices, item));
 
-  function save(): Promise<void> {
+  function save(): Promise<unknown> {
     onClose();
     return onSave(choices.filter(({ id }) => chosenIds.includes(id)));
   }

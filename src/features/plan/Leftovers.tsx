@@ -7,7 +7,7 @@ import type { GearItem } from '@/core/gear/gearItem';
 import { tunesAlike, tvPartOf, withItem } from '@/core/plan/edits';
 import type { PlanUnit } from '@/core/plan/plan';
 import { changeGear, setInsideContours } from '@/core/plan/replan';
-import { roomFor, wouldGainInside } from '@/core/plan/room';
+import { outsideContours, roomFor, wouldGainInside, type Room } from '@/core/plan/room';
 import { LEGAL_ALTERNATIVES } from '@/core/plan/shortfall';
 import type { Spectrum } from '@/core/plan/sites';
 import { Button } from '@/ui/Button';
@@ -16,6 +16,7 @@ import { ListItem } from '@/ui/ListItem';
 import { Text } from '@/ui/Text';
 import { NoteLink } from '../shared/NoteLink';
 import { useGear } from '../shared/useGear';
+import { ProfileButton } from './ProfileButton';
 import { namesOf, type Planner } from './usePlanner';
 
 interface Props {
@@ -24,9 +25,9 @@ interface Props {
 }
 
 interface Group {
-  item: GearItem;
+  room: Room;
   units: PlanUnit[];
-  /** It has no channel either, and the inside of the contours might give it one. */
+  /** The channels inside the contours, which the plan doesn't use yet, might serve it. */
   couldGoInside: boolean;
 }
 
@@ -34,11 +35,8 @@ function groupsOf({ planner: { plan, outlook }, spectrum }: Props): Group[] {
   return plan.gear.flatMap((item) => {
     const units = plan.units.filter(({ gearId, tuning }) => gearId === item.id && !tuning);
     if (units.length === 0) return [];
-    return {
-      item,
-      units,
-      couldGoInside: !plan.insideContours && wouldGainInside(roomFor(item, outlook, spectrum)),
-    };
+    const room = roomFor(item, outlook, spectrum);
+    return { room, units, couldGoInside: !plan.insideContours && wouldGainInside(room) };
   });
 }
 
@@ -53,8 +51,8 @@ export function LeftoversSummary(props: Props): ReactElement | null {
       <Text variant="strong">{`No frequency for ${namesOf(groups.flatMap(({ units }) => units))}`}</Text>
       <Text variant="small">
         {couldGoInside
-          ? 'The channels left are probably inside TV stations’ service areas, where FCC rules bar mics. The legal alternatives and the licensees’ exceptions follow the frequencies.'
-          : 'The reasons, and what would help, follow the frequencies.'}
+          ? 'The channels left are probably inside TV stations’ service areas, where FCC rules bar mics. See the legal alternatives and the licensees’ exceptions on this screen.'
+          : 'The reason, or the channels to use, is listed after the frequencies.'}
       </Text>
       {couldGoInside && (
         <Button
@@ -66,12 +64,18 @@ export function LeftoversSummary(props: Props): ReactElement | null {
   );
 }
 
-function GroupItem({ planner, group: { item, units } }: { planner: Planner; group: Group }): ReactElement {
+function GroupItem({ planner, group: { room, units } }: { planner: Planner; group: Group }): ReactElement {
   const { plan, outlook } = planner;
+  const { item } = room;
   const current = useGear().items.find(({ id }) => id === item.id);
   const tvPart = tvPartOf(item.block);
-  const replaceWith = (next: GearItem): Promise<void> =>
+  const replaceWith = (next: GearItem): Promise<unknown> =>
     planner.apply(changeGear(plan, outlook, withItem(plan.gear, next)));
+  // Gear that has any frequency has the button beside those.
+  const lacksProfileButton =
+    units.length === item.quantity &&
+    room.grid !== null &&
+    (plan.insideContours ? room : outsideContours(room)).stretches.length > 0;
   const isNewer = current && !tunesAlike(current, item) && current.block.extent === 'tuning';
   return (
     <ListItem
@@ -95,7 +99,7 @@ function GroupItem({ planner, group: { item, units } }: { planner: Planner; grou
           onPress={() => replaceWith({ ...item, block: tvPart })}
         />
       )}
-      {current && (
+      {current && (room.advice.barred || tvPart) && (
         <Button
           kind="plain"
           icon="edit"
@@ -103,6 +107,7 @@ function GroupItem({ planner, group: { item, units } }: { planner: Planner; grou
           onPress={() => router.navigate(`/gear/${item.id}`)}
         />
       )}
+      {lacksProfileButton && <ProfileButton planner={planner} item={item} />}
     </ListItem>
   );
 }
@@ -120,7 +125,7 @@ export function Leftovers(props: Props): ReactElement {
         <Section title="No frequency">
           <View>
             {groups.map((group) => (
-              <GroupItem key={group.item.id} planner={props.planner} group={group} />
+              <GroupItem key={group.room.item.id} planner={props.planner} group={group} />
             ))}
           </View>
         </Section>

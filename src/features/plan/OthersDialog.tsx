@@ -25,20 +25,22 @@ export function OthersDialog({ planner, text, onChangeText, onClose }: ListDialo
   const [distant, setDistant] = useState(false);
   const [error, setError] = useState<string>();
   const [shownCount, setShownCount] = useState(FOLDED_ROWS);
-  const save = (next: Plan, done: string): Promise<void> => planner.apply(placeUnits(next, outlook), done);
+  const save = (next: Plan, done: string): Promise<boolean> => planner.apply(placeUnits(next, outlook), done);
 
   async function add(): Promise<void> {
+    let added: OtherFrequency[];
+    let next: Plan;
     try {
-      const added = readTypedList(text).map((listed) => ({ ...listed, distant }));
-      await save(addOthers(plan, added), `${countOf(added.length, 'frequency', 'frequencies')} added.`);
+      added = readTypedList(text).map((listed) => ({ ...listed, distant }));
+      next = addOthers(plan, added);
     } catch (failure) {
       return setError(messageOf(failure));
     }
-    onChangeText('');
     onClose();
+    if (await save(next, `${countOf(added.length, 'frequency', 'frequencies')} added.`)) onChangeText('');
   }
 
-  const remove = (gone: OtherFrequency[]): Promise<void> =>
+  const remove = (gone: OtherFrequency[]): Promise<boolean> =>
     save({ ...plan, others: plan.others.filter((other) => !gone.includes(other)) }, 'Removed.');
 
   return (

@@ -28,7 +28,7 @@ function staleLines({ units }: Staleness): string[] {
 export function PlanWarnings({ planner, staleness, clashes }: TroubleProps): ReactElement | null {
   const { plan, outlook } = planner;
   const { licensed } = outlook.viewpoint;
-  const renew = (done: string): Promise<void> => planner.apply(placeUnits(plan, outlook), done);
+  const renew = (done: string): Promise<unknown> => planner.apply(placeUnits(plan, outlook), done);
 
   if (staleness.units.length > 0 || clashes.length > 0) {
     const { moving, heldByLock } = affectedUnits(plan, staleness, clashes);

@@ -30,7 +30,6 @@ export function ShareDialog({
   async function copy(): Promise<void> {
     if (!(await setStringAsync(planMessage(plan, outlook))))
       throw new Error('Couldn’t copy the plan. Try the CSV.');
-    onClose();
     notify('Copied. Paste it into a message.');
   }
 

@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { outlookOf, type Outlook } from '@/core/advisory/outlook';
 import { countOf, formatFrequency, listOf } from '@/core/format';
 import type { Job } from '@/core/job';
+import { clashesOf } from '@/core/plan/clashes';
 import type { Plan, PlanUnit } from '@/core/plan/plan';
 import { retunedUnits } from '@/core/plan/replan';
 import { otherSiteOf } from '@/core/plan/sites';
@@ -14,6 +15,7 @@ import { useSteps, type StepRunner } from '../shared/useSteps';
 import { useStore } from '../shared/useStore';
 
 const MAX_NAMED = 4;
+const CLASH_TEXT = 'Some units clash: see the top of the plan.';
 
 export interface Planner extends Pick<StepRunner, 'progress' | 'cancel'> {
   /** The stored plan, with what is known now of its other locations. */
@@ -23,8 +25,8 @@ export interface Planner extends Pick<StepRunner, 'progress' | 'cancel'> {
   retunedIds: string[];
   /** Stores a change that needs no search. */
   edit(change: (plan: Plan) => Plan): Promise<void>;
-  /** Runs a search and stores its plan. It then says who must retune, after `done`, and offers to undo. */
-  apply(steps: Steps<Plan>, done?: string): Promise<void>;
+  /** Runs a search, stores its plan, says `done` and who must retune, and offers to undo. False if cancelled. */
+  apply(steps: Steps<Plan>, done?: string): Promise<boolean>;
   remove(): Promise<void>;
 }
 
@@ -69,7 +71,10 @@ export function usePlanner(job: Job, stored: Plan): Planner {
     await changeJob(() => ({ plan: next }));
     notifyWithUndo(message, async () => {
       cancel();
-      await changeJob(() => ({ plan: stored }));
+      await changeJob((latest) => {
+        if (latest.plan !== next) throw new Error('The plan has changed since, so this can’t be undone.');
+        return { plan: stored };
+      });
       setRetunedIds([]);
     });
   }
@@ -87,10 +92,13 @@ export function usePlanner(job: Job, stored: Plan): Planner {
     },
     async apply(steps, done) {
       const next = await run(steps);
-      if (!next) return;
+      if (!next) return false;
       const retuned = retunedUnits(plan, next);
-      await replace(next, [done, describeRetuning(retuned)].filter(Boolean).join(' '));
+      const outcome =
+        retuned.length === 0 && clashesOf(next).length > 0 ? CLASH_TEXT : describeRetuning(retuned);
+      await replace(next, done ? `${done} ${outcome}` : outcome);
       setRetunedIds(retuned.map(({ id }) => id));
+      return true;
     },
     remove() {
       cancel();
