@@ -6,6 +6,7 @@ import { expect, test } from './support/test';
 
 /** These tests have a server of their own, so that they can really take it away. */
 const hosted = test.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   server: async ({}, provide) => {
     const server = await serveWeb(0);
     await provide(server);

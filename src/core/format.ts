@@ -2,11 +2,11 @@
 import type { LatLon } from './geo';
 import type { RangeKhz } from './spectrum/ranges';
 
-const KM_PER_MILE = 1.609344;
 const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
 const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
 
 export type Units = 'km' | 'mi';
+export const KM_PER_UNIT: Record<Units, number> = { km: 1, mi: 1.609344 };
 
 /** `−78 dBm`, with a true minus sign. */
 export function formatLevel(level: number, unit = 'dBm'): string {
@@ -15,7 +15,7 @@ export function formatLevel(level: number, unit = 'dBm'): string {
 
 /** `42 km`, with one decimal under ten. */
 export function formatDistance(lengthKm: number, units: Units): string {
-  const length = units === 'km' ? lengthKm : lengthKm / KM_PER_MILE;
+  const length = lengthKm / KM_PER_UNIT[units];
   return `${length.toFixed(length < 9.95 ? 1 : 0)} ${units}`;
 }
 

@@ -7,7 +7,7 @@ import { listGear, writeGear } from './gear';
 import { countSaved, jobFromRow, MAX_SAVED, readRow, writeJob, type StoredJob } from './jobs';
 import { readChangedSettings, writeSettings } from './settings';
 import { StorageError, type Database } from './store';
-import { listSaved } from './summaries';
+import { listSaved, parseSummary } from './summaries';
 
 const COPY_SUFFIX = ' (imported)';
 const MAX_COPY_STEM = 100;
@@ -65,8 +65,8 @@ async function mergeJob(
 ): Promise<MergeResult['jobs'][number]> {
   const { id, createdAt, name, place } = incoming.advisory;
   // Copies of one run share its time and place.
-  const rows = await db.getAllAsync<{ id: string }>(
-    'SELECT id FROM advisories WHERE id = ? OR created_at = ? ORDER BY id = ? DESC',
+  const rows = await db.getAllAsync<{ id: string; summary: string }>(
+    'SELECT id, summary FROM advisories WHERE id = ? OR created_at = ? ORDER BY id = ? DESC',
     [id, createdAt, id],
   );
   let isTaken = false;
@@ -76,7 +76,8 @@ async function mergeJob(
     if (!own || !same(own.advisory.place, place)) continue;
     const merged = filled(own, incoming);
     if (!same(workOf(merged), workOf(filled(incoming, own)))) continue;
-    if (same(workOf(merged), workOf(own))) return { id: row.id, outcome: 'unchanged' };
+    const isListable = parseSummary(row.summary) !== undefined;
+    if (isListable && same(workOf(merged), workOf(own))) return { id: row.id, outcome: 'unchanged' };
     await writeJob(db, merged);
     return { id: row.id, outcome: 'completed' };
   }

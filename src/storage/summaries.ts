@@ -41,10 +41,14 @@ export function summarise({ advisory, survey, plan }: Job): Summary {
   };
 }
 
+export function parseSummary(column: string): Summary | undefined {
+  return parseColumn(summarySchema, column);
+}
+
 /** Newest first. */
 export async function listSaved(db: Database): Promise<SavedEntry[]> {
   const rows = await db.getAllAsync<Omit<SavedEntry, 'summary'> & { summary: string }>(
     'SELECT id, name, created_at AS createdAt, summary FROM advisories ORDER BY created_at DESC, rowid DESC',
   );
-  return rows.map((row) => ({ ...row, summary: parseColumn(summarySchema, row.summary) }));
+  return rows.map((row) => ({ ...row, summary: parseSummary(row.summary) }));
 }

@@ -5,7 +5,7 @@ import { Button } from './Button';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { RADIUS, SPACE, useColors, useIsWide } from './theme';
-import { ToastHost } from './toast';
+import { ModalToastHost } from './toast';
 
 interface Props {
   title: string;
@@ -49,8 +49,8 @@ export function Dialog({ title, onClose, closeLabel = 'Cancel', children }: Prop
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
-      {/* A modal covers the app's own host, and errors must still show. */}
-      <ToastHost />
+
+      <ModalToastHost />
     </Modal>
   );
 }

@@ -1,6 +1,6 @@
 import { PALETTES } from './theme';
 
-jest.mock('react-native', () => ({}));
+jest.mock('react-native', () => ({ Appearance: { getColorScheme: () => 'light' } }));
 
 function luminance(hex) {
   const [r, g, b] = [1, 3, 5]

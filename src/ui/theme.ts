@@ -1,4 +1,5 @@
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { createContext, use } from 'react';
+import { Appearance, useWindowDimensions } from 'react-native';
 
 const light = {
   ground: '#FFFFFF',
@@ -60,8 +61,13 @@ export const FONTS = { regular: 'Barlow-Regular', medium: 'Barlow-Medium', bold:
 
 const WIDE_FROM = 768;
 
+export const paletteOf = (scheme: unknown): Palette => (scheme === 'dark' ? dark : light);
+
+/** Provided once at the root, since every piece of text listening to the system for itself is slow. */
+export const PaletteContext = createContext(paletteOf(Appearance.getColorScheme()));
+
 export function useColors(): Palette {
-  return useColorScheme() === 'dark' ? dark : light;
+  return use(PaletteContext);
 }
 
 /** The one breakpoint: true on tablets and desktops. */

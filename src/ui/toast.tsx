@@ -1,22 +1,30 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import Toast, { type ToastConfigParams, type ToastShowParams } from 'react-native-toast-message';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { RADIUS, SPACE, TOUCH_SIZE, useColors } from './theme';
 
 const BRIEF_MS = 2500;
 const LONG_MS = 8000;
+const HAND_OVER_MS = 1000;
 /** Clears the tab bar and the action bars. */
 const BOTTOM_OFFSET = 76;
 
+let latest: { params: ToastShowParams; shownAt: number } | undefined;
+
+function show(params: ToastShowParams): void {
+  latest = { params, shownAt: Date.now() };
+  Toast.show(params);
+}
+
 export function notify(message: string): void {
-  Toast.show({ type: 'success', text1: message, visibilityTime: BRIEF_MS });
+  show({ type: 'success', text1: message, visibilityTime: BRIEF_MS });
 }
 
 export function notifyWithUndo(message: string, undo: () => Promise<unknown>): void {
-  Toast.show({ type: 'success', text1: message, props: { undo }, visibilityTime: LONG_MS });
+  show({ type: 'success', text1: message, props: { undo }, visibilityTime: LONG_MS });
 }
 
 export function messageOf(error: unknown): string {
@@ -24,7 +32,7 @@ export function messageOf(error: unknown): string {
 }
 
 export function notifyError(error: unknown): void {
-  Toast.show({ type: 'error', text1: messageOf(error), visibilityTime: LONG_MS });
+  show({ type: 'error', text1: messageOf(error), visibilityTime: LONG_MS });
 }
 
 type Params = ToastConfigParams<{ undo?: () => Promise<unknown> }>;
@@ -43,6 +51,7 @@ function Message({ type, text1, props: { undo }, isVisible }: Params): ReactElem
           role="button"
           style={({ pressed }) => [styles.undo, pressed && styles.pressed]}
           onPress={() => {
+            latest = undefined;
             Toast.hide();
             undo().catch(notifyError);
           }}
@@ -63,6 +72,17 @@ export function ToastHost(): ReactElement {
   return (
     <Toast config={CONFIG} position="bottom" bottomOffset={BOTTOM_OFFSET + useSafeAreaInsets().bottom} />
   );
+}
+
+/** A modal covers the app's own host. A message raised as the modal closes moves to that host. */
+export function ModalToastHost(): ReactElement {
+  useEffect(
+    () => () => {
+      if (latest && Date.now() - latest.shownAt < HAND_OVER_MS) setTimeout(show, 0, latest.params);
+    },
+    [],
+  );
+  return <ToastHost />;
 }
 
 const styles = StyleSheet.create({

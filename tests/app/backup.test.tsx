@@ -54,12 +54,13 @@ test('restoring keeps this device’s settings, skips re-entered gear, and keeps
   expect(everything().slice(1)).toEqual([[expect.anything()], [{ key: 'units', value: '"km"' }]]);
 });
 
-test('a backup mends a damaged advisory', async () => {
+test.each(['advisory', 'summary', 'survey'])('a backup mends a damaged %s', async (column) => {
   const { id } = await seedJob('Boise', { survey: noted('Keep me') });
   const backup = await share('/about', 'Back up');
-  disk.db.run(`UPDATE advisories SET advisory = ''`);
+  disk.db.run(`UPDATE advisories SET ${column} = ''`);
   await restore(backup, /Keep me/);
   expect(screen).toHavePathname(`/advisory/${id}`);
+  expect(disk.rows(`SELECT json_valid(${column}) AS valid FROM advisories`)).toEqual([{ valid: 1 }]);
 });
 
 test('an advisory sent to a colleague opens there, with none of the sender’s gear list or settings', async () => {

@@ -96,3 +96,16 @@ test('a later advisory within 1 km offers the earlier findings with their date',
   await tap('Use these findings');
   expect(await screen.findByText('You marked it busy')).toBeTruthy();
 });
+
+test('an accepted earlier note is not wiped by a box that the user had emptied', async () => {
+  const note = { text: 'Ask for Sam', writtenAt: EARLIER };
+  await seedJob('Boise', { createdAt: EARLIER, survey: { scan: null, marks: [], note } });
+  await openApp(`/advisory/${(await seedJob('Boise')).id}/site`);
+  await type('Note on the venue', 'x');
+  await type('Note on the venue', '');
+  await tap('Use these findings');
+  await screen.findByDisplayValue('Ask for Sam');
+  await tap('Back');
+  await wait(1000);
+  expect(disk.rows(`SELECT DISTINCT survey ->> '$.note.text' AS text FROM advisories`)).toEqual([{ text: note.text }]);
+});

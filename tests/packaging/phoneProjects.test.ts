@@ -13,7 +13,7 @@ beforeAll(() => {
   for (const name of ['app.json', 'package.json', 'assets'])
     cpSync(join(ROOT, name), join(project, name), { recursive: true });
   symlinkSync(join(ROOT, 'node_modules'), join(project, 'node_modules'));
-  const { NODE_ENV, ...env } = process.env;
+  const env = { ...process.env, NODE_ENV: 'production' };
   execFileSync(process.execPath, [join(ROOT, 'tools/expo.mjs'), 'prebuild', '--no-install'], {
     cwd: project,
     env,

@@ -16,7 +16,7 @@ export const DISCLAIMER =
   'A planning estimate from public data that may be incomplete or stale. It is not a scanner: scan on location, and follow your licence and local rules.';
 
 export const WHY_ESTIMATES_DIFFER =
-  'Worst case ignores the horizon and hills, so distant stations look strong. Terrain counts them, and ranks these channels.';
+  'Worst case ignores the horizon and hills, so it overrates distant stations and can underrate near ones. Terrain counts them, and ranks these channels.';
 
 export const CONTOUR_EXCEPTIONS =
   'FCC rules bar mics within 4 km of a station’s service area on its channel. Part 74 licensees may still work there indoors, where nobody watches over-the-air TV, if a scan shows the TV signal under −84 dBm, or after coordinating with the station. Unlicensed users have no such exception.';

@@ -1,6 +1,5 @@
-import type { Units } from '../format';
+import { KM_PER_UNIT, type Units } from '../format';
 
-const KM_PER_UNIT: Record<Units, number> = { km: 1, mi: 1.609344 };
 const STEPS: Record<Units, number[]> = { km: [2, 5, 10, 20, 40, 80, 160], mi: [1, 2, 5, 10, 25, 50, 100] };
 const MIN_GAP = 40;
 const MOST_RINGS = 6;

@@ -1,9 +1,7 @@
 // Changes to a plan that need no search.
 import { InputError } from '../errors';
 import { countOf } from '../format';
-import type { Block, GearItem } from '../gear/gearItem';
-import { UHF_TV_KHZ } from '../spectrum/channels';
-import { intersectRanges } from '../spectrum/ranges';
+import type { GearItem } from '../gear/gearItem';
 import { unitNameSchema, type OtherFrequency, type Plan, type PlanUnit, type Tuning } from './plan';
 
 const MAX_UNITS = 1000;
@@ -52,13 +50,6 @@ export function addOthers(plan: Plan, added: readonly OtherFrequency[]): Plan {
     );
   }
   return { ...plan, others: others.sort((a, b) => a.frequencyKhz - b.frequencyKhz) };
-}
-
-/** The part of an envelope in the UHF TV band, for an owner who says that their unit tunes all of it. */
-export function tvPartOf(block: Block): Block | undefined {
-  const rangesKhz = intersectRanges(block.rangesKhz, [UHF_TV_KHZ]);
-  const applies = block.extent === 'envelope' && block.stepKhz !== null && rangesKhz.length > 0;
-  return applies ? { ...block, rangesKhz, extent: 'tuning' } : undefined;
 }
 
 /** Whether a frequency that suits one version of an item is sure to be tunable and legal for the other. */

@@ -1,7 +1,7 @@
 // A plan as text and files for other people and programs.
 import { EDGE_GUARD_KHZ } from '../advisory/gearAdvice';
 import type { Outlook } from '../advisory/outlook';
-import { formatFrequency, listOf } from '../format';
+import { formatFrequency } from '../format';
 import { asciiText } from '../handoff/asciiText';
 import { messageText } from '../handoff/messageText';
 import type { ExclusionRow } from '../handoff/rows';
@@ -10,11 +10,10 @@ import { workbenchExclusions, workbenchFrequencyList } from '../handoff/workbenc
 import { wsmExclusionList, wsmFrequencyList } from '../handoff/wsm';
 import { channelRangeKhz, LAST_TV_CHANNEL } from '../spectrum/channels';
 import { subtractRanges, type RangeKhz } from '../spectrum/ranges';
-import { clashesOf } from './clashes';
 import type { Plan } from './plan';
 import { INSIDE_MARK, planNotes, planRows, type PlanRow } from './planRows';
 import { keepOutKhz, spectrumOf } from './sites';
-import { staleUnits } from './staleUnits';
+import { planWarnings } from './planWarnings';
 
 export type PlanFormat = 'csv' | 'workbench' | 'workbenchExclusions' | 'wsm' | 'wsmExclusions';
 
@@ -35,22 +34,6 @@ const CSV_HEADER = [
   'Verdict',
   'Note',
 ];
-
-/** What has gone wrong since the plan was made, which whoever gets a copy must know. */
-export function planWarnings(plan: Plan, outlook: Outlook): string[] {
-  const stale = staleUnits(plan, outlook);
-  const clashingKhz = new Set(clashesOf(plan).flatMap(({ oursKhz }) => oursKhz));
-  const clashing = planRows(plan).flatMap(({ name, frequencyKhz }) =>
-    clashingKhz.has(frequencyKhz) ? name : [],
-  );
-  return [
-    stale.length > 0 && `No longer safe: ${listOf(stale)}.`,
-    clashing.length > 0 && `Clashing with other frequencies: ${listOf(clashing)}.`,
-    plan.licensed &&
-      !outlook.viewpoint.licensed &&
-      'Planned with a licence that is now turned off, so the power limit may be lower.',
-  ].filter((warning) => typeof warning === 'string');
-}
 
 function notesOf(plan: Plan, outlook: Outlook): string[] {
   return [...planWarnings(plan, outlook), ...planNotes(plan)];

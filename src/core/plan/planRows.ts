@@ -87,16 +87,19 @@ export function planLeftovers({ gear, units }: Plan): Leftover[] {
 }
 
 /** What every copy of the plan must say. */
-export function planNotes({ units, spares, licensed, otherSites }: Plan): string[] {
+export function planNotes({ gear, units, spares, licensed, otherSites }: Plan): string[] {
   const tunings = [...units, ...spares].flatMap(({ tuning }) => tuning ?? []);
   const onVhf = tunings.find(({ channel }) => channel < FIRST_UHF_CHANNEL);
   const aboveTv = tunings.find(({ channel }) => channel > LAST_TV_CHANNEL);
+  const envelopes = gear.filter(({ block }) => block.extent === 'envelope' && block.stepKhz !== null);
   return [
     powerLimitText(licensed),
     aboveTv && `Power limit above the TV band: ${aboveTv.power}.`,
     onVhf && `Power limit on VHF: ${onVhf.power}. The contour rule is unchecked there.`,
     [...tunings, ...units.flatMap(({ suggested }) => suggested)].some(({ grade }) => grade === 'inside') &&
       `Frequencies marked “${INSIDE_MARK}” are probably inside a TV station’s service area, where FCC rules bar mics unless a licensee’s exception applies.`,
+    envelopes.length > 0 &&
+      `The listed range is an outer limit for ${envelopes.length > 2 ? `${envelopes.length} gear items` : listOf(envelopes.map(({ nickname }) => nickname))}. If a unit tunes less, enter its own range in Gear.`,
     otherSites.length > 0 && `Also planned for ${listOf(otherSites.map(({ name }) => name))}.`,
   ].filter((note) => typeof note === 'string');
 }

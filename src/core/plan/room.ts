@@ -26,8 +26,8 @@ export interface Room {
 
 /** The unit's own steps that are also on the US grid. A listed edge may be nominal, so none is near one. */
 function gridOf(block: Block): Grid | null {
-  const { stepKhz: ownStepKhz, rangesKhz, extent } = block;
-  if (ownStepKhz === null || extent === 'envelope' || needsWholeChannel(block)) return null;
+  const { stepKhz: ownStepKhz, rangesKhz } = block;
+  if (ownStepKhz === null || needsWholeChannel(block)) return null;
   let stepKhz = ownStepKhz;
   while (stepKhz % US_GRID_KHZ !== 0) stepKhz += ownStepKhz;
   const tuningKhz = rangesKhz.flatMap(([low, high]): RangeKhz[] => {
@@ -43,10 +43,13 @@ function gridOf(block: Block): Grid | null {
 
 export function roomFor(item: GearItem, outlook: Outlook, { stretches }: Spectrum): Room {
   const advice = adviseOn(item, outlook);
-  const suggested = new Set([...advice.ranked, ...advice.rankedVhf].map(({ channel }) => channel));
-  const fallbackKhz = needsWholeChannel(item.block)
-    ? []
-    : advice.fallbacks.flatMap(({ rangesKhz }) => rangesKhz);
+  // An envelope is trusted in the UHF TV band only: beyond it, the model and its country setting decide.
+  const isEnvelope = item.block.extent === 'envelope';
+  const suggested = new Set(
+    [...advice.ranked, ...(isEnvelope ? [] : advice.rankedVhf)].map(({ channel }) => channel),
+  );
+  const fallbackKhz =
+    isEnvelope || needsWholeChannel(item.block) ? [] : advice.fallbacks.flatMap(({ rangesKhz }) => rangesKhz);
   return {
     item,
     advice,

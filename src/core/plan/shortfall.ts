@@ -70,9 +70,7 @@ function describeChannel({ channel, grade, power, rangeKhz, rating }: Stretch): 
 
 function channelAdvice({ item: { block } }: Room, channels: string): string {
   if (needsWholeChannel(block)) return `It fills a whole TV channel. Use ${channels}.`;
-  if (block.stepKhz === null)
-    return `It tunes only presets. Choose one inside ${channels}, then check it against the plan.`;
-  return `Its range is an outer limit, of which a unit may tune only part. Say what yours tunes to get frequencies, or stay inside ${channels}.`;
+  return `It tunes only presets. Choose one inside ${channels}, then check it against the plan.`;
 }
 
 /** The best channels for gear that gets no frequencies, and where it can, those that the plan leaves empty. */

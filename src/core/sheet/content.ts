@@ -16,6 +16,7 @@ import { distinctBlocks, type NamedBlock } from '../gear/distinctBlocks';
 import type { GearItem } from '../gear/gearItem';
 import type { Plan } from '../plan/plan';
 import { planLeftovers, planNotes, planRows } from '../plan/planRows';
+import { clashingUnits, licenceWarnings } from '../plan/planWarnings';
 import { staleUnits } from '../plan/staleUnits';
 import { channelLines, type ChannelLine } from './channelLines';
 import type { Paper } from './page';
@@ -61,7 +62,11 @@ export function contentOf({ outlook, gear, plan, now }: SheetInput): Content {
   const vhf = channelLines(tunesVhf(advice) ? outlook.vhfRows : [], outlook);
   const tabledKhz = [...uhf, ...vhf].flatMap(({ usableKhz }) => usableKhz);
   const planned = plan?.units.length
-    ? { rows: planRows(plan), leftovers: planLeftovers(plan), stale: staleUnits(plan, outlook) }
+    ? {
+        rows: planRows(plan),
+        leftovers: planLeftovers(plan),
+        stale: [...new Set([...staleUnits(plan, outlook), ...clashingUnits(plan)])],
+      }
     : null;
   const powerLimit = powerLimitText(outlook.viewpoint.licensed);
   const plansInside = planned?.rows.some(({ insideContour }) => insideContour);
@@ -71,7 +76,11 @@ export function contentOf({ outlook, gear, plan, now }: SheetInput): Content {
     outlook,
     headline: headlineFor(outlook, advice),
     powerLimit,
-    warnings: [...staleWarning(planned?.stale ?? []), ...cautionsOf(outlook, now)],
+    warnings: [
+      ...staleWarning(planned?.stale ?? []),
+      ...(plan ? licenceWarnings(plan, outlook) : []),
+      ...cautionsOf(outlook, now),
+    ],
     suggestions,
     blocks: distinctBlocks(gear).filter(({ block }) => coverage(block, tabledKhz) !== 'none'),
     uhf,

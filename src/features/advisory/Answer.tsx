@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { BEST_COUNT, bestFor, tunesUhf, whyNoBest, type GearAdvice } from '@/core/advisory/gearAdvice';
 import type { Outlook } from '@/core/advisory/outlook';
 import { powerLimitText } from '@/core/advisory/usableSpectrum';
@@ -91,6 +91,8 @@ export function Answer({ outlook, advice }: { outlook: Outlook; advice: GearAdvi
   const forGear = tunesUhf(advice);
   const { title, detail, isFull } = headlineFor(outlook, advice);
   const groups = groupAlike(advice);
+  // The groups below the fold follow the first paint.
+  const shownCount = useDeferredValue(groups.length, MAX_OPEN_GROUPS);
   return (
     <Panel gap="md" testID="answer">
       <Column gap="xs">
@@ -108,7 +110,7 @@ export function Answer({ outlook, advice }: { outlook: Outlook; advice: GearAdvi
         outlook.ranked.slice(0, BEST_COUNT).map((best) => <BestChannel key={best.channel} best={best} />)}
       {groups.length > 0 && (
         <Column gap="none">
-          {groups.map((group, index) => (
+          {groups.slice(0, shownCount).map((group, index) => (
             <GearGroup
               key={group[0].item.id}
               group={group}

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { publicSafetyUsersOf, stationsOf } from '@/core/advisory/advisory';
 import type { Outlook } from '@/core/advisory/outlook';
@@ -11,6 +10,7 @@ import { Text } from '@/ui/Text';
 import { SPACE } from '@/ui/theme';
 import { NoteLink } from '../shared/NoteLink';
 import { MarkControl } from '../site/MarkControl';
+import { openStation } from '../station/links';
 
 /** Why a channel has its rating: everyone on it, strongest first. */
 export function ChannelDetail({ row, outlook }: { row: ChannelRow; outlook: Outlook }): ReactElement {
@@ -36,9 +36,7 @@ export function ChannelDetail({ row, outlook }: { row: ChannelRow; outlook: Outl
           key={station.id}
           title={stationTitle(station)}
           detail={stationFigures(station, estimate, viewpoint.units)}
-          onPress={() =>
-            router.navigate(`/advisory/${advisory.id}/station/${encodeURIComponent(station.id)}`)
-          }
+          onPress={() => openStation(advisory.id, station.id)}
         />
       ))}
       {stations.length === 0 && (

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useMemo, useRef, useSyncExternalStore } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { dragged, zoomed, type Camera, type Size } from '@/core/map/camera';
 import type { CameraRig } from './cameraRig';
 import { listenToWheel, type OnZoom } from './wheel';
@@ -61,11 +61,13 @@ export function Viewport({ size: { width, height }, ...sheet }: Props): ReactEle
 
   return (
     <View ref={view} style={styles.fill}>
-      <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={[styles.fill, styles.clipped]}>
-          <MovingSheet {...sheet} />
-        </View>
-      </GestureDetector>
+      <GestureHandlerRootView>
+        <GestureDetector gesture={gesture}>
+          <View collapsable={false} style={[styles.fill, styles.clipped]}>
+            <MovingSheet {...sheet} />
+          </View>
+        </GestureDetector>
+      </GestureHandlerRootView>
     </View>
   );
 }

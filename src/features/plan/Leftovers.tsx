@@ -2,9 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { CONTOUR_EXCEPTIONS } from '@/core/advisory/wording';
-import { formatRanges } from '@/core/format';
 import type { GearItem } from '@/core/gear/gearItem';
-import { tunesAlike, tvPartOf, withItem } from '@/core/plan/edits';
+import { tunesAlike, withItem } from '@/core/plan/edits';
 import type { PlanUnit } from '@/core/plan/plan';
 import { changeGear, setInsideContours } from '@/core/plan/replan';
 import { outsideContours, roomFor, wouldGainInside, type Room } from '@/core/plan/room';
@@ -68,7 +67,6 @@ function GroupItem({ planner, group: { room, units } }: { planner: Planner; grou
   const { plan, outlook } = planner;
   const { item } = room;
   const current = useGear().items.find(({ id }) => id === item.id);
-  const tvPart = tvPartOf(item.block);
   const replaceWith = (next: GearItem): Promise<unknown> =>
     planner.apply(changeGear(plan, outlook, withItem(plan.gear, next)));
   // Gear that has any frequency has the button beside those.
@@ -76,7 +74,7 @@ function GroupItem({ planner, group: { room, units } }: { planner: Planner; grou
     units.length === item.quantity &&
     room.grid !== null &&
     (plan.insideContours ? room : outsideContours(room)).stretches.length > 0;
-  const isNewer = current && !tunesAlike(current, item) && current.block.extent === 'tuning';
+  const isNewer = current && !tunesAlike(current, item);
   return (
     <ListItem
       title={namesOf(units, item.nickname)}
@@ -91,15 +89,7 @@ function GroupItem({ planner, group: { room, units } }: { planner: Planner; grou
           onPress={() => replaceWith({ ...current, quantity: item.quantity })}
         />
       )}
-      {tvPart && !isNewer && (
-        <Button
-          kind="plain"
-          icon="check"
-          label={`Mine tunes all of ${formatRanges(tvPart.rangesKhz)}`}
-          onPress={() => replaceWith({ ...item, block: tvPart })}
-        />
-      )}
-      {current && (room.advice.barred || tvPart) && (
+      {current && room.advice.barred && (
         <Button
           kind="plain"
           icon="edit"

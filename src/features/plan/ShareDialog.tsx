@@ -1,7 +1,8 @@
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { planFile, planMessage, planWarnings, type PlanFormat } from '@/core/plan/planFiles';
+import { planFile, planMessage, type PlanFormat } from '@/core/plan/planFiles';
+import { planWarnings } from '@/core/plan/planWarnings';
 import { Dialog } from '@/ui/Dialog';
 import { Section } from '@/ui/Layout';
 import { ListItem } from '@/ui/ListItem';

@@ -46,7 +46,11 @@ function MakeRoom({ job }: JobProps): ReactElement {
             title={item.name}
             detail={describeEntry(item)}
             trailing={
-              <Button label="Delete" aria-label={`Delete ${item.name}`} onPress={() => deleteSaved(item)} />
+              <Button
+                label="Delete"
+                aria-label={`Delete ${item.name}`}
+                onPress={() => deleteSaved(item.id)}
+              />
             }
           />
         )}

@@ -1,19 +1,19 @@
 import { router } from 'expo-router';
-import { useRef, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type { Estimate } from '@/core/advisory/advisory';
 import { formatDate } from '@/core/format';
 import type { SavedEntry } from '@/storage/summaries';
 import { Button } from '@/ui/Button';
-import { Column, Row } from '@/ui/Layout';
+import { Row } from '@/ui/Layout';
+import { SwipeToDelete } from '@/ui/SwipeToDelete';
 import { Text } from '@/ui/Text';
 import { SPACE, useColors } from '@/ui/theme';
 import { notifyError } from '@/ui/toast';
-import { Touchable, type Action } from '@/ui/Touchable';
+import { Touchable } from '@/ui/Touchable';
 import { CountChips } from '../shared/CountChips';
-
-const SWIPE_WIDTH = 140;
+import type { RunRequest } from '../shared/useRunAdvisory';
+import { useDeleteSaved } from './useDeleteSaved';
 
 /** The line under an entry's name. */
 export function describeEntry({ name, createdAt, summary }: SavedEntry): string {
@@ -31,61 +31,50 @@ export function describeEntry({ name, createdAt, summary }: SavedEntry): string 
 interface Props {
   entry: SavedEntry;
   estimate: Estimate;
-  onRename: Action;
-  onDelete: () => Promise<void>;
+  onRename: (entry: SavedEntry) => void;
   /** Given when the bundled data is newer than the entry's. */
-  onRunAgain?: Action;
+  onRunAgain?: (request: RunRequest) => void;
 }
 
-export function SavedItem({ entry, estimate, onRename, onDelete, onRunAgain }: Props): ReactElement {
-  const { ground, panel, rule } = useColors();
+export const SavedItem = memo(function SavedItem({
+  entry,
+  estimate,
+  onRename,
+  onRunAgain,
+}: Props): ReactElement {
+  const { rule } = useColors();
+  const deleteSaved = useDeleteSaved();
   const { id, name, summary } = entry;
-  // In a browser, letting go of a swipe also counts as a click.
-  const swiping = useRef(false);
-  const behind = (): ReactElement => (
-    <View aria-hidden style={[styles.behind, { backgroundColor: panel }]}>
-      <Text variant="strong">Delete</Text>
-    </View>
-  );
   return (
-    <ReanimatedSwipeable
-      renderRightActions={behind}
-      rightThreshold={SWIPE_WIDTH}
-      overshootRight={false}
-      onSwipeableOpenStartDrag={() => (swiping.current = true)}
-      onSwipeableClose={() => (swiping.current = false)}
-      onSwipeableOpen={() => void onDelete().catch(notifyError)}
-    >
-      <View style={[styles.item, { backgroundColor: ground, borderColor: rule }]} testID={`saved-${name}`}>
-        <Touchable onPress={() => swiping.current || router.navigate(`/advisory/${id}`)}>
-          <Column gap="xs">
-            <Text variant="heading">{name}</Text>
-            <Text variant="small" color="muted">
-              {describeEntry(entry)}
-            </Text>
-            {summary && <CountChips counts={summary.counts[estimate]} />}
-          </Column>
+    <SwipeToDelete onDelete={() => void deleteSaved(id).catch(notifyError)}>
+      <View style={[styles.item, { borderColor: rule }]} testID={`saved-${name}`}>
+        <Touchable style={styles.summary} onPress={() => router.navigate(`/advisory/${id}`)}>
+          <Text variant="heading">{name}</Text>
+          <Text variant="small" color="muted">
+            {describeEntry(entry)}
+          </Text>
+          {summary && <CountChips counts={summary.counts[estimate]} />}
         </Touchable>
         <Row wrap gap="none" style={styles.actions}>
-          <Button kind="plain" label="Rename" aria-label={`Rename ${name}`} onPress={onRename} />
-          <Button kind="plain" label="Delete" aria-label={`Delete ${name}`} onPress={onDelete} />
-          {onRunAgain && (
+          <Button kind="plain" label="Rename" aria-label={`Rename ${name}`} onPress={() => onRename(entry)} />
+          <Button kind="plain" label="Delete" aria-label={`Delete ${name}`} onPress={() => deleteSaved(id)} />
+          {summary && onRunAgain && (
             <Button
               kind="plain"
               icon="refresh"
               label="Run again"
               aria-label={`Run again ${name}`}
-              onPress={onRunAgain}
+              onPress={() => onRunAgain({ place: summary.place, name })}
             />
           )}
         </Row>
       </View>
-    </ReanimatedSwipeable>
+    </SwipeToDelete>
   );
-}
+});
 
 const styles = StyleSheet.create({
   item: { borderTopWidth: 1, paddingTop: SPACE.md },
+  summary: { gap: SPACE.xs },
   actions: { columnGap: SPACE.xl },
-  behind: { width: SWIPE_WIDTH + SPACE.xl, alignItems: 'center', justifyContent: 'center' },
 });

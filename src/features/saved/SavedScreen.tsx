@@ -23,13 +23,11 @@ import { useRunAdvisory } from '../shared/useRunAdvisory';
 import { useSettings } from '../shared/useSettings';
 import { useSnapshotDate } from '../shared/useSnapshotDate';
 import { describeEntry, SavedItem } from './SavedItem';
-import { useDeleteSaved } from './useDeleteSaved';
 
 export function SavedScreen(): ReactElement {
   const { data: entries, error, refetch } = useSavedList();
   const estimate = estimateOf(useSettings());
   const snapshot = useSnapshotDate();
-  const deleteSaved = useDeleteSaved();
   const run = useRunAdvisory();
   const { progress, importFile } = useBackup();
   const [filter, setFilter] = useState('');
@@ -62,9 +60,8 @@ export function SavedScreen(): ReactElement {
       <SavedItem
         entry={entry}
         estimate={estimate}
-        onRename={() => setRenaming(entry)}
-        onDelete={() => deleteSaved(entry)}
-        onRunAgain={isOutdated ? () => run.start({ place: summary.place, name }) : undefined}
+        onRename={setRenaming}
+        onRunAgain={isOutdated ? run.start : undefined}
       />
     );
   }

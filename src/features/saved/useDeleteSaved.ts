@@ -1,15 +1,14 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { addRow, deleteJob, readRow } from '@/storage/jobs';
-import type { SavedEntry } from '@/storage/summaries';
 import { notifyWithUndo } from '@/ui/toast';
 import { jobQuery, SAVED_KEY } from '../shared/useJob';
 import { useStore } from '../shared/useStore';
 
 /** Deletes an advisory with its plan and site findings, and offers to put it back. */
-export function useDeleteSaved(): (entry: SavedEntry) => Promise<void> {
+export function useDeleteSaved(): (id: string) => Promise<void> {
   const store = useStore();
   const client = useQueryClient();
-  return async ({ id, name }) => {
+  return async (id) => {
     const refresh = (): Promise<unknown> =>
       Promise.all([
         client.resetQueries(jobQuery(store, id)),
@@ -21,6 +20,7 @@ export function useDeleteSaved(): (entry: SavedEntry) => Promise<void> {
       return before;
     });
     await refresh();
-    if (row) notifyWithUndo(`Deleted “${name}”`, () => store.write((db) => addRow(db, row)).then(refresh));
+    if (row)
+      notifyWithUndo(`Deleted “${row.name}”`, () => store.write((db) => addRow(db, row)).then(refresh));
   };
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { COUNTRIES, COUNTRY_NAMES, type Country, type Place } from '@/core/places/place';
 import { useIsOffline } from '@/services/network';
@@ -34,6 +34,12 @@ export function ScoutScreen(): ReactElement {
     changeSettings({ recentSearches: [place, ...others].slice(0, MAX_RECENT) });
     setText('');
   });
+
+  const { prepare } = run;
+  const likeliest = suggestions.places?.[0];
+  useEffect(() => {
+    if (likeliest?.country === 'US') prepare(likeliest);
+  }, [likeliest, prepare]);
 
   function chooseCountry(country: Country): void {
     setForeign(null);

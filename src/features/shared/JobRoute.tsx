@@ -1,5 +1,5 @@
-import { useLocalSearchParams } from 'expo-router';
-import type { ComponentType, ReactElement } from 'react';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import { memo, useState, type ComponentType, type ReactElement } from 'react';
 import { Screen } from '@/ui/Screen';
 import { ErrorState, LoadingState } from '@/ui/States';
 import { useJob, type OpenJob } from './useJob';
@@ -10,9 +10,13 @@ export interface JobProps {
 
 /** Makes a route under `/advisory/[id]` from a screen that needs the job, with its loading and error states. */
 export function jobRoute(title: string, Content: ComponentType<JobProps>): () => ReactElement {
+  const StillContent = memo(Content);
   return function JobRoute(): ReactElement {
     const { data: job, error, refetch } = useJob(useLocalSearchParams<{ id: string }>().id);
-    if (job) return <Content key={job.advisory.id} job={job} />;
+    // A screen under another one catches up when it shows again, so that changes on top stay quick.
+    const [shown, setShown] = useState(job);
+    if ((useIsFocused() || !shown) && shown !== job) setShown(job);
+    if (shown) return <StillContent key={shown.advisory.id} job={shown} />;
     return (
       <Screen title={title} back="/saved">
         {error ? (

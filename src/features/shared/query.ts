@@ -10,7 +10,13 @@ export interface Query<Value> {
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
-      queries: { networkMode: 'always', staleTime: Infinity, retry: false, structuralSharing: false },
+      queries: {
+        networkMode: 'always',
+        staleTime: Infinity,
+        retry: false,
+        refetchOnWindowFocus: false,
+        structuralSharing: false,
+      },
       mutations: { networkMode: 'always' },
     },
   });

@@ -36,21 +36,24 @@ export function useSavedList(): UseQueryResult<SavedEntry[]> {
   return useQuery({ queryKey: SAVED_KEY, queryFn: () => store.read(listSaved) });
 }
 
-/** Saves a new job. It can be opened afterwards even if saving failed, and then says why. */
-export function useAddJob(): (job: Job) => Promise<OpenJob> {
+/** Saves a new job. It can be opened at once, and even if saving fails, when it says why. */
+export function useAddJob(): (job: Job) => Promise<OpenJob['unsaved']> {
   const store = useStore();
   const client = useQueryClient();
   return async (job) => {
+    const { queryKey } = jobQuery(store, job.advisory.id);
+    client.setQueryData<OpenJob>(queryKey, (open) => open ?? { ...job, damaged: [] });
     const unsaved = await store
       .write((db) => addRow(db, rowFromJob(job)))
       .then(
         () => undefined,
         (error: unknown) => ({ message: messageOf(error), isFull: error instanceof SavedFullError }),
       );
-    const open = { ...job, damaged: [], unsaved };
-    client.setQueryData(jobQuery(store, job.advisory.id).queryKey, open);
+    client.setQueryData<OpenJob>(queryKey, (open) =>
+      open && open.unsaved !== unsaved ? { ...open, unsaved } : open,
+    );
     void client.invalidateQueries({ queryKey: SAVED_KEY });
-    return open;
+    return unsaved;
   };
 }
 
@@ -58,7 +61,7 @@ export function useAddJob(): (job: Job) => Promise<OpenJob> {
 export function useSaveNow(): (job: Job) => Promise<void> {
   const addJob = useAddJob();
   return async (job) => {
-    const { unsaved } = await addJob(job);
+    const unsaved = await addJob(job);
     if (unsaved) throw new Error(unsaved.message);
     notify('Saved');
   };

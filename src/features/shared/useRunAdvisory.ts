@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import type { Advisory } from '@/core/advisory/advisory';
 import type { Place } from '@/core/places/place';
 import { EMPTY_SURVEY } from '@/core/survey/survey';
@@ -12,49 +12,64 @@ import { withDeadline } from './withDeadline';
 
 const TIMEOUT_MS = 15_000;
 
-async function runInTime(place: Place): Promise<Advisory> {
-  // A source of its own for each run, so that Retry never waits on a read that hung in the run before.
-  const run = import('@/core/advisory/runAdvisory').then(({ runAdvisory }) =>
-    runAdvisory((name) => bundledData(name), place, newIdentity()),
-  );
-  try {
-    return await withDeadline(run, TIMEOUT_MS, 'The transmitter data gave no answer in 15 s');
-  } catch (error) {
-    throw new Error(`${messageOf(error)}. Nothing was saved.`);
-  }
-}
-
 export interface RunRequest {
   place: Place;
   /** Keeps the name that the user gave an earlier run. */
   name?: string;
 }
 
-type Runner = UseMutationResult<void, Error, RunRequest> & { start(request: RunRequest): void };
+type Runner = UseMutationResult<void, Error, RunRequest> & {
+  /** Runs a place, saves the result and opens it. It is ignored while a run is under way. */
+  start(request: RunRequest): void;
+  /** Works out a place that the user is likely to pick, so that picking it is instant. Nothing is saved. */
+  prepare(place: Place): void;
+};
 
-/** Runs a place, saves the result and opens it. `start` is ignored while a run is under way. */
+async function rate(place: Place): Promise<Advisory> {
+  const { runAdvisory } = await import('@/core/advisory/runAdvisory');
+  // A source remembers its reads. With its own, a Retry never waits on a read that hung.
+  return runAdvisory((name) => bundledData(name), place, newIdentity());
+}
+
 export function useRunAdvisory(onSuccess?: (request: RunRequest) => void): Runner {
   const addJob = useAddJob();
   const running = useRef(false);
+  const prepared = useRef<{ place: Place; advisory: Promise<Advisory> }>(null);
+
+  async function run({ place, name }: RunRequest): Promise<void> {
+    const rating = prepared.current?.place === place ? prepared.current.advisory : rate(place);
+    prepared.current = null;
+    const rated = await withDeadline(rating, TIMEOUT_MS, 'The transmitter data gave no answer in 15 s').catch(
+      (error: unknown) => {
+        throw new Error(`${messageOf(error)}. Nothing was saved.`);
+      },
+    );
+    const advisory = { ...rated, ...newIdentity(), name: name ?? rated.name };
+    const saving = addJob({ advisory, survey: EMPTY_SURVEY, plan: null });
+    router.push(`/advisory/${advisory.id}`);
+    await saving;
+  }
+
   const mutation = useMutation({
-    mutationFn: async ({ place, name }: RunRequest) => {
-      const advisory = await runInTime(place);
-      await addJob({
-        advisory: { ...advisory, name: name ?? advisory.name },
-        survey: EMPTY_SURVEY,
-        plan: null,
-      });
-      router.push(`/advisory/${advisory.id}`);
-    },
+    mutationFn: run,
     onSuccess: (_, request) => onSuccess?.(request),
     onSettled: () => {
       running.current = false;
     },
   });
-  function start(request: RunRequest): void {
-    if (running.current) return;
-    running.current = true;
-    mutation.mutate(request);
-  }
-  return { ...mutation, start };
+  const { mutate } = mutation;
+  const start = useCallback(
+    (request: RunRequest): void => {
+      if (running.current) return;
+      running.current = true;
+      mutate(request);
+    },
+    [mutate],
+  );
+  const prepare = useCallback((place: Place): void => {
+    prepared.current = { place, advisory: rate(place) };
+    // A failure matters only if the user picks this place, and is shown then.
+    prepared.current.advisory.catch(() => undefined);
+  }, []);
+  return { ...mutation, start, prepare };
 }

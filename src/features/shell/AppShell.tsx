@@ -3,13 +3,13 @@ import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useColorScheme, View } from 'react-native';
 import { claimDatabase } from '@/services/databaseAccess';
 import { keepOfflineCopy } from '@/services/offlineCopy';
 import { openStore } from '@/storage/store';
 import { Screen } from '@/ui/Screen';
 import { EmptyState, ErrorState, LoadingState } from '@/ui/States';
-import { FONTS, useColors } from '@/ui/theme';
+import { FONTS, PaletteContext, paletteOf, useColors } from '@/ui/theme';
 import { ToastHost } from '@/ui/toast';
 import { createQueryClient } from '../shared/query';
 import { gearQuery } from '../shared/useGear';
@@ -79,13 +79,16 @@ function OpenedApp(): ReactElement | null {
 
 export function AppShell(): ReactElement {
   const [client] = useState(createQueryClient);
+  const palette = paletteOf(useColorScheme());
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: useColors().ground }}>
-      <QueryClientProvider client={client}>
-        <OpenedApp />
-      </QueryClientProvider>
-      <ToastHost />
-      <StatusBar style="auto" />
-    </GestureHandlerRootView>
+    <PaletteContext value={palette}>
+      <View style={{ flex: 1, backgroundColor: palette.ground }}>
+        <QueryClientProvider client={client}>
+          <OpenedApp />
+        </QueryClientProvider>
+        <ToastHost />
+        <StatusBar style="auto" />
+      </View>
+    </PaletteContext>
   );
 }

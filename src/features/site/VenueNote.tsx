@@ -13,6 +13,12 @@ export function VenueNote({ advisoryId, note }: { advisoryId: string; note: Surv
   const [draft, setDraft] = useState<string>();
   const [error, setError] = useState<string>();
   const isSaved = draft === undefined || draft.trim() === (note?.text ?? '');
+  // An emptied box gives way to a note that arrives from an earlier visit.
+  const [hadNote, setHadNote] = useState(note !== null);
+  if (hadNote !== (note !== null)) {
+    setHadNote(note !== null);
+    if (draft?.trim() === '') setDraft(undefined);
+  }
 
   const save = useEffectEvent((onFailure: (failure: unknown) => void): void => {
     if (isSaved) return;

@@ -23,11 +23,6 @@ globalThis.Buffer = undefined;
 jest.requireActual('@exodus/bytes/encoding-lite.js');
 globalThis.Buffer = Buffer;
 
-// The library's swipeable row logs this under jest only, where its own code is not compiled to worklets.
-const logError = console.error;
-console.error = (...args) =>
-  String(args[0]).includes('Some of the callbacks in the gesture') || logError(...args);
-
 beforeEach(async () => {
   resetDevice();
   await disk.reset();
