@@ -37,7 +37,7 @@ export function scanSeemsDeaf(advisory: Advisory, { scan }: Survey): boolean {
     .filter(({ rating, cause }) => rating === 'Avoid' && cause.kind === 'coChannel')
     .map(({ channel }) => channel);
   const hasStrong = (channels: number[]): boolean => channels.some((channel) => strong.includes(channel));
-  return scan?.sources.some(({ clear, occupied }) => hasStrong(clear) && !hasStrong(occupied)) ?? false;
+  return scan?.sources.some(({ clear, television }) => hasStrong(clear) && !hasStrong(television)) ?? false;
 }
 
 /** Busy from either source outweighs clear from the other. */

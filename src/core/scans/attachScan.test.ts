@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { scanCsv } from '../../../tests/support/scans';
+import { scanCsv, scanPoints } from '../../../tests/support/scans';
 import { channelsBetween, TV_CHANNELS } from '../spectrum/channels';
 import { finish } from '../steps';
 import { attachScan } from './attachScan';
@@ -135,6 +135,96 @@ describe('judging', () => {
       'scan.csv covers 620–650 MHz, which measures none',
     );
     expect(attach({ lowKhz: 900_000, highKhz: 910_000 }, {}).sources[0].note).toMatch('Not used');
+  });
+});
+
+describe('uneven noise', () => {
+  /** The scan with each level passed through `change`. */
+  const altered = (options, change) =>
+    scanPoints(options)
+      .map(([khz, level]) => `${khz},${change(khz, level).toFixed(1)}\n`)
+      .join('');
+  const inTvBand = (channels) => channels.filter((channel) => TV_CHANNELS.includes(channel));
+
+  test('a step in the noise does not vouch for a scan, but a weak station does', () => {
+    for (const stepKhz of [540_000, 560_000]) {
+      const scan = attach(altered({ floorDbm: -108 }, (khz, level) => level + (khz < stepKhz ? 0 : 7)));
+      expect(scan.sources[0].television).toEqual([]);
+    }
+    expect(attach({ occupied: { 20: 10 } }).sources[0].television).toEqual([20]);
+    expect(attach({ occupied: [20, 21], shaped: false }).sources[0].television).toEqual([20, 21]);
+  });
+
+  test.each([4, 6, 8, 12])('a filter that takes %i dB off above 616 MHz changes nothing', (lossDb) => {
+    for (const occupied of [[18, 31], except([17, 18, 32, 36])]) {
+      const options = { occupied, highKhz: 698_000, floorDbm: -100 };
+      const scan = attach(altered(options, (khz, level) => level - (khz > 616_000 ? lossDb : 0)));
+      expect(having('occupied', scan)).toEqual(occupied);
+      expect(inTvBand(having('clear', scan))).toEqual(except(occupied));
+      expect(scan.reading.carriers).toEqual([]);
+    }
+  });
+
+  test.each([
+    ['a roll-off', (khz, level) => level - Math.max(0, khz - 590_000) * 0.0006],
+    ['a step inside a channel', (khz, level) => level + (khz < 540_000 ? 0 : 8)],
+  ])('%s is neither television nor carriers', (_, change) => {
+    const scan = attach(
+      altered({ occupied: [18, 31], highKhz: 616_000, carriersKhz: [485_000, 557_000] }, change),
+    );
+    expect(having('occupied', scan)).toEqual([18, 31]);
+    expect(carriersOf(scan)).toEqual([485_000, 557_000]);
+    expect(carriersOf(attach(altered({ highKhz: 608_400 }, change)))).toEqual([]);
+  });
+
+  test.each([8, 12, 35])('square plateaus of %i dB side by side stay occupied', (heightDb) => {
+    for (const channels of [channelsBetween(20, 27), channelsBetween(28, 36), TV_CHANNELS]) {
+      const occupied = Object.fromEntries(channels.map((channel) => [channel, heightDb]));
+      expect(having('occupied', attach({ occupied, shaped: false, highKhz: 698_000 }))).toEqual(channels);
+    }
+  });
+
+  test('mobile signals beside the pieces that mics may use do not close them', () => {
+    const isMobile = (khz) => (khz > 617_250 && khz < 651_750) || (khz > 663_250 && khz < 672_750);
+    const options = { occupied: TV_CHANNELS, highKhz: 698_000, carriersKhz: [615_000] };
+    const scan = attach(altered(options, (khz, level) => level + (isMobile(khz) ? 40 : 0)));
+    expect(having('clear', scan)).toEqual(expect.arrayContaining([38, 44, 45, 46]));
+    expect(carriersOf(scan)).toEqual([615_000]);
+  });
+
+  test.each([100, 225, 500])(
+    'the weakest station of a full block is no floor, in %i kHz steps',
+    (stepKhz) => {
+      const occupied = { 25: 45, 26: 18, 27: 50, 28: 43, 29: 35 };
+      const scan = attach({ occupied, lowKhz: 537_600, highKhz: 563_100, stepKhz, shaped: false });
+      expectStates(scan, [25, 27, 28, 29], []);
+    },
+  );
+
+  test('stations 7 dB up are not clear in a coarse, noisy sweep', () => {
+    const weak = [15, 18, 21, 24, 27, 30];
+    const occupied = Object.fromEntries(weak.map((channel) => [channel, 7]));
+    for (let seed = 1; seed <= 20; seed++) {
+      const clear = having('clear', attach({ occupied, stepKhz: 1000, noiseDb: 2, shaped: false, seed }));
+      expect(clear.filter((channel) => weak.includes(channel))).toEqual([]);
+      expect(clear.length).toBeGreaterThan(12);
+    }
+  });
+
+  test.each([-130, -120, -105])('padding at %i is unmeasured', (padding) => {
+    const padded = (options, lowKhz) =>
+      attach(altered(options, (khz, level) => (khz < lowKhz || khz > 560_000 ? padding : level)));
+    expectStates(padded({ occupied: [18] }, 0), [18], [14, 15, 16, 17, ...channelsBetween(19, 28)]);
+    expectStates(padded({ occupied: [18] }, 488_000), [18], [17, ...channelsBetween(19, 28)]);
+    expectStates(padded({ occupied: TV_CHANNELS }, 0), channelsBetween(14, 28), []);
+  });
+
+  test('a constant floor or a constant station is not padding', () => {
+    const occupied = [18, 19, 30];
+    const square = { occupied, shaped: false };
+    expectStates(attach({ occupied, noiseDb: 0 }), occupied);
+    expectStates(attach(altered(square, (_, level) => (level < -90 ? -105 : level))), occupied);
+    expectStates(attach(altered(square, (_, level) => (level < -90 ? level : -60))), occupied);
   });
 });
 

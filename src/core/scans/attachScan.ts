@@ -1,24 +1,24 @@
 import { InputError } from '../errors';
 import { formatRanges, listOf } from '../format';
 import { MIC_RANGES_KHZ, pointsOf, pointsWithin } from './bins';
-import { judgeScan } from './judgeScan';
+import { judgeScan, type Judgement } from './judgeScan';
 import { mergeScans, type JudgedScan } from './mergeScans';
 import { packTrace, unpackTrace } from './packedTrace';
-import type { ChannelReading } from './reading';
+import { withoutPadding } from './padding';
 import type { StoredScan } from './storedScan';
 import type { Trace } from './trace';
 
-export function judgeTrace(trace: Trace): JudgedScan {
-  const points = pointsOf(trace.bins);
-  return { points, reading: judgeScan(points, trace.calibrated) };
+export function judgeTrace(trace: Trace): JudgedScan & Judgement {
+  const points = withoutPadding(pointsOf(trace.bins), trace.calibrated);
+  return { points, ...judgeScan(points, trace.calibrated) };
 }
 
 function coversMicSpectrum({ points }: JudgedScan): boolean {
   return MIC_RANGES_KHZ.some((range) => pointsWithin(points, ...range).length > 1);
 }
 
-function channelsFound({ reading }: JudgedScan, state: ChannelReading['state']): number[] {
-  return reading.channels.filter((each) => each.state === state).map(({ channel }) => channel);
+function clearChannels({ reading }: JudgedScan): number[] {
+  return reading.channels.filter((each) => each.state === 'clear').map(({ channel }) => channel);
 }
 
 function describeRange({ name, lowHz, highHz }: Trace): string {
@@ -41,8 +41,8 @@ export function attachScan(traces: Trace[], existing?: StoredScan): StoredScan {
     name,
     format,
     note: used.includes(judged[index]) ? note : 'Not used: it measures none of the channels that mics use',
-    occupied: channelsFound(judged[index], 'occupied'),
-    clear: channelsFound(judged[index], 'clear'),
+    television: judged[index].television,
+    clear: clearChannels(judged[index]),
   }));
   return { sources: [...(existing?.sources ?? []), ...sources], reading, trace: packTrace(bins) };
 }

@@ -1,4 +1,5 @@
 import { channelRangeKhz } from '../spectrum/channels';
+import type { RangeKhz } from '../spectrum/ranges';
 import { indexFrom, type Point } from './bins';
 import type { ScanReading } from './reading';
 import { toTenths } from './statistics';
@@ -12,6 +13,8 @@ export type Carrier = ScanReading['carriers'][number];
 /** How to search one channel. An occupied channel is not searched. */
 export interface CarrierSearch {
   channel: number;
+  /** The part of it to search. */
+  rangeKhz: RangeKhz;
   occupied: boolean;
   base: number;
   /** How far a point must stand above `base` not to be noise. */
@@ -52,6 +55,7 @@ export function findCarriers(points: readonly Point[], band: readonly CarrierSea
     if (band[position + 1]?.occupied) to -= skirtLength(points.slice(from, to).reverse(), search);
     for (let index = from; index < to; index++) {
       const point = points[index];
+      if (point.khz < search.rangeKhz[0] || point.khz > search.rangeKhz[1]) continue;
       if (point.level < search.base + search.riseDb) continue;
       if (lastRaised === index - 1 && point.khz - points[lastRaised].khz <= 3 * search.stepKhz) {
         runs[runs.length - 1].points.push(point);

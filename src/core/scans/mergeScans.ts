@@ -66,7 +66,7 @@ function stitchedReadings(scans: readonly JudgedScan[]): ScanReading[] {
   }
   return groups
     .filter((group) => group.length > 1)
-    .map((group) => judgeScan(pointsOf(overlay(group)), group[0].reading.calibrated));
+    .map((group) => judgeScan(pointsOf(overlay(group)), group[0].reading.calibrated).reading);
 }
 
 /** The weightiest state that any reading gives the channel, at the highest level that came with it. */

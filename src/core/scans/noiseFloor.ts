@@ -5,19 +5,27 @@ import { median, quantile } from './statistics';
 
 /** A channel's median must be within this of the floor to be clear, and past the next to be occupied. */
 const CLEAR_WITHIN_DB = 3;
-const OCCUPIED_FROM_DB = 5;
-const AGREE_WITHIN_DB = 2;
+export const OCCUPIED_FROM_DB = 5;
+export const AGREE_WITHIN_DB = 2;
 const MAX_RISE_PER_CHANNEL_DB = 0.75;
 const MAX_RISE_AT_ONCE_DB = 2.5;
 /** The floor may have drifted while it was hidden under other channels. */
 const DRIFT_PER_CHANNEL_DB = 0.3;
 const MAX_DRIFT_DB = 2;
+const MAX_DRIFT_FOR_CLEAR_DB = 1;
 /** Three standard errors of a median, for one point of unit noise. */
 const MEDIAN_DOUBT = 3 * 1.25;
 /** A calibrated level this low is noise, or harmless. */
-const SURELY_QUIET_DBM = -85;
+export const SURELY_QUIET_DBM = -85;
+/** The same for one channel with no other to agree with it, which may well be the weakest station. */
+export const QUIET_ALONE_DBM = -95;
+/** This far above the floor is a signal, not an unevenness of the noise. */
+export const SURELY_SIGNAL_DB = 15;
+/** In steps this fine, a station shows its edges. */
+export const FINE_STEP_KHZ = 200;
 const WELL_APART_DB = 10;
 const RIPPLE_DB = 4;
+const WIDE_SCAN_CHANNELS = 8;
 
 interface FloorStart {
   /** The channel that the floor was found in, and its level there. */
@@ -52,8 +60,19 @@ function looksLikeNoise(level: number, quiet: number, all: ChannelMeasure[], cal
   // Levels that claim to be dBm and are this high are more likely television, so they need more evidence.
   if (calibrated && (all.length < 6 || loud === 0)) return false;
   const manyAgree = quiet >= 3 && quiet >= all.length / 4;
-  const standsApart = loud > 0 && quiet + loud === all.length && (quiet >= 2 || all.length >= 8);
+  const standsApart = loud > 0 && quiet + loud === all.length;
   return manyAgree || standsApart;
+}
+
+/** One channel is the floor only if it is very quiet, or far below a wide scan that would show its edges. */
+function standsAlone(lowest: ChannelMeasure, all: ChannelMeasure[], calibrated: boolean): boolean {
+  if (!isLevel(lowest)) return false;
+  if (calibrated && lowest.median <= QUIET_ALONE_DBM) return true;
+  return (
+    lowest.stepKhz <= FINE_STEP_KHZ &&
+    all.length >= WIDE_SCAN_CHANNELS &&
+    all.every((measure) => measure === lowest || measure.median >= lowest.median + SURELY_SIGNAL_DB)
+  );
 }
 
 /** On a sloping floor quiet channels agree only with their neighbours. */
@@ -82,6 +101,7 @@ export function findFloor(band: readonly ChannelMeasure[], calibrated: boolean):
   }
   const start = { channel: quiet[quiet.length >> 1].channel, level: quietLevel, noiseDb };
   const agreeing = Math.max(quiet.length, countOnSlope(band, start));
+  if (agreeing === 1) return { ...start, trusted: standsAlone(quiet[0], all, calibrated) };
   const surelyQuiet = calibrated && quietLevel <= SURELY_QUIET_DBM && quiet.some(isLevel);
   return { ...start, trusted: surelyQuiet || looksLikeNoise(quietLevel, agreeing, all, calibrated) };
 }
@@ -97,10 +117,13 @@ export function followFloor(band: readonly ChannelMeasure[], start: FloorStart):
       const measure = band[index];
       const distance = Math.abs(index - seenAt);
       const doubt = doubtDb(start.noiseDb, measure);
-      const slackDb = doubt + Math.min(MAX_DRIFT_DB, DRIFT_PER_CHANNEL_DB * Math.max(0, distance - 1));
-      const clearUpTo = floor + Math.min(CLEAR_WITHIN_DB + slackDb, OCCUPIED_FROM_DB);
-      limits[index] = { floor, clearUpTo, occupiedFrom: floor + OCCUPIED_FROM_DB + slackDb };
-      if (measure.wide && measure.notch === undefined && measure.median <= clearUpTo) {
+      const driftDb = Math.min(MAX_DRIFT_DB, DRIFT_PER_CHANNEL_DB * Math.max(0, distance - 1));
+      // Doubt widens only the gap between the limits: it never makes a channel easier to call clear.
+      const clearUpTo =
+        floor + CLEAR_WITHIN_DB + Math.min(MAX_DRIFT_FOR_CLEAR_DB, Math.max(0, driftDb - doubt));
+      limits[index] = { floor, clearUpTo, occupiedFrom: floor + OCCUPIED_FROM_DB + doubt + driftDb };
+      const followedUpTo = floor + Math.min(CLEAR_WITHIN_DB + doubt + driftDb, OCCUPIED_FROM_DB);
+      if (measure.wide && measure.notch === undefined && measure.median <= followedUpTo) {
         const riseDb = Math.min(MAX_RISE_AT_ONCE_DB, MAX_RISE_PER_CHANNEL_DB * distance);
         floor += Math.min((measure.median - floor) / (1 + doubt * doubt), riseDb);
         seenAt = index;

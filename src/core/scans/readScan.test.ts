@@ -98,6 +98,17 @@ test.each([
     'dBµV',
     Buffer.from(`Frequency,Level (dBµV)\n${lines((khz, level) => `${mhz(khz)},${level + 107}`)}`, 'latin1'),
   ],
+  ...[
+    ['Power (mW)', (dbm) => 10 ** (dbm / 10)],
+    ['Level [W]', (dbm) => 10 ** (dbm / 10 - 3)],
+    ['power_pW', (dbm) => 10 ** (dbm / 10 + 9)],
+    ['Amplitude (V)', (dbm) => 10 ** ((dbm - 13) / 20)],
+    ['Level (µV)', (dbm) => 10 ** ((dbm + 107) / 20)],
+    ['Level V', (dbm) => dbm],
+  ].map(([heading, convert]: [string, (dbm: number) => number]) => [
+    `levels headed ${heading}`,
+    `Frequency (MHz),${heading}\n${lines((khz, level) => `${mhz(khz)},${convert(level).toPrecision(6)}`)}483,${heading === 'Level V' ? '' : 0}\n`,
+  ]),
   ['a last row cut inside its level', `${PLAIN}482.025,-1`],
   ['a last row cut inside its frequency', `${PLAIN}48`],
   ['missing values', `${PLAIN}483,-inf\n484,-1.#J\n485,-140\n486,NaN\n487,\n488,#N/A\n489,#DIV/0!\n`],
@@ -145,6 +156,12 @@ test.each([
   const trace = read(input);
   expect(trace).toMatchObject({ format, calibrated, note: expect.stringContaining(note) });
   expect(pairs(trace).flat()).toEqual(expected);
+});
+
+test('says how many rows inside the table had no frequency', () => {
+  const damaged = PLAIN.replace('475.000', '').replace('476.000', 'error');
+  expect(read(`${damaged}Peak,-60\n`).note).toBe('One trace. Skipped 2 rows with no frequency');
+  expect(read(`${PLAIN}\nFrequency,Level\n${PLAIN}Peak,-60\n`).note).toBe('One trace');
 });
 
 test('takes unlabelled levels that cannot be dBm as relative', () => {

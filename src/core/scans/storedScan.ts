@@ -10,8 +10,8 @@ const sourceSchema = z.object({
   format: z.string(),
   /** Which traces or sweeps of the file were used. */
   note: z.string(),
-  /** The channels as this file alone found them, so that a sound file cannot vouch for a deaf one. */
-  occupied: z.array(z.int()),
+  /** What this file alone found to be surely television, and clear: a sound file cannot vouch for a deaf one. */
+  television: z.array(z.int()),
   clear: z.array(z.int()),
 });
 

@@ -63,6 +63,14 @@ export function parseLevel(cell: string, line: number): number {
   throw badValue(line, cell, 'is not a signal level');
 }
 
+/** The logarithm of a level in watts or volts, or NaN where the file has none or gives zero. */
+export function parseDecades(cell: string, mark: DecimalMark, line: number): number {
+  const value = parseNumber(cell, mark) || parseSmallNumber(cell);
+  if (value > 0) return Math.log10(value);
+  if (value === 0 || MISSING.test(tidy(cell))) return NaN;
+  throw badValue(line, cell, 'is not a signal level');
+}
+
 export function parseFrequency(cell: string, mark: DecimalMark, line: number): number {
   const frequency = parseNumber(cell, mark);
   if (frequency >= 0) return frequency;

@@ -1,16 +1,19 @@
 // A row for each frequency: Workbench, WSM, RF Explorer's single sweep, tinySA, TTi and most others.
-import { listOf } from '../../format';
-import { kindOf, parseLevel, parseNumber } from './numbers';
+import { countOf, listOf } from '../../format';
+import { kindOf, parseDecades, parseLevel, parseNumber } from './numbers';
 import { PointList } from './pointList';
 import { badValue } from './problems';
 import { highestOf, type RowReader } from './rawScan';
 import { findTableLayout } from './tableLayout';
 
 export function tableReader(sample: readonly string[][]): RowReader {
-  const { firstLine, endsAtText, traces, headings, mark, ...labels } = findTableLayout(sample);
+  const { firstLine, endsAtText, traces, headings, mark, dbPerDecade, ...labels } = findTableLayout(sample);
   const points = new PointList();
   const highest = { frequency: 0, line: 0, cell: '' };
   let ended = false;
+  // Rows with no frequency count as skipped only once the table goes on after them.
+  let unread = 0;
+  let skipped = 0;
 
   /** A row with no frequency is a title, a footer or a repeated heading, unless it has a level. */
   function skipRow(cell: string, levelCell: string, line: number): void {
@@ -20,16 +23,25 @@ export function tableReader(sample: readonly string[][]): RowReader {
     if (/^\s*Frequency\s*$/i.test(cell)) ended = false;
   }
 
+  /** A level with no frequency beside it, unlike a blank line, a title or a repeated heading. */
+  function holdsLevel(cells: readonly string[]): boolean {
+    return traces.some(({ level }) => /number|missing/.test(kindOf(cells[level] ?? '')));
+  }
+
   return {
     add(cells, line) {
       if (line < firstLine) return;
+      let read = false;
       for (let trace = 0; trace < traces.length; trace++) {
         const cell = cells[traces[trace].frequency] ?? '';
         const levelCell = cells[traces[trace].level] ?? '';
         const frequency = parseNumber(cell, mark);
         if (!(frequency >= 0)) skipRow(cell, ended ? '' : levelCell, line);
         else if (!ended) {
-          const level = parseLevel(levelCell, line);
+          const level = dbPerDecade
+            ? dbPerDecade * parseDecades(levelCell, mark, line)
+            : parseLevel(levelCell, line);
+          read = true;
           points.add(frequency, level);
           if (frequency > highest.frequency && !Number.isNaN(level)) {
             highest.frequency = frequency;
@@ -38,10 +50,15 @@ export function tableReader(sample: readonly string[][]): RowReader {
           }
         }
       }
+      if (read) {
+        skipped += unread;
+        unread = 0;
+      } else if (!ended && holdsLevel(cells)) unread++;
     },
     finish() {
       const names = traces.length > 1 && headings.every(Boolean) ? ` (${listOf(headings)})` : '';
-      return { ...labels, note: highestOf(traces.length, 'trace') + names, points, highest };
+      const skips = skipped > 0 ? `. Skipped ${countOf(skipped, 'row')} with no frequency` : '';
+      return { ...labels, note: highestOf(traces.length, 'trace') + names + skips, points, highest };
     },
   };
 }

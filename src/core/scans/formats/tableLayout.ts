@@ -1,7 +1,7 @@
 // Finds the table in a file with a row for each frequency: where it starts, and what its columns hold.
 import { decimalMarkOf, kindOf, parseNumber, parseSmallNumber, type DecimalMark } from './numbers';
 import { notAScan } from './problems';
-import { DBM, levelUnitIn, RELATIVE, type LevelUnit } from './units';
+import { DBM, levelUnitIn, linearUnitIn, RELATIVE, type LevelUnit, type LinearUnit } from './units';
 
 const PLAIN_FORMAT = 'Frequency and level CSV';
 const ROWS_TO_CONFIRM = 3;
@@ -25,6 +25,8 @@ export interface TableLayout {
   mark: DecimalMark;
   frequencyLabel: string;
   levelUnit?: LevelUnit;
+  /** Set when the levels are in watts or volts. */
+  dbPerDecade?: number;
   unlabelled: boolean;
 }
 
@@ -103,12 +105,21 @@ function formatOf(preamble: string, headings: readonly string[]): string {
   return /Model Type.{0,4}PSA/i.test(preamble) ? 'Aim-TTi CSV' : PLAIN_FORMAT;
 }
 
+function unitLinesOf(preamble: string): string[] {
+  return preamble.split('\n').filter((line) => /unit/i.test(line));
+}
+
+/** Negative values are decibels whatever the heading, in which V may mean vertical. */
+function linearUnitOf(preamble: string, { heading, values }: Column): LinearUnit | undefined {
+  if (levelUnitIn(heading) || values.some((value) => value < 0)) return undefined;
+  return [heading, ...unitLinesOf(preamble)].map(linearUnitIn).find(Boolean);
+}
+
 function levelUnitOf(format: string, preamble: string, level: Column): LevelUnit | undefined {
   if (format.startsWith('QSpectrum') || level.heading.includes('%')) return RELATIVE;
   const wsmUnit = /^RFUnit\s*([^\t\n]*)/im.exec(preamble)?.[1];
   if (wsmUnit !== undefined) return wsmUnit.trim().toLowerCase() === 'dbm' ? DBM : RELATIVE;
-  const unitLines = preamble.split('\n').filter((line) => /unit/i.test(line));
-  return [level.heading, level.cells[0], ...unitLines].map(levelUnitIn).find(Boolean);
+  return [level.heading, level.cells[0], ...unitLinesOf(preamble)].map(levelUnitIn).find(Boolean);
 }
 
 export function findTableLayout(sample: readonly string[][]): TableLayout {
@@ -133,9 +144,11 @@ export function findTableLayout(sample: readonly string[][]): TableLayout {
   const body = after.slice(0, end > 0 ? end : undefined).filter(isDataRow);
   const columns = numericColumns(body, headings);
   const frequencies = frequencyColumns(columns);
-  const levels = levelColumns(columns.filter((column) => !frequencies.includes(column)));
-  if (frequencies.length === 0 || levels.length === 0)
+  const candidates = levelColumns(columns.filter((column) => !frequencies.includes(column)));
+  if (frequencies.length === 0 || candidates.length === 0)
     throw notAScan('it has no columns of frequency and level');
+  const linear = linearUnitOf(preamble, candidates[0]);
+  const levels = candidates.filter((column) => linearUnitOf(preamble, column)?.offsetDb === linear?.offsetDb);
 
   const unlabelled =
     !FREQUENCY_HEADING.test(frequencies[0].heading) || !LEVEL_HEADING.test(levels[0].heading);
@@ -159,7 +172,8 @@ export function findTableLayout(sample: readonly string[][]): TableLayout {
     headings: levels.map(({ heading }) => heading.trim()),
     mark: decimalMarkOf(frequencies[0].cells, levels[0].cells),
     frequencyLabel: `${frequencies[0].heading} ${frequencies[0].cells[0]}`,
-    levelUnit: levelUnitOf(format, preamble, levels[0]),
+    levelUnit: linear ?? levelUnitOf(format, preamble, levels[0]),
+    dbPerDecade: linear?.dbPerDecade,
     unlabelled,
   };
 }
