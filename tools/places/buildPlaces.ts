@@ -1,5 +1,6 @@
 import { ABROAD, formatEntry, type Entry } from '@/core/places/entry';
 import { foldWords, keyOf } from '@/core/places/fold';
+import { SITE_WORDS } from '@/core/places/genericWords';
 import { REGION_BY_CODE } from '@/core/places/regions';
 import { nameShardOf, zipShardOf } from '@/core/places/shards';
 import type { DataFiles } from '../dataFiles';
@@ -13,12 +14,6 @@ const BEST_KNOWN_WEIGHT = 40_000;
 const MID_NAME_HANDICAP = 5;
 /** Ends a key made from the middle of a name, so that it never counts as a whole name. */
 const MID_NAME_MARK = '~';
-/** Too common to find a site by. */
-const GENERIC_WORDS = new Set(
-  `air airfield airport amphitheater and arena arts at auditorium base center city coliseum convention county
-  field for force hall international memorial municipal music national of park performing regional stadium
-  station studio studios the theater`.split(/\s+/),
-);
 
 function cityEntries({ name, region, lat, lon, population }: City): Entry[] {
   const ownName = region === ABROAD ? name.split(',')[0] : name;
@@ -56,7 +51,7 @@ function siteEntries({ kind, name, code, city, region, lat, lon, otherNames, wei
   const middles = words
     .map((_, index) => words.slice(index))
     .filter(
-      ([word], index) => isFoundByMiddle && index > 0 && word.length > 2 && !GENERIC_WORDS.has(keyOf([word])),
+      ([word], index) => isFoundByMiddle && index > 0 && word.length > 2 && !SITE_WORDS.has(keyOf([word])),
     );
   return [
     ...[...new Set([title, ...otherNames].map(nameKey))].map((key) => ({ ...entry, key, weight })),

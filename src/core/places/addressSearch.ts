@@ -2,6 +2,7 @@
 import { distanceKm } from '../geo';
 import { ABROAD, type Entry } from './entry';
 import { keyOf } from './fold';
+import { areGeneric } from './genericWords';
 import { matchKey, matchSlip, matchStart, ranked, type Match, type Search } from './nameSearch';
 import { dropLastWords, endingsOf, isZip, type Parts, type Reading } from './query';
 import { zipsStarting } from './shards';
@@ -59,7 +60,7 @@ async function openingPlaces(search: Search, lead: Parts, areas: Match[]): Promi
   const names = [lead.flat(), first, first.slice(0, Math.max(0, houseNumberAt))];
   for (const words of new Map(names.map((name) => [keyOf(name), name])).values()) {
     if (keyOf(words).length < MIN_VENUE_LETTERS || words.every(isNumber)) continue;
-    const started = await matchStart(search, words, undefined, MAX_VENUES_COMPARED);
+    const started = areGeneric(words) ? [] : await matchStart(search, words, undefined, MAX_VENUES_COMPARED);
     candidates.push(...(await matchKey(search, keyOf(words))));
     candidates.push(...started.filter(({ entry }) => entry.kind !== 'city'));
   }

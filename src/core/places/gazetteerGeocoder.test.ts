@@ -54,11 +54,14 @@ test.each(
       'Ryman',
       'the ryman nashville',
       'nashville ryman',
+      'Nashville Ryman, TN',
       RYMAN,
       'Ryman Auditorium 116 5th Ave N, Nashville, TN 37219',
       'Ryman Auditorium\nhttps://maps.app.goo.gl/abc123',
     ],
     'Madison Square Garden, New York, NY': ['msg', 'square garden', 'Madison Square Garden, New York'],
+    'Venice Beach, Los Angeles, CA': ['Venice Beach', 'Venice Beach, CA'],
+    'Waikiki Beach, Honolulu, HI': ['Waikīkī Beach'],
     'Fox Theatre, Detroit, MI': ['fox theater detroit', 'Fox Theatre, MI'],
     'Crypto.com Arena, Los Angeles, CA': ['staples center', 'crypto.com arena'],
     'Toronto, ON, Canada': [
@@ -93,6 +96,17 @@ test('a note says when the text was not taken as it stands', async () => {
   expect(await noteOf('12 High Street, Cambridge')).toMatch(/no state or country/);
   expect(await noteOf('new york')).toBeUndefined();
   expect(await noteOf('nashville')).toBeUndefined();
+});
+
+test.each([
+  ['Malibu Beach', 'Malibu, CA'],
+  ['Malibu Beach, CA', 'Malibu, CA'],
+  ['Malibu Pier', 'Malibu, CA'],
+  ['Burbank Ranch', 'Burbank, CA'],
+  ['Nashville Xqz Hall', 'Nashville, TN'],
+  ['Central Park Zoo', 'Central Park, New York, NY'],
+])('%j is not listed, so it offers %s with a note', async (text, label) => {
+  expect((await search(text))[0]).toMatchObject({ label, note: expect.stringContaining('isn’t listed') });
 });
 
 test.each([
@@ -149,6 +163,8 @@ test.each([
   '1 Infinite Loop',
   '100 Washington Ct',
   'Xqzville, Ontario',
+  'Hoover Dam',
+  'Madison Avenue',
   'constructor',
 ])('%j is not found', async (text) => {
   await expect(search(text)).rejects.toThrow(PLACE_NOT_FOUND);

@@ -1,5 +1,6 @@
 import { isNumber, matchAddress } from './addressSearch';
 import { keyOf } from './fold';
+import { areGeneric } from './genericWords';
 import {
   matchKey,
   matchSlip,
@@ -23,6 +24,7 @@ const REGION_NOTE = 'A state or a country is too big to rate — these are place
 /** Texas, Ontario and Scotland are also US towns, which an address that ends with them does not mean. */
 const MIN_NAMESAKE_POPULATION = 500_000;
 const MIN_STREET_CITY_POPULATION = 50_000;
+const TOWN_NOTE = 'That exact place isn’t listed, so this is the one that its name begins with';
 
 type Matcher = (search: Search, reading: Reading) => Promise<Match[]>;
 
@@ -80,15 +82,38 @@ function notedIfRegion(matches: Match[], [asTyped, next]: Reading[]): Match[] {
     : matches;
 }
 
-/** "Nashville Ryman". */
-async function matchCityThenVenue(search: Search, { parts }: Reading): Promise<Match[]> {
+/** Each way to split the words into a town and what follows it, the longest town first. */
+function leadingTowns({ parts }: Reading): { town: string[]; rest: string[] }[] {
   const words = parts.flat();
-  const turned = words
+  return words
     .slice(1, MAX_LEADING_CITY_WORDS + 1)
-    .map((_, index) => ({ parts: [words.slice(index + 1), words.slice(0, index + 1)] }));
-  return firstMatches(search, turned, async (_, reading) =>
-    (await matchAddress(search, reading)).filter(({ entry }) => entry.kind === 'venue'),
+    .map((_, index) => ({ town: words.slice(0, index + 1), rest: words.slice(index + 1) }))
+    .reverse();
+}
+
+/** "Nashville Ryman". */
+async function matchCityThenVenue(search: Search, reading: Reading): Promise<Match[]> {
+  const turned = leadingTowns(reading).map(({ town, rest }) => ({
+    parts: [rest, town],
+    regions: reading.regions,
+  }));
+  return firstMatches(search, turned, async (_, each) =>
+    (await matchAddress(search, each)).filter(({ entry }) => entry.kind === 'venue'),
   );
+}
+
+/** "Malibu Beach", "Central Park Zoo". Before less generic words, as in "Hoover Dam", only a big city will do. */
+async function matchLeadingTown(search: Search, reading: Reading): Promise<Match[]> {
+  const bigCity = reading.regions ? MIN_STREET_CITY_POPULATION : MIN_NAMESAKE_POPULATION;
+  for (const { town, rest } of leadingTowns(reading)) {
+    const minWeight = areGeneric(rest) ? 0 : bigCity;
+    const towns = (await matchKey(search, keyOf(town), reading.regions)).filter(
+      ({ entry }) => entry.kind !== 'airport' && entry.weight >= minWeight,
+    );
+    if (towns.length > 0 && !areGeneric(town))
+      return ranked(towns).map((match) => ({ ...match, note: TOWN_NOTE }));
+  }
+  return [];
 }
 
 /** Best first. Each way of reading the text is tried only when the surer ones found nothing. */
@@ -115,7 +140,10 @@ export async function matchText(search: Search, text: string): Promise<Match[]> 
   const addresses = qualified.length > 0 ? qualified : readings.slice(-1);
   const address = await firstMatches(search, addresses, matchAddress);
   if (address.length > 0) return address;
-  return qualified.length > 0 ? matchStateAsCity(search, readings) : matchCityThenVenue(search, asTyped);
+  const stateAsCity = qualified.length > 0 ? await matchStateAsCity(search, readings) : [];
+  if (stateAsCity.length > 0) return stateAsCity;
+  const venues = await firstMatches(search, addresses, matchCityThenVenue);
+  return venues.length > 0 ? venues : firstMatches(search, addresses, matchLeadingTown);
 }
 
 /** "350 5th Ave, New York" and "Kennedy Center, Washington" end with a city that is also a state. */

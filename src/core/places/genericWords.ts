@@ -1,0 +1,22 @@
+import { keyOf } from './fold';
+
+/** Too common in the names of venues and airports to find one by. */
+export const SITE_WORDS = new Set(
+  `air airfield airport amphitheater and arena arts at auditorium base center city coliseum convention county
+  field for force hall international memorial municipal music national of park performing regional stadium
+  station studio studios the theater`.split(/\s+/),
+);
+
+/** Things that any town may have. With other words they do name a venue, as in "Square Garden". */
+const FEATURE_WORDS = new Set(
+  `area ballroom bay beach boardwalk bowl bridge campus canyon casino cathedral church civic club
+  coast college complex country course creek district dome downtown expo fair fairgrounds falls farm festival
+  forest garden gardens golf grounds harbor heights high hill hills hotel house island lake library lot main mall
+  marina market motor mountain museum north south east west old opera pavilion pier plaza point port ranch resort
+  river school shore speedway sports square state strip town trail university valley village
+  waterfront zoo`.split(/\s+/),
+);
+
+export function areGeneric(words: readonly string[]): boolean {
+  return words.map((word) => keyOf([word])).every((key) => SITE_WORDS.has(key) || FEATURE_WORDS.has(key));
+}
