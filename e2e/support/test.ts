@@ -24,3 +24,8 @@ export async function expectAccessible(page: Page) {
     [],
   );
 }
+
+/** Leaves a picture among the test's results, for a person to look over. */
+export async function photograph(page: Page, name: string) {
+  await page.screenshot({ path: base.info().outputPath(`${name}.png`) });
+}

@@ -35,7 +35,7 @@ test('prints the advisory, rated by the chosen model, with the best channels', (
 
 test('speaks to people without --json, and takes coordinates south of the equator', () => {
   expect(micplan('scout', 'los', 'angeles').stdout).toMatch(
-    /^Los Angeles, CA[^]*Try 17 and 19[^]*\n35 +596–602 +Avoid .*KTLA/,
+    /^Los Angeles, CA[^]*Try channels 17 and 19[^]*\n35 +596–602 +Avoid .*KTLA/,
   );
   expect(scout('-14.28,-170.69').place).toMatchObject({ lat: -14.28, country: 'US' });
 });

@@ -59,7 +59,7 @@ test('the headline tells a full city from a full band', async () => {
       (await gearOf(spec)).map((item) => adviseOn(item, outlook)),
     ).title;
   };
-  expect(await headline(LOS_ANGELES, 'shure-ulx-d-g50')).toBe('Try 17 and 19');
+  expect(await headline(LOS_ANGELES, 'shure-ulx-d-g50')).toBe('Try channels 17 and 19');
   expect(await headline(LOS_ANGELES, 'shure-ulx-d-h50')).toBe('Your bands are full here');
   expect(await headline({ lat: 39.74, lon: -104.98 }, 'shure-ulx-d-g50')).toBe('UHF is full here');
 });

@@ -57,7 +57,7 @@ export function headlineOf(ranked: RankedChannel[]): Headline {
   }
   const usable = outside.slice(0, BEST_COUNT).filter(({ grade }) => grade === 'usable');
   if (usable.length === 0) return { title: 'Only noisy channels are open', detail, isFull: false };
-  const title = `Try ${listOf(usable.map(({ channel }) => channel))}`;
+  const title = `Try ${usable.length > 1 ? 'channels' : 'channel'} ${listOf(usable.map(({ channel }) => channel))}`;
   return { title, detail: `Nothing here is sure to be clear, so scan first. ${detail}`, isFull: false };
 }
 

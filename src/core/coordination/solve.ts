@@ -1,9 +1,10 @@
 import type { SpacingProfile } from '../gear/gearItem';
+import { finish } from '../steps';
 import { groupGrid, type GroupGrid } from './grid';
 import { createLayout, restore, type Placement, type Task } from './layout';
 import { checkCounts, checkWorkload } from './limits';
 import { isBelowBestTier, settle } from './moves';
-import type { Plan, Problem, Progress, ShortfallCause, Unit } from './problem';
+import type { Group, Plan, Problem, Progress, ShortfallCause, Unit } from './problem';
 import { seededRandom } from './random';
 import { firstPass, isComplete, searchOn, type Search } from './search';
 import { describeShortfall, findCauses } from './shortfall';
@@ -13,6 +14,8 @@ const WORK_PER_STEP = 50_000;
 /** Bounds each pass that runs outside the budget. Real kits need a small part of it. */
 const MAX_STEPS_PER_PASS = 4000;
 const MARGIN_SCALES = [2, 1.5, 1.25];
+
+const wantedBy = ({ count }: Group): number => (count === 'max' ? Infinity : count);
 
 /** Cuts a task into steps of equal work. */
 function* inSteps(task: Task<unknown>, { effort }: Search): Task {
@@ -25,7 +28,7 @@ function* inSteps(task: Task<unknown>, { effort }: Search): Task {
 }
 
 /** Puts the best plan on the gear's own grids, where the search's lattice may have hidden some room. */
-function* finish(search: Search): Task {
+function* refine(search: Search): Task {
   const layout = yield* createLayout(search.grids, search.fixed, search.effort);
   yield* restore(layout, search.best);
   const settling = settle(layout);
@@ -92,7 +95,7 @@ export function* solveInSteps(problem: Problem): Generator<Progress, Plan, void>
   const grids = groups.map(groupGrid);
   checkWorkload(grids, problem);
   const search: Search = { grids, fixed, effort: { work: 0 }, best: [] };
-  const asked = groups.reduce((sum, { count }) => sum + (count === 'max' ? Infinity : count), 0);
+  const asked = groups.reduce((sum, group) => sum + wantedBy(group), 0);
   let [steps, spentMs, fraction] = [0, 0, 0];
 
   /** Runs a task while `goesOn` allows, and says whether it ended by itself. */
@@ -122,7 +125,9 @@ export function* solveInSteps(problem: Problem): Generator<Progress, Plan, void>
   }
 
   let marginScale = 1;
-  if (problem.widen && search.best.length === asked) {
+  // A group with no spectrum at all takes no room from the others.
+  const placeable = grids.reduce((sum, { group, runs }) => sum + (runs.length > 0 ? wantedBy(group) : 0), 0);
+  if (problem.widen && search.best.length === placeable) {
     for (const scale of MARGIN_SCALES) {
       const wider: Search = { ...search, grids: widenedGrids(search, scale), best: [] };
       yield* run(firstPass(wider));
@@ -135,7 +140,7 @@ export function* solveInSteps(problem: Problem): Generator<Progress, Plan, void>
 
   const isSettled = isComplete(search) && !search.best.some((unit) => isBelowBestTier(grids, unit));
   let causes: ShortfallCause[] = groups.map(() => 'tooLarge');
-  if ((isSettled || (yield* run(finish(search)))) && search.best.length < asked) {
+  if ((isSettled || (yield* run(refine(search)))) && search.best.length < asked) {
     const explain = function* (): Task {
       causes = yield* findCauses(grids, [...fixed, ...search.best], search.effort);
     };
@@ -147,9 +152,5 @@ export function* solveInSteps(problem: Problem): Generator<Progress, Plan, void>
 
 /** Plans without pausing. */
 export function solve(problem: Problem): Plan {
-  const solving = solveInSteps(problem);
-  for (;;) {
-    const step = solving.next();
-    if (step.done) return step.value;
-  }
+  return finish(solveInSteps(problem));
 }

@@ -334,3 +334,8 @@ describe('hand-off', () => {
     expect(planRows(plan).filter(({ frequencyKhz }) => isExcluded(frequencyKhz))).toEqual([]);
   });
 });
+
+test('margins are widened although other gear has nowhere to go', () => {
+  const plan = planFor(at('Los Angeles'), kit(`${LAVS}:4,lectrosonics-single-block-block-21:2`));
+  expect([planLeftovers(plan).length, plan.marginScale]).toEqual([2, 2]);
+});

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { countRatings } from '@/core/advisory/outlook';
 import { cautionsOf, DISCLAIMER } from '@/core/advisory/wording';
 import { formatCoordinates, formatDate } from '@/core/format';
 import { Button } from '@/ui/Button';
@@ -12,6 +13,7 @@ import { Text } from '@/ui/Text';
 import { SPACE, useIsWide } from '@/ui/theme';
 import { Toggle } from '@/ui/Toggle';
 import { sendJob } from '../backup/useBackup';
+import { CountChips } from '../shared/CountChips';
 import { EstimateControl } from '../shared/EstimateControl';
 import { jobRoute, type JobProps } from '../shared/JobRoute';
 import { RenameDialog } from '../shared/RenameDialog';
@@ -45,10 +47,11 @@ function Advisory({ job }: JobProps): ReactElement {
   const cautions = cautionsOf(outlook, openedAt);
   const open = (screen: string): void => router.navigate(`/advisory/${id}/${screen}`);
 
+  const isListed = (channel: number): boolean =>
+    !myGearOnly || advice.some(({ rows }) => rows.some((row) => row.channel === channel));
+
   function goToChannel(channel: number): void {
-    if (myGearOnly && !advice.some(({ rows }) => rows.some((row) => row.channel === channel))) {
-      changeSettings({ myGearOnly: false });
-    }
+    if (!isListed(channel)) changeSettings({ myGearOnly: false });
     const scrollTo = (row: View): void => {
       if (content.current) row.measureLayout(content.current, (_, y) => scroller.current?.scrollTo({ y }));
     };
@@ -101,6 +104,7 @@ function Advisory({ job }: JobProps): ReactElement {
                   onChange={(value) => changeSettings({ myGearOnly: value })}
                 />
               </EstimateControl>
+              <CountChips counts={countRatings(outlook.rows.filter(({ channel }) => isListed(channel)))} />
               <SaveProblems job={job} />
               <SiteNotices outlook={outlook} />
               <Answer outlook={outlook} advice={advice} />

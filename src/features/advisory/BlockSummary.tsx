@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { bestFor, whyNoBest, type GearAdvice } from '@/core/advisory/gearAdvice';
 import { basisOf, type Outlook } from '@/core/advisory/outlook';
-import { listOf } from '@/core/format';
 import { blockLabel, coverage } from '@/core/gear/coverage';
 import { TV_CHANNELS } from '@/core/spectrum/channels';
 import { RatingShape } from '@/ui/Chip';
@@ -10,16 +9,17 @@ import { Row, Section } from '@/ui/Layout';
 import { ListItem } from '@/ui/ListItem';
 import { Text } from '@/ui/Text';
 import { SPACE, useColors } from '@/ui/theme';
+import { BestChips } from '../shared/BestChannel';
 import { NoGear } from '../shared/NoGear';
 
 function BlockLine({ advice }: { advice: GearAdvice }): ReactElement {
   const colors = useColors();
   const { item, rows, legalStatus } = advice;
-  const best = bestFor(advice).map(({ channel }) => channel);
+  const best = bestFor(advice);
   const cells = TV_CHANNELS.map((channel) => {
     const row = rows.find((each) => each.channel === channel);
     if (!row) return <View key={channel} style={[styles.cell, { backgroundColor: colors.panel }]} />;
-    const borderColor = best.includes(channel) ? colors.text : undefined;
+    const borderColor = best.some((each) => each.channel === channel) ? colors.text : undefined;
     return (
       <View
         key={channel}
@@ -39,13 +39,14 @@ function BlockLine({ advice }: { advice: GearAdvice }): ReactElement {
   return (
     <ListItem
       title={`${item.nickname} × ${item.quantity}`}
-      detail={`${blockLabel(item.block)} · ${best.length > 0 ? `Best: ${listOf(best)}` : whyNoBest(advice)}`}
+      detail={[blockLabel(item.block), ...(best.length > 0 ? [] : [whyNoBest(advice)])].join(' · ')}
     >
       {!legalStatus && (
         <Row gap="none" align="stretch">
           {cells}
         </Row>
       )}
+      {best.length > 0 && <BestChips ranked={best} />}
     </ListItem>
   );
 }
@@ -57,7 +58,8 @@ export function BlockSummary({ outlook, advice }: { outlook: Outlook; advice: Ge
     <ScrollView tabIndex={0} contentContainerStyle={{ padding: SPACE.lg }} testID="block-summary">
       <Section title={`Channels 14–36 by block · ${basisOf(outlook)}`}>
         <Text variant="small" color="muted">
-          Each item’s best channels are outlined. ½ marks a channel that it tunes only in part.
+          Each item’s best channels are outlined, and listed under it with their Terrain rating. ½ marks a
+          channel that it tunes only in part.
         </Text>
         <View>
           {advice.map((each) => (

@@ -38,7 +38,7 @@ export function BestChips({ ranked }: { ranked: RankedChannel[] }): ReactElement
     <Column gap="xs">
       <Row wrap gap="xs">
         {ranked.map(({ channel, rating }) => (
-          <RatingChip key={channel} rating={rating} label={`${channel} ${rating}`} />
+          <RatingChip key={channel} rating={rating} label={`TV ${channel} ${rating}`} />
         ))}
       </Row>
       {inside.length > 0 && (

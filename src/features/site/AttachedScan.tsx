@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import type { Advisory } from '@/core/advisory/advisory';
+import type { Outlook } from '@/core/advisory/outlook';
 import { formatDate, formatFrequency, formatLevel, listOf } from '@/core/format';
-import { TV_CHANNELS } from '@/core/spectrum/channels';
+import { LAST_TV_CHANNEL, TV_CHANNELS } from '@/core/spectrum/channels';
 import type { Survey } from '@/core/survey/survey';
 import { Button } from '@/ui/Button';
 import { Column, Panel, Row } from '@/ui/Layout';
@@ -14,11 +14,18 @@ const MAX_LISTED_CARRIERS = 12;
 
 type Scan = NonNullable<Survey['scan']>;
 
-function findingsOf({ reading: { channels, carriers, calibrated, floorDbm } }: Scan): [string, string][] {
+function findingsOf(
+  { reading: { channels, carriers, calibrated, floorDbm } }: Scan,
+  { rows }: Outlook,
+): [string, string][] {
+  const open = rows.filter(({ channel, offLimits }) => channel <= LAST_TV_CHANNEL && !offLimits);
   const inState = (state: string): string => {
-    const matching = channels.filter((each) => each.state === state && TV_CHANNELS.includes(each.channel));
+    const matching = channels.filter(
+      (each) => each.state === state && open.some(({ channel }) => channel === each.channel),
+    );
     return listOf(matching.map(({ channel }) => channel)) || 'None';
   };
+  const closed = TV_CHANNELS.filter((channel) => open.every((row) => row.channel !== channel));
   const listed = carriers
     .slice(0, MAX_LISTED_CARRIERS)
     .map(({ frequencyKhz }) => formatFrequency(frequencyKhz));
@@ -27,6 +34,7 @@ function findingsOf({ reading: { channels, carriers, calibrated, floorDbm } }: S
     ['Occupied', inState('occupied')],
     ['Clear', inState('clear')],
     ['Not measured', inState('unmeasured')],
+    ['Kept for other users, whatever the scan shows', listOf(closed) || 'None'],
     ['Narrow carriers, which plans avoid', listed.length > 0 ? `${listed.join(', ')} MHz${more}` : 'None'],
     [
       'Noise floor',
@@ -35,7 +43,8 @@ function findingsOf({ reading: { channels, carriers, calibrated, floorDbm } }: S
   ];
 }
 
-export function AttachedScan({ advisory, scan }: { advisory: Advisory; scan: Scan }): ReactElement {
+export function AttachedScan({ outlook, scan }: { outlook: Outlook; scan: Scan }): ReactElement {
+  const { advisory } = outlook;
   const changeJob = useChangeJob(advisory.id);
   const setScan = (next: Scan | null): Promise<void> =>
     changeJob(({ survey }) => ({ survey: { ...survey, scan: next } }));
@@ -55,7 +64,7 @@ export function AttachedScan({ advisory, scan }: { advisory: Advisory; scan: Sca
     <Panel gap="md">
       <Text variant="heading">{`Imported ${formatDate(scan.importedAt)}`}</Text>
       {[
-        ...findingsOf(scan),
+        ...findingsOf(scan, outlook),
         ...scan.sources.map(({ name, format, note }) => [name, [format, note].filter(Boolean).join('. ')]),
       ].map(([label, value], index) => (
         <Column key={index} gap="none">

@@ -29,7 +29,7 @@ function Site({ job }: JobProps): ReactElement {
           {!survey.scan && <NoteLink note="scanning" label="How to scan on site" />}
         </Section>
         {survey.scan && <SpectrumStrip outlook={outlook} blocks={[]} onPick={setMarking} />}
-        {survey.scan && <AttachedScan advisory={advisory} scan={survey.scan} />}
+        {survey.scan && <AttachedScan outlook={outlook} scan={survey.scan} />}
       </Column>
       <Section title="Channel marks">
         <Text variant="small" color="muted">
