@@ -4,11 +4,10 @@ import { stationsOf } from '@/core/advisory/advisory';
 import { stationFigures, stationTitle } from '@/core/advisory/stationText';
 import * as labels from '@/core/map/labels';
 import { bundledFiles } from '@generated/bundledFiles';
-import { openApp, seedJob, seedSettings, tap } from './support/app';
+import { openApp, seedJob, seedSettings, tap, wait } from './support/app';
 import { device } from './support/device';
 
 const HIDDEN = { includeHiddenElements: true };
-const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 const settle = () => wait(600);
 const inside = async (testID) => within(await screen.findByTestId(testID));
 const named = (advisory, callsign) => stationsOf(advisory).find((each) => each.callsign === callsign);

@@ -4,7 +4,7 @@ import { outlookOf } from '@/core/advisory/outlook';
 import { makePlan } from '@/core/plan/makePlan';
 import { finish } from '@/core/steps';
 import { EMPTY_SURVEY } from '@/core/survey/survey';
-import { openApp, seedGear, seedJob, seedSettings, tap } from './support/app';
+import { openApp, seedGear, seedJob, seedSettings, tap, wait } from './support/app';
 import { device } from './support/device';
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
@@ -45,6 +45,7 @@ test('offline, Share/Save makes one Letter page and shares it under the place’
 test('Print sends the PDF, on the chosen paper', async () => {
   await openSheet();
   await tap('A4', 'radio');
+  await wait();
   await tap('Print');
   await waitFor(() => expect(printAsync).toHaveBeenCalledWith({ uri: PDF_URI }));
   expect(printed()).toMatchObject({ width: 595, height: 842 });

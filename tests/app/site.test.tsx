@@ -107,5 +107,7 @@ test('an accepted earlier note is not wiped by a box that the user had emptied',
   await screen.findByDisplayValue('Ask for Sam');
   await tap('Back');
   await wait(1000);
-  expect(disk.rows(`SELECT DISTINCT survey ->> '$.note.text' AS text FROM advisories`)).toEqual([{ text: note.text }]);
+  expect(disk.rows(`SELECT DISTINCT survey ->> '$.note.text' AS text FROM advisories`)).toEqual([
+    { text: note.text },
+  ]);
 });

@@ -44,7 +44,8 @@ function faultsOf({ frequencyKhz: khz, grade }, { block }, plan, outlook) {
     channel < 14 && outlook.rankedVhf.find((each) => each.channel === channel)?.rating === 'Avoid';
   const isInside = channel <= 36 && (Boolean(row.insideContourOf) || vhfAvoid);
   const checks = {
-    'not tunable': !range || (khz - range[0]) % block.stepKhz !== 0 || block.extent !== 'tuning',
+    'not tunable': !range || (khz - range[0]) % block.stepKhz !== 0,
+    'an envelope outside the UHF TV band': block.extent === 'envelope' && !within([470_000, 608_000]),
     'off the 25 kHz grid': khz % 25 !== 0,
     'outside the open bands': !openKhz(outlook.viewpoint.licensed).some(within),
     'near a channel edge': fromEdgeKhz < 250 || fromEdgeKhz > 5750,
