@@ -20,6 +20,7 @@ const mhz = (khz) => (khz / 1000).toFixed(3);
 const comma = (value) => String(value).replace('.', ',');
 const group = (value, mark) => String(value).replace(/\B(?=(\d{3})+$)/g, mark);
 const PLAIN = lines((khz, level) => `${mhz(khz)},${level}`);
+const UNSIGNED = PLAIN.replace(/-/g, '');
 
 const WSM_RELATIVE =
   'Receiver;EM 500\nRFUnit;dB;MinimumRFValue;0\n\nFrequency Range [kHz];470000;470050;25\n' +
@@ -31,6 +32,8 @@ const RTL_POWER =
   '2026-01-01, 10:00:00, 470000000, 470200000, 100000.00, 8, -inf, -1.#J, -25\n' +
   '2026-01-01, 10:00:10, 470200000, 470400000, 100000.00, 8, -21, -nan(ind), -19\n' +
   '2026-01-01, 10:00:10, 470000000, 4702';
+const SOAPY_HOP = '# Started: 2026-01-01 10:00:00\n#\n# frequency [Hz] power spectral density [dB/Hz]\n';
+const SOAPY_POWER = `${SOAPY_HOP}470e6 -99\n470.1e6 -98\n470.2e6 -97\n\n${SOAPY_HOP}470.3e6 -80\n`;
 const RF_EXPLORER = 'RF Explorer CSV data file: v005\nStart Frequency: 470MHZ\nStep Frequency: 500KHZ\n';
 const CUMULATIVE =
   `${RF_EXPLORER}Sweep\tDate\tTime\tMilliseconds\t470.000\t470.500\n` +
@@ -69,6 +72,31 @@ test.each([
   ['spaces', lines((khz, level) => `  ${mhz(khz)}   ${level}`)],
   ['semicolons and decimal commas', lines((khz, level) => `${comma(khz / 1000)};${comma(level)}`)],
   ['commas for both', lines((khz, level) => `${comma(mhz(khz))},${comma(level.toFixed(1))}`)],
+  ['commas for both, with no zero fractions', lines((khz, level) => `${comma(khz / 1000)},${comma(level)}`)],
+  ['commas for both, in Hz', `Hz,dBm\n${lines((khz, level) => `${khz * 1000},${comma(level)}`)}`],
+  [
+    'an RF Explorer sweep with commas for both',
+    `${RF_EXPLORER}Sweep,Date,Time,Milliseconds,${POINTS.map(([khz]) => comma(`0${mhz(khz)}`))}\n` +
+      `0,2016-05-28,10:00:00,.282,${POINTS.map(([, level]) => comma(level))}\n`,
+  ],
+  ['units in their own columns', lines((khz, level) => `${khz * 1000},Hz,${level},dBm`)],
+  ['dBuV in its own column', lines((khz, level) => `${khz * 1000},Hz,${level + 107},dBuV`)],
+  [
+    'dBuV named in a preamble',
+    `x-Unit;Hz;\ny-Unit;dBuV;\nValues;481;\n${lines((khz, level) => `${khz * 1000};${level + 107};`)}`,
+  ],
+  ...[
+    ['seconds since 1970', (i) => 1_700_000_000 + i],
+    ['milliseconds since 1970', (i) => 1_700_000_000_000 + i * 500],
+    ['one time for the sweep', () => 1_700_000_000],
+    ['elapsed milliseconds', (i) => i * 13],
+    ['a date in words', () => 'Jan 6 2026 10:00:00'],
+  ].map(([clock, timeAt]: [string, (row: number) => unknown]) => [
+    `a first column of ${clock}`,
+    lines((khz, level, i) => `${timeAt(i)},${mhz(khz)},${level}`),
+  ]),
+  ['tinySA traces parted by spaces', lines((khz, level) => `${khz * 1000}, ${level - 9} ${level} 0.00`)],
+  ['a column for each of 100 sweeps', lines((khz, level) => `${khz},${Array(99).fill(level - 9)},${level}`)],
   ['quotes and grouped Hz', lines((khz, level) => `"${group(khz * 1000, ',')}","${level}"`)],
   ['Hz grouped by points', lines((khz, level) => `${group(khz * 1000, '.')};${comma(level)}`)],
   ['kHz grouped by spaces', lines((khz, level) => `${group(khz, '\u202f')};${comma(level)}`)],
@@ -120,10 +148,44 @@ test.each([
 
 test.each([
   ['Sennheiser WSM CSV', WSM_RELATIVE, false, 'One trace', [470000, 0, 470025, 20, 470050, 1]],
+  [
+    'Sennheiser WSM CSV',
+    WSM_RELATIVE.replace('dB', 'dBm'),
+    false,
+    'One trace',
+    [470000, 0, 470025, 20, 470050, 1],
+  ],
+  [
+    'Frequency and level CSV',
+    SOAPY_POWER,
+    false,
+    'One trace',
+    [470000, -99, 470100, -98, 470200, -97, 470300, -80],
+  ],
+  [
+    'Frequency and level CSV',
+    '470,-99,-90,nan\n471,-80,-98,nan\n',
+    true,
+    '2 traces',
+    [470000, -90, 471000, -80],
+  ],
+  [
+    'Workbench .sdb3',
+    Buffer.from(
+      sdb3([-995, -1400, -800])
+        .toString('latin1')
+        .replace('@Swp', '\xff'.repeat(4))
+        .replace('-1400', '-9999'),
+      'latin1',
+    ),
+    true,
+    'One sweep',
+    [470000, -99.5, 470050, -80],
+  ],
   ['rtl_power', RTL_POWER, false, '2 sweeps', [470200, -20, 470400, -19]],
   [
     'hackrf_sweep',
-    '"Jun 17, 2026", 3:55 PM, 470000000, 472000000, 1000000.00, 20, -70, -60\n',
+    '"Jun 17, 2026", 3:55 PM, 470000000, 472000000, 1000000.00, 20, -70, -60\nDone: 1 sweep in 0.1 s\n',
     false,
     'One sweep',
     [470500, -70, 471500, -60],
@@ -164,6 +226,16 @@ test('says how many rows inside the table had no frequency', () => {
   expect(read(`${PLAIN}\nFrequency,Level\n${PLAIN}Peak,-60\n`).note).toBe('One trace');
 });
 
+test('tells row numbers from whole megahertz when every level is whole', () => {
+  const whole = POINTS.map(([khz, level]): [number, number] => [khz, Math.round(level)]);
+  expect(pairs(read(lines((khz, level, i) => `${i + 1},${khz},${level}`, whole)))).toEqual(whole);
+  expect(pairs(read(lines((khz, level) => `${comma(mhz(khz))},${level}`, whole)))).toEqual(whole);
+});
+
+test('reads high positive levels once their heading says dB', () => {
+  expect(pairs(read(`MHz,dB\n${UNSIGNED}`))).toEqual(POINTS.map(([khz, level]) => [khz, -level]));
+});
+
 test('takes unlabelled levels that cannot be dBm as relative', () => {
   expect(read(scanCsv({ floorDbm: 5, highKhz: 480_000 })).calibrated).toBe(false);
 });
@@ -178,6 +250,10 @@ test.each([
   [sdb2([-99, -80]), '2 levels for 3 frequencies'],
   [sdb3([1, 2, 3]).toString(), 'pick it instead of pasting it'],
   [sdb3([1, 2, 3, 4]), 'damaged'],
+  [UNSIGNED, 'no minus signs'],
+  [`Freq,RSSI\n${UNSIGNED}`, 'no minus signs'],
+  [`MHz,dBm\n${UNSIGNED}`, 'no minus signs'],
+  [`# Hz S RI R 50\n${lines((khz) => `${khz * 1000} 0.5 -0.25`)}`, 'S-parameters'],
   ['', 'it is empty'],
   ['Dear all,\nthe call is at 6.', 'not a scan'],
   ['476.350\n477.125\n501.900\n', 'not a scan'],

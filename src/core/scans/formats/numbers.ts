@@ -2,7 +2,7 @@
 import { badValue } from './problems';
 
 /** Shure's "no data". Other tools use values far below any real level. */
-const NO_DATA_LEVEL = -140;
+export const NO_DATA_LEVEL = -140;
 const LOWEST_LEVEL = -200;
 const HIGHEST_LEVEL = 150;
 

@@ -6,8 +6,13 @@ import { textPieces } from './textPieces';
 
 const MAX_LINE_LENGTH = 1_000_000;
 const SAMPLE_LENGTH = 6000;
-/** `470,025,-98,5`: RF Explorer, where the comma is both the delimiter and the decimal mark. */
-const COMMAS_FOR_BOTH = /^\d{2,4},\d{3,}, ?-\d+,\d+\s*$/gm;
+/** Where the comma is both the delimiter and the decimal mark: `470,025,-98,5`, less any zero fraction. */
+const POINT_WITH_COMMAS = /^(\d{1,4},\d+, ?-\d+(,\d+)?|\d+, ?-\d+,\d+) *$/gm;
+const SWEEP_WITH_COMMAS = /Milliseconds,\d{4},\d{3},\d{4},|^\d+(,-\d+(,\d)?){20}/m;
+/** `1,470000,-98` has the same shape, but its rows count up. */
+const NUMBERED_ROWS = /^1,\d+, ?-\d+ *\n2,\d+, ?-\d+ *\n3,/m;
+/** A tinySA puts a comma after the frequency, but only spaces between its traces. */
+const COMMA_THEN_SPACES = /^([\d.]+),(?= +[-+.\de]+ +[-\d])/gm;
 /** What is left of a level such as −104 or −98 when the file ends inside it. */
 const CUT_LEVEL = /^\s*-(\d|1[0-4])?$/;
 
@@ -18,9 +23,20 @@ interface Dialect {
 
 const DIALECTS: Dialect[] = [
   ...['\t', ';', '|', ','].map((delimiter) => ({ delimiter })),
-  { delimiter: '\t', rewrite: (text) => text.replace(/[ \t]+(?![ \t]|[([]|[kMG]?Hz|dB)/g, '\t') },
+  {
+    delimiter: '\t',
+    rewrite: (text) =>
+      text.replace(COMMA_THEN_SPACES, '$1').replace(/[ \t]+(?![ \t]|[([]|[kMG]?Hz|dB)/g, '\t'),
+  },
 ];
-const SPLIT_AT_MINUS: Dialect = { delimiter: ';', rewrite: (text) => text.replace(/, ?-/g, ';-') };
+const COMMAS_FOR_BOTH: Dialect = {
+  delimiter: ',',
+  rewrite: (text) =>
+    text
+      .replace(/^(\d{1,4}),(\d+)(?=,)/gm, '$1.$2')
+      .replace(/(,\d{4}),(\d{3})(?=,|$)/gm, '$1.$2')
+      .replace(/(, ?-\d+),(\d+)(?=,| *$)/gm, '$1.$2'),
+};
 
 export interface RowBatch {
   rows: string[][];
@@ -37,10 +53,16 @@ function parseLines(lines: string, { delimiter, rewrite }: Dialect): string[][] 
   return rows.length === each.length ? rows : each.map((line) => parse(line)[0] ?? ['']);
 }
 
+function usesCommasForBoth(sample: string): boolean {
+  if (SWEEP_WITH_COMMAS.test(sample)) return true;
+  const points = sample.match(POINT_WITH_COMMAS)?.length ?? 0;
+  return points > sample.split('\n').length / 2 && !NUMBERED_ROWS.test(sample);
+}
+
 /** The dialect that yields most numbers. Papa's own guess is misled by preambles and decimal commas. */
 function* findDialect(text: string): Generator<void, Dialect> {
   const sample = text.slice(0, SAMPLE_LENGTH);
-  if ((sample.match(COMMAS_FOR_BOTH)?.length ?? 0) > sample.split('\n').length / 2) return SPLIT_AT_MINUS;
+  if (usesCommasForBoth(sample)) return COMMAS_FOR_BOTH;
   let best = { dialect: DIALECTS[0], score: 0 };
   for (const dialect of DIALECTS) {
     if (!dialect.rewrite && !sample.includes(dialect.delimiter)) continue;

@@ -1,6 +1,7 @@
 // Wireless Workbench 7: a JSON header, `@Binary:`, then sweeps laid out as the header's schema says.
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import * as z from 'zod';
+import { NO_DATA_LEVEL } from './numbers';
 import { PointList } from './pointList';
 import { notAScan } from './problems';
 import { highestOf, type RawScan } from './rawScan';
@@ -8,7 +9,8 @@ import { DBM, levelUnitIn } from './units';
 
 export const SDB3_SIGNATURE = '//@ShureScan';
 const BINARY_MARK = '@Binary:';
-const SWEEP_MARK = '@Swp';
+/** Workbench's own, and the one that some tinySA tools write. */
+const SWEEP_MARKS = ['@Swp', '\xff\xff\xff\xff'];
 const MAX_HEADER_BYTES = 100_000;
 const VALUES_PER_STEP = 40_000;
 const NO_LEVEL = -32768;
@@ -80,10 +82,11 @@ export function* readSdb3(bytes: Uint8Array): Generator<number, RawScan> {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
   const held = segments.map(({ count }) => new Int16Array(count).fill(NO_LEVEL));
   const noData = header.NoDataValue;
+  const startsSweep = (offset: number): boolean => SWEEP_MARKS.some((mark) => hasMark(bytes, offset, mark));
   let work = 0;
   let sweeps = 0;
   let at = firstSweep;
-  for (; at + sweepBytes <= bytes.length && hasMark(bytes, at, SWEEP_MARK); at += sweepBytes, sweeps++) {
+  for (; at + sweepBytes <= bytes.length && startsSweep(at); at += sweepBytes, sweeps++) {
     for (let segment = 0; segment < segments.length; segment++) {
       const { offset, count } = segments[segment];
       const highest = held[segment];
@@ -102,7 +105,8 @@ export function* readSdb3(bytes: Uint8Array): Generator<number, RawScan> {
   for (const [segment, { count, start, step }] of segments.entries()) {
     for (let index = 0; index < count; index++) {
       const value = held[segment][index];
-      if (value !== NO_LEVEL) points.add(start + index * step, value / header['Scale Factor']);
+      const level = value / header['Scale Factor'];
+      if (value !== NO_LEVEL && level !== NO_DATA_LEVEL) points.add(start + index * step, level);
       if (++work % VALUES_PER_STEP === 0) yield 1;
     }
   }

@@ -10,6 +10,7 @@ export function tableReader(sample: readonly string[][]): RowReader {
   const { firstLine, endsAtText, traces, headings, mark, dbPerDecade, ...labels } = findTableLayout(sample);
   const points = new PointList();
   const highest = { frequency: 0, line: 0, cell: '' };
+  const hasLevels = traces.map(() => false);
   let ended = false;
   // Rows with no frequency count as skipped only once the table goes on after them.
   let unread = 0;
@@ -42,6 +43,7 @@ export function tableReader(sample: readonly string[][]): RowReader {
             ? dbPerDecade * parseDecades(levelCell, mark, line)
             : parseLevel(levelCell, line);
           read = true;
+          if (!Number.isNaN(level)) hasLevels[trace] = true;
           points.add(frequency, level);
           if (frequency > highest.frequency && !Number.isNaN(level)) {
             highest.frequency = frequency;
@@ -56,9 +58,10 @@ export function tableReader(sample: readonly string[][]): RowReader {
       } else if (!ended && holdsLevel(cells)) unread++;
     },
     finish() {
-      const names = traces.length > 1 && headings.every(Boolean) ? ` (${listOf(headings)})` : '';
+      const used = headings.filter((_, trace) => hasLevels[trace]);
+      const names = used.length > 1 && used.every(Boolean) ? ` (${listOf(used)})` : '';
       const skips = skipped > 0 ? `. Skipped ${countOf(skipped, 'row')} with no frequency` : '';
-      return { ...labels, note: highestOf(traces.length, 'trace') + names + skips, points, highest };
+      return { ...labels, note: highestOf(used.length, 'trace') + names + skips, points, highest };
     },
   };
 }

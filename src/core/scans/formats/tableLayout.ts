@@ -1,11 +1,26 @@
 // Finds the table in a file with a row for each frequency: where it starts, and what its columns hold.
 import { decimalMarkOf, kindOf, parseNumber, parseSmallNumber, type DecimalMark } from './numbers';
 import { notAScan } from './problems';
-import { DBM, levelUnitIn, linearUnitIn, RELATIVE, type LevelUnit, type LinearUnit } from './units';
+import {
+  DBM,
+  hzPerUnit,
+  levelUnitIn,
+  linearUnitIn,
+  RELATIVE,
+  type LevelUnit,
+  type LinearUnit,
+} from './units';
 
 const PLAIN_FORMAT = 'Frequency and level CSV';
 const ROWS_TO_CONFIRM = 3;
-const MAX_COLUMNS = 64;
+/** QtTinySA saves a column for each sweep that it remembers. */
+const MAX_COLUMNS = 1024;
+/** Seconds since 1970 look like hertz, but take far smaller steps than any sweep. Milliseconds are too large. */
+const MIN_STEP_HZ = 100;
+const MAX_FREQUENCY = 1e11;
+const UNIT_ONLY = /^\W*([kmg]?hz|db.{0,3})\W*$/i;
+/** The option line of an `.s1p` or `.s2p` file. */
+const S_PARAMETERS = /^#\s*[kmg]?hz\s+S\s+(RI|MA|DB)\b/im;
 const FREQUENCY_HEADING = /fr[eé]q|frecuencia|(^|[^a-z/])[kmg]?hz|^\s*x\d+\s*$/i;
 const LEVEL_HEADING = /db|level|ampl|power|rssi|trace|pegel|niveau|^\s*y\d+\s*$/i;
 const OTHER_HEADING = /%|memory|squelch|threshold|limit|phase|time|date|index|rbw|^\s*l(at|on)/i;
@@ -68,7 +83,9 @@ function numericColumns(rows: readonly string[][], headings: readonly string[]):
     const cells = rows.map((row) => row[index] ?? '').filter((cell) => /number|missing/.test(kindOf(cell)));
     const mark = decimalMarkOf(cells, []);
     const values = cells.map((cell) => parseNumber(cell, mark)).filter((value) => !Number.isNaN(value));
-    return { index, heading: headings[index] ?? '', cells, values };
+    const next = rows[0][index + 1] ?? '';
+    const heading = (headings[index] ?? '') + (UNIT_ONLY.test(next) ? ` ${next}` : '');
+    return { index, heading, cells, values };
   }).filter(({ cells }) => cells.length > 0 && cells.length >= rows.length / 4);
 }
 
@@ -76,9 +93,18 @@ function isRowNumber({ values }: Column): boolean {
   return values[0] <= 1 && values.every((value, row) => value === values[0] + row);
 }
 
+/** Unlike a clock, a counter from zero or a level. */
+function sweepsFrequencies({ values }: Column): boolean {
+  const hertz = hzPerUnit('', values[0]);
+  const rises = values.filter((value, row) => (value - values[row - 1]) * hertz >= MIN_STEP_HZ);
+  return values[0] > 1 && values[0] < MAX_FREQUENCY && rises.length > values.length * 0.75;
+}
+
 function frequencyColumns(columns: readonly Column[]): Column[] {
   const headed = columns.filter(({ heading }) => FREQUENCY_HEADING.test(heading) && !/rbw|db/i.test(heading));
   if (headed.length > 0) return headed;
+  const swept = columns.slice(0, -1).find(sweepsFrequencies);
+  if (swept) return [swept];
   const positive = columns.filter(
     ({ values }) => values.filter((value) => value < 0).length <= values.length / 2,
   );
@@ -118,25 +144,38 @@ function linearUnitOf(preamble: string, { heading, values }: Column): LinearUnit
 function levelUnitOf(format: string, preamble: string, level: Column): LevelUnit | undefined {
   if (format.startsWith('QSpectrum') || level.heading.includes('%')) return RELATIVE;
   const wsmUnit = /^RFUnit\s*([^\t\n]*)/im.exec(preamble)?.[1];
-  if (wsmUnit !== undefined) return wsmUnit.trim().toLowerCase() === 'dbm' ? DBM : RELATIVE;
+  if (wsmUnit !== undefined)
+    return wsmUnit.trim().toLowerCase() === 'dbm' && !(level.values[0] >= 0) ? DBM : RELATIVE;
   return [level.heading, level.cells[0], ...unitLinesOf(preamble)].map(levelUnitIn).find(Boolean);
+}
+
+function findHeadings(before: readonly string[][], width: number): string[] {
+  // Under a row of names there may be a row of units.
+  const nearest = before
+    .slice(-2)
+    .filter((cells) => cells.filter((cell) => kindOf(cell) !== 'number' && cell.trim()).length > 1);
+  const onlyUnits =
+    nearest.length === 2 && nearest[1].every((cell) => UNIT_ONLY.test(cell) || !/\w/.test(cell));
+  const above = nearest[nearest.length - 1] ?? [];
+  const joined = onlyUnits ? above.map((unit, index) => `${nearest[0][index] ?? ''} ${unit}`) : above;
+  if (joined.some((cell) => /:\s*\S/.test(cell) && /\d/.test(cell))) return [];
+  // In a comment split at its spaces, the mark heads no column and the last name may be several words.
+  const isComment = joined[0] === '#' && joined.length > width;
+  return isComment ? [...joined.slice(1, width), joined.slice(width).join(' ')] : joined;
+}
+
+/** A word, and not a date and time. */
+function isName(cell: string): boolean {
+  return kindOf(cell) === 'text' && /[a-z]{3}/i.test(cell) && !/\d:\d\d:\d\d/.test(cell);
 }
 
 export function findTableLayout(sample: readonly string[][]): TableLayout {
   const rows = sample.filter((cells) => !isBlank(cells));
   const start = findStart(rows);
   const before = rows.slice(0, start);
-  // Under a row of names there may be a row of units.
-  const nearest = before
-    .slice(-2)
-    .filter((cells) => cells.filter((cell) => kindOf(cell) !== 'number' && cell.trim()).length > 1);
-  const onlyUnits =
-    nearest.length === 2 && nearest[1].every((cell) => /^\W*([kmg]?hz|db.{0,3})?\W*$/i.test(cell));
-  const above = nearest[nearest.length - 1] ?? [];
-  const joined = onlyUnits ? above.map((unit, index) => `${nearest[0][index] ?? ''} ${unit}`) : above;
-  const headings = joined.some((cell) => /:\s*\S/.test(cell) && /\d/.test(cell)) ? [] : joined;
-
+  const headings = findHeadings(before, rows[start].length);
   const preamble = before.map((cells) => cells.join('\t')).join('\n');
+  if (S_PARAMETERS.test(preamble)) throw notAScan("it holds a network analyser's S-parameters");
   const format = formatOf(preamble, headings);
   const endsAtText = format.startsWith('Sennheiser');
   const after = rows.slice(start);
@@ -152,10 +191,10 @@ export function findTableLayout(sample: readonly string[][]): TableLayout {
 
   const unlabelled =
     !FREQUENCY_HEADING.test(frequencies[0].heading) || !LEVEL_HEADING.test(levels[0].heading);
-  const namesThings = body.every((cells) =>
-    cells.some((cell) => kindOf(cell) === 'text' && /[a-z]{3}/i.test(cell)),
-  );
+  const namedUnit = levelUnitOf(format, preamble, levels[0]);
+  const namesThings = body.every((cells) => cells.some(isName));
   const headedOtherwise =
+    !namedUnit?.calibrated &&
     [frequencies[0], levels[0]].every(({ heading }) => heading.trim() !== '') &&
     !FREQUENCY_HEADING.test(frequencies[0].heading) &&
     levels[0].values.some((value) => value > 0);
@@ -172,7 +211,7 @@ export function findTableLayout(sample: readonly string[][]): TableLayout {
     headings: levels.map(({ heading }) => heading.trim()),
     mark: decimalMarkOf(frequencies[0].cells, levels[0].cells),
     frequencyLabel: `${frequencies[0].heading} ${frequencies[0].cells[0]}`,
-    levelUnit: linear ?? levelUnitOf(format, preamble, levels[0]),
+    levelUnit: linear ?? namedUnit,
     dbPerDecade: linear?.dbPerDecade,
     unlabelled,
   };

@@ -1,5 +1,5 @@
 import { emptyBins, holdInBin } from '../bins';
-import { median } from '../statistics';
+import { median, quantile } from '../statistics';
 import type { Trace } from '../trace';
 import { badValue, notAScan } from './problems';
 import type { RawScan } from './rawScan';
@@ -9,6 +9,8 @@ const POINTS_PER_STEP = 20_000;
 const SAMPLE_POINTS = 500;
 /** Unlabelled levels are taken as dBm, unless most of them are higher than any antenna delivers. */
 const HIGHEST_TYPICAL_DBM = -35;
+/** Positive levels that reach this are as likely to be dBm with no minus sign, which would read upside down. */
+const LOWEST_UNSIGNED_FLOOR = 70;
 /** A frequency this many times the typical one is in another unit. */
 const STRAY_RATIO = 200;
 /** With fewer points than this, even spacing shows nothing. */
@@ -29,6 +31,11 @@ function isSwept(frequencies: Float64Array): boolean {
   return even.length >= steps.length * 0.4;
 }
 
+function mayLackMinusSigns(levels: Float64Array): boolean {
+  const sample = spread(levels).sort((a, b) => a - b);
+  return sample[0] >= 0 && quantile(sample, 0.9) >= LOWEST_UNSIGNED_FLOOR;
+}
+
 /** Sorts a reader's points, settles their units, and checks that they make a scan. */
 export function* toTrace(raw: RawScan, name: string): Generator<void, Trace> {
   const { frequencies, levels } = yield* raw.points.sorted();
@@ -39,6 +46,12 @@ export function* toTrace(raw: RawScan, name: string): Generator<void, Trace> {
   const fewPoints = levels.length < MIN_POINTS_FOR_PATTERN;
   if (raw.unlabelled && !raw.levelUnit && (fewPoints ? !levelUnit.calibrated : !isSwept(frequencies))) {
     throw notAScan('its numbers are not a sweep of frequencies with their levels');
+  }
+  if ((raw.levelUnit ?? DBM) === DBM && mayLackMinusSigns(levels)) {
+    throw notAScan(
+      'its levels look like dBm with no minus signs. Add the signs, or if a higher number is a stronger signal, ' +
+        'head the column dB or dBuV',
+    );
   }
   if (raw.highest && frequencies[last] > typicalFrequency * STRAY_RATIO) {
     throw badValue(raw.highest.line, raw.highest.cell, 'is not in the same unit as the other frequencies');
