@@ -1,4 +1,4 @@
-import { coverage, mayBeBarredInUs } from '../gear/coverage';
+import { blockLabel, coverage, mayBeBarredInUs } from '../gear/coverage';
 import type { GearItem } from '../gear/gearItem';
 import { needsWholeChannel, profileOf } from '../gear/profiles';
 import { describeLegalStatus, overlapByBand } from '../rules/overlap';
@@ -100,4 +100,20 @@ export function tunesUhf(advice: GearAdvice[]): boolean {
 
 export function tunesVhf(advice: GearAdvice[]): boolean {
   return advice.some(({ rows }) => rows[0]?.channel < FIRST_UHF_CHANNEL);
+}
+
+/** Items of one block that get the same advice, which a screen or sheet then gives once. */
+export function groupAlike(advice: GearAdvice[]): GearAdvice[][] {
+  const groups = new Map<string, GearAdvice[]>();
+  for (const each of advice) {
+    const { block } = each.item;
+    const key = [
+      blockLabel(block),
+      block.rangesKhz,
+      each.barred,
+      bestFor(each).map(({ channel }) => channel),
+    ].join(' ');
+    groups.set(key, [...(groups.get(key) ?? []), each]);
+  }
+  return [...groups.values()];
 }

@@ -44,6 +44,12 @@ export function blockLabel({ maker, series, blockName, rangesKhz }: Block): stri
   return `${LABEL_PREFIXES[`${maker} ${series}`] ?? series} ${blockName}`.trim();
 }
 
+/** `Lav, Boom · Block 21`, for items of one block. A nickname that is the block's label is not said twice. */
+export function gearTitle(...items: Pick<GearItem, 'nickname' | 'block'>[]): string {
+  const names = items.map(({ nickname }) => nickname).join(', ');
+  return [...new Set([names, blockLabel(items[0].block)])].join(' · ');
+}
+
 /** An envelope is exempt: it says nothing of what one unit tunes. */
 export function mayBeBarredInUs({ block, usCompliant }: Pick<GearItem, 'block' | 'usCompliant'>): boolean {
   return !usCompliant && block.extent === 'tuning' && coverage(block, US_MOBILE_BANDS_KHZ) !== 'none';

@@ -1,8 +1,15 @@
-import { BEST_COUNT, bestFor, tunesUhf, whyNoBest, type GearAdvice } from '../advisory/gearAdvice';
+import {
+  BEST_COUNT,
+  bestFor,
+  groupAlike,
+  tunesUhf,
+  whyNoBest,
+  type GearAdvice,
+} from '../advisory/gearAdvice';
 import type { Outlook } from '../advisory/outlook';
 import type { RankedChannel } from '../advisory/ranking';
 import { alternativesOf, headlineOf } from '../advisory/wording';
-import { blockLabel } from '../gear/coverage';
+import { gearTitle } from '../gear/coverage';
 
 /** Where to tune the items that get the same advice. */
 export interface Suggestion {
@@ -21,15 +28,12 @@ function notesOn(advice: GearAdvice): string[] {
 }
 
 export function suggestionsFor(advice: GearAdvice[], outlook: Outlook): Suggestion[] {
-  const alike = new Map<string, Suggestion>();
-  for (const each of advice) {
-    const label = blockLabel(each.item.block);
-    const [best, notes] = [bestFor(each), notesOn(each)];
-    const key = [label, ...best.map(({ channel }) => channel), ...notes].join();
-    const names = [...(alike.get(key)?.names ?? []), each.item.nickname];
-    alike.set(key, { names, title: [...new Set([names.join(', '), label])].join(' · '), best, notes });
-  }
-  if (tunesUhf(advice) || outlook.ranked.length === 0) return [...alike.values()];
+  const suggestions = groupAlike(advice).map((group): Suggestion => {
+    const items = group.map(({ item }) => item);
+    const names = items.map(({ nickname }) => nickname);
+    return { names, title: gearTitle(...items), best: bestFor(group[0]), notes: notesOn(group[0]) };
+  });
+  if (tunesUhf(advice) || outlook.ranked.length === 0) return suggestions;
   const title = advice.length > 0 ? 'Any UHF gear' : '';
-  return [{ names: [], title, best: outlook.ranked.slice(0, BEST_COUNT), notes: [] }, ...alike.values()];
+  return [{ names: [], title, best: outlook.ranked.slice(0, BEST_COUNT), notes: [] }, ...suggestions];
 }

@@ -1,6 +1,13 @@
 import { router } from 'expo-router';
 import { useDeferredValue, useState, type ReactElement } from 'react';
-import { BEST_COUNT, bestFor, tunesUhf, whyNoBest, type GearAdvice } from '@/core/advisory/gearAdvice';
+import {
+  BEST_COUNT,
+  bestFor,
+  groupAlike,
+  tunesUhf,
+  whyNoBest,
+  type GearAdvice,
+} from '@/core/advisory/gearAdvice';
 import type { Outlook } from '@/core/advisory/outlook';
 import { powerLimitText } from '@/core/advisory/usableSpectrum';
 import {
@@ -9,7 +16,7 @@ import {
   headlineFor,
   WHY_ESTIMATES_DIFFER,
 } from '@/core/advisory/wording';
-import { blockLabel } from '@/core/gear/coverage';
+import { gearTitle } from '@/core/gear/coverage';
 import { Button } from '@/ui/Button';
 import { Column, Panel } from '@/ui/Layout';
 import { ListItem } from '@/ui/ListItem';
@@ -19,19 +26,6 @@ import { NoteLink } from '../shared/NoteLink';
 
 /** With more groups than this, only the first starts open. */
 const MAX_OPEN_GROUPS = 2;
-
-/** Items of one block get the same advice, so they share a card. */
-function groupAlike(advice: GearAdvice[]): GearAdvice[][] {
-  const groups = new Map<string, GearAdvice[]>();
-  for (const each of advice) {
-    const { block } = each.item;
-    const key = `${blockLabel(block)} ${block.rangesKhz.join()} ${each.barred} ${bestFor(each)
-      .map((best) => best.channel)
-      .join()}`;
-    groups.set(key, [...(groups.get(key) ?? []), each]);
-  }
-  return [...groups.values()];
-}
 
 function Alternatives({ advice }: { advice: GearAdvice }): ReactElement | null {
   const lines = alternativesOf(advice);
@@ -51,9 +45,7 @@ function GearGroup({ group, startsOpen }: { group: GearAdvice[]; startsOpen: boo
   const [open, setOpen] = useState(startsOpen);
   const [advice] = group;
   const best = bestFor(advice);
-  const title = group.map(({ item }) => item.nickname).join(', ');
-  const label = blockLabel(advice.item.block);
-  const heading = title === label ? title : `${title} · ${label}`;
+  const heading = gearTitle(...group.map(({ item }) => item));
   if (best.length === 0) {
     return (
       <ListItem title={heading} detail={whyNoBest(advice)}>

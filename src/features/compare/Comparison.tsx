@@ -7,7 +7,7 @@ import { countRatings, type Outlook } from '@/core/advisory/outlook';
 import type { RankedChannel } from '@/core/advisory/ranking';
 import { headlineOf } from '@/core/advisory/wording';
 import { formatDate, listOf } from '@/core/format';
-import { blockLabel } from '@/core/gear/coverage';
+import { gearTitle } from '@/core/gear/coverage';
 import type { GearItem } from '@/core/gear/gearItem';
 import { TV_CHANNELS } from '@/core/spectrum/channels';
 import { hasFindings } from '@/core/survey/survey';
@@ -46,7 +46,7 @@ function GearLine({ item, outlooks }: { item: GearItem; outlooks: Outlook[] }): 
   ));
   return (
     <Column gap="xs" testID={`compare-${item.nickname}`}>
-      <Text variant="strong">{[...new Set([item.nickname, blockLabel(item.block)])].join(' · ')}</Text>
+      <Text variant="strong">{gearTitle(item)}</Text>
       <GridLine cells={cells} />
     </Column>
   );

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { blockLabel } from '@/core/gear/coverage';
-import type { GearItem } from '@/core/gear/gearItem';
+import { gearTitle } from '@/core/gear/coverage';
 import { entriesOf, type PlanEntry } from '@/core/plan/planRows';
 import { Button } from '@/ui/Button';
 import { Row, Section } from '@/ui/Layout';
@@ -11,10 +10,6 @@ import type { TroubleProps } from './PlanWarnings';
 import { ProfileButton } from './ProfileButton';
 
 const FOLDED_ROWS = 28;
-
-function titleOf({ nickname, block }: GearItem): string {
-  return nickname === blockLabel(block) ? nickname : `${nickname} · ${blockLabel(block)}`;
-}
 
 /** Each gear item's frequencies, and then its spares. */
 export function Frequencies({ planner, staleness, clashes }: TroubleProps): ReactElement {
@@ -43,7 +38,7 @@ export function Frequencies({ planner, staleness, clashes }: TroubleProps): Reac
         return own.length === 0 ? null : (
           <Section
             key={item.id}
-            title={titleOf(item)}
+            title={gearTitle(item)}
             aside={
               <Row>
                 <ProfileButton planner={planner} item={item} />
