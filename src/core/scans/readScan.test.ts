@@ -254,6 +254,11 @@ test.each([
   [`Freq,RSSI\n${UNSIGNED}`, 'no minus signs'],
   [`MHz,dBm\n${UNSIGNED}`, 'no minus signs'],
   [`# Hz S RI R 50\n${lines((khz) => `${khz * 1000} 0.5 -0.25`)}`, 'S-parameters'],
+  [
+    `Sweep,${POINTS.map(([khz]) => khz)}\n${[0, 1, 2].map((sweep) => `${sweep},${POINTS.map(([, level]) => level)}\n`).join('')}`,
+    'run along a row',
+  ],
+  [WSM_RELATIVE.replace(/^47\d+/gm, ''), 'not a scan'],
   ['', 'it is empty'],
   ['Dear all,\nthe call is at 6.', 'not a scan'],
   ['476.350\n477.125\n501.900\n', 'not a scan'],

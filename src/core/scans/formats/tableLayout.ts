@@ -18,6 +18,7 @@ const MAX_COLUMNS = 1024;
 /** Seconds since 1970 look like hertz, but take far smaller steps than any sweep. Milliseconds are too large. */
 const MIN_STEP_HZ = 100;
 const MAX_FREQUENCY = 1e11;
+const MIN_FREQUENCIES_IN_ROW = 20;
 const UNIT_ONLY = /^\W*([kmg]?hz|db.{0,3})\W*$/i;
 /** The option line of an `.s1p` or `.s2p` file. */
 const S_PARAMETERS = /^#\s*[kmg]?hz\s+S\s+(RI|MA|DB)\b/im;
@@ -106,7 +107,8 @@ function frequencyColumns(columns: readonly Column[]): Column[] {
   const swept = columns.slice(0, -1).find(sweepsFrequencies);
   if (swept) return [swept];
   const positive = columns.filter(
-    ({ values }) => values.filter((value) => value < 0).length <= values.length / 2,
+    ({ heading, values }) =>
+      !/level/i.test(heading) && values.filter((value) => value < 0).length <= values.length / 2,
   );
   return (
     columns.length > 2 && positive.length > 1 && isRowNumber(positive[0]) ? positive.slice(1) : positive
@@ -164,6 +166,15 @@ function findHeadings(before: readonly string[][], width: number): string[] {
   return isComment ? [...joined.slice(1, width), joined.slice(width).join(' ')] : joined;
 }
 
+/** In a table with a row for each sweep, the sweeps' numbers would pass for megahertz. */
+function listsFrequencies(cells: readonly string[]): boolean {
+  const last = cells
+    .filter((cell) => cell.trim())
+    .slice(-MIN_FREQUENCIES_IN_ROW)
+    .map(parseSmallNumber);
+  return last.length === MIN_FREQUENCIES_IN_ROW && last.every((value, at) => value > (last[at - 1] ?? 0));
+}
+
 /** A word, and not a date and time. */
 function isName(cell: string): boolean {
   return kindOf(cell) === 'text' && /[a-z]{3}/i.test(cell) && !/\d:\d\d:\d\d/.test(cell);
@@ -172,6 +183,8 @@ function isName(cell: string): boolean {
 export function findTableLayout(sample: readonly string[][]): TableLayout {
   const rows = sample.filter((cells) => !isBlank(cells));
   const start = findStart(rows);
+  if (listsFrequencies(rows[start]))
+    throw notAScan('its frequencies run along a row. Export one trace instead');
   const before = rows.slice(0, start);
   const headings = findHeadings(before, rows[start].length);
   const preamble = before.map((cells) => cells.join('\t')).join('\n');
