@@ -3,7 +3,7 @@
 import type { PatternRules, PatternSource } from './patterns';
 import type { Random } from './random';
 
-const MAX_FIRST_CLUSTER = 10;
+const MAX_FIRST_CLUSTER = 14;
 /** Keeps one pattern to a few milliseconds. It still spans the whole TV band. */
 const MAX_LENGTH = 6000;
 

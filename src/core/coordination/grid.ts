@@ -9,6 +9,8 @@ export interface Run {
   lowKhz: number;
   highKhz: number;
   stepKhz: number;
+  /** The step of the board's cells, which divides the run's own. */
+  cellKhz: number;
   tier: number;
 }
 
@@ -64,7 +66,7 @@ export function groupGrid(group: Group): GroupGrid {
   const runs = group.tiersKhz.flatMap((ranges, tier) =>
     mergeRanges(ranges).flatMap(([fromKhz, toKhz]) =>
       group.tuningKhz.flatMap(([lowKhz, highKhz]) =>
-        clipRun({ lowKhz, highKhz, stepKhz, tier }, fromKhz, toKhz),
+        clipRun({ lowKhz, highKhz, stepKhz, cellKhz: stepKhz, tier }, fromKhz, toKhz),
       ),
     ),
   );
@@ -80,7 +82,8 @@ export function onLattice(grid: GroupGrid, latticeKhz: number): GroupGrid {
   const runs = grid.runs.flatMap((run) => {
     const stepKhz = (run.stepKhz * latticeKhz) / gcd(run.stepKhz, latticeKhz);
     for (let lowKhz = run.lowKhz; lowKhz < run.lowKhz + stepKhz; lowKhz += run.stepKhz) {
-      if (lowKhz % latticeKhz === 0) return clipRun({ ...run, lowKhz, stepKhz }, lowKhz, run.highKhz);
+      if (lowKhz % latticeKhz === 0)
+        return clipRun({ ...run, lowKhz, stepKhz, cellKhz: latticeKhz }, lowKhz, run.highKhz);
     }
     return [];
   });

@@ -22,6 +22,8 @@ export interface Placement extends Carrier {
 export interface Slot extends GroupGrid {
   groupIndex: number;
   placed: number;
+  /** Every cell that the group could take on an empty board. */
+  cells: readonly number[];
   /** Every free cell of the group, and some that were blocked after `openCells` last ran. */
   open: number[];
   /** By cell: 0 where the group can't go, and otherwise its tier plus 1, negated while it is not in `open`. */
@@ -65,19 +67,27 @@ export function* createLayout(
     const open: number[] = [];
     for (const run of grid.runs) {
       const last = cellIn(layout, run, run.highKhz);
+      const stride = run.stepKhz / run.cellKhz;
       const rank = run.tier + 1;
-      for (let cell = cellIn(layout, run, run.lowKhz); cell <= last; cell++) {
+      for (let cell = cellIn(layout, run, run.lowKhz); cell <= last; cell += stride) {
         if (ranks[cell] !== 0) continue;
         ranks[cell] = rank;
         open.push(cell);
       }
     }
-    layout.slots.push({ ...grid, groupIndex: layout.slots.length, placed: 0, open, ranks });
+    layout.slots.push({
+      ...grid,
+      groupIndex: layout.slots.length,
+      placed: 0,
+      cells: open.slice(),
+      open,
+      ranks,
+    });
     effort.work += 2 * open.length;
     yield;
   }
   for (const carrier of fixed) {
-    addCarrier(layout.board, carrier);
+    addCarrier(layout.board, carrier, true);
     yield;
   }
   return layout;
@@ -87,7 +97,12 @@ export function* createLayout(
 export function copyLayout({ board, laneOf, slots, placements }: Layout): Layout {
   board.effort.work += (board.blocks.length * slots.length) / 8;
   return {
-    board: { ...board, blocks: board.blocks.slice(), carriers: board.carriers.slice() },
+    board: {
+      ...board,
+      blocks: board.blocks.slice(),
+      carriers: board.carriers.slice(),
+      tags: board.tags.slice(),
+    },
     laneOf,
     slots: slots.map((slot) => ({ ...slot, open: slot.open.slice(), ranks: slot.ranks.slice() })),
     placements: placements.slice(),

@@ -1,3 +1,4 @@
+import { soleBlocker } from './board';
 import { clipRun, type GroupGrid } from './grid';
 import {
   freeCellAt,
@@ -15,6 +16,11 @@ import type { Random } from './random';
 
 /** Puts groups that ask for `max` behind all that ask for a number. */
 const MAX_GROUP_DELAY = 1e12;
+/** The search for a cell to move to looks at so many, a prime number apart so that they are scattered. */
+const MAX_PROBES = 300;
+const PROBE_STRIDE = 7919;
+/** The units placed last stay put, so that a move isn't undone at once. */
+const RESTING_UNITS = 4;
 
 /** Lower goes first. It is given a group and the number of cells open to it. */
 export type Urgency = (slot: Slot, openCount: number) => number;
@@ -56,24 +62,34 @@ export function offer(layout: Layout, frequencyKhz: number): void {
   place(layout, slot, freeCellAt(layout, slot, frequencyKhz) as number);
 }
 
-/** Takes units out and refills at random, using their old frequencies last. */
-export function* swap(layout: Layout, count: number, random: Random): Task {
-  const vacatedKhz: number[] = [];
-  while (vacatedKhz.length < count && layout.placements.length > 0) {
-    const placement = layout.placements[random(layout.placements.length)];
-    vacatedKhz.push(placement.frequencyKhz);
-    unplace(layout, placement);
-    yield;
+/** A short group may take the place of another's unit, unless that one ranks higher or is its group's last. */
+function mayDisplace(slot: Slot, owner: Slot): boolean {
+  if (owner === slot) return true;
+  return isShort(slot) && owner.placed > 1 && (slot.group.count !== 'max' || owner.group.count === 'max');
+}
+
+/** Gives a random group a frequency that a single rule blocks, by taking out a unit that the rule involves. */
+export function displace(layout: Layout, random: Random): void {
+  const { board, slots, placements } = layout;
+  const slot = slots[random(slots.length)];
+  const { cells } = slot;
+  const probes = Math.min(cells.length, MAX_PROBES);
+  for (let probe = 0, index = random(cells.length || 1); probe < probes; probe++) {
+    index = (index + PROBE_STRIDE) % cells.length;
+    const cell = cells[index];
+    const blocker = soleBlocker(board, cell);
+    board.effort.work += 2;
+    if (!blocker) continue;
+    const position = placements.indexOf(blocker as Placement);
+    const unit = placements[position];
+    if (position >= placements.length - RESTING_UNITS && position >= placements.length / 2) continue;
+    if (!mayDisplace(slot, slots[unit.groupIndex])) continue;
+    if (unit.groupIndex === slot.groupIndex && unit.frequencyKhz === frequencyOf(layout, cell)) continue;
+    unplace(layout, unit);
+    if (board.blocks[cell] === 0) place(layout, slot, cell);
+    return;
   }
-  for (let slot = nextSlot(layout, scarcestFirst); slot; slot = nextSlot(layout, scarcestFirst)) {
-    const { open } = slot;
-    let index = random(open.length);
-    for (let skips = 0; skips < count && vacatedKhz.includes(frequencyOf(layout, open[index])); skips++) {
-      index = (index + 1) % open.length;
-    }
-    place(layout, slot, open[index]);
-    yield;
-  }
+  if (placements.length > 0) unplace(layout, placements[random(placements.length)]);
 }
 
 /** Moves a unit to the best tier that has room for it, and says whether that was a better one. */

@@ -5,7 +5,7 @@ import { frequencyOf, openCells, type Layout, type Task } from './layout';
 import { offer } from './moves';
 import type { Random } from './random';
 
-/** The work spent on patterns for one start, for each position that a pattern could use. */
+/** The work spent on patterns for one start, for each position that a pattern could use, if none is a gap. */
 const WORK_PER_POSITION = 800;
 const MAX_WORK = 2_000_000;
 
@@ -50,10 +50,14 @@ export function* startFromPattern(
     random,
   );
   let best: number[] = [];
-  for (const due = effort.work + Math.min(MAX_WORK, WORK_PER_POSITION * usable.size); effort.work < due;) {
+  const usableShare = usable.size / (last - first + 1);
+  const due = effort.work + Math.min(MAX_WORK, WORK_PER_POSITION * usable.size * usableShare);
+  while (effort.work < due) {
     const pattern = nextPattern(effort);
-    const kept = pattern.length > best.length ? pattern.filter((offset) => usable.has(first + offset)) : [];
-    if (kept.length > best.length) best = kept;
+    const kept = pattern.length >= best.length ? pattern.filter((offset) => usable.has(first + offset)) : [];
+    // Of two equal patterns, the shorter leaves more room to fill.
+    const isShorter = kept.length === best.length && kept[kept.length - 1] < best[best.length - 1];
+    if (kept.length > best.length || isShorter) best = kept;
     yield;
   }
   for (const offset of best) {

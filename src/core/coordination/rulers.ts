@@ -4,7 +4,7 @@ import type { PatternRules, PatternSource } from './patterns';
 import type { Random } from './random';
 
 /** A ruler somewhat longer than the spectrum has more stretches to choose from. */
-const PRIME_SPREAD = 7;
+const PRIME_SPREAD = 6;
 /** Dropping one mark often mends several clashes. */
 const MARKS_LOST_PER_CLASH = 0.3;
 /** Longer rulers have more marks than any plan with this rule needs. */
@@ -15,12 +15,23 @@ function isPrime(value: number): boolean {
   return true;
 }
 
-/** Ruzsa's construction: p − 1 marks whose distances all differ modulo p(p − 1). */
-function modularRuler(prime: number): number[] {
-  for (let root = 2; ; root++) {
-    const powers = [1];
-    for (let power = root; power !== 1; power = (power * root) % prime) powers.push(power);
-    if (powers.length === prime - 1) return powers.map((power, i) => prime * i + (prime - 1) * power);
+/**
+ * Singer's construction: p + 1 marks whose distances all differ modulo p² + p + 1. They are the zeros of
+ * any three-term recurrence modulo p that takes that long to come back to two zeros in a row.
+ */
+function modularRuler(prime: number, modulus: number, random: Random): number[] {
+  for (;;) {
+    const [first, second, third] = [1 + random(prime - 1), random(prime), random(prime)];
+    const marks = [0];
+    let position = 1;
+    for (let a = 0, b = 1, c = third; a !== 0 || b !== 0; position++) {
+      if (a === 0) marks.push(position);
+      const next = (first * a + second * b + third * c) % prime;
+      a = b;
+      b = c;
+      c = next;
+    }
+    if (position === modulus) return marks;
   }
 }
 
@@ -88,8 +99,8 @@ export function rulerPatterns(
   const length = Math.min(fullLength, MAX_LENGTH);
   let prime = Math.max(3, Math.floor(Math.sqrt(length)) + random(PRIME_SPREAD));
   while (!isPrime(prime)) prime++;
-  const ruler = modularRuler(prime);
-  const modulus = prime * (prime - 1);
+  const modulus = prime * prime + prime + 1;
+  const ruler = modularRuler(prime, modulus, random);
   return (effort) => {
     let factor = 1 + random(modulus);
     while (gcd(factor, modulus) > 1) factor++;

@@ -2,8 +2,8 @@ import type { SpacingProfile } from '../gear/gearItem';
 import type { Effort } from './board';
 import { clusterPatterns } from './clusters';
 import { onLattice, type GroupGrid } from './grid';
-import { copyLayout, createLayout, restore, type Layout, type Placement, type Task } from './layout';
-import { fill, inTurn, leastContestedFirst, scarcestFirst, swap, type Urgency } from './moves';
+import { copyLayout, createLayout, isShort, restore, type Layout, type Placement, type Task } from './layout';
+import { displace, fill, inTurn, leastContestedFirst, scarcestFirst, type Urgency } from './moves';
 import { startFromPattern } from './patterns';
 import type { Carrier } from './problem';
 import type { Random } from './random';
@@ -11,10 +11,10 @@ import { rulerPatterns } from './rulers';
 
 /** The step that nearly all gear shares. Lattices are multiples of it. */
 const COMMON_STEP_KHZ = 25;
-/** A start is given up after this many swaps for each unit without a gain. */
-const PATIENCE = 4;
-/** One swap in this many takes out two units, and so may lose one. */
-const DOUBLE_SWAP_ODDS = 15;
+/** A start is given up after this many moves for each unit without a gain. */
+const PATIENCE = 3;
+/** A greedy start first takes fewer than this many frequencies at random, from among its first hundred. */
+const RANDOM_PICKS = 5;
 /** Each method is tried this often before the better ones get most turns. */
 const TRIAL_ROUNDS = 2;
 const TRIAL_PATIENCE = 0.2;
@@ -111,7 +111,9 @@ function listMethods({ grids }: Search, random: Random): Method[] {
   const greedy = function* (layout: Layout): Task {
     // Starting a little way in makes each pass differ from the last.
     const { open } = layout.slots[random(grids.length)];
-    if (random(2)) open.unshift(...open.splice(random(Math.min(open.length, 100) + 1), 1));
+    for (let left = random(RANDOM_PICKS); left > 0; left--) {
+      open.unshift(...open.splice(random(Math.min(open.length, 100) + 1), 1));
+    }
     yield* fill(layout, randomUrgency(grids.length, random));
   };
   const patterns = profile.im3ThreeKhz > 0 ? rulerPatterns : clusterPatterns;
@@ -125,12 +127,13 @@ function listMethods({ grids }: Search, random: Random): Method[] {
   return starts.map(([methodGrids, start]) => ({ grids: methodGrids, start, bestStart: 0, bestScore: 0 }));
 }
 
-/** Swaps units until that stops paying, and returns the best score seen. */
+/** Moves units until that stops paying, and returns the best score seen. */
 function* improve(search: Search, layout: Layout, patience: number, random: Random): Task<number> {
   let peak = keepIfBest(search, layout);
-  for (let idle = 0; idle < patience * layout.placements.length && !isComplete(search); idle++) {
-    const reached = score(search, layout.placements);
-    yield* swap(layout, reached >= peak && random(DOUBLE_SWAP_ODDS) === 0 ? 2 : 1, random);
+  for (let idle = 0; idle < patience * layout.placements.length && layout.slots.some(isShort); idle++) {
+    displace(layout, random);
+    yield;
+    yield* fill(layout, scarcestFirst);
     if (score(search, layout.placements) > peak) [peak, idle] = [keepIfBest(search, layout), 0];
   }
   return peak;
