@@ -1,4 +1,4 @@
-// The board counts, for every frequency that a group could take, the rules that a carrier there would break.
+// The board tallies, for every frequency that a group could take, the rules that a carrier there would break.
 import type { SpacingProfile } from '../gear/gearItem';
 import type { GroupGrid, Run } from './grid';
 import type { Carrier } from './problem';

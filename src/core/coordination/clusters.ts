@@ -7,11 +7,11 @@ const MAX_FIRST_CLUSTER = 14;
 /** Keeps one pattern to a few milliseconds. It still spans the whole TV band. */
 const MAX_LENGTH = 6000;
 
-/** A few positions that keep the rules, each a random way past the last. */
-function firstCluster({ spacing, margin }: PatternRules, random: Random): number[] {
+/** A few positions that keep the rules. The tightest cluster of each size comes first, then random ones. */
+function firstCluster({ spacing, margin }: PatternRules, turn: number, random: Random): number[] {
   const cluster = [0];
-  const spread = 1 + random(spacing);
-  for (let left = random(MAX_FIRST_CLUSTER); left > 0; left--) {
+  const spread = turn < MAX_FIRST_CLUSTER ? 1 : 2 + random(spacing);
+  for (let left = turn % MAX_FIRST_CLUSTER; left > 0; left--) {
     let next = cluster[cluster.length - 1] + spacing + random(spread);
     while (cluster.some((a) => cluster.some((b) => b < a && Math.abs(2 * a - b - next) < margin))) next++;
     cluster.push(next);
@@ -37,12 +37,12 @@ function hasNear(values: Uint8Array, centre: number, reach: number): boolean {
   return false;
 }
 
-/** Doubles a random cluster again and again, each time by the least shift that breaks no rule. */
+/** Doubles a cluster again and again, each time by the least shift that breaks no rule. */
 export function clusterPatterns(rules: PatternRules, random: Random): PatternSource {
   const { spacing, margin } = rules;
   const length = Math.min(rules.length, MAX_LENGTH);
-  return (effort) => {
-    let pattern = firstCluster(rules, random);
+  return (effort, turn) => {
+    let pattern = firstCluster(rules, turn, random);
     let width = pattern[pattern.length - 1];
     // The values that |A − B| and |2A − B − V| take, the trivial ones included.
     let gaps: Uint8Array = new Uint8Array(width + 1);

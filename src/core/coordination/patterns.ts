@@ -18,16 +18,17 @@ export interface PatternRules {
 }
 
 /** Gives another pattern each time, as positions from 0. The board still checks every one. */
-export type PatternSource = (effort: Effort) => number[];
+export type PatternSource = (effort: Effort, turn: number) => number[];
 
-/** Starts a plan from the pattern that puts most carriers on open frequencies. */
+/** Starts a plan from the pattern that puts most carriers on open frequencies, and returns the next turn. */
 export function* startFromPattern(
   layout: Layout,
   createSource: (rules: PatternRules, random: Random) => PatternSource,
   latticeKhz: number,
   { spacingKhz, im3TwoKhz }: SpacingProfile,
+  firstTurn: number,
   random: Random,
-): Task {
+): Task<number> {
   const { effort } = layout.board;
   const usable = new Set<number>();
   let [first, last] = [Infinity, 0];
@@ -42,7 +43,7 @@ export function* startFromPattern(
     effort.work += 8 * slot.open.length;
     yield;
   }
-  if (usable.size === 0) return;
+  if (usable.size === 0) return firstTurn;
 
   const spacing = Math.max(1, Math.ceil(spacingKhz / latticeKhz));
   const nextPattern = createSource(
@@ -52,8 +53,9 @@ export function* startFromPattern(
   let best: number[] = [];
   const usableShare = usable.size / (last - first + 1);
   const due = effort.work + Math.min(MAX_WORK, WORK_PER_POSITION * usable.size * usableShare);
+  let turn = firstTurn;
   while (effort.work < due) {
-    const pattern = nextPattern(effort);
+    const pattern = nextPattern(effort, turn++);
     const kept = pattern.length >= best.length ? pattern.filter((offset) => usable.has(first + offset)) : [];
     // Of two equal patterns, the shorter leaves more room to fill.
     const isShorter = kept.length === best.length && kept[kept.length - 1] < best[best.length - 1];
@@ -64,4 +66,5 @@ export function* startFromPattern(
     offer(layout, (first + offset) * latticeKhz);
     yield;
   }
+  return turn;
 }

@@ -15,13 +15,14 @@ const COMMON_STEP_KHZ = 25;
 const PATIENCE = 3;
 /** A greedy start first takes fewer than this many frequencies at random, from among its first hundred. */
 const RANDOM_PICKS = 5;
-/** Each method is tried this often before the better ones get most turns. */
-const TRIAL_ROUNDS = 2;
-const TRIAL_PATIENCE = 0.2;
+/** Each method is tried once, briefly, before the better ones get most turns. */
+const TRIAL_PATIENCE = 0.4;
+/** Moves off the lattice cost about this many times as much, so fewer are made. */
+const OFF_LATTICE_COST = 3;
 /** After the trials, one round in so many tries any method, goes back to the best plan, or improves a weak start. */
 const OTHER_METHOD_ODDS = 4;
 const RESUME_ODDS = 6;
-const WEAK_START_ODDS = 10;
+const WEAK_START_ODDS = 3;
 
 /** A plan that stays readable while the search goes on, so that it can be stopped at any yield. */
 export interface Search {
@@ -35,6 +36,7 @@ export interface Search {
 interface Method {
   grids: readonly GroupGrid[];
   start: (layout: Layout) => Task;
+  moveCost: number;
   bestStart: number;
   bestScore: number;
 }
@@ -117,14 +119,23 @@ function listMethods({ grids }: Search, random: Random): Method[] {
     yield* fill(layout, randomUrgency(grids.length, random));
   };
   const patterns = profile.im3ThreeKhz > 0 ? rulerPatterns : clusterPatterns;
-  const fromPattern = (layout: Layout): Task => startFromPattern(layout, patterns, unitKhz, profile, random);
-  const starts: [Method['grids'], Method['start']][] = [
-    [grids, greedy],
-    [leastContestedFirst(common), greedy],
-    [leastContestedFirst(coarse), greedy],
+  let turn = 0;
+  const fromPattern = function* (layout: Layout): Task {
+    turn = yield* startFromPattern(layout, patterns, unitKhz, profile, turn, random);
+  };
+  const starts: [Method['grids'], Method['start'], number][] = [
+    [grids, greedy, OFF_LATTICE_COST],
+    [leastContestedFirst(common), greedy, OFF_LATTICE_COST],
+    [leastContestedFirst(coarse), greedy, 1],
   ];
-  if (profile.im3ThreeKhz > 0 || profile.im3TwoKhz > 0) starts.unshift([coarse, fromPattern]);
-  return starts.map(([methodGrids, start]) => ({ grids: methodGrids, start, bestStart: 0, bestScore: 0 }));
+  if (profile.im3ThreeKhz > 0 || profile.im3TwoKhz > 0) starts.unshift([coarse, fromPattern, 1]);
+  return starts.map(([methodGrids, start, moveCost]) => ({
+    grids: methodGrids,
+    start,
+    moveCost,
+    bestStart: 0,
+    bestScore: 0,
+  }));
 }
 
 /** Moves units until that stops paying, and returns the best score seen. */
@@ -145,11 +156,9 @@ export function* searchOn(search: Search, random: Random): Task {
   const blanks = new Map<Method['grids'], Layout>();
   for (let round = 0; !isComplete(search); round++) {
     const leader = methods.reduce((a, b) => (b.bestScore >= a.bestScore ? b : a));
-    const isTrial = round < TRIAL_ROUNDS * methods.length;
+    const isTrial = round < methods.length;
     const method =
-      isTrial || random(OTHER_METHOD_ODDS) === 0
-        ? methods[isTrial ? round % methods.length : random(methods.length)]
-        : leader;
+      isTrial || random(OTHER_METHOD_ODDS) === 0 ? methods[isTrial ? round : random(methods.length)] : leader;
     const blank =
       blanks.get(method.grids) ?? (yield* createLayout(method.grids, search.fixed, search.effort));
     blanks.set(method.grids, blank);
@@ -161,7 +170,7 @@ export function* searchOn(search: Search, random: Random): Task {
     const isPromising = started >= method.bestStart || random(WEAK_START_ODDS) === 0;
     if (!resumes) method.bestStart = Math.max(method.bestStart, started);
     const patience = isTrial ? TRIAL_PATIENCE : isPromising ? PATIENCE : 0;
-    const reached = yield* improve(search, layout, patience, random);
+    const reached = yield* improve(search, layout, patience / method.moveCost, random);
     method.bestScore = Math.max(method.bestScore, reached);
     yield;
   }

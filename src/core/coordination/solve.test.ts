@@ -141,6 +141,24 @@ test.each([
   expect(bruteForceConflicts(carriersOf(plan))).toEqual([]);
 });
 
+test.each([1, 2, 3, 4, 5])('seed %i places a kit that fills five channels in a short search', (seed) => {
+  const kit = [group({ count: 27, tiersKhz: [channels(15, 19, 23, 27, 30)] })];
+  const plan = solve(problem(kit, { seed, steps: 80 }));
+  expect([plan.unplaced, bruteForceConflicts(carriersOf(plan))]).toEqual([[], []]);
+});
+
+test('a long search of a crowded kit keeps the rules, and serves numbers before `max`', () => {
+  const tiersKhz = [channels(20, 23)];
+  const fixed = [{ frequencyKhz: 507_025, profile: ANALOGUE }];
+  const groups = [
+    group({ count: 6, stepKhz: 125, profile: profileOf(500, 150, 50), tiersKhz }),
+    group({ count: 'max', stepKhz: 5, profile: profileOf(400, 75), tiersKhz }),
+  ];
+  const asked = problem(groups, { fixed, steps: 600 });
+  const plan = solve(asked);
+  expect([plan.unplaced, breaksRules(asked, carriersOf(plan))]).toEqual([[], false]);
+});
+
 test('a timed run is repeated by its seed and step count', () => {
   const asked = problem([group({ count: 'max', tiersKhz: [channels(20, 22)] })], {
     steps: undefined,
