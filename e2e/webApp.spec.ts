@@ -129,8 +129,35 @@ test('the main job works by keyboard alone', async ({ page }) => {
   }
   await page.goto('/');
   await fill(page, 'Where is the job?', 'Boise');
-  await press(control(page, /^Boise, ID/), 'Enter');
+  await expect(text(page, 'Suggestions')).toBeVisible();
+  await page.keyboard.press('Enter');
   await press(control(page, 'Terrain', 'radio'), 'Space');
   await press(control(page, 'Indoors', 'switch'), 'Space');
   await expect(text(page, 'UHF TV channels · Terrain, indoors')).toBeVisible();
+});
+
+test('a double tap on Delete takes one advisory, and deletes in a row share one Undo', async ({ page }) => {
+  await seed(page, { places: ['Boise', 'Denver', 'Tulsa', 'Reno'] });
+  await tap(page, 'Saved', 'tab');
+  const { x, y } = await control(page, 'Delete Reno, NV').boundingBox();
+  // The page's clock stands still, so the second tap is in time however slow this machine is.
+  await page.clock.setFixedTime(Date.now());
+  await page.mouse.click(x + 10, y + 10);
+  await expect(text(page, /^3 of 200 saved/)).toBeVisible();
+  await page.mouse.click(x + 10, y + 10);
+  await tap(page, 'Delete Boise, ID');
+  await expect(text(page, 'Deleted 2 advisories')).toBeVisible();
+  await expect(byId(page, 'saved-Tulsa, OK')).toBeVisible();
+  await tap(page, 'Undo');
+  await expect(text(page, /^4 of 200 saved/)).toBeVisible();
+});
+
+test('zooming the spectrum keeps its middle in view', async ({ page }) => {
+  await page.goto((await seed(page, { gear: [['shure-ulx-d-g57']], places: ['Boise'] }))[0]);
+  await byId(page, 'spectrum-strip').scrollIntoViewIfNeeded();
+  const zoomIn = byId(page, 'spectrum-strip').getByRole('button', { name: 'Zoom in' });
+  await zoomIn.click();
+  await zoomIn.click();
+  await expect(control(page, /^Go to channel 25/)).toBeInViewport();
+  await expect(control(page, /^Go to channel 20/)).not.toBeInViewport();
 });

@@ -51,9 +51,10 @@ export function Screen({ title, back, action, footer, scroll = true, wide, child
     <KeyboardAvoidingView role="main" behavior="padding" style={[styles.fill, { backgroundColor: ground }]}>
       <View style={[styles.fill, safeArea]}>
         <View style={back && [styles.ruledBelow, { borderColor: rule }]}>
-          <Row gap="md" style={[CONTENT_STYLE, styles.header, !back && styles.tabHeader, width]}>
+          <Row wrap gap="md" style={[CONTENT_STYLE, styles.header, !back && styles.tabHeader, width]}>
             {back && (
               <Button
+                repeats
                 kind="plain"
                 icon="back"
                 label="Back"
@@ -61,7 +62,7 @@ export function Screen({ title, back, action, footer, scroll = true, wide, child
                 onPress={() => goBack(back)}
               />
             )}
-            <Text grow variant={back ? 'heading' : 'figure'} level={1} numberOfLines={2}>
+            <Text grow variant={back ? 'heading' : 'figure'} level={1} numberOfLines={2} style={styles.title}>
               {title}
             </Text>
             {action && <Row gap="lg">{action}</Row>}
@@ -93,7 +94,9 @@ export function Screen({ title, back, action, footer, scroll = true, wide, child
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   wide: { maxWidth: '100%' },
-  header: { minHeight: 52, paddingBottom: 0 },
+  // With large text, the action wraps under the title.
+  header: { minHeight: 52, paddingBottom: 0, rowGap: 0, alignContent: 'center' },
+  title: { minWidth: 110 },
   tabHeader: { paddingTop: SPACE.md },
   back: { alignSelf: 'center', gap: 0, marginLeft: -SPACE.xs - 2 },
   content: { paddingTop: SPACE.lg, gap: SPACE.xl },

@@ -3,18 +3,22 @@ import {
   Platform,
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import { TOUCH_SIZE } from './theme';
 import { notifyError } from './toast';
+import { useGhostTapGuard } from './useGhostTapGuard';
 
 /** When it returns a promise, further taps are ignored until that settles, and a failure is shown. */
 export type Action = () => unknown;
 
 export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style' | 'children'> {
   onPress: Action;
+  /** For Back, which users do tap several times on purpose. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -22,16 +26,18 @@ export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style'
 /** The base of every control: thumb-sized, shows that it is pressed, and is safe to tap twice. */
 export function Touchable({
   onPress,
+  repeats,
   style,
   disabled,
   role = 'button',
   ...rest
 }: TouchableProps): ReactElement {
+  const isGhost = useGhostTapGuard();
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
 
-  function press(): void {
-    if (running.current) return;
+  function press(event?: GestureResponderEvent): void {
+    if (running.current || (!repeats && isGhost(event))) return;
     const result = onPress();
     if (!(result instanceof Promise)) return;
     running.current = true;

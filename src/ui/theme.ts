@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { Appearance, useWindowDimensions } from 'react-native';
+import { Appearance, Dimensions, useWindowDimensions } from 'react-native';
 
 const light = {
   ground: '#FFFFFF',
@@ -60,6 +60,8 @@ export const READING_WIDTH = 720;
 export const FONTS = { regular: 'Barlow-Regular', medium: 'Barlow-Medium', bold: 'Barlow-Bold' };
 
 const WIDE_FROM = 768;
+/** Of the screen and not the window, which a keyboard shrinks. */
+const MIN_WIDE_HEIGHT = 500;
 
 export const paletteOf = (scheme: unknown): Palette => (scheme === 'dark' ? dark : light);
 
@@ -70,7 +72,7 @@ export function useColors(): Palette {
   return use(PaletteContext);
 }
 
-/** The one breakpoint: true on tablets and desktops. */
+/** The one breakpoint: true on tablets and desktops, and not on a phone held sideways. */
 export function useIsWide(): boolean {
-  return useWindowDimensions().width >= WIDE_FROM;
+  return useWindowDimensions().width >= WIDE_FROM && Dimensions.get('screen').height >= MIN_WIDE_HEIGHT;
 }

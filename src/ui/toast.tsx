@@ -7,7 +7,8 @@ import { Text } from './Text';
 import { RADIUS, SPACE, TOUCH_SIZE, useColors } from './theme';
 
 const BRIEF_MS = 2500;
-const LONG_MS = 8000;
+const ERROR_MS = 8000;
+export const UNDO_MS = 8000;
 const HAND_OVER_MS = 1000;
 /** Clears the tab bar and the action bars. */
 const BOTTOM_OFFSET = 76;
@@ -24,7 +25,7 @@ export function notify(message: string): void {
 }
 
 export function notifyWithUndo(message: string, undo: () => Promise<unknown>): void {
-  show({ type: 'success', text1: message, props: { undo }, visibilityTime: LONG_MS });
+  show({ type: 'success', text1: message, props: { undo }, visibilityTime: UNDO_MS });
 }
 
 export function messageOf(error: unknown): string {
@@ -32,7 +33,7 @@ export function messageOf(error: unknown): string {
 }
 
 export function notifyError(error: unknown): void {
-  show({ type: 'error', text1: messageOf(error), visibilityTime: LONG_MS });
+  show({ type: 'error', text1: messageOf(error), visibilityTime: ERROR_MS });
 }
 
 type Params = ToastConfigParams<{ undo?: () => Promise<unknown> }>;

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
+import { router } from 'expo-router';
 import { formatFrequency } from '@/core/format';
 import { deleteGear } from '@/storage/gear';
 import { openStore } from '@/storage/store';
@@ -194,6 +195,26 @@ test('a deleted plan stays deleted until it is undone', async () => {
   expect(stored()).toBeNull();
   await tap('Undo');
   await waitFor(() => expect(stored()).toEqual(before));
+});
+
+test('Undo brings a deleted plan back over the one made since, and says why when it cannot undo', async () => {
+  const { id } = await openPlan();
+  await tap(/^Plan again/);
+  await screen.findByRole('button', { name: 'Undo' });
+  fireEvent.press(await row('Lav 1'));
+  await tap(/Lock this frequency/, 'switch');
+  await tap('Done');
+  await waitFor(() => expect(stored().units[0].locked).toBe(true));
+  await tap('Undo');
+  await screen.findByText(/The plan has changed since/);
+  const edited = stored();
+  await tap('Delete this plan');
+  await screen.findByText('Plan deleted');
+  act(() => router.replace(`/advisory/${id}`));
+  await tap('Plan');
+  await row('Lav 1');
+  await tap('Undo');
+  await waitFor(() => expect(stored()).toEqual(edited));
 });
 
 test('a damaged plan is replaced only when the user says so', async () => {

@@ -99,5 +99,6 @@ test('compares two to four places, channel by channel and for the gear', async (
   expect(line.getByLabelText('Denver, CO, channel 17: Avoid')).toBeTruthy();
   const vocals = within(screen.getByTestId('compare-Vocals'));
   expect(vocals.getAllByLabelText(/^Denver.*probably inside/i)).toHaveLength(3);
+  expect(screen.getByText('Try channels 18, 17 and 14')).toBeTruthy();
   expect(screen.getByText('Channel by channel · Terrain')).toBeTruthy();
 });

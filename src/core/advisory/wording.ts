@@ -1,5 +1,5 @@
 // What the advisory says about itself, worded once for the screens, the sheet and the command line.
-import { countOf, formatDate, formatRanges, listOf } from '../format';
+import { countOf, formatDate, formatDistance, formatRanges, listOf } from '../format';
 import { distanceKm } from '../geo';
 import { COUNTRY_NAMES } from '../places/place';
 import { stationsOf } from './advisory';
@@ -105,16 +105,17 @@ export function staleDataWarning(dataSnapshot: string, now: Date): string | unde
 }
 
 /** The limits of the data that matter at this place. */
-export function cautionsOf({ advisory, scanInDoubt }: Outlook, now: Date): string[] {
+export function cautionsOf({ advisory, scanInDoubt, viewpoint }: Outlook, now: Date): string[] {
   const { place, borders, dataSnapshot, radiusKm } = advisory;
+  const radius = formatDistance(radiusKm, viewpoint.units);
   const neighbours = listOf(borders.map((country) => COUNTRY_NAMES[country]));
   return [
     scanInDoubt &&
       'Your scan saw none of the strong stations expected here, so it clears nothing until you confirm it.',
     place.note,
     stationsOf(advisory).length === 0 &&
-      `No transmitters are listed within ${radiusKm} km. The data may be incomplete.`,
-    borders.length > 0 && `Within ${radiusKm} km of ${neighbours}, where our station list is incomplete.`,
+      `No transmitters are listed within ${radius}. The data may be incomplete.`,
+    borders.length > 0 && `Within ${radius} of ${neighbours}, where our station list is incomplete.`,
     distanceKm(place, GREEN_BANK) <= GREEN_BANK_ZONE_KM &&
       'State law may restrict transmitters near the Green Bank Observatory (unconfirmed). Ask the observatory first.',
     staleDataWarning(dataSnapshot, now),

@@ -41,8 +41,9 @@ function* placeIn(rooms: Room[], plan: Plan, spectrum: Spectrum, { picks, thorou
     const tuning = waiting.includes(unit) && queues.get(unit.gearId)?.shift();
     return tuning ? { ...unit, tuning, shortfall: null, suggested: [] } : unit;
   });
+  const isAllNew = tunedIn(plan) === 0 && units.some(({ tuning }) => tuning);
   return {
-    plan: { ...plan, units, marginScale: tunedIn(plan) === 0 ? answer.marginScale : 1 },
+    plan: { ...plan, units, marginScale: isAllNew ? answer.marginScale : 1 },
     causes: new Map(demands.map(({ room }, index) => [room.item.id, answer.causes[index]])),
   };
 }

@@ -339,3 +339,11 @@ test('margins are widened although other gear has nowhere to go', () => {
   const plan = planFor(at('Los Angeles'), kit(`${LAVS}:4,lectrosonics-single-block-block-21:2`));
   expect([planLeftovers(plan).length, plan.marginScale]).toEqual([2, 2]);
 });
+
+test('a plan with nothing tuned claims no wider margins, and VHF is not said to be inside a contour', () => {
+  const plan = planFor(at('Los Angeles'), kit('lectrosonics-ifb-vhf'));
+  expect([plan.marginScale, planLeftovers(plan)[0].text]).toEqual([
+    1,
+    expect.stringContaining('treated as inside'),
+  ]);
+});

@@ -95,7 +95,8 @@ export function planNotes({ gear, units, spares, licensed, otherSites }: Plan): 
   return [
     powerLimitText(licensed),
     aboveTv && `Power limit above the TV band: ${aboveTv.power}.`,
-    onVhf && `Power limit on VHF: ${onVhf.power}. The contour rule is unchecked there.`,
+    onVhf &&
+      `Power limit on VHF: ${onVhf.power}. Contours are unchecked there, so a channel with strong TV is treated as inside one.`,
     [...tunings, ...units.flatMap(({ suggested }) => suggested)].some(({ grade }) => grade === 'inside') &&
       `Frequencies marked “${INSIDE_MARK}” are probably inside a TV station’s service area, where FCC rules bar mics unless a licensee’s exception applies.`,
     envelopes.length > 0 &&

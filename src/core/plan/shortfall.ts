@@ -58,8 +58,11 @@ function whyNoRoom(room: Room, plan: Plan, cause: ShortfallCause): string {
   if (room.grid?.tuningKhz.length === 0)
     return 'It tunes nothing on the US 25 kHz grid, away from its band’s edges.';
   if (room.stretches.length === 0) return 'Every channel that it tunes is restricted, busy or too narrow.';
-  return plan.insideContours || outsideContours(room).stretches.length > 0
-    ? 'Other signals, or frequencies marked bad, cover all that it may use.'
+  if (plan.insideContours || outsideContours(room).stretches.length > 0) {
+    return 'Other signals, or frequencies marked bad, cover all that it may use.';
+  }
+  return room.stretches.every(({ channel }) => VHF_CHANNELS.includes(channel))
+    ? 'Every VHF channel that it tunes probably carries strong TV, so it is treated as inside a service area.'
     : 'Every open channel that it tunes is probably inside a TV station’s service area.';
 }
 

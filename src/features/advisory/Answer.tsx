@@ -64,6 +64,9 @@ function GearGroup({ group, startsOpen }: { group: GearAdvice[]; startsOpen: boo
     <Column gap="none">
       <ListItem title={heading} expanded={open} onPress={() => setOpen(!open)}>
         {!open && <BestChips ranked={best} />}
+        {!open && best[0].grade === 'inside' && alternativesOf(advice).length > 0 && (
+          <Alternatives advice={advice} />
+        )}
       </ListItem>
       {open && (
         <Column gap="md" style={{ paddingBottom: 12 }}>
@@ -84,7 +87,7 @@ export function Answer({ outlook, advice }: { outlook: Outlook; advice: GearAdvi
   const { title, detail, isFull } = headlineFor(outlook, advice);
   const groups = groupAlike(advice);
   // The groups below the fold follow the first paint.
-  const shownCount = useDeferredValue(groups.length, MAX_OPEN_GROUPS);
+  const shownCount = useDeferredValue(Infinity, MAX_OPEN_GROUPS);
   return (
     <Panel gap="md" testID="answer">
       <Column gap="xs">

@@ -58,8 +58,7 @@ export function BlockSummary({ outlook, advice }: { outlook: Outlook; advice: Ge
     <ScrollView tabIndex={0} contentContainerStyle={{ padding: SPACE.lg }} testID="block-summary">
       <Section title={`Channels 14–36 by block · ${basisOf(outlook)}`}>
         <Text variant="small" color="muted">
-          Each item’s best channels are outlined, and listed under it with their Terrain rating. ½ marks a
-          channel that it tunes only in part.
+          Each item’s best channels are outlined. ½ marks a channel that it tunes only in part.
         </Text>
         <View>
           {advice.map((each) => (

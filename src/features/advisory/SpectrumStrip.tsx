@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { Pressable, ScrollView, StyleSheet, View, type DimensionValue } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { Pressable, ScrollView, StyleSheet, View, type DimensionValue, type ViewStyle } from 'react-native';
 import { basisOf, type Outlook } from '@/core/advisory/outlook';
 import type { ChannelRow } from '@/core/advisory/rows';
 import { LAST_TV_CHANNEL, UHF_TV_KHZ } from '@/core/spectrum/channels';
@@ -40,6 +40,8 @@ function Bar({
       role="button"
       aria-label={`Go to channel ${row.channel}, ${row.rating}`}
       onPress={onPress}
+      // The rows themselves are the keyboard's way in.
+      tabIndex={-1}
       style={({ pressed }) => [styles.bar, pressed && { backgroundColor: colors.pressed }]}
     >
       <View style={[styles.well, row.offLimits && [styles.offLimits, { borderColor: colors[row.rating] }]]}>
@@ -53,10 +55,17 @@ function Bar({
   );
 }
 
-function Bracket({ label, block }: Omit<NamedBlock, 'key'>): ReactElement {
+function Bracket({ label, block, zoom }: Omit<NamedBlock, 'key'> & { zoom: number }): ReactElement {
   const { accent } = useColors();
   const spans = intersectRanges(block.rangesKhz, [UHF_TV_KHZ]);
   const [before, after] = [spans[0][0] - UHF_TV_KHZ[0], UHF_TV_KHZ[1] - spans[spans.length - 1][1]];
+  // Unzoomed, a label may be wider than its bracket. Zoomed, it repeats so that one is always in view.
+  const share = 1 - (before + after) / (UHF_TV_KHZ[1] - UHF_TV_KHZ[0]);
+  const within = { marginLeft: percent(before), marginRight: percent(after) };
+  const fromNearerEdge: ViewStyle =
+    before <= after
+      ? { marginLeft: percent(before), justifyContent: 'flex-start' }
+      : { marginRight: percent(after), justifyContent: 'flex-end' };
   return (
     <View>
       <View style={styles.bracketLine}>
@@ -70,17 +79,13 @@ function Bracket({ label, block }: Omit<NamedBlock, 'key'>): ReactElement {
           />
         ))}
       </View>
-      <Text
-        variant="label"
-        color="accent"
-        style={
-          before <= after
-            ? { marginLeft: percent(before) }
-            : { marginRight: percent(after), textAlign: 'right' }
-        }
-      >
-        {label}
-      </Text>
+      <Row style={[styles.labels, zoom > 1 ? within : fromNearerEdge]}>
+        {Array.from({ length: Math.ceil(zoom * share) }, (_, index) => (
+          <Text key={index} variant="label" color="accent" aria-hidden={index > 0}>
+            {label}
+          </Text>
+        ))}
+      </Row>
     </View>
   );
 }
@@ -94,6 +99,10 @@ interface Props {
 /** A bar for each TV channel, as tall as its level, with the scan over it and the user's blocks beneath. */
 export function SpectrumStrip({ outlook, blocks, onPick }: Props): ReactElement {
   const [zoom, setZoom] = useState(1);
+  // Zooming keeps the middle of the view, held as a share of the strip's width.
+  const scroller = useRef<ScrollView>(null);
+  const centre = useRef(0.5);
+  const width = useRef(0);
   const { scan } = outlook.survey;
   const rows = outlook.rows.filter(({ channel }) => channel <= LAST_TV_CHANNEL);
   const inBand = blocks.filter(({ block }) => intersectRanges(block.rangesKhz, [UHF_TV_KHZ]).length > 0);
@@ -120,7 +129,22 @@ export function SpectrumStrip({ outlook, blocks, onPick }: Props): ReactElement 
   );
   return (
     <Section title="Spectrum" aside={zoomButtons} testID="spectrum-strip">
-      <ScrollView horizontal scrollEnabled={zoom > 1} contentContainerStyle={{ width: `${zoom * 100}%` }}>
+      <ScrollView
+        ref={scroller}
+        horizontal
+        tabIndex={zoom > 1 ? 0 : -1}
+        scrollEnabled={zoom > 1}
+        contentContainerStyle={{ width: `${zoom * 100}%` }}
+        scrollEventThrottle={100}
+        onScroll={({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
+          if (Math.abs(contentSize.width - width.current) < 2)
+            centre.current = (contentOffset.x + layoutMeasurement.width / 2) / contentSize.width;
+        }}
+        onContentSizeChange={(next) => {
+          width.current = next;
+          scroller.current?.scrollTo({ x: centre.current * next - next / zoom / 2, animated: false });
+        }}
+      >
         <Column grow gap="xs">
           <Row gap="none">
             {rows.map((row) => (
@@ -133,7 +157,7 @@ export function SpectrumStrip({ outlook, blocks, onPick }: Props): ReactElement 
             )}
           </Row>
           {inBand.slice(0, MAX_BRACKETS).map(({ key, ...named }) => (
-            <Bracket key={key} {...named} />
+            <Bracket key={key} {...named} zoom={zoom} />
           ))}
         </Column>
       </ScrollView>
@@ -150,6 +174,7 @@ const styles = StyleSheet.create({
   offLimits: { borderWidth: 1, borderStyle: 'dashed' },
   number: { fontSize: 11, lineHeight: 14, letterSpacing: -0.4 },
   trace: { position: 'absolute', top: 0, left: 0, right: 0, height: HEIGHT, pointerEvents: 'none' },
+  labels: { justifyContent: 'space-around' },
   bracketLine: { height: 6 },
   bracket: { position: 'absolute', height: 6, borderWidth: 2, borderTopWidth: 0 },
 });

@@ -3,7 +3,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { outlookOf } from '@/core/advisory/outlook';
 import { Screen } from '@/ui/Screen';
-import { EmptyState, ErrorState, LoadingState } from '@/ui/States';
+import { EmptyState, LoadingState } from '@/ui/States';
+import { JobError } from '../shared/JobError';
 import { jobQuery } from '../shared/useJob';
 import { useViewpoint } from '../shared/useOutlook';
 import { useStore } from '../shared/useStore';
@@ -23,10 +24,7 @@ export function CompareScreen(): ReactElement {
   function content(): ReactElement {
     if (ids.length < MIN_COMPARED)
       return <EmptyState icon="columns" title="Choose places to compare in Saved" />;
-    if (failed)
-      return (
-        <ErrorState title="Couldn’t open one of the places" error={failed.error} onRetry={failed.refetch} />
-      );
+    if (failed) return <JobError error={failed.error} onRetry={failed.refetch} />;
     if (jobs.length < ids.length) return <LoadingState label="Opening the advisories…" />;
     return (
       <Comparison outlooks={jobs.map(({ advisory, survey }) => outlookOf(advisory, survey, viewpoint))} />

@@ -2,13 +2,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { ESTIMATE_NAMES, RATINGS, type Rating } from '@/core/advisory/advisory';
-import { adviseOn, BEST_COUNT, bestFor } from '@/core/advisory/gearAdvice';
+import { adviseOn, BEST_COUNT, bestFor, whyNoBest, type GearAdvice } from '@/core/advisory/gearAdvice';
 import { countRatings, type Outlook } from '@/core/advisory/outlook';
 import type { RankedChannel } from '@/core/advisory/ranking';
-import { headlineOf } from '@/core/advisory/wording';
+import { headlineFor } from '@/core/advisory/wording';
 import { formatDate, listOf } from '@/core/format';
 import { gearTitle } from '@/core/gear/coverage';
-import type { GearItem } from '@/core/gear/gearItem';
 import { TV_CHANNELS } from '@/core/spectrum/channels';
 import { hasFindings } from '@/core/survey/survey';
 import { RatingChip } from '@/ui/Chip';
@@ -40,14 +39,17 @@ function BestCells({ best, place }: { best: RankedChannel[]; place: string }): R
   ));
 }
 
-function GearLine({ item, outlooks }: { item: GearItem; outlooks: Outlook[] }): ReactElement {
-  const cells = outlooks.map((outlook, index) => (
-    <BestCells key={index} best={bestFor(adviseOn(item, outlook))} place={outlook.advisory.name} />
+/** `advice` is one item's, at each place. */
+function GearLine({ advice, outlooks }: { advice: GearAdvice[]; outlooks: Outlook[] }): ReactElement {
+  const [{ item, barred, legalStatus }] = advice;
+  const hasNoChannels = (barred || legalStatus) && advice.every((each) => bestFor(each).length === 0);
+  const cells = advice.map((each, index) => (
+    <BestCells key={index} best={bestFor(each)} place={outlooks[index].advisory.name} />
   ));
   return (
     <Column gap="xs" testID={`compare-${item.nickname}`}>
       <Text variant="strong">{gearTitle(item)}</Text>
-      <GridLine cells={cells} />
+      {hasNoChannels ? <Text variant="small">{whyNoBest(advice[0])}</Text> : <GridLine cells={cells} />}
     </Column>
   );
 }
@@ -70,6 +72,7 @@ export function Comparison({ outlooks }: { outlooks: Outlook[] }): ReactElement 
   const { rule } = useColors();
   const isRoomy = useIsWide();
   const [{ estimate, rankedBy }] = outlooks;
+  const adviceByItem = items.map((item) => outlooks.map((outlook) => adviseOn(item, outlook)));
   const word = (rating: Rating): string => (isRoomy ? rating : SHORT_RATINGS[rating]);
   const outsideEverywhere = TV_CHANNELS.filter((channel) =>
     outlooks.every(({ ranked }) =>
@@ -88,9 +91,14 @@ export function Comparison({ outlooks }: { outlooks: Outlook[] }): ReactElement 
       <ScrollView contentContainerStyle={[CONTENT_STYLE, styles.content]}>
         <Section title={`Best channels · ${ESTIMATE_NAMES[rankedBy]}`} gap="md">
           <GridLine
-            cells={outlooks.map(({ ranked }, index) => (
-              <Text key={index} variant="label">
-                {headlineOf(ranked).title}
+            cells={outlooks.map((outlook, index) => (
+              <Text key={index} variant="label" maxFontSizeMultiplier={1.3}>
+                {
+                  headlineFor(
+                    outlook,
+                    adviceByItem.map((advice) => advice[index]),
+                  ).title
+                }
               </Text>
             ))}
           />
@@ -101,8 +109,8 @@ export function Comparison({ outlooks }: { outlooks: Outlook[] }): ReactElement 
               ))}
             />
           )}
-          {items.map((item) => (
-            <GearLine key={item.id} item={item} outlooks={outlooks} />
+          {adviceByItem.map((advice) => (
+            <GearLine key={advice[0].item.id} advice={advice} outlooks={outlooks} />
           ))}
           <Text variant="small" color="muted">
             {'* Probably inside a station’s service area, where FCC rules bar use. '}

@@ -18,21 +18,21 @@ const RULES = `Checked by our own figures for analogue mics: ${spacingKhz} kHz s
 function Report({ count, conflicts, truncated, places }: ListReport & { count: number }): ReactElement {
   const found =
     conflicts.length === 0
-      ? 'No conflicts'
+      ? 'No spacing or intermodulation conflicts'
       : `${truncated ? 'At least ' : ''}${countOf(conflicts.length, 'conflict')}`;
   return (
     <Column aria-live="polite">
+      {places.length > 0 && (
+        <Notice kind="warning" title="Barred or occupied here">
+          <Lines items={places} describe={String} first={10} />
+        </Notice>
+      )}
       <Notice
         kind={conflicts.length > 0 ? 'warning' : 'info'}
         title={`${found} for ${countOf(count, 'frequency', 'frequencies')}`}
       >
         <Lines items={conflicts} describe={String} first={10} />
       </Notice>
-      {places.length > 0 && (
-        <Notice kind="warning" title="Barred or occupied here">
-          <Lines items={places} describe={String} first={10} />
-        </Notice>
-      )}
     </Column>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { gearTitle } from '@/core/gear/coverage';
 import { entriesOf, type PlanEntry } from '@/core/plan/planRows';
@@ -15,7 +15,8 @@ const FOLDED_ROWS = 28;
 export function Frequencies({ planner, staleness, clashes }: TroubleProps): ReactElement {
   const { plan, retunedIds } = planner;
   const [openKhz, setOpenKhz] = useState<number>();
-
+  // The gear below the fold follows the first paint.
+  const shownCount = useDeferredValue(Infinity, 1);
   const [unfoldedIds, setUnfoldedIds] = useState<string[]>([]);
   const entries = entriesOf(plan);
   const open = entries.find(({ tuning }) => tuning.frequencyKhz === openKhz);
@@ -32,7 +33,7 @@ export function Frequencies({ planner, staleness, clashes }: TroubleProps): Reac
 
   return (
     <>
-      {plan.gear.map((item) => {
+      {plan.gear.slice(0, shownCount).map((item) => {
         const own = entries.filter((entry) => entry.item === item);
         const shown = unfoldedIds.includes(item.id) ? own : own.slice(0, FOLDED_ROWS);
         return own.length === 0 ? null : (

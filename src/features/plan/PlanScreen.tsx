@@ -1,21 +1,21 @@
-import { lazy, Suspense, type ReactElement } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
 import { Screen } from '@/ui/Screen';
-import { LoadingState } from '@/ui/States';
+import { ErrorState, LoadingState } from '@/ui/States';
 import { jobRoute, type JobProps } from '../shared/JobRoute';
 
-// The solver comes with it.
-const Planning = lazy(() => import('./Planning'));
-
+/** The solver comes with the screen. `React.lazy` would hold its fallback for 300 ms, and never retry. */
 function LazyPlanning({ job }: JobProps): ReactElement {
-  const fallback = (
-    <Screen title="Plan" back={`/advisory/${job.advisory.id}`}>
-      <LoadingState label="Opening the plan…" />
-    </Screen>
-  );
+  const { data, error, refetch } = useQuery({ queryKey: ['planning'], queryFn: () => import('./Planning') });
+  if (data) return <data.Planning job={job} />;
   return (
-    <Suspense fallback={fallback}>
-      <Planning job={job} />
-    </Suspense>
+    <Screen title="Plan" back={`/advisory/${job.advisory.id}`}>
+      {error ? (
+        <ErrorState title="Couldn’t open the plan" error={error} onRetry={refetch} />
+      ) : (
+        <LoadingState label="Opening the plan…" />
+      )}
+    </Screen>
   );
 }
 

@@ -3,7 +3,7 @@ import type { JobProps } from '../shared/JobRoute';
 import { FirstPlan } from './FirstPlan';
 import { PlanView } from './PlanView';
 
-export default function Planning({ job }: JobProps): ReactElement {
+export function Planning({ job }: JobProps): ReactElement {
   // A plan that was just deleted must not be made again behind the user's back.
   const [openedEmpty, setOpenedEmpty] = useState(job.plan === null);
   if (job.plan && openedEmpty) setOpenedEmpty(false);

@@ -1,6 +1,7 @@
 import { useQueries } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { outlookOf, type Outlook } from '@/core/advisory/outlook';
+import { InputError } from '@/core/errors';
 import { countOf, formatFrequency, listOf } from '@/core/format';
 import type { Job } from '@/core/job';
 import { clashesOf } from '@/core/plan/clashes';
@@ -72,7 +73,9 @@ export function usePlanner(job: Job, stored: Plan): Planner {
     notifyWithUndo(message, async () => {
       cancel();
       await changeJob((latest) => {
-        if (latest.plan !== next) throw new Error('The plan has changed since, so this can’t be undone.');
+        // A deleted plan comes back even over the one that opening this screen has made since.
+        if (next && latest.plan !== next)
+          throw new InputError('The plan has changed since, so this can’t be undone.');
         return { plan: stored };
       });
       setRetunedIds([]);

@@ -1,26 +1,42 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { addRow, deleteJob, readRow } from '@/storage/jobs';
-import { notifyWithUndo } from '@/ui/toast';
+import { addRow, deleteJob, readRow, type JobRow } from '@/storage/jobs';
+import { notifyWithUndo, UNDO_MS } from '@/ui/toast';
 import { jobQuery, SAVED_KEY } from '../shared/useJob';
 import { useStore } from '../shared/useStore';
+
+/** Deletes in quick succession share one Undo, since each new notice replaces the last. */
+let recent = { rows: [] as JobRow[], at: 0 };
 
 /** Deletes an advisory with its plan and site findings, and offers to put it back. */
 export function useDeleteSaved(): (id: string) => Promise<void> {
   const store = useStore();
   const client = useQueryClient();
+
+  async function refresh(rows: JobRow[]): Promise<void> {
+    for (const { id } of rows) void client.resetQueries(jobQuery(store, id));
+    await client.invalidateQueries({ queryKey: SAVED_KEY });
+  }
+
+  async function restore(rows: JobRow[]): Promise<void> {
+    recent = { rows: [], at: 0 };
+    await store.write(async (db) => {
+      for (const row of rows) await addRow(db, row);
+    });
+    await refresh(rows);
+  }
+
   return async (id) => {
-    const refresh = (): Promise<unknown> =>
-      Promise.all([
-        client.resetQueries(jobQuery(store, id)),
-        client.invalidateQueries({ queryKey: SAVED_KEY }),
-      ]);
     const row = await store.write(async (db) => {
       const before = await readRow(db, id);
       await deleteJob(db, id);
       return before;
     });
-    await refresh();
-    if (row)
-      notifyWithUndo(`Deleted “${row.name}”`, () => store.write((db) => addRow(db, row)).then(refresh));
+    if (!row) return;
+    const rows = [...(Date.now() - recent.at < UNDO_MS ? recent.rows : []), row];
+    recent = { rows, at: Date.now() };
+    notifyWithUndo(rows.length > 1 ? `Deleted ${rows.length} advisories` : `Deleted “${row.name}”`, () =>
+      restore(rows),
+    );
+    await refresh([row]);
   };
 }

@@ -109,7 +109,10 @@ export function ScoutScreen(): ReactElement {
           placeholder="US city, venue, ZIP or address"
           value={text}
           onChangeText={type}
-          onSubmitEditing={suggestions.searchNow}
+          onSubmitEditing={() =>
+            likeliest && suggestions.isCurrent ? pick(likeliest) : suggestions.searchNow()
+          }
+          blurOnSubmit={false}
           readOnly={!canSearch}
           enterKeyHint="search"
           autoCapitalize="none"

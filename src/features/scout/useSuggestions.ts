@@ -11,6 +11,8 @@ const PAUSE_MS = 300;
 
 interface Suggestions {
   places: Place[] | undefined;
+  /** They answer the text as it now stands. */
+  isCurrent: boolean;
   problem: string | undefined;
   /** Searches at once, for the Search key and for Retry. */
   searchNow(): void;
@@ -30,7 +32,7 @@ export function useSuggestions(typed: string, allowed: boolean): Suggestions {
   }, [text]);
 
   const enabled = allowed && asked !== '' && text !== '';
-  const { data, error, refetch } = useQuery({
+  const { data, error, refetch, isPlaceholderData } = useQuery({
     queryKey: ['places', asked],
     queryFn: () => geocoder.search(asked, 'US'),
     enabled,
@@ -38,6 +40,7 @@ export function useSuggestions(typed: string, allowed: boolean): Suggestions {
   });
   return {
     places: enabled && !error ? data : undefined,
+    isCurrent: asked === text && !isPlaceholderData,
     problem: enabled && error ? describe(error) : undefined,
     searchNow: () => (asked === text && enabled ? void refetch() : setAsked(text)),
   };

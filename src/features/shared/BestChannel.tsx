@@ -31,6 +31,13 @@ export function BestChannel({ best }: { best: RankedChannel }): ReactElement {
   );
 }
 
+function worstCaseOf(ranked: RankedChannel[]): string {
+  const ratings = new Set(ranked.map(({ worstCaseRating }) => worstCaseRating));
+  return ratings.size === 1
+    ? ranked[0].worstCaseRating
+    : ranked.map((best) => `${best.channel} ${best.worstCaseRating}`).join(', ');
+}
+
 /** The same channels in brief. */
 export function BestChips({ ranked }: { ranked: RankedChannel[] }): ReactElement {
   const inside = ranked.filter(({ grade }) => grade === 'inside').map(({ channel }) => channel);
@@ -41,9 +48,10 @@ export function BestChips({ ranked }: { ranked: RankedChannel[] }): ReactElement
           <RatingChip key={channel} rating={rating} label={`TV ${channel} ${rating}`} />
         ))}
       </Row>
-      {inside.length > 0 && (
-        <Text variant="small" color="muted">{`Probably inside a service area: ${listOf(inside)}`}</Text>
-      )}
+      <Text variant="small" color="muted">
+        {`By ${ranked.some(({ foundClear }) => foundClear) ? 'site findings and ' : ''}Terrain. Worst case: ${worstCaseOf(ranked)}.`}
+        {inside.length > 0 && ` Probably inside a service area: ${listOf(inside)}.`}
+      </Text>
     </Column>
   );
 }

@@ -1,7 +1,8 @@
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { memo, useState, type ComponentType, type ReactElement } from 'react';
 import { Screen } from '@/ui/Screen';
-import { ErrorState, LoadingState } from '@/ui/States';
+import { LoadingState } from '@/ui/States';
+import { JobError } from './JobError';
 import { useJob, type OpenJob } from './useJob';
 
 export interface JobProps {
@@ -20,7 +21,7 @@ export function jobRoute(title: string, Content: ComponentType<JobProps>): () =>
     return (
       <Screen title={title} back="/saved">
         {error ? (
-          <ErrorState title="Couldn’t open the advisory" error={error} onRetry={refetch} />
+          <JobError error={error} onRetry={refetch} />
         ) : (
           <LoadingState label="Opening the advisory…" />
         )}
