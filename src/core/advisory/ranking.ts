@@ -31,6 +31,11 @@ function gradeOf({ insideContourOf, rating }: ChannelRow): Grade {
   return ({ Recommended: 'clear', Caution: 'usable', Avoid: 'noisy' } as const)[rating];
 }
 
+function tierOf({ insideContourOf, evidence, rating }: ChannelRow): number {
+  const withinSide = evidence ? 0 : rating === 'Avoid' ? 2 : 1;
+  return (insideContourOf ? 3 : 0) + withinSide;
+}
+
 function estimatedVerdict({ cause, rating, reason }: ChannelRow): string {
   if (rating === 'Recommended') return 'Likely clear';
   if (cause.kind === 'adjacent')
@@ -63,8 +68,8 @@ interface RankingInput {
 }
 
 /**
- * TV channels that may be suggested, best first: outside every contour, then found clear on site, then by level
- * with strong neighbours counted in.
+ * TV channels that may be suggested, best first: outside every contour, then found clear on site, then not
+ * Avoid, then by level with strong neighbours counted in.
  */
 export function rankChannels({
   rows,
@@ -94,7 +99,7 @@ export function rankChannels({
     .filter((row) => row.channel <= LAST_TV_CHANNEL && !row.offLimits && row.evidence?.state !== 'busy')
     .map((row) => ({
       row,
-      tier: (row.insideContourOf ? 2 : 0) + (row.evidence ? 0 : 1),
+      tier: tierOf(row),
       dbm: interferenceDbm(row),
     }))
     .sort((a, b) => a.tier - b.tier || a.dbm - b.dbm || a.row.channel - b.row.channel)

@@ -182,6 +182,10 @@ test('anywhere, the advisory is storable and its ranking is honest', async () =>
       expect(view(advisory).ranked).toEqual(outlook.ranked);
       const inside = outlook.ranked.map(({ grade }) => grade === 'inside');
       expect(inside).toEqual([...inside].sort());
+      const noisy = outlook.ranked
+        .filter(({ grade }) => grade !== 'inside')
+        .map(({ grade }) => grade === 'noisy');
+      expect(noisy).toEqual([...noisy].sort());
       for (const { channel, verdict } of outlook.ranked) {
         const row = rowOf(outlook, channel);
         expect(row.reason).not.toMatch(/public safety/);
