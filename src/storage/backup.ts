@@ -12,17 +12,24 @@ import { listSaved, parseSummary } from './summaries';
 const COPY_SUFFIX = ' (imported)';
 const MAX_COPY_STEM = 100;
 
+type OnProgress = (share: number) => void;
+
 async function readIfWhole(db: Database, id: string): Promise<StoredJob | undefined> {
   const row = await readRow(db, id);
   return row ? jobFromRow(row) : undefined;
 }
 
 /** All that can be read, with a count of the records that are damaged in whole or part. */
-export async function collectBackup(db: Database): Promise<{ backup: Backup; damaged: number }> {
+export async function collectBackup(
+  db: Database,
+  onProgress?: OnProgress,
+): Promise<{ backup: Backup; damaged: number }> {
   const { items, damagedIds } = await listGear(db);
   const backup: Backup = { settings: knownSettings(await readChangedSettings(db)), gear: items, jobs: [] };
   let damaged = damagedIds.length;
-  for (const { id } of await listSaved(db)) {
+  const saved = await listSaved(db);
+  for (const [index, { id }] of saved.entries()) {
+    onProgress?.(index / saved.length);
     const job = await readIfWhole(db, id);
     if (job) backup.jobs.push(job);
     if (!job || job.damaged.length > 0) damaged += 1;
@@ -88,7 +95,12 @@ async function mergeJob(
 }
 
 /** Adds what the device lacks and replaces nothing that it can read. Run it in one transaction. */
-export async function mergeBackup(db: Database, backup: Backup, newId: () => string): Promise<MergeResult> {
+export async function mergeBackup(
+  db: Database,
+  backup: Backup,
+  newId: () => string,
+  onProgress: OnProgress,
+): Promise<MergeResult> {
   const result: MergeResult = { gearAdded: 0, jobs: [] };
   await writeSettings(db, { ...backup.settings, ...knownSettings(await readChangedSettings(db)) });
   const { items } = await listGear(db);
@@ -96,7 +108,10 @@ export async function mergeBackup(db: Database, backup: Backup, newId: () => str
     await writeGear(db, item);
     result.gearAdded += 1;
   }
-  for (const job of backup.jobs) result.jobs.push(await mergeJob(db, job, newId));
+  for (const job of backup.jobs) {
+    onProgress(result.jobs.length / backup.jobs.length);
+    result.jobs.push(await mergeJob(db, job, newId));
+  }
   const excess = (await countSaved(db)) - MAX_SAVED;
   if (excess > 0) {
     const toDelete = countOf(excess, 'saved advisory', 'saved advisories');

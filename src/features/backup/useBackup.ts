@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { checkBackupSize, readBackup, writeBackup } from '@/core/backup';
 import { countOf } from '@/core/format';
 import type { Job } from '@/core/job';
@@ -45,10 +46,14 @@ export function useBackup(): BackupActions {
   const store = useStore();
   const client = useQueryClient();
   const { progress, run } = useSteps();
+  // The database's part of the work, in tenths so that it seldom redraws.
+  const [stored, setStored] = useState<number | null>(null);
+  const onProgress = (share: number): void => setStored(Math.floor(share * 10) / 10);
+  const whenDone = (): void => setStored(null);
 
   async function backUp(): Promise<void> {
     const now = new Date().toISOString();
-    const { backup, damaged } = await store.read(collectBackup);
+    const { backup, damaged } = await store.read((db) => collectBackup(db, onProgress)).finally(whenDone);
     const content = await run(writeBackup(backup, now));
     if (content === undefined) return;
     await sendFile({ name: `micplan-backup-${now.slice(0, 10)}.json`, mimeType: MIME_TYPE, content });
@@ -63,12 +68,14 @@ export function useBackup(): BackupActions {
     const { legacyHookDecode } = await import('@exodus/bytes/encoding-lite.js');
     const backup = await run(readBackup(legacyHookDecode(await file.bytes())));
     if (!backup) return;
-    const result = await store.write((db) => mergeBackup(db, backup, () => newIdentity().id));
+    const result = await store
+      .write((db) => mergeBackup(db, backup, () => newIdentity().id, onProgress))
+      .finally(whenDone);
     await client.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'store' });
     notify(describeMerge(result));
     if (result.jobs.length === 1 && backup.gear.length === 0)
       router.navigate(`/advisory/${result.jobs[0].id}`);
   }
 
-  return { progress, backUp, importFile };
+  return { progress: progress ?? stored, backUp, importFile };
 }
