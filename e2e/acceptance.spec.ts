@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { PDFDocument } from '@cantoo/pdf-lib';
-import { destination } from '../src/core/geo';
 import { channelsBetween } from '../src/core/spectrum/channels';
-import { stationTiles } from '../tools/stations/stationTiles';
+import { stationAt } from '../tests/support/advisories';
+import { dataWithTransmitters } from '../tests/support/stations';
 import { byId, control, download, fill, scout, tap, text } from './support/actions';
 import { seed } from './support/seed';
 import { expect, test } from './support/test';
@@ -67,35 +67,15 @@ for (const [levelDbm, neighbours] of [
   [-70, 'Caution'],
 ] as const) {
   test(`5. Rating thresholds: a station on 20 at ${levelDbm} dBm`, async ({ page }) => {
-    const erpKw = 10 ** ((levelDbm + 42.44 + 20 * Math.log10(42 * 509)) / 10) / 1e6;
-    const station = {
-      id: 't',
-      callsign: 'WSMP',
-      service: 'TV',
-      channel: 20,
-      erpKw,
-      haatM: null,
-      status: 'licensed',
-    };
-    const extras = {
-      country: 'US',
-      sharedWith: [],
-      unconfirmed: false,
-      antennaM: 700,
-      antennaBasis: 'filed',
-      contourKm: null,
-    };
-    const tiles = stationTiles('2026-11-15', [
-      { ...station, ...extras, ...destination({ lat: 38, lon: -98 }, 0, 42) },
-    ]);
-    await page.route('**/data/stations/*', (route) =>
+    const data = dataWithTransmitters([stationAt({ lat: 38, lon: -98 }, 20, levelDbm)]);
+    await page.route('**/data/stations/*', async (route) =>
       route.fulfill({
-        json: tiles[
+        json: await data(
           route
             .request()
             .url()
-            .match(/([^/]+)\.json$/)[1]
-        ],
+            .match(/(stations\/.+)\.json$/)[1],
+        ),
       }),
     );
     await page.goto('/');
