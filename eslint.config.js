@@ -19,6 +19,34 @@ function boundary(layer, allowed, packages) {
   };
 }
 
+/** A folder of the core imports only from the floors before its own. */
+const FLOORS = [
+  ['base'],
+  ['regions', 'terrain', 'solver'],
+  ['outlines'],
+  ['places', 'stations', 'gear', 'scans'],
+  ['propagation', 'survey'],
+  ['advisory'],
+  ['outlook'],
+  ['plan'],
+  ['exchange', 'sheet', 'map', 'notes'],
+];
+
+/** Likewise for features, which keeps them free of circles. */
+const FEATURE_FLOORS = [
+  ['shared'],
+  ['backup', 'compare', 'gear', 'notes', 'rules', 'sheet', 'shell', 'site', 'station'],
+  ['about', 'bands', 'map', 'plan', 'saved', 'scout'],
+  ['advisory', 'show'],
+];
+
+function floors(layer, list, allowed, packages) {
+  const paths = list.map((floor) => floor.map((name) => `${layer}/${name}`));
+  return paths.flatMap((floor, index) =>
+    floor.map((folder) => boundary(folder, [...allowed, ...paths.slice(0, index).flat()], packages)),
+  );
+}
+
 module.exports = defineConfig([
   { ignores: ['android', 'ios', 'build', 'dist', 'generated', '.expo', 'test-results'] },
   expo,
@@ -34,11 +62,12 @@ module.exports = defineConfig([
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
   },
-  boundary('core', [], [...NODE, ...REACT]),
+  ...floors('core', FLOORS, [], [...NODE, ...REACT]),
   boundary('storage', ['core'], NODE),
   boundary('services', ['core'], NODE),
   boundary('ui', ['core'], NODE),
-  boundary('features', ['core', 'services', 'storage', 'ui'], NODE),
+  boundary('state', ['core', 'services', 'storage', 'ui'], NODE),
+  ...floors('features', FEATURE_FLOORS, ['core', 'services', 'storage', 'state', 'ui'], NODE),
   boundary('app', ['features'], NODE),
   boundary('cli', ['core'], REACT),
 ]);

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { PDFDocument } from '@cantoo/pdf-lib';
-import { channelsBetween } from '../src/core/spectrum/channels';
+import { channelsBetween } from '@/core/regions/bandPlans';
 import { stationAt } from '../tests/support/advisories';
 import { dataWithTransmitters } from '../tests/support/stations';
 import { byId, control, download, fill, scout, tap, text } from './support/actions';

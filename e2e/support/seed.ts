@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
 import { diskData } from '../../src/cli/diskData';
 import { runAdvisory } from '../../src/core/advisory/runAdvisory';
-import { writeBackup } from '../../src/core/backup';
+import { writeBackup } from '../../src/core/exchange/backup/backup';
 import { gearItemFrom, loadCatalogue } from '../../src/core/gear/catalogue';
 import { gazetteerGeocoder } from '../../src/core/places/gazetteerGeocoder';
-import { finish } from '../../src/core/steps';
+import { finish } from '../../src/core/base/steps';
 import { EMPTY_SURVEY } from '../../src/core/survey/survey';
 import { text, upload } from './actions';
 

@@ -1,7 +1,7 @@
 import { readFileSync, statSync } from 'node:fs';
 import { InvalidArgumentError, Option, type Command } from 'commander';
-import { InputError } from '@/core/errors';
-import type { SpacingProfile } from '@/core/gear/gearItem';
+import { InputError } from '@/core/base/errors';
+import type { SpacingProfile } from '@/core/solver/spacingProfile';
 
 const MAX_FILE_BYTES = 1_000_000;
 const PROFILE_NAMES = { mic: 'analogueMic', iem: 'analogueIem', digital: 'digital' } as const;
@@ -34,8 +34,8 @@ export function addProfileOptions(command: Command, carriers: string): Command {
 }
 
 export async function profileFrom(options: ProfileOptions): Promise<SpacingProfile> {
-  const { DEFAULT_PROFILES } = await import('@/core/gear/defaultProfiles');
-  const { spacingProfileSchema } = await import('@/core/gear/gearItem');
+  const { DEFAULT_PROFILES } = await import('@/core/solver/defaultProfiles');
+  const { spacingProfileSchema } = await import('@/core/solver/spacingProfile');
   const base = DEFAULT_PROFILES[PROFILE_NAMES[options.profile]];
   const { data, error } = spacingProfileSchema.safeParse({
     spacingKhz: options.spacing ?? base.spacingKhz,

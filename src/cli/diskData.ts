@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import type { DataSource } from '@/core/dataSource';
+import type { DataSource } from '@/core/base/dataSource';
 
 /** Serves the built data files from a folder. */
 export function diskData(folder: string): DataSource {

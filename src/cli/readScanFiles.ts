@@ -1,9 +1,9 @@
 import { readFile, stat } from 'node:fs/promises';
 import { basename } from 'node:path';
-import { InputError } from '@/core/errors';
+import { InputError } from '@/core/base/errors';
 import { checkScanSize } from '@/core/scans/limits';
 import { readScan, type Trace } from '@/core/scans/readScan';
-import { finish } from '@/core/steps';
+import { finish } from '@/core/base/steps';
 
 /** Reads scan files. Every size is checked first, so that one too large is refused at once. */
 export async function readScanFiles(paths: string[]): Promise<Trace[]> {

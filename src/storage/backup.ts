@@ -1,7 +1,7 @@
-import { knownSettings, type Backup } from '@/core/backup';
-import { countOf } from '@/core/format';
+import { knownSettings, type Backup } from '@/core/exchange/backup/backup';
+import { countOf } from '@/core/base/format';
 import type { GearItem } from '@/core/gear/gearItem';
-import type { Job } from '@/core/job';
+import type { Job } from '@/core/plan/job';
 import { mergeSurveys } from '@/core/survey/survey';
 import { listGear, writeGear } from './gear';
 import { countSaved, jobFromRow, MAX_SAVED, readRow, writeJob, type StoredJob } from './jobs';

@@ -1,5 +1,5 @@
 import { advisorySchema } from '@/core/advisory/advisory';
-import type { Job } from '@/core/job';
+import type { Job } from '@/core/plan/job';
 import { planSchema } from '@/core/plan/plan';
 import { EMPTY_SURVEY, surveySchema } from '@/core/survey/survey';
 import { parseColumn, StorageError, type Database } from './store';

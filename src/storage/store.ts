@@ -1,6 +1,6 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import type * as z from 'zod';
-import { InputError } from '@/core/errors';
+import { InputError } from '@/core/base/errors';
 import { MIGRATIONS } from './migrations';
 
 export type Database = Pick<SQLiteDatabase, 'execAsync' | 'runAsync' | 'getFirstAsync' | 'getAllAsync'>;

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { ESTIMATES, RATINGS } from '@/core/advisory/advisory';
 import { countRatings } from '@/core/advisory/outlook';
 import { rowsOf } from '@/core/advisory/rows';
-import type { Job } from '@/core/job';
+import type { Job } from '@/core/plan/job';
 import { placeSchema } from '@/core/places/place';
 import { hasFindings, isEmptySurvey } from '@/core/survey/survey';
 import { parseColumn, type Database } from './store';

@@ -1,7 +1,7 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { printToFileAsync } from 'expo-print';
 import { geocoder } from '@/services/geocoder';
-import { channelsBetween } from '@/core/spectrum/channels';
+import { channelsBetween } from '@/core/regions/bandPlans';
 import { stationAt } from '../support/advisories';
 import { dataWithTransmitters } from '../support/stations';
 import { channel, openApp, savedNames, scout, seedGear, seedJob, tap, type, wait } from './support/app';

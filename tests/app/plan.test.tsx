@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
-import { formatFrequency } from '@/core/format';
+import { formatFrequency } from '@/core/base/format';
 import { deleteGear } from '@/storage/gear';
 import { openStore } from '@/storage/store';
 import { openApp, seedGear, seedJob, seedSettings, tap, type } from './support/app';

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { outlookOf } from '@/core/advisory/outlook';
 import { makePlan } from '@/core/plan/makePlan';
-import { finish } from '@/core/steps';
+import { finish } from '@/core/base/steps';
 import { EMPTY_SURVEY } from '@/core/survey/survey';
 import { openApp, seedGear, seedJob, seedSettings, tap, wait } from './support/app';
 import { device } from './support/device';

@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
-import { solve } from '@/core/coordination/solve';
-import { DEFAULT_PROFILES } from '@/core/gear/defaultProfiles';
-import { workbenchFrequencyList } from '@/core/handoff/workbench';
-import { wsmExclusionList, wsmFrequencyList } from '@/core/handoff/wsm';
-import { intersectRanges, toKhz, totalWidthKhz, type RangeKhz } from '@/core/spectrum/ranges';
+import { solve } from '@/core/solver/solve';
+import { DEFAULT_PROFILES } from '@/core/solver/defaultProfiles';
+import { workbenchFrequencyList } from '@/core/exchange/handoff/workbench';
+import { wsmExclusionList, wsmFrequencyList } from '@/core/exchange/handoff/wsm';
+import { intersectRanges, toKhz, totalWidthKhz, type RangeKhz } from '@/core/base/ranges';
 import { bruteForceConflicts } from '../support/coordination';
 import { readCsv, referencePath } from '../support/data';
 

@@ -1,4 +1,4 @@
-import { distanceKm } from '@/core/geo';
+import { distanceKm } from '@/core/base/geo';
 import { gazetteerGeocoder } from '@/core/places/gazetteerGeocoder';
 import { readCsv, realData, referencePath } from '../support/data';
 

@@ -4,7 +4,7 @@ import { planLeftovers, planRows } from '@/core/plan/planRows';
 import { moveAffected } from '@/core/plan/replan';
 import { attachScan } from '@/core/scans/attachScan';
 import { readScan } from '@/core/scans/readScan';
-import { finish } from '@/core/steps';
+import { finish } from '@/core/base/steps';
 import { readCsv, realData, referencePath } from '../support/data';
 import { advisoryAt, expectSound, NOW, planFor, view } from '../support/plan';
 

@@ -1,12 +1,12 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
-import { InputError } from '@/core/errors';
+import { InputError } from '@/core/base/errors';
 import { attachScan } from '@/core/scans/attachScan';
 import { readScan } from '@/core/scans/readScan';
 import { median } from '@/core/scans/statistics';
 import { summariseScan } from '@/core/scans/summariseScan';
-import { channelsBetween } from '@/core/spectrum/channels';
-import { finish } from '@/core/steps';
+import { channelsBetween } from '@/core/regions/bandPlans';
+import { finish } from '@/core/base/steps';
 import { readCsv, referencePath } from '../support/data';
 
 function read(name, folder = 'formats') {

@@ -1,4 +1,4 @@
-import { distanceKm } from '@/core/geo';
+import { distanceKm } from '@/core/base/geo';
 import { terrainLevelsDbm } from '@/core/propagation/terrainLevel';
 import { findTransmitters } from '@/core/stations/lookup';
 import { loadTerrain } from '@/core/terrain/terrain';

@@ -1,11 +1,11 @@
 import { outlookOf } from '@/core/advisory/outlook';
 import { runAdvisory } from '@/core/advisory/runAdvisory';
 import { gearFromSpec, loadCatalogue } from '@/core/gear/catalogue';
-import { destination } from '@/core/geo';
+import { destination } from '@/core/base/geo';
 import { attachScan } from '@/core/scans/attachScan';
 import { readScan } from '@/core/scans/readScan';
-import { channelCentreMHz } from '@/core/spectrum/channels';
-import { finish } from '@/core/steps';
+import { channelCentreMHz } from '@/core/regions/channels';
+import { finish } from '@/core/base/steps';
 import { EMPTY_SURVEY } from '@/core/survey/survey';
 import { realData } from './data';
 import { scanCsv } from './scans';

@@ -1,4 +1,4 @@
-import type { Carrier } from '@/core/coordination/problem';
+import type { Carrier } from '@/core/solver/problem';
 
 /** Every broken rule, with carriers by index, found by trying all combinations. */
 export function bruteForceConflicts(carriers: readonly Carrier[]) {

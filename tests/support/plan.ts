@@ -1,10 +1,10 @@
 import { outlookOf } from '@/core/advisory/outlook';
 import { runAdvisory } from '@/core/advisory/runAdvisory';
-import { DEFAULT_PROFILES } from '@/core/gear/defaultProfiles';
+import { DEFAULT_PROFILES } from '@/core/solver/defaultProfiles';
 import { profileOf } from '@/core/gear/profiles';
 import { makePlan } from '@/core/plan/makePlan';
 import { planSchema } from '@/core/plan/plan';
-import { finish } from '@/core/steps';
+import { finish } from '@/core/base/steps';
 import { EMPTY_SURVEY } from '@/core/survey/survey';
 import { bruteForceConflicts } from './coordination';
 import { realData } from './data';

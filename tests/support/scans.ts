@@ -1,5 +1,5 @@
 // Synthetic scans. Browser tests use this too, so it imports nothing through an alias.
-import { channelRangeKhz } from '../../src/core/spectrum/channels';
+import { channelRangeKhz } from '../../src/core/regions/channels';
 
 export interface ScanOptions {
   /** Channels that carry television: a list, or each channel's height above the floor in dB. */

@@ -1,4 +1,4 @@
-import type { DataSource } from '@/core/dataSource';
+import type { DataSource } from '@/core/base/dataSource';
 import type { PackedTransmitter } from '@/core/stations/stationTile';
 import type { Transmitter } from '@/core/stations/transmitter';
 import { stationTiles } from '../../tools/stations/stationTiles';

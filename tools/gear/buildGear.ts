@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import Papa from 'papaparse';
 import { catalogBlockSchema, type CatalogBlock } from '@/core/gear/catalogue';
-import { toKhz } from '@/core/spectrum/ranges';
+import { toKhz } from '@/core/base/ranges';
 import type { DataFiles } from '../dataFiles';
 
 function catalogBlockOf(row: Record<string, string>): CatalogBlock {

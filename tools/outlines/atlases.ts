@@ -2,7 +2,7 @@ import type { Polygon, MultiPolygon } from 'geojson';
 import { feature, mesh } from 'topojson-client';
 import type { GeometryCollection, GeometryObject, Topology } from 'topojson-specification';
 import type { Line, Point, Ring } from '@/core/outlines/lines';
-import type { Country } from '@/core/places/place';
+import type { Country } from '@/core/regions/countries';
 import { loadPackage } from '../places/packageFiles';
 import { clockwiseArea } from './geometry';
 

@@ -1,10 +1,11 @@
-import { tilesAround, type LatLon } from '@/core/geo';
+import { tilesAround, type LatLon } from '@/core/base/geo';
 import { countryAmong, TERRITORIAL_SEA_KM, type Area } from '@/core/outlines/areas';
 import { NEIGHBOUR_CELL_DEG, NEIGHBOURS } from '@/core/outlines/borders';
 import { decodeLine, encodeLine, type Line, type Ring } from '@/core/outlines/lines';
-import { OUTLINE_TILE_DEG, tileName, type OutlineTile } from '@/core/outlines/outlineTiles';
+import { OUTLINE_TILE_DEG, type OutlineTile } from '@/core/outlines/outlineTiles';
+import { tileName } from '@/core/base/tileIndex';
 import { escapeName } from '@/core/places/entry';
-import type { Country } from '@/core/places/place';
+import type { Country } from '@/core/regions/countries';
 import { REGION_BY_CODE } from '@/core/places/regions';
 import type { DataFiles } from '../dataFiles';
 import { allCities, type City } from '../places/cities';

@@ -1,6 +1,6 @@
 // The two atlases draw the US border up to a few km apart, and the Census line is the better. So each stretch
 // of it that faces Canada or Mexico gets a strip of that country laid along its far side, closing the gap.
-import { bearingDeg, destination, distanceKm } from '@/core/geo';
+import { bearingDeg, destination, distanceKm } from '@/core/base/geo';
 import { NEIGHBOURS, type Neighbour } from '@/core/outlines/borders';
 import { distanceToLineKm, ringContains, type Line, type Point, type Ring } from '@/core/outlines/lines';
 import type { Atlases } from './atlases';

@@ -1,5 +1,5 @@
 import { geoClipRectangle, type GeoStream } from 'd3-geo';
-import type { LatLon } from '@/core/geo';
+import type { LatLon } from '@/core/base/geo';
 import { distanceToLineKm, type Line, type Point, type Ring } from '@/core/outlines/lines';
 
 export interface Box {

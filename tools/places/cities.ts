@@ -1,5 +1,5 @@
 // GeoNames, from two packages: the older has populations, and the newer has places added since.
-import { distanceKm, type LatLon } from '@/core/geo';
+import { distanceKm, type LatLon } from '@/core/base/geo';
 import { ABROAD } from '@/core/places/entry';
 import { foldWords, keyOf } from '@/core/places/fold';
 import { REGION_BY_CODE, REGIONS } from '@/core/places/regions';

@@ -1,6 +1,6 @@
 // Airports and venues.
 import * as z from 'zod';
-import type { LatLon } from '@/core/geo';
+import type { LatLon } from '@/core/base/geo';
 import { REGION_BY_CODE, regionsNamed } from '@/core/places/regions';
 import { TERRITORIES } from './cities';
 import { loadPackage, readTable } from './packageFiles';

@@ -1,4 +1,4 @@
-import { distanceKm, type LatLon } from '@/core/geo';
+import { distanceKm, type LatLon } from '@/core/base/geo';
 import { REGION_BY_CODE } from '@/core/places/regions';
 import { nameKey, type City } from './cities';
 import { loadPackage } from './packageFiles';

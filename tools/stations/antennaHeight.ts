@@ -1,5 +1,5 @@
 // Antenna heights above sea level. The grid averages summits away, so a mast is never simply stood on it.
-import { destination, distanceKm, KM_PER_DEGREE, type LatLon } from '@/core/geo';
+import { destination, distanceKm, KM_PER_DEGREE, type LatLon } from '@/core/base/geo';
 import type { Transmitter } from '@/core/stations/transmitter';
 import type { Row } from './table';
 

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { distanceKm } from '@/core/geo';
+import { distanceKm } from '@/core/base/geo';
 import { transmittersOf } from './buildStations';
 import { contourRadiusKm } from './contour';
 import { mergeShared } from './merge';

@@ -1,4 +1,5 @@
-import { FIRST_UHF_CHANNEL, TV_CHANNELS, VHF_CHANNELS } from '@/core/spectrum/channels';
+import { isVhf } from '@/core/regions/channels';
+import { US_BAND_PLAN } from '@/core/regions/bandPlans';
 import type { PackedTransmitter } from '@/core/stations/stationTile';
 import type { DataFiles } from '../dataFiles';
 import { groundOf, readGrids } from '../terrain/grids';
@@ -8,7 +9,7 @@ import { mergeShared } from './merge';
 import { stationTiles } from './stationTiles';
 import { readTable, rowId, type Row } from './table';
 
-const RATED_CHANNELS = new Set([...VHF_CHANNELS, ...TV_CHANNELS]);
+const RATED_CHANNELS = new Set([...US_BAND_PLAN.vhfChannels, ...US_BAND_PLAN.tvChannels]);
 
 /** The table's transmitters on the channels that we rate, each with its antenna height and contour. */
 export function transmittersOf(rows: readonly Row[]): PackedTransmitter[] {
@@ -16,7 +17,7 @@ export function transmittersOf(rows: readonly Row[]): PackedTransmitter[] {
   return mergeShared(rows.filter(({ channel }) => RATED_CHANNELS.has(channel))).map((row) => {
     const { callsign, channel, erpKw, haatM, lat, lon, status, country, sharedWith } = row;
     const { antennaM, antennaBasis, aboveTerrainM } = antennaOf(row);
-    const hasContour = status === 'licensed' && channel >= FIRST_UHF_CHANNEL;
+    const hasContour = status === 'licensed' && !isVhf(channel);
     return {
       ...{ callsign, channel, erpKw, haatM, lat, lon, status, country, sharedWith, antennaBasis },
       id: rowId(row),

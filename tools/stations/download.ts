@@ -1,5 +1,5 @@
 import { createFetch } from 'ofetch';
-import { InputError } from '@/core/errors';
+import { InputError } from '@/core/base/errors';
 import { version } from '../../package.json';
 
 /** About ten times the whole table. */

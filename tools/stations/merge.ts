@@ -1,4 +1,4 @@
-import { distanceKm } from '@/core/geo';
+import { distanceKm } from '@/core/base/geo';
 import { rowSchema, type Row } from './table';
 
 /** Filings on one channel that lie this close are one transmitter: two could not both work there. */

@@ -2,8 +2,8 @@
 import { readFileSync, statSync } from 'node:fs';
 import { Command, Option } from 'commander';
 import * as z from 'zod';
-import { InputError } from '@/core/errors';
-import { countOf } from '@/core/format';
+import { InputError } from '@/core/base/errors';
+import { countOf } from '@/core/base/format';
 import { download, MAX_QUERY_BYTES } from './download';
 import { readTable, TABLE_PATH, writeTable, type Table } from './table';
 import { readTvQuery, type TvQuery } from './tvQuery';

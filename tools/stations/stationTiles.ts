@@ -1,5 +1,5 @@
 import { packLine, STATION_TILE_DEG, type PackedTransmitter } from '@/core/stations/stationTile';
-import { tileIndexOf, tileName } from '@/core/stations/tileIndex';
+import { tileIndexOf, tileName } from '@/core/base/tileIndex';
 import type { DataFiles } from '../dataFiles';
 
 export function stationTiles(dataSnapshot: string, transmitters: readonly PackedTransmitter[]): DataFiles {

@@ -4,7 +4,7 @@ import { readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import Papa from 'papaparse';
 import * as z from 'zod';
-import { InputError } from '@/core/errors';
+import { InputError } from '@/core/base/errors';
 import { transmitterSchema } from '@/core/stations/transmitter';
 
 export const TABLE_PATH = join(__dirname, '../../data/transmitters.csv');

@@ -1,7 +1,7 @@
 // Reads the FCC TV Query's text form: no header, one filing a line, padded fields between bars.
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
-import { InputError } from '@/core/errors';
-import { LAST_TV_CHANNEL } from '@/core/spectrum/channels';
+import { InputError } from '@/core/base/errors';
+import { isAboveTv } from '@/core/regions/channels';
 import { parseRow, type Row } from './table';
 
 /** Positions in a line that is split at its bars. A coordinate is a letter, degrees, minutes and seconds. */
@@ -46,7 +46,7 @@ function isLeftOut(pieces: string[]): boolean {
   const isForeign = /^(?!US)[A-Z]{2}$/.test(pieces[FIELD.country]);
   return (
     PENDING_STATUSES.includes(pieces[FIELD.status]) ||
-    Number(pieces[FIELD.channel]) > LAST_TV_CHANNEL ||
+    isAboveTv(Number(pieces[FIELD.channel])) ||
     (isForeign && !FOREIGN_CALLSIGN.test(pieces[FIELD.callsign]))
   );
 }

@@ -1,6 +1,6 @@
 // Turns the table and a new TV Query into the next table, or refuses a query that looks incomplete.
-import { InputError } from '@/core/errors';
-import { countOf } from '@/core/format';
+import { InputError } from '@/core/base/errors';
+import { countOf } from '@/core/base/format';
 import { rowId, type Row } from './table';
 import type { TvQuery } from './tvQuery';
 

@@ -1,4 +1,4 @@
-import { tileIndexOf, tileName } from '@/core/stations/tileIndex';
+import { tileIndexOf, tileName } from '@/core/base/tileIndex';
 import { encodeHeights } from '@/core/terrain/heightText';
 import { TERRAIN_TILE_DEG, type Terrain } from '@/core/terrain/terrain';
 import type { DataFiles } from '../dataFiles';

@@ -3,7 +3,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import * as z from 'zod';
-import type { LatLon } from '@/core/geo';
+import type { LatLon } from '@/core/base/geo';
 import { groundAtM, type Terrain } from '@/core/terrain/terrain';
 
 export const TERRAIN_FOLDER = join(__dirname, '../../data/terrain');

@@ -1,7 +1,7 @@
 // Rebuilds the grids in `data/terrain` from NOAA's ETOPO 2022. Untried on the real file.
 import { Command } from 'commander';
 import { fromFile } from 'geotiff';
-import { InputError } from '@/core/errors';
+import { InputError } from '@/core/base/errors';
 import { readGrids, TERRAIN_FOLDER, writeGrids, type Grid } from './grids';
 import { resample } from './resample';
 

@@ -1,5 +1,5 @@
 import type { GeoTIFFImage } from 'geotiff';
-import { InputError } from '@/core/errors';
+import { InputError } from '@/core/base/errors';
 import type { Grid } from './grids';
 import { floorM } from './waterSurface';
 

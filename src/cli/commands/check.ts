@@ -1,7 +1,7 @@
 import type { Command } from 'commander';
-import { InputError } from '@/core/errors';
-import type { DataSource } from '@/core/dataSource';
-import { countOf } from '@/core/format';
+import { InputError } from '@/core/base/errors';
+import type { DataSource } from '@/core/base/dataSource';
+import { countOf } from '@/core/base/format';
 import { addProfileOptions, profileFrom, readTextFile, type ProfileOptions } from '../coordinationInput';
 import { print, type OutputOptions } from '../output';
 
@@ -14,8 +14,8 @@ export function addCheckCommand(program: Command, _data: DataSource): void {
     .argument('<list file>', 'frequencies in MHz or kHz, with or without names');
   addProfileOptions(command, 'the frequencies').action(
     async (path: string, options: ProfileOptions & OutputOptions) => {
-      const { explainConflict, findConflicts } = await import('@/core/coordination/conflicts');
-      const { readFrequencyList } = await import('@/core/coordination/frequencyList');
+      const { explainConflict, findConflicts } = await import('@/core/solver/conflicts');
+      const { readFrequencyList } = await import('@/core/exchange/lists/frequencyList');
       const profile = await profileFrom(options);
       const frequencies = readFrequencyList(await readTextFile(path));
       if (frequencies.length === 0) {

@@ -1,6 +1,6 @@
 import type { Command } from 'commander';
-import type { DataSource } from '@/core/dataSource';
-import { formatRanges } from '@/core/format';
+import type { DataSource } from '@/core/base/dataSource';
+import { formatRanges } from '@/core/base/format';
 import type { CatalogBlock } from '@/core/gear/catalogue';
 import { print, table, type OutputOptions } from '../output';
 

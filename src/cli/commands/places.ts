@@ -1,6 +1,6 @@
 import { Option, type Command } from 'commander';
-import type { DataSource } from '@/core/dataSource';
-import type { Country } from '@/core/places/place';
+import type { DataSource } from '@/core/base/dataSource';
+import type { Country } from '@/core/regions/countries';
 import { print, table, type OutputOptions } from '../output';
 
 const COUNTRY_CODES: Country[] = ['US', 'CA', 'UK', 'MX'];

@@ -1,7 +1,7 @@
 import type { Command } from 'commander';
-import type { Plan } from '@/core/coordination/problem';
-import type { DataSource } from '@/core/dataSource';
-import { countOf, formatFrequency, listOf } from '@/core/format';
+import type { Plan } from '@/core/solver/problem';
+import type { DataSource } from '@/core/base/dataSource';
+import { countOf, formatFrequency, listOf } from '@/core/base/format';
 import { addProfileOptions, profileFrom, readTextFile, type ProfileOptions } from '../coordinationInput';
 import { print, table, type OutputOptions } from '../output';
 
@@ -24,8 +24,8 @@ export function addPlanCommand(program: Command, _data: DataSource): void {
     .argument('<request.json>', 'the ranges, groups and locked frequencies, in kHz');
   addProfileOptions(command, 'locked frequencies').action(
     async (path: string, options: ProfileOptions & OutputOptions) => {
-      const { readPlanRequest } = await import('@/core/coordination/planRequest');
-      const { solve } = await import('@/core/coordination/solve');
+      const { readPlanRequest } = await import('@/core/solver/planRequest');
+      const { solve } = await import('@/core/solver/solve');
       const problem = readPlanRequest(await readTextFile(path), await profileFrom(options));
       const plan = solve(problem);
       const result = {

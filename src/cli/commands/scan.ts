@@ -1,10 +1,10 @@
 import { writeFile } from 'node:fs/promises';
 import type { Command } from 'commander';
-import type { DataSource } from '@/core/dataSource';
-import { countOf, formatFrequency, formatLevel, formatRanges } from '@/core/format';
+import type { DataSource } from '@/core/base/dataSource';
+import { countOf, formatFrequency, formatLevel, formatRanges } from '@/core/base/format';
 import type { ScanSummary } from '@/core/scans/summariseScan';
 import type { Trace } from '@/core/scans/trace';
-import { channelRangeKhz } from '@/core/spectrum/channels';
+import { channelRangeKhz } from '@/core/regions/channels';
 import { print, table, type OutputOptions } from '../output';
 
 interface ScanOptions extends OutputOptions {

@@ -4,7 +4,8 @@ import { join } from 'node:path';
 import { PDFDocument } from '@cantoo/pdf-lib';
 import { micplan } from '../../../tests/support/cli';
 import { scanCsv } from '../../../tests/support/scans';
-import { channelAt, channelsBetween } from '../../core/spectrum/channels';
+import { channelAt } from '@/core/regions/channels';
+import { channelsBetween } from '@/core/regions/bandPlans';
 
 const folder = mkdtempSync(join(tmpdir(), 'micplan-scout-'));
 afterAll(() => rmSync(folder, { recursive: true }));

@@ -1,5 +1,5 @@
 import { Option, type Command } from 'commander';
-import type { DataSource } from '@/core/dataSource';
+import type { DataSource } from '@/core/base/dataSource';
 import type { ScoutOptions } from '../scout/runScout';
 
 function collect(value: string, earlier: string[] = []): string[] {

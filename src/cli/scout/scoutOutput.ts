@@ -11,12 +11,12 @@ import type { RankedChannel } from '@/core/advisory/ranking';
 import type { ChannelRow } from '@/core/advisory/rows';
 import { powerLimitText, usablePieces } from '@/core/advisory/usableSpectrum';
 import * as wording from '@/core/advisory/wording';
-import { formatCoordinates, formatDate, formatFrequency, formatRanges } from '@/core/format';
+import { formatCoordinates, formatDate, formatFrequency, formatRanges } from '@/core/base/format';
 import { coverage } from '@/core/gear/coverage';
 import { distinctBlocks } from '@/core/gear/distinctBlocks';
 import type { Plan } from '@/core/plan/plan';
 import { planLeftovers, planNotes, planRows } from '@/core/plan/planRows';
-import { channelRangeKhz, LAST_TV_CHANNEL } from '@/core/spectrum/channels';
+import { channelRangeKhz, isAboveTv } from '@/core/regions/channels';
 import { table } from '../output';
 
 interface ScoutResult {
@@ -91,7 +91,7 @@ function channelTable(rows: ChannelRow[], advice: GearAdvice[]): string {
       const covers = coverage(block, usableKhz);
       return covers === 'none' ? [] : `${label}${covers === 'partial' ? ' (partial)' : ''}`;
     });
-    const pieces = channel > LAST_TV_CHANNEL ? usablePieces(channel).map(wording.describePiece) : [];
+    const pieces = isAboveTv(channel) ? usablePieces(channel).map(wording.describePiece) : [];
     const why = [reason, ...pieces, ...(measurement ? [`Scan: ${measurement}`] : [])].join('. ');
     return [
       channel,

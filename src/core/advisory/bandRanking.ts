@@ -1,7 +1,7 @@
 import type { CatalogBlock } from '../gear/catalogue';
 import { mayBeBarredInUs } from '../gear/coverage';
-import { channelRangeKhz } from '../spectrum/channels';
-import { intersectRanges, totalWidthKhz } from '../spectrum/ranges';
+import { channelRangeKhz } from '../regions/channels';
+import { intersectRanges, totalWidthKhz } from '../base/ranges';
 import { rankedFor } from './gearAdvice';
 import type { Grade, RankedChannel } from './ranking';
 

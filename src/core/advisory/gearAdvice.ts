@@ -1,9 +1,10 @@
 import { blockLabel, coverage, mayBeBarredInUs } from '../gear/coverage';
 import type { GearItem } from '../gear/gearItem';
 import { needsWholeChannel, profileOf } from '../gear/profiles';
-import { describeLegalStatus, overlapByBand } from '../rules/overlap';
-import { channelRangeKhz, FIRST_UHF_CHANNEL, UHF_TV_KHZ } from '../spectrum/channels';
-import { intersectRanges, subtractRanges, type RangeKhz } from '../spectrum/ranges';
+import { describeLegalStatus, overlapByBand } from '../regions/overlap';
+import { channelRangeKhz, isVhf } from '../regions/channels';
+import { US_BAND_PLAN } from '../regions/bandPlans';
+import { intersectRanges, subtractRanges, type RangeKhz } from '../base/ranges';
 import type { Outlook } from './outlook';
 import type { RankedChannel } from './ranking';
 import type { ChannelRow } from './rows';
@@ -53,7 +54,7 @@ export function rankedFor(unit: Unit, ranked: RankedChannel[]): RankedChannel[] 
 
 function fallbacksFor({ block }: GearItem, { rows, viewpoint: { licensed } }: Outlook): Fallback[] {
   const busyKhz = rows.flatMap((row) => (row.evidence?.state === 'busy' ? row.usableKhz : []));
-  return overlapByBand(subtractRanges(block.rangesKhz, [UHF_TV_KHZ, ...busyKhz]), 'US').flatMap(
+  return overlapByBand(subtractRanges(block.rangesKhz, [US_BAND_PLAN.tvKhz, ...busyKhz]), 'US').flatMap(
     ({ rangesKhz, rule }) => {
       if (!rule?.power || (rule.status === 'licensed' && !licensed)) return [];
       const { power, needsCoordination } = rule;
@@ -73,7 +74,8 @@ export function adviseOn(item: GearItem, outlook: Outlook): GearAdvice {
     ranked: barred ? [] : rankedFor(item, outlook.ranked),
     rankedVhf: barred ? [] : rankedFor(item, outlook.rankedVhf),
     fallbacks: barred ? [] : fallbacksFor(item, outlook),
-    legalStatus: coverage(item.block, [UHF_TV_KHZ]) === 'none' ? describeLegalStatus(item.block, 'US') : null,
+    legalStatus:
+      coverage(item.block, [US_BAND_PLAN.tvKhz]) === 'none' ? describeLegalStatus(item.block, 'US') : null,
   };
 }
 
@@ -99,7 +101,7 @@ export function tunesUhf(advice: GearAdvice[]): boolean {
 }
 
 export function tunesVhf(advice: GearAdvice[]): boolean {
-  return advice.some(({ rows }) => rows[0]?.channel < FIRST_UHF_CHANNEL);
+  return advice.some(({ rows }) => rows.some(({ channel }) => isVhf(channel)));
 }
 
 /** Items of one block that get the same advice, which a screen or sheet then gives once. */

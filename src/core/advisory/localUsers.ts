@@ -1,7 +1,7 @@
 // Channels that belong to someone other than a broadcaster in some places. TV data makes them look the cleanest.
 import ZONES from '../../../data/public-safety.json';
-import { bearingDeg, distanceKm, type LatLon } from '../geo';
-import { channelRangeKhz } from '../spectrum/channels';
+import { bearingDeg, distanceKm, type LatLon } from '../base/geo';
+import { channelRangeKhz } from '../regions/channels';
 import type { PublicSafetyUser } from './advisory';
 
 /** Northern edges, west to east, of the areas that protect offshore radio in the Gulf (47 CFR 74.709(e)). */

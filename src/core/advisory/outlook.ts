@@ -1,5 +1,5 @@
-import type { Units } from '../format';
-import { FIRST_UHF_CHANNEL, LAST_TV_CHANNEL } from '../spectrum/channels';
+import type { Units } from '../base/format';
+import { isUhfTv, isVhf } from '../regions/channels';
 import { hasFindings, type Survey } from '../survey/survey';
 import { ESTIMATE_NAMES, stationsOf, type Advisory, type Estimate, type Rating } from './advisory';
 import { rankChannels, type RankedChannel } from './ranking';
@@ -42,8 +42,8 @@ export function outlookOf(advisory: Advisory, survey: Survey, viewpoint: Viewpoi
   const rankedBy = estimate === 'worstCase' ? 'terrain' : estimate;
   const shown = rowsOf(advisory, survey, estimate, viewpoint.units);
   const underTerrain = rankedBy === estimate ? shown : rowsOf(advisory, survey, rankedBy, viewpoint.units);
-  const isUhf = (row: ChannelRow): boolean => row.channel >= FIRST_UHF_CHANNEL;
-  const isVhf = (row: ChannelRow): boolean => !isUhf(row);
+  const isUhf = (row: ChannelRow): boolean => !isVhf(row.channel);
+  const onVhf = (row: ChannelRow): boolean => !isUhf(row);
   const worstCase = new Map(
     [...advisory.vhfChannels, ...advisory.channels].map((row) => [row.channel, row.rating]),
   );
@@ -62,9 +62,9 @@ export function outlookOf(advisory: Advisory, survey: Survey, viewpoint: Viewpoi
     estimate,
     rankedBy,
     rows: shown.filter(isUhf),
-    vhfRows: shown.filter(isVhf),
+    vhfRows: shown.filter(onVhf),
     ranked: rank(underTerrain.filter(isUhf)),
-    rankedVhf: rank(underTerrain.filter(isVhf)),
+    rankedVhf: rank(underTerrain.filter(onVhf)),
     scanInDoubt: survey.scan?.confirmed === false && scanSeemsDeaf(advisory, survey),
   };
 }
@@ -78,7 +78,7 @@ export function basisOf({ estimate, survey }: Pick<Outlook, 'estimate' | 'survey
 export function countRatings(rows: ChannelRow[]): RatingCounts {
   const counts = { Recommended: 0, Caution: 0, Avoid: 0 };
   for (const { channel, rating } of rows) {
-    if (channel >= FIRST_UHF_CHANNEL && channel <= LAST_TV_CHANNEL) counts[rating] += 1;
+    if (isUhfTv(channel)) counts[rating] += 1;
   }
   return counts;
 }

@@ -1,6 +1,6 @@
-import { adjacentChannels, FIRST_UHF_CHANNEL, LAST_TV_CHANNEL } from '../spectrum/channels';
+import { adjacentChannels, isAboveTv, isVhf } from '../regions/channels';
 import type { Estimate, Rating, Station } from './advisory';
-import { sumDbm } from './decibels';
+import { sumDbm } from '../base/decibels';
 import { AVOID_DBM, byChannel } from './rating';
 import { insideText } from './reasons';
 import { describeEvidence, type ChannelRow } from './rows';
@@ -53,7 +53,7 @@ function verdictOf(row: ChannelRow, isQuietest: boolean, nearBorder: boolean): s
   }
   const caveats = [
     !found && nearBorder && row.cause.kind !== 'border' && 'stations across the border may be missing',
-    row.channel < FIRST_UHF_CHANNEL && 'contour rule unchecked on VHF',
+    isVhf(row.channel) && 'contour rule unchecked on VHF',
   ];
   return [found ?? estimatedVerdict(row), ...caveats].filter(Boolean).join('; ');
 }
@@ -96,7 +96,7 @@ export function rankChannels({
     ]);
 
   return rows
-    .filter((row) => row.channel <= LAST_TV_CHANNEL && !row.offLimits && row.evidence?.state !== 'busy')
+    .filter((row) => !isAboveTv(row.channel) && !row.offLimits && row.evidence?.state !== 'busy')
     .map((row) => ({
       row,
       tier: tierOf(row),

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { advisoryAt, LOS_ANGELES, rowOf, stationAt, view, WICHITA } from '../../../tests/support/advisories';
 import { dataWithTransmitters } from '../../../tests/support/stations';
-import { destination } from '../geo';
+import { destination } from '../base/geo';
 import { advisorySchema, publicSafetyUsersOf, RATINGS, stationsOf } from './advisory';
 import { cautionsOf } from './wording';
 

@@ -1,11 +1,6 @@
-import type { LatLon } from '../geo';
-import {
-  adjacentChannels,
-  channelRangeKhz,
-  LAST_TV_CHANNEL,
-  UHF_CHANNELS,
-  VHF_CHANNELS,
-} from '../spectrum/channels';
+import type { LatLon } from '../base/geo';
+import { adjacentChannels, channelRangeKhz, isAboveTv } from '../regions/channels';
+import { US_BAND_PLAN } from '../regions/bandPlans';
 import type {
   Cause,
   ChannelResult,
@@ -15,7 +10,7 @@ import type {
   Rating,
   Station,
 } from './advisory';
-import { sumDbm } from './decibels';
+import { sumDbm } from '../base/decibels';
 import { isClosedInHawaii, isSharedWithGulfRadio } from './localUsers';
 import { describeCause } from './reasons';
 import { usablePieces } from './usableSpectrum';
@@ -66,7 +61,7 @@ function signalCause(kind: 'coChannel' | 'adjacent', { strongest, levelDbm, othe
 /** What the rule tables say, whatever the signal. */
 function ruleFinding(channel: number, { place, publicSafety }: Surroundings): Finding | undefined {
   if (channel === 37) return ['Avoid', { kind: 'reserved' }];
-  if (channel > LAST_TV_CHANNEL) {
+  if (isAboveTv(channel)) {
     if (usablePieces(channel).length === 0) return ['Avoid', { kind: 'mobile' }];
     return ['Caution', { kind: channel === 38 ? 'guardBand' : 'duplexGap' }];
   }
@@ -109,7 +104,7 @@ function rateChannel(
     return ['Recommended', { kind: all ? 'quiet' : 'empty' }];
   })();
 
-  const pieces = channel > LAST_TV_CHANNEL ? usablePieces(channel) : [];
+  const pieces = isAboveTv(channel) ? usablePieces(channel) : [];
   const edgesKhz = pieces.length > 0 ? pieces.flatMap((piece) => piece.rangeKhz) : channelRangeKhz(channel);
   return {
     channel,
@@ -136,5 +131,5 @@ export function byChannel(stations: Station[]): (channel: number) => Station[] {
 export function rateChannels(surroundings: Surroundings, estimate: Estimate): RatedChannels {
   const stationsOn = byChannel(surroundings.stations);
   const rate = (channel: number): ChannelResult => rateChannel(channel, surroundings, stationsOn, estimate);
-  return { channels: UHF_CHANNELS.map(rate), vhfChannels: VHF_CHANNELS.map(rate) };
+  return { channels: US_BAND_PLAN.uhfChannels.map(rate), vhfChannels: US_BAND_PLAN.vhfChannels.map(rate) };
 }

@@ -1,5 +1,4 @@
-import { countOf, formatDistance, formatLevel, type Units } from '../format';
-import type { NoteId } from '../notes/noteIds';
+import { countOf, formatDistance, formatLevel, type Units } from '../base/format';
 import type { Cause, Estimate } from './advisory';
 
 const LIMITED = 'limited power / licensed rules';
@@ -52,21 +51,3 @@ export function describeCause(cause: Cause, estimate: Estimate, units: Units): s
       return 'No station listed on this channel within range';
   }
 }
-
-/** The Field Note that explains each cause. */
-export const NOTE_FOR_CAUSE: Record<Cause['kind'], NoteId> = {
-  reserved: 'channel-37',
-  mobile: 'repack',
-  guardBand: 'duplex-gap',
-  duplexGap: 'duplex-gap',
-  hawaii: 'public-safety',
-  publicSafety: 'public-safety',
-  publicSafetyFringe: 'public-safety',
-  offshore: 'public-safety',
-  contour: 'contours',
-  coChannel: 'estimates',
-  adjacent: 'estimates',
-  border: 'estimates',
-  quiet: 'estimates',
-  empty: 'estimates',
-};

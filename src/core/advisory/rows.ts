@@ -1,8 +1,8 @@
 // A row is a stored result as the user should see it now: in their units, and overruled by what they found on site.
-import { formatLevel, type Units } from '../format';
+import { formatLevel, type Units } from '../base/format';
 import type { ChannelReading } from '../scans/reading';
-import { FIRST_UHF_CHANNEL } from '../spectrum/channels';
-import type { RangeKhz } from '../spectrum/ranges';
+import { isVhf } from '../regions/channels';
+import type { RangeKhz } from '../base/ranges';
 import type { Mark, Survey } from '../survey/survey';
 import { publicSafetyUsersOf, resultsOf } from './advisory';
 import type { Advisory, Cause, ChannelResult, Estimate, Rating } from './advisory';
@@ -77,7 +77,7 @@ export function rowsOf(advisory: Advisory, survey: Survey, estimate: Estimate, u
     if (fringe) return describe({ kind: 'publicSafetyFringe', area: fringe.area });
     if (LIMITED.includes(cause.kind)) return describe(cause);
     if (insideContourOf) return describe({ kind: 'contour', callsign: insideContourOf });
-    if (channel < FIRST_UHF_CHANNEL && underTerrain[index].rating === 'Avoid') {
+    if (isVhf(channel) && underTerrain[index].rating === 'Avoid') {
       return 'A strong station is expected, and the contour rule is unchecked on VHF';
     }
     return undefined;

@@ -1,8 +1,9 @@
-import type { DataSource } from '../dataSource';
-import { InputError } from '../errors';
-import { bearingDeg, type LatLon } from '../geo';
+import type { DataSource } from '../base/dataSource';
+import { InputError } from '../base/errors';
+import { bearingDeg, type LatLon } from '../base/geo';
 import { bordersWithin } from '../outlines/borders';
-import { COUNTRY_NAMES, type Place } from '../places/place';
+import type { Place } from '../places/place';
+import { COUNTRY_NAMES } from '../regions/countries';
 import { INDOOR_LOSS_DB } from '../propagation/buildingLoss';
 import { terrainLevelsDbm } from '../propagation/terrainLevel';
 import { worstCaseDbm } from '../propagation/worstCase';

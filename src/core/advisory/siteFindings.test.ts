@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { advisoryAt, LOS_ANGELES, NOW, rowOf, scanOf, view } from '../../../tests/support/advisories';
-import { channelsBetween } from '../spectrum/channels';
+import { channelsBetween } from '../regions/bandPlans';
 
 let advisory;
 beforeAll(async () => {

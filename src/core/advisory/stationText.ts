@@ -1,5 +1,5 @@
 // One wording of a transmitter's figures, so that a map marker always agrees with its channel's row.
-import { formatBearing, formatDistance, formatPower, type Units } from '../format';
+import { formatBearing, formatDistance, formatPower, type Units } from '../base/format';
 import type { Estimate, PublicSafetyUser, Station } from './advisory';
 import { isInsideContour } from './rating';
 import { estimatedLevel } from './reasons';

@@ -1,6 +1,6 @@
-import { REGION_RULES } from '../rules/regionRules';
-import { channelRangeKhz } from '../spectrum/channels';
-import { intersectRanges, toKhz, type RangeKhz } from '../spectrum/ranges';
+import { REGION_RULES } from '../regions/regionRules';
+import { channelRangeKhz } from '../regions/channels';
+import { intersectRanges, toKhz, type RangeKhz } from '../base/ranges';
 
 export interface UsablePiece {
   rangeKhz: RangeKhz;

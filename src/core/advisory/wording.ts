@@ -1,7 +1,7 @@
 // What the advisory says about itself, worded once for the screens, the sheet and the command line.
-import { countOf, formatDate, formatDistance, formatRanges, listOf } from '../format';
-import { distanceKm } from '../geo';
-import { COUNTRY_NAMES } from '../places/place';
+import { countOf, formatDate, formatDistance, formatRanges, listOf } from '../base/format';
+import { distanceKm } from '../base/geo';
+import { COUNTRY_NAMES } from '../regions/countries';
 import { stationsOf } from './advisory';
 import { BEST_COUNT, rankedForAny, tunesUhf, type Fallback, type GearAdvice } from './gearAdvice';
 import type { Outlook } from './outlook';

@@ -1,7 +1,7 @@
 import * as z from 'zod';
-import { readData, type DataSource } from '../dataSource';
-import { InputError } from '../errors';
-import { toKhz } from '../spectrum/ranges';
+import { readData, type DataSource } from '../base/dataSource';
+import { InputError } from '../base/errors';
+import { toKhz } from '../base/ranges';
 import { blockLabel, nominalRangesKhz } from './coverage';
 import { blockSchema, gearItemSchema, type GearItem } from './gearItem';
 

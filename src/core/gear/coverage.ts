@@ -1,15 +1,10 @@
-import { formatRanges } from '../format';
-import { intersectRanges, subtractRanges, type RangeKhz } from '../spectrum/ranges';
+import { formatRanges } from '../base/format';
+import { intersectRanges, subtractRanges, type RangeKhz } from '../base/ranges';
+import { US_BAND_PLAN } from '../regions/bandPlans';
 import type { Block, GearItem } from './gearItem';
 
 /** Makers list carrier centres, so a band that fills a channel can stop just short of its edge. */
 const EDGE_TOLERANCE_KHZ = 250;
-
-/** Sold to US mobile networks. A transmitter able to tune here may be barred on every frequency (FCC 17-95). */
-const US_MOBILE_BANDS_KHZ: RangeKhz[] = [
-  [617_000, 652_000],
-  [663_000, 806_000],
-];
 
 /** What mixers say before the band, where the series is a family and not a product. */
 const LABEL_PREFIXES: Record<string, string | undefined> = {
@@ -52,5 +47,5 @@ export function gearTitle(...items: Pick<GearItem, 'nickname' | 'block'>[]): str
 
 /** An envelope is exempt: it says nothing of what one unit tunes. */
 export function mayBeBarredInUs({ block, usCompliant }: Pick<GearItem, 'block' | 'usCompliant'>): boolean {
-  return !usCompliant && block.extent === 'tuning' && coverage(block, US_MOBILE_BANDS_KHZ) !== 'none';
+  return !usCompliant && block.extent === 'tuning' && coverage(block, US_BAND_PLAN.mobileKhz) !== 'none';
 }

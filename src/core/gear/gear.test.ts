@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 import { realData } from '../../../tests/support/data';
-import { InputError } from '../errors';
-import { channelRangeKhz, UHF_CHANNELS } from '../spectrum/channels';
+import { InputError } from '../base/errors';
+import { channelRangeKhz } from '../regions/channels';
+import { US_BAND_PLAN } from '../regions/bandPlans';
 import { gearFromSpec, gearItemFrom, loadCatalogue, searchCatalogue, type CatalogBlock } from './catalogue';
 import { blockLabel, coverage, mayBeBarredInUs } from './coverage';
-import { DEFAULT_PROFILES } from './defaultProfiles';
+import { DEFAULT_PROFILES } from '../solver/defaultProfiles';
 import { gearItemSchema } from './gearItem';
 import { needsWholeChannel, otherModesOf, profileOf } from './profiles';
 import { switchCode } from './switchCode';
@@ -117,7 +118,7 @@ describe('coverage', () => {
       fc.property(
         edge,
         fc.integer({ min: 1, max: 90_000 }),
-        fc.constantFrom(...UHF_CHANNELS),
+        fc.constantFrom(...US_BAND_PLAN.uhfChannels),
         (low, width, n) => {
           const [from, to] = channelRangeKhz(n);
           const fills = low - 250 <= from && low + width + 250 >= to;

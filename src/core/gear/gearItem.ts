@@ -1,19 +1,6 @@
 import * as z from 'zod';
-import { rangeKhzSchema } from '../spectrum/ranges';
-
-const marginKhz = z.int().min(0).max(10_000);
-
-/** How far a carrier keeps from other carriers and from each kind of product. A margin of 0 is not checked. */
-export const spacingProfileSchema = z.object({
-  spacingKhz: marginKhz,
-  /** 2A−B */
-  im3TwoKhz: marginKhz,
-  /** A+B−C */
-  im3ThreeKhz: marginKhz,
-  /** 3A−2B */
-  im5TwoKhz: marginKhz,
-});
-export type SpacingProfile = z.infer<typeof spacingProfileSchema>;
+import { rangeKhzSchema } from '../base/ranges';
+import { spacingProfileSchema } from '../solver/spacingProfile';
 
 /** What a unit can tune: a catalogue band, or a range that the user entered. */
 export const blockSchema = z.object({

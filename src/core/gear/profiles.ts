@@ -1,6 +1,7 @@
 import publishedModes from '../../../data/gear-spacing.json';
-import { DEFAULT_PROFILES } from './defaultProfiles';
-import type { Block, GearItem, SpacingProfile } from './gearItem';
+import type { SpacingProfile } from '../solver/spacingProfile';
+import { DEFAULT_PROFILES } from '../solver/defaultProfiles';
+import type { Block, GearItem } from './gearItem';
 
 /** What a maker gives for one transmission mode of a series. */
 interface PublishedMode {

@@ -1,14 +1,8 @@
 // Forms hold text. These schemas turn it into the values of `gearItem.ts`, with a message for each mistake.
 import * as z from 'zod';
-import { mergeRanges, toKhz, type RangeKhz } from '../spectrum/ranges';
-import {
-  blockSchema,
-  gearItemSchema,
-  spacingProfileSchema,
-  type Block,
-  type GearItem,
-  type SpacingProfile,
-} from './gearItem';
+import { mergeRanges, toKhz, type RangeKhz } from '../base/ranges';
+import { blockSchema, gearItemSchema, type Block, type GearItem } from './gearItem';
+import { spacingProfileSchema, type SpacingProfile } from '../solver/spacingProfile';
 
 export const MAX_RANGES = 8;
 const LOWEST_MHZ = 25;

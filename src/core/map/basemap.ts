@@ -1,5 +1,5 @@
-import type { DataSource } from '../dataSource';
-import { distanceKm, type LatLon } from '../geo';
+import type { DataSource } from '../base/dataSource';
+import { distanceKm, type LatLon } from '../base/geo';
 import { loadMapOutlines, type Line } from '../outlines/mapOutlines';
 import { MAP_RADIUS_KM, type Point } from './camera';
 import { projectionAt, type Projection } from './projection';

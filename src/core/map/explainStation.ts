@@ -2,9 +2,9 @@
 import type { Station } from '../advisory/advisory';
 import { CONTOUR_MARGIN_KM, isInsideContour } from '../advisory/rating';
 import { VHF_CAVEAT } from '../advisory/wording';
-import { formatDistance, formatLevel, formatRanges, type Units } from '../format';
+import { formatDistance, formatLevel, formatRanges, type Units } from '../base/format';
 import type { PathProfile } from '../propagation/terrainLevel';
-import { channelRangeKhz, FIRST_UHF_CHANNEL } from '../spectrum/channels';
+import { channelRangeKhz, isVhf } from '../regions/channels';
 
 const METRES_PER_FOOT = 0.3048;
 /** A smaller difference between two estimates is within their error. */
@@ -46,7 +46,7 @@ export function describeContour(station: Station, units: Units): { title: string
       detail: 'It may not be on the air yet, but could start any day.',
     };
   }
-  return channel < FIRST_UHF_CHANNEL
+  return isVhf(channel)
     ? { title: 'Contour unchecked on VHF', detail: VHF_CAVEAT }
     : { title: 'Contour not known', detail: 'Our data has no contour for this station.' };
 }

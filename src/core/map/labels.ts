@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEGREE } from '../geo';
+import { RADIANS_PER_DEGREE } from '../base/geo';
 import type { Basemap } from './basemap';
 import { ORIGIN, type Box, type Point } from './camera';
 import { MARKER_SIZE, PIN_RISE, type Marker } from './markers';

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { realData as data } from '../../../tests/support/data';
 import { publicSafetyUsersOf, stationsOf } from '../advisory/advisory';
 import { runAdvisory } from '../advisory/runAdvisory';
-import { destination, RADIANS_PER_DEGREE } from '../geo';
+import { destination, RADIANS_PER_DEGREE } from '../base/geo';
 import { ringContains } from '../outlines/lines';
 import { gazetteerGeocoder } from '../places/gazetteerGeocoder';
 import { pathProfile } from '../propagation/terrainLevel';

@@ -1,6 +1,6 @@
 import Supercluster from 'supercluster';
 import type { Station } from '../advisory/advisory';
-import { KM_PER_DEGREE } from '../geo';
+import { KM_PER_DEGREE } from '../base/geo';
 import { boxAround, framing, MAX_SCALE, MIN_SCALE, type Camera, type Point, type Size } from './camera';
 import type { Projection } from './projection';
 

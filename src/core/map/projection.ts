@@ -1,5 +1,5 @@
 import { geoAzimuthalEquidistant, geoCircle, geoPath, type GeoPermissibleObjects } from 'd3-geo';
-import { EARTH_RADIUS_KM, KM_PER_DEGREE, type LatLon } from '../geo';
+import { EARTH_RADIUS_KM, KM_PER_DEGREE, type LatLon } from '../base/geo';
 import { MAP_RADIUS_KM, type Point } from './camera';
 
 const CIRCLE_STEP_DEG = 2;

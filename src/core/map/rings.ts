@@ -1,4 +1,4 @@
-import { KM_PER_UNIT, type Units } from '../format';
+import { KM_PER_UNIT, type Units } from '../base/format';
 
 const STEPS: Record<Units, number[]> = { km: [2, 5, 10, 20, 40, 80, 160], mi: [1, 2, 5, 10, 25, 50, 100] };
 const MIN_GAP = 40;

@@ -1,5 +1,5 @@
 import type { PublicSafetyUser } from '../advisory/advisory';
-import type { LatLon } from '../geo';
+import type { LatLon } from '../base/geo';
 
 /** A circle on the ground, and the channels that public safety holds inside it. */
 export interface Zone extends LatLon {

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { readData, type DataSource } from '../dataSource';
+import { readData, type DataSource } from '../base/dataSource';
 import { NOTE_IDS } from './noteIds';
 
 const WORDS_PER_MINUTE = 200;

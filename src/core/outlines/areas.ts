@@ -1,5 +1,5 @@
-import type { LatLon } from '../geo';
-import type { Country } from '../places/place';
+import type { LatLon } from '../base/geo';
+import type { Country } from '../regions/countries';
 import { distanceToLineKm, ringContains, type Ring } from './lines';
 
 /** Water within 12 nautical miles counts as the nearest shore's, which also covers piers and islets. */

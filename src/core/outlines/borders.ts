@@ -1,10 +1,11 @@
 import * as z from 'zod';
-import { readData, type DataSource } from '../dataSource';
-import { tilesAround, type LatLon } from '../geo';
-import type { Country } from '../places/place';
+import { readData, type DataSource } from '../base/dataSource';
+import { tilesAround, type LatLon } from '../base/geo';
+import type { Country } from '../regions/countries';
 import { countryAmong, TERRITORIAL_SEA_KM, type Area } from './areas';
 import { decodeLine, distanceToLineKm } from './lines';
-import { readOutlineTiles, tileName, type OutlineTile } from './outlineTiles';
+import { readOutlineTiles, type OutlineTile } from './outlineTiles';
+import { tileName } from '../base/tileIndex';
 
 export const NEIGHBOURS = ['CA', 'MX'] as const;
 export type Neighbour = (typeof NEIGHBOURS)[number];

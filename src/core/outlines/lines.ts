@@ -1,4 +1,4 @@
-import { KM_PER_DEGREE, RADIANS_PER_DEGREE, wrapLon, type LatLon } from '../geo';
+import { KM_PER_DEGREE, RADIANS_PER_DEGREE, wrapLon, type LatLon } from '../base/geo';
 
 export type Point = [lon: number, lat: number];
 export type Line = Point[];

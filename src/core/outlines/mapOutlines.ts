@@ -1,5 +1,5 @@
-import type { DataSource } from '../dataSource';
-import type { LatLon } from '../geo';
+import type { DataSource } from '../base/dataSource';
+import type { LatLon } from '../base/geo';
 import { decodeLine, type Line, type Ring } from './lines';
 import { readOutlineTiles } from './outlineTiles';
 

@@ -1,7 +1,8 @@
 import * as z from 'zod';
-import { readData, type DataSource } from '../dataSource';
-import { tilesAround, type LatLon } from '../geo';
-import { countrySchema } from '../places/place';
+import { readData, type DataSource } from '../base/dataSource';
+import { tilesAround, type LatLon } from '../base/geo';
+import { tileName } from '../base/tileIndex';
+import { countrySchema } from '../regions/countries';
 
 export const OUTLINE_TILE_DEG = 5;
 
@@ -18,10 +19,6 @@ const tileSchema = z.object({
 export type OutlineTile = z.infer<typeof tileSchema>;
 
 const indexSchema = z.string();
-
-export function tileName({ lat, lon }: LatLon): string {
-  return `${lat}_${lon}`;
-}
 
 /** The tiles that a circle touches. Open sea and other countries have none. */
 export async function readOutlineTiles(

@@ -1,5 +1,5 @@
 // There are no streets in the gazetteer. An address resolves to a venue named in it, or to its ZIP or city.
-import { distanceKm } from '../geo';
+import { distanceKm } from '../base/geo';
 import { ABROAD, type Entry } from './entry';
 import { keyOf } from './fold';
 import { areGeneric } from './genericWords';

@@ -1,5 +1,5 @@
-import { InputError } from '../errors';
-import type { LatLon } from '../geo';
+import { InputError } from '../base/errors';
+import type { LatLon } from '../base/geo';
 
 const LABELS = /\b(?:latitude|longitude|lat|long|lon|lng|gps)\b\.?\s*[:=]?/gi;
 const ONLY_COORDINATES = /^[\dNSEW\s.,;:/()[\]+°º˚'"`´′″‘’“”-]+$/;

@@ -1,6 +1,6 @@
 // The gazetteer's files are strings of lines, which are searched without being parsed. They are kept ASCII,
 // because one accent would make Hermes store a whole file at two bytes a character.
-import type { LatLon } from '../geo';
+import type { LatLon } from '../base/geo';
 import type { Place } from './place';
 import { REGION_BY_CODE } from './regions';
 

@@ -1,4 +1,5 @@
 // Names and typed text are folded alike, so that case, accents, punctuation and abbreviations don't matter.
+import { foldText } from '../base/text';
 
 const LONG_FORMS = new Map(
   Object.entries({
@@ -29,10 +30,7 @@ const LONG_FORMS = new Map(
 
 /** Lower-case ASCII words. */
 export function foldWords(text: string): string[] {
-  const unaccented = /[^ -~]/.test(text) ? text.normalize('NFD').replace(/[\u0300-\u036f]/g, '') : text;
-  const folded = unaccented
-    .toLowerCase()
-    .replace(/['`\u00b4\u02bb\u02bc\u2018\u2019]/g, '')
+  const folded = foldText(text)
     .replace(/&/g, ' and ')
     // Dotted initials, as in "D.C." and "U.S.A.", are one word.
     .replace(/\b[a-z](?:\.[a-z]\b)+/g, (initials) => initials.replace(/\./g, ''));

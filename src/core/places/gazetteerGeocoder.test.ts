@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { realData } from '../../../tests/support/data';
-import { DataError } from '../dataSource';
-import { InputError } from '../errors';
-import { formatCoordinates } from '../format';
+import { DataError } from '../base/dataSource';
+import { InputError } from '../base/errors';
+import { formatCoordinates } from '../base/format';
 import { gazetteerGeocoder } from './gazetteerGeocoder';
 import { placeSchema } from './place';
 import { OutsideCoverageError, PLACE_NOT_FOUND } from './searchErrors';

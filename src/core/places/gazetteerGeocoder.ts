@@ -1,6 +1,6 @@
-import type { DataSource } from '../dataSource';
-import { InputError } from '../errors';
-import { formatCoordinates } from '../format';
+import type { DataSource } from '../base/dataSource';
+import { InputError } from '../base/errors';
+import { formatCoordinates } from '../base/format';
 import { countryAt } from '../outlines/borders';
 import { parseCoordinates, type Coordinates } from './coordinates';
 import { ABROAD, placeOf } from './entry';

@@ -1,4 +1,4 @@
-import { InputError } from '../errors';
+import { InputError } from '../base/errors';
 
 const LINK = /(?:https?:\/\/|\bgeo:|\bmaps:|\b(?:www\.|maps\.|goo\.gl\/|google\.com\/|osm\.org\/))\S+/i;
 const NUMBER = '(-?\\d+(?:\\.\\d+)?)';

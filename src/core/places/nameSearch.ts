@@ -1,7 +1,7 @@
-import type { DataSource } from '../dataSource';
+import type { DataSource } from '../base/dataSource';
 import { ABROAD, idOf, type Entry } from './entry';
 import { keyOf, prefixesOf } from './fold';
-import type { Country } from './place';
+import type { Country } from '../regions/countries';
 import { REGION_BY_CODE, type Region } from './regions';
 import { entriesStarting, nameShardOf, readLines, type RegionFilter } from './shards';
 import { keysOneSlipFrom } from './slips';

@@ -1,4 +1,4 @@
-import type { Country } from './place';
+import type { Country } from '../regions/countries';
 
 /** Each region as `code Name`, then any other spellings in lower case without spaces, after slashes. */
 const REGION_LISTS: Record<Country, string> = {

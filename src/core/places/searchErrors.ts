@@ -1,4 +1,4 @@
-import { InputError } from '../errors';
+import { InputError } from '../base/errors';
 
 export const PLACE_NOT_FOUND = "Couldn't find that place — try a city or full address";
 

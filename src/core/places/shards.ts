@@ -1,7 +1,7 @@
 // Names are sharded by their first letter and ZIP codes by their first digit. A shard's lines run from the
 // heaviest to the lightest, so the first matches found are the best, and a search can stop there.
 import * as z from 'zod';
-import { readData, type DataSource } from '../dataSource';
+import { readData, type DataSource } from '../base/dataSource';
 import { parseEntry, type Entry } from './entry';
 
 const linesSchema = z.string().startsWith('\n').endsWith('\n');

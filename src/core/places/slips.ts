@@ -1,4 +1,4 @@
-import type { DataSource } from '../dataSource';
+import type { DataSource } from '../base/dataSource';
 import { nameShardOf, readLines } from './shards';
 
 /** Shorter text is one letter away from too many names. */

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { readCsv, realData, ROOT } from '../../../tests/support/data';
-import { distanceKm } from '../geo';
+import { distanceKm } from '../base/geo';
 import { gazetteerGeocoder } from './gazetteerGeocoder';
 
 const MAX_KM_FROM_CITY = 25;

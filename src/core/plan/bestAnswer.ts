@@ -1,5 +1,5 @@
 // How hard to search, so that a usual kit feels instant whether or not it fits.
-import type { Steps } from '../steps';
+import type { Steps } from '../base/steps';
 import { demandsApart } from './apart';
 import { asPart, findTunings, type Answer, type Demand } from './findTunings';
 import type { Plan } from './plan';

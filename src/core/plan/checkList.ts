@@ -1,12 +1,11 @@
 import type { Outlook } from '../advisory/outlook';
-import { explainConflict, findConflicts } from '../coordination/conflicts';
-import type { ListedFrequency } from '../coordination/frequencyList';
-import { InputError } from '../errors';
-import { formatFrequency } from '../format';
-import { overlapWithRules } from '../rules/overlap';
-import { channelAt } from '../spectrum/channels';
+import { explainConflict, findConflicts } from '../solver/conflicts';
+import { InputError } from '../base/errors';
+import { formatFrequency } from '../base/format';
+import { overlapWithRules } from '../regions/overlap';
+import { channelAt } from '../regions/channels';
 import { asOtherCarrier, OTHERS_PROFILE, unitCarriers } from './clashes';
-import type { Plan } from './plan';
+import type { OtherFrequency, Plan } from './plan';
 import { isTooNear, spectrumOf, type Spectrum } from './sites';
 
 const MAX_LISTED = 200;
@@ -50,7 +49,7 @@ function whyNotHere(
 
 /** Checks typed frequencies as analogue mics: against each other, the plan's units, and the place. */
 export function checkList(
-  listed: readonly ListedFrequency[],
+  listed: readonly Omit<OtherFrequency, 'distant'>[],
   plan: Plan,
   outlook: Outlook,
   { withPlan, fifthOrder }: CheckOptions,

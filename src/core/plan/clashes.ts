@@ -1,7 +1,7 @@
 // Conflicts between a plan's frequencies and other carriers, and the fewest moves that end them.
-import { explainConflict, findConflicts, type Conflict } from '../coordination/conflicts';
-import type { Carrier } from '../coordination/problem';
-import { DEFAULT_PROFILES } from '../gear/defaultProfiles';
+import { explainConflict, findConflicts, type Conflict } from '../solver/conflicts';
+import type { Carrier } from '../solver/problem';
+import { DEFAULT_PROFILES } from '../solver/defaultProfiles';
 import { profileOf } from '../gear/profiles';
 import type { OtherFrequency, Plan } from './plan';
 

@@ -1,6 +1,6 @@
 // Changes to a plan that need no search.
-import { InputError } from '../errors';
-import { countOf } from '../format';
+import { InputError } from '../base/errors';
+import { countOf } from '../base/format';
 import type { GearItem } from '../gear/gearItem';
 import { unitNameSchema, type OtherFrequency, type Plan, type PlanUnit, type Tuning } from './plan';
 

@@ -1,9 +1,9 @@
 // Puts a plan's question to the solver, and reads its answer back as tunings.
-import type { Carrier, Group, ShortfallCause } from '../coordination/problem';
-import { solveInSteps } from '../coordination/solve';
+import type { Carrier, Group, ShortfallCause } from '../solver/problem';
+import { solveInSteps } from '../solver/solve';
 import { profileOf } from '../gear/profiles';
-import { subtractRanges } from '../spectrum/ranges';
-import type { Steps } from '../steps';
+import { subtractRanges } from '../base/ranges';
+import type { Steps } from '../base/steps';
 import { nearbyCarriers, OTHERS_PROFILE, spareCarriers, unitCarriers } from './clashes';
 import type { Plan, Tuning } from './plan';
 import type { Room } from './room';

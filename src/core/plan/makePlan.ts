@@ -1,6 +1,6 @@
 import type { Outlook } from '../advisory/outlook';
 import type { GearItem } from '../gear/gearItem';
-import type { Steps } from '../steps';
+import type { Steps } from '../base/steps';
 import { withGear } from './edits';
 import { placeUnits } from './placeUnits';
 import type { Plan } from './plan';

@@ -1,7 +1,7 @@
 // The one way in which units get frequencies. No unit that has one is moved here.
 import type { Outlook } from '../advisory/outlook';
-import type { ShortfallCause } from '../coordination/problem';
-import type { Steps } from '../steps';
+import type { ShortfallCause } from '../solver/problem';
+import type { Steps } from '../base/steps';
 import { bestAnswer } from './bestAnswer';
 import { withTunings } from './edits';
 import { asPart } from './findTunings';

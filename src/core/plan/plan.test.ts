@@ -1,15 +1,15 @@
 import fc from 'fast-check';
 import { realData } from '../../../tests/support/data';
 import { advisoryAt, expectSound, NOW, planFor, view } from '../../../tests/support/plan';
-import { readFrequencyList } from '../coordination/frequencyList';
+import { readFrequencyList } from '../exchange/lists/frequencyList';
 import { gearFromSpec, gearItemFrom, loadCatalogue } from '../gear/catalogue';
 import { mayBeBarredInUs } from '../gear/coverage';
 import { gazetteerGeocoder } from '../places/gazetteerGeocoder';
-import { finish } from '../steps';
+import { finish } from '../base/steps';
 import { checkList } from './checkList';
 import { clashesOf } from './clashes';
 import { addOthers, renameUnit, withUnit } from './edits';
-import { planFile, planMessage } from './planFiles';
+import { planFile, planMessage } from '../exchange/handoff/planFiles';
 import { planLeftovers, planNotes, planRows } from './planRows';
 import {
   changeGear,

@@ -1,10 +1,10 @@
 // A plan in words and figures, once for the screen, the sheet, the exports and the command line.
 import { powerLimitText } from '../advisory/usableSpectrum';
-import { listOf } from '../format';
+import { listOf } from '../base/format';
 import { blockLabel } from '../gear/coverage';
 import type { GearItem } from '../gear/gearItem';
 import { switchCode } from '../gear/switchCode';
-import { FIRST_UHF_CHANNEL, LAST_TV_CHANNEL } from '../spectrum/channels';
+import { isAboveTv, isVhf } from '../regions/channels';
 import type { Plan, PlanUnit, Tuning } from './plan';
 
 export const INSIDE_MARK = 'inside contour';
@@ -68,7 +68,7 @@ export function planRows(plan: Plan): PlanRow[] {
       gear: blockLabel(item.block),
       frequencyKhz,
       switchCode: switchCode(item.block, frequencyKhz),
-      channel: channel > LAST_TV_CHANNEL ? null : channel,
+      channel: isAboveTv(channel) ? null : channel,
       verdict,
       power,
       insideContour: grade === 'inside',
@@ -89,8 +89,8 @@ export function planLeftovers({ gear, units }: Plan): Leftover[] {
 /** What every copy of the plan must say. */
 export function planNotes({ gear, units, spares, licensed, otherSites }: Plan): string[] {
   const tunings = [...units, ...spares].flatMap(({ tuning }) => tuning ?? []);
-  const onVhf = tunings.find(({ channel }) => channel < FIRST_UHF_CHANNEL);
-  const aboveTv = tunings.find(({ channel }) => channel > LAST_TV_CHANNEL);
+  const onVhf = tunings.find(({ channel }) => isVhf(channel));
+  const aboveTv = tunings.find(({ channel }) => isAboveTv(channel));
   const envelopes = gear.filter(({ block }) => block.extent === 'envelope' && block.stepKhz !== null);
   return [
     powerLimitText(licensed),

@@ -1,5 +1,5 @@
 import type { Outlook } from '../advisory/outlook';
-import { listOf } from '../format';
+import { listOf } from '../base/format';
 import { clashesOf } from './clashes';
 import type { Plan } from './plan';
 import { planRows } from './planRows';

@@ -3,7 +3,7 @@ import { adviseOn, EDGE_GUARD_KHZ, type GearAdvice } from '../advisory/gearAdvic
 import type { Outlook } from '../advisory/outlook';
 import type { Block, GearItem } from '../gear/gearItem';
 import { needsWholeChannel } from '../gear/profiles';
-import { intersectRanges, type RangeKhz } from '../spectrum/ranges';
+import { intersectRanges, type RangeKhz } from '../base/ranges';
 import type { Spectrum, Stretch } from './sites';
 
 /** US carriers sit on multiples of this (47 CFR 15.236(f)(1), 74.802(c)). */

@@ -1,11 +1,12 @@
 // The words for a unit that gets no frequency.
 import { BEST_COUNT, whyNoBest } from '../advisory/gearAdvice';
-import type { ShortfallCause } from '../coordination/problem';
-import { formatRanges } from '../format';
+import type { ShortfallCause } from '../solver/problem';
+import { formatRanges } from '../base/format';
 import { needsWholeChannel, profileOf } from '../gear/profiles';
-import { REGION_RULES, ruleRangeKhz } from '../rules/regionRules';
-import { channelRangeKhz, UHF_TV_KHZ, VHF_CHANNELS } from '../spectrum/channels';
-import { intersectRanges } from '../spectrum/ranges';
+import { REGION_RULES, ruleRangeKhz } from '../regions/regionRules';
+import { channelRangeKhz } from '../regions/channels';
+import { US_BAND_PLAN } from '../regions/bandPlans';
+import { intersectRanges } from '../base/ranges';
 import type { Plan, PlanUnit } from './plan';
 import { INSIDE_MARK } from './planRows';
 import { outsideContours, wouldGainInside, type Room } from './room';
@@ -22,7 +23,10 @@ const LICENSED_KHZ = REGION_RULES.US.ranges
 export const LEGAL_ALTERNATIVES = REGION_RULES.US.ranges
   .filter(({ status }) => status === 'permitted')
   .map((rule) => ({ rule, rangeKhz: ruleRangeKhz(rule) }))
-  .filter(({ rangeKhz: [low] }) => low >= channelRangeKhz(VHF_CHANNELS[0])[0] && low !== UHF_TV_KHZ[0])
+  .filter(
+    ({ rangeKhz: [low] }) =>
+      low >= channelRangeKhz(US_BAND_PLAN.vhfChannels[0])[0] && low !== US_BAND_PLAN.tvKhz[0],
+  )
   .map(
     ({ rule, rangeKhz }) =>
       `${formatRanges([rangeKhz])}, ${rule.name}: ${rule.power}${rule.unconfirmed ? ' (unconfirmed)' : ''}`,
@@ -61,7 +65,7 @@ function whyNoRoom(room: Room, plan: Plan, cause: ShortfallCause): string {
   if (plan.insideContours || outsideContours(room).stretches.length > 0) {
     return 'Other signals, or frequencies marked bad, cover all that it may use.';
   }
-  return room.stretches.every(({ channel }) => VHF_CHANNELS.includes(channel))
+  return room.stretches.every(({ channel }) => US_BAND_PLAN.vhfChannels.includes(channel))
     ? 'Every VHF channel that it tunes probably carries strong TV, so it is treated as inside a service area.'
     : 'Every open channel that it tunes is probably inside a TV station’s service area.';
 }

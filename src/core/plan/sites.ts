@@ -4,8 +4,8 @@ import { EDGE_GUARD_KHZ } from '../advisory/gearAdvice';
 import type { Outlook } from '../advisory/outlook';
 import type { RankedChannel } from '../advisory/ranking';
 import { usablePieces } from '../advisory/usableSpectrum';
-import { LAST_TV_CHANNEL } from '../spectrum/channels';
-import type { RangeKhz } from '../spectrum/ranges';
+import { isAboveTv } from '../regions/channels';
+import type { RangeKhz } from '../base/ranges';
 import {
   PLAN_GRADES,
   type ChannelVerdict,
@@ -52,7 +52,7 @@ export function siteOf({ advisory, ranked, rankedVhf, rows, survey }: Outlook): 
     .map(verdictOf)
     .map((each): ChannelVerdict => (each.rating === 'Avoid' ? { ...each, grade: 'inside' } : each));
   const aboveTv = rows
-    .filter((row) => row.channel > LAST_TV_CHANNEL && !row.offLimits && row.evidence?.state !== 'busy')
+    .filter((row) => isAboveTv(row.channel) && !row.offLimits && row.evidence?.state !== 'busy')
     .map(({ channel, rating, reason }): ChannelVerdict => ({
       channel,
       grade: 'lowPower',

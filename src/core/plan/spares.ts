@@ -1,4 +1,4 @@
-import type { Steps } from '../steps';
+import type { Steps } from '../base/steps';
 import { isOfOtherKind, occupantsOf } from './apart';
 import { clashesOf, frequenciesToMove, spareCarriers, unitCarriers } from './clashes';
 import { findTunings, type Demand } from './findTunings';

@@ -1,6 +1,6 @@
 // A stored plan never changes by itself. This finds what a later scan, mark or setting has made unsafe.
 import type { Outlook } from '../advisory/outlook';
-import { formatFrequency } from '../format';
+import { formatFrequency } from '../base/format';
 import type { GearItem } from '../gear/gearItem';
 import { profileOf } from '../gear/profiles';
 import type { ChannelVerdict, Plan, PlanUnit, Tuning } from './plan';

@@ -1,6 +1,6 @@
 // The part of the path loss (ITU-R P.526 and P.1812) that does not depend on frequency, so that stations on
 // one mast can share it. Distances are in km and heights in m.
-import { EARTH_RADIUS_KM } from '../geo';
+import { EARTH_RADIUS_KM } from '../base/geo';
 
 const REFRACTIVITY_LAPSE_PER_KM = 45;
 /** The air bends signals downward, as if the earth were this large. */

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { realData } from '../../../tests/support/data';
-import { destination } from '../geo';
-import { channelCentreMHz } from '../spectrum/channels';
+import { destination } from '../base/geo';
+import { channelCentreMHz } from '../regions/channels';
 import { findTransmitters } from '../stations/lookup';
 import { loadTerrain } from '../terrain/terrain';
 import { pathProfile, terrainLevelsDbm } from './terrainLevel';

@@ -1,5 +1,5 @@
-import { distanceKm, type LatLon } from '../geo';
-import { channelCentreMHz } from '../spectrum/channels';
+import { distanceKm, type LatLon } from '../base/geo';
+import { channelCentreMHz } from '../regions/channels';
 import type { Transmitter } from '../stations/transmitter';
 import { groundBetweenM, type Terrain } from '../terrain/terrain';
 import { bulgeM, pathGeometry, type Path, type PathGeometry } from './pathGeometry';

@@ -1,4 +1,4 @@
-import { channelCentreMHz } from '../spectrum/channels';
+import { channelCentreMHz } from '../regions/channels';
 
 export const MIN_DISTANCE_KM = 0.1;
 const TERRAIN_MARGIN_DB = 10;

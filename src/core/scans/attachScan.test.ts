@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { scanCsv, scanPoints } from '../../../tests/support/scans';
-import { channelsBetween, TV_CHANNELS } from '../spectrum/channels';
-import { finish } from '../steps';
+import { channelsBetween, US_BAND_PLAN } from '../regions/bandPlans';
+import { finish } from '../base/steps';
 import { attachScan } from './attachScan';
 import { workbenchScanCsv, wsmScanCsv } from './exportScan';
 import { unpackTrace } from './packedTrace';
@@ -14,7 +14,7 @@ const attach = (...files) => attachScan(files.map(read));
 const relative = (options) => `Frequency (MHz),Level (dB)\n${scanCsv({ floorDbm: -30, ...options })}`;
 const having = (state, scan) =>
   scan.reading.channels.filter((row) => row.state === state).map((row) => row.channel);
-const except = (channels) => TV_CHANNELS.filter((channel) => !channels.includes(channel));
+const except = (channels) => US_BAND_PLAN.tvChannels.filter((channel) => !channels.includes(channel));
 const carriersOf = (scan) => scan.reading.carriers.map((carrier) => carrier.frequencyKhz);
 
 function expectStates(scan, occupied, clear = except(occupied)) {
@@ -57,9 +57,9 @@ describe('judging', () => {
   test('a scan wholly on television has nothing clear', () => {
     const narrow = { occupied: { 14: 45, 15: 30, 16: 30 }, highKhz: 488_000 };
     expectStates(attach(narrow), [14, 15, 16], []);
-    expectStates(attach(relative({ occupied: TV_CHANNELS })), TV_CHANNELS, []);
+    expectStates(attach(relative({ occupied: US_BAND_PLAN.tvChannels })), US_BAND_PLAN.tvChannels, []);
     expect(having('clear', attach({ ...narrow, shaped: false }))).toEqual([]);
-    expect(having('clear', attach({ occupied: TV_CHANNELS, shaped: false }))).toEqual([]);
+    expect(having('clear', attach({ occupied: US_BAND_PLAN.tvChannels, shaped: false }))).toEqual([]);
     expect(having('clear', attach(relative({ occupied: [14], highKhz: 475_900, shaped: false })))).toEqual(
       [],
     );
@@ -93,7 +93,7 @@ describe('judging', () => {
 
   test('VHF has a floor of its own', () => {
     const vhf = scanCsv({ lowKhz: 174_000, highKhz: 216_000, floorDbm: -96, occupied: [9] });
-    expectStates(attach(vhf + scanCsv()), [9], [7, 8, 10, 11, 12, 13, ...TV_CHANNELS]);
+    expectStates(attach(vhf + scanCsv()), [9], [7, 8, 10, 11, 12, 13, ...US_BAND_PLAN.tvChannels]);
   });
 
   test('carriers are found, but not pilots, skirts or carriers inside television', () => {
@@ -110,10 +110,14 @@ describe('judging', () => {
 
   test('a station is never clear, and an empty channel never occupied', () => {
     const options = fc.record({
-      occupied: fc.dictionary(fc.constantFrom(...TV_CHANNELS.map(String)), fc.integer({ min: 12, max: 55 }), {
-        maxKeys: 23,
-        size: 'max',
-      }),
+      occupied: fc.dictionary(
+        fc.constantFrom(...US_BAND_PLAN.tvChannels.map(String)),
+        fc.integer({ min: 12, max: 55 }),
+        {
+          maxKeys: 23,
+          size: 'max',
+        },
+      ),
       stepKhz: fc.constantFrom(50, 100, 350),
       floorDbm: fc.integer({ min: -115, max: -50 }),
       noiseDb: fc.constantFrom(0.3, 1, 2),
@@ -144,7 +148,7 @@ describe('uneven noise', () => {
     scanPoints(options)
       .map(([khz, level]) => `${khz},${change(khz, level).toFixed(1)}\n`)
       .join('');
-  const inTvBand = (channels) => channels.filter((channel) => TV_CHANNELS.includes(channel));
+  const inTvBand = (channels) => channels.filter((channel) => US_BAND_PLAN.tvChannels.includes(channel));
 
   test('a step in the noise does not vouch for a scan, but a weak station does', () => {
     for (const stepKhz of [540_000, 560_000]) {
@@ -178,7 +182,7 @@ describe('uneven noise', () => {
   });
 
   test.each([8, 12, 35])('square plateaus of %i dB side by side stay occupied', (heightDb) => {
-    for (const channels of [channelsBetween(20, 27), channelsBetween(28, 36), TV_CHANNELS]) {
+    for (const channels of [channelsBetween(20, 27), channelsBetween(28, 36), US_BAND_PLAN.tvChannels]) {
       const occupied = Object.fromEntries(channels.map((channel) => [channel, heightDb]));
       expect(having('occupied', attach({ occupied, shaped: false, highKhz: 698_000 }))).toEqual(channels);
     }
@@ -186,7 +190,7 @@ describe('uneven noise', () => {
 
   test('mobile signals beside the pieces that mics may use do not close them', () => {
     const isMobile = (khz) => (khz > 617_250 && khz < 651_750) || (khz > 663_250 && khz < 672_750);
-    const options = { occupied: TV_CHANNELS, highKhz: 698_000, carriersKhz: [615_000] };
+    const options = { occupied: US_BAND_PLAN.tvChannels, highKhz: 698_000, carriersKhz: [615_000] };
     const scan = attach(altered(options, (khz, level) => level + (isMobile(khz) ? 40 : 0)));
     expect(having('clear', scan)).toEqual(expect.arrayContaining([38, 44, 45, 46]));
     expect(carriersOf(scan)).toEqual([615_000]);
@@ -216,7 +220,7 @@ describe('uneven noise', () => {
       attach(altered(options, (khz, level) => (khz < lowKhz || khz > 560_000 ? padding : level)));
     expectStates(padded({ occupied: [18] }, 0), [18], [14, 15, 16, 17, ...channelsBetween(19, 28)]);
     expectStates(padded({ occupied: [18] }, 488_000), [18], [17, ...channelsBetween(19, 28)]);
-    expectStates(padded({ occupied: TV_CHANNELS }, 0), channelsBetween(14, 28), []);
+    expectStates(padded({ occupied: US_BAND_PLAN.tvChannels }, 0), channelsBetween(14, 28), []);
   });
 
   test('a constant floor or a constant station is not padding', () => {

@@ -1,5 +1,5 @@
-import { InputError } from '../errors';
-import { formatRanges, listOf } from '../format';
+import { InputError } from '../base/errors';
+import { formatRanges, listOf } from '../base/format';
 import { MIC_RANGES_KHZ, pointsOf, pointsWithin } from './bins';
 import { judgeScan, type Judgement } from './judgeScan';
 import { mergeScans, type JudgedScan } from './mergeScans';

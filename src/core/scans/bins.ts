@@ -1,5 +1,5 @@
 // The spectrum that mics use, as one row of 25 kHz bins. NaN marks a bin that nothing measured.
-import type { RangeKhz } from '../spectrum/ranges';
+import type { RangeKhz } from '../base/ranges';
 
 export const BIN_KHZ = 25;
 const VHF_KHZ: RangeKhz = [174_000, 216_000];

@@ -1,5 +1,5 @@
-import { channelRangeKhz } from '../spectrum/channels';
-import type { RangeKhz } from '../spectrum/ranges';
+import { channelRangeKhz } from '../regions/channels';
+import type { RangeKhz } from '../base/ranges';
 import { indexFrom, type Point } from './bins';
 import type { ScanReading } from './reading';
 import { toTenths } from './statistics';

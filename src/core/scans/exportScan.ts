@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { formatFrequency } from '../format';
+import { formatFrequency } from '../base/format';
 import { BIN_KHZ, type Point } from './bins';
 import { unpackTrace } from './packedTrace';
 import { toTenths } from './statistics';

@@ -1,4 +1,4 @@
-import { LAST_TV_CHANNEL, UHF_CHANNELS, VHF_CHANNELS } from '../spectrum/channels';
+import { US_BAND_PLAN } from '../regions/bandPlans';
 import type { Point } from './bins';
 import { findCarriers, type CarrierSearch } from './carriers';
 import { measureChannel, type ChannelMeasure } from './measureChannels';
@@ -20,7 +20,7 @@ const RAISED_SIGMAS = 4.5;
 /** A channel with this share of its points raised is occupied, even though its median is low. */
 const OCCUPIED_SHARE = 0.4;
 /** Kept for radio astronomy, so it shows the noise at the top of the TV band. */
-const SILENT_CHANNEL = LAST_TV_CHANNEL + 1;
+const SILENT_CHANNEL = US_BAND_PLAN.reservedChannel;
 /** No receiver's noise is this high, so a scan whose floor is can't really be in dBm. */
 const HIGHEST_TRUE_FLOOR_DBM = -70;
 
@@ -103,7 +103,7 @@ function findUhfFloor(band: readonly ChannelMeasure[], calibrated: boolean): Ban
 
 /** Judges the points of one instrument against their own noise floor. */
 export function judgeScan(points: readonly Point[], calibrated: boolean): Judgement {
-  const bands = [VHF_CHANNELS, UHF_CHANNELS].map((band) =>
+  const bands = [US_BAND_PLAN.vhfChannels, US_BAND_PLAN.uhfChannels].map((band) =>
     band.map((channel) => measureChannel(points, channel)),
   );
   const found = [findFloor(bands[0], calibrated), findUhfFloor(bands[1], calibrated)];

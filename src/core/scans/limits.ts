@@ -1,4 +1,4 @@
-import { InputError } from '../errors';
+import { InputError } from '../base/errors';
 
 const BYTES_PER_MB = 1024 * 1024;
 

@@ -1,6 +1,6 @@
 // What can be said of each channel before the noise floor is known.
-import { channelRangeKhz } from '../spectrum/channels';
-import { intersectRanges, type RangeKhz } from '../spectrum/ranges';
+import { channelRangeKhz } from '../regions/channels';
+import { intersectRanges, type RangeKhz } from '../base/ranges';
 import { BIN_KHZ, MIC_RANGES_KHZ, pointsWithin, type Point } from './bins';
 import { median, quantile, sorted } from './statistics';
 

@@ -1,5 +1,5 @@
 // Instruments differ in floor and scale, so each file is judged alone and only the verdicts are merged.
-import { channelRangeKhz } from '../spectrum/channels';
+import { channelRangeKhz } from '../regions/channels';
 import { BIN_KHZ, emptyBins, holdInBin, pointsOf, pointsWithin, type Point } from './bins';
 import type { Carrier } from './carriers';
 import { judgeScan } from './judgeScan';

@@ -1,5 +1,5 @@
 // Some tools fill the frequencies that they did not sweep with one low level. Real noise is never constant.
-import { UHF_CHANNELS, VHF_CHANNELS } from '../spectrum/channels';
+import { US_BAND_PLAN } from '../regions/bandPlans';
 import type { Point } from './bins';
 import { measureChannel } from './measureChannels';
 import { OCCUPIED_FROM_DB, QUIET_ALONE_DBM } from './noiseFloor';
@@ -24,7 +24,7 @@ function constantRuns(points: readonly Point[]): Point[][] {
 export function withoutPadding(points: Point[], calibrated: boolean): Point[] {
   const runs = constantRuns(points);
   if (runs.length === 0) return points;
-  const varying = [...VHF_CHANNELS, ...UHF_CHANNELS]
+  const varying = [...US_BAND_PLAN.vhfChannels, ...US_BAND_PLAN.uhfChannels]
     .map((channel) => measureChannel(points, channel))
     .filter((measure) => measure.wide && measure.noiseDb > 0);
   if (varying.length === 0) return points;

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { scanCsv, scanPoints } from '../../../tests/support/scans';
-import { InputError } from '../errors';
-import { finish } from '../steps';
+import { InputError } from '../base/errors';
+import { finish } from '../base/steps';
 import { attachScan } from './attachScan';
 import { checkScanSize, MAX_SCAN_BYTES } from './limits';
 import { readScan } from './readScan';

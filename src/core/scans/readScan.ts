@@ -1,4 +1,4 @@
-import { InputError } from '../errors';
+import { InputError } from '../base/errors';
 import { readDelimited } from './formats/delimited';
 import { notAScan } from './formats/problems';
 import type { RawScan } from './formats/rawScan';

@@ -1,4 +1,4 @@
-import type { RangeKhz } from '../spectrum/ranges';
+import type { RangeKhz } from '../base/ranges';
 import { indexFrom, type Point } from './bins';
 
 /** A line is drawn across a space at most this many times the scan's step beside it, and never past the cap. */

@@ -1,7 +1,7 @@
 import { ESTIMATE_NAMES } from '../advisory/advisory';
 import type { Outlook } from '../advisory/outlook';
 import type { RankedChannel } from '../advisory/ranking';
-import { channelRangeKhz } from '../spectrum/channels';
+import { channelRangeKhz } from '../regions/channels';
 import { group, padded, paragraph, stack, type Box, type OptionalBox } from './boxes';
 import { heading, isWide, paragraphs, rated, ratingWidth, rule, table, TYPE } from './parts';
 import type { Column, Table } from './parts';

@@ -1,7 +1,7 @@
 // A column for each of the user's blocks, with a bar down the channels that it tunes.
 import { coverage, type Coverage } from '../gear/coverage';
 import type { NamedBlock } from '../gear/distinctBlocks';
-import type { RangeKhz } from '../spectrum/ranges';
+import type { RangeKhz } from '../base/ranges';
 import { group, padded, paragraph, shape, stack, type Box, type Child } from './boxes';
 import { INK, rule, TYPE } from './parts';
 

@@ -5,8 +5,8 @@ import { describeCause } from '../advisory/reasons';
 import { describeEvidence, type ChannelRow } from '../advisory/rows';
 import { usablePieces } from '../advisory/usableSpectrum';
 import { describePiece } from '../advisory/wording';
-import { listOf } from '../format';
-import { LAST_TV_CHANNEL } from '../spectrum/channels';
+import { listOf } from '../base/format';
+import { isAboveTv } from '../regions/channels';
 
 /** One channel, or a run of those that went to the mobile networks. */
 export interface ChannelLine extends ChannelRow {
@@ -26,7 +26,7 @@ function restrictionOn(
 }
 
 function mustsOf(row: ChannelRow, outlook: Outlook): string[] {
-  const pieces = row.channel > LAST_TV_CHANNEL ? usablePieces(row.channel, outlook.viewpoint.licensed) : [];
+  const pieces = isAboveTv(row.channel) ? usablePieces(row.channel, outlook.viewpoint.licensed) : [];
   return [
     ...(row.offLimits ? [restrictionOn(row, outlook)] : []),
     ...(row.evidence ? [describeEvidence(row.evidence)] : []),

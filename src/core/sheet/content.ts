@@ -10,7 +10,7 @@ import {
   WHY_ESTIMATES_DIFFER,
   type Headline,
 } from '../advisory/wording';
-import { countOf } from '../format';
+import { countOf } from '../base/format';
 import { coverage } from '../gear/coverage';
 import { distinctBlocks, type NamedBlock } from '../gear/distinctBlocks';
 import type { GearItem } from '../gear/gearItem';

@@ -1,4 +1,4 @@
-import { countOf, formatDate } from '../format';
+import { countOf, formatDate } from '../base/format';
 import { bestInBrief, bestInFull } from './bestChannels';
 import { MAX_BLOCKS } from './blockColumns';
 import { group, paragraph, stack, type Box } from './boxes';

@@ -1,7 +1,7 @@
 // What stands above and below every page's tables. None of it is ever cut.
 import { basisOf, type Outlook } from '../advisory/outlook';
 import { DISCLAIMER, type Headline } from '../advisory/wording';
-import { formatCoordinates, formatDate } from '../format';
+import { formatCoordinates, formatDate } from '../base/format';
 import { group, padded, paragraph, shape, stack, type Box } from './boxes';
 import { widthOf, wrap } from './measure';
 import { INK, paragraphs, rule, TYPE } from './parts';

@@ -1,3 +1,4 @@
+import { withoutAccents } from '../base/text';
 import { BOLD_WIDTHS, REGULAR_WIDTHS, type Widths } from './helvetica';
 
 /** Other scripts and emoji come from whatever font the device has, so they get generous room. */
@@ -34,8 +35,8 @@ export function clustersOf(text: string): string[] {
 /** The cluster itself if Helvetica has it, or else what reads the same there: `ī` gives `i`. */
 export function inHelvetica(cluster: string): string | undefined {
   if (cluster.length === 1 && REGULAR_WIDTHS[cluster.charCodeAt(0)]) return cluster;
-  const plain = LOOKALIKES[cluster] ?? cluster.normalize('NFD')[0];
-  return REGULAR_WIDTHS[plain.charCodeAt(0)] ? plain : undefined;
+  const plain = LOOKALIKES[cluster] ?? withoutAccents(cluster);
+  return plain.length === 1 && REGULAR_WIDTHS[plain.charCodeAt(0)] ? plain : undefined;
 }
 
 function foreignWidth(character: string, widths: Widths): number {

@@ -1,4 +1,4 @@
-import { countOf, formatFrequency, listOf } from '../format';
+import { countOf, formatFrequency, listOf } from '../base/format';
 import { INSIDE_MARK, type Leftover, type PlanRow } from '../plan/planRows';
 import { padded, paragraph, stack, type Box } from './boxes';
 import { heading, isWide, paragraphs, rule, snugColumn, table, TYPE, type Column } from './parts';

@@ -14,12 +14,12 @@ import {
   VHF_CAVEAT,
   WHY_ESTIMATES_DIFFER,
 } from '../advisory/wording';
-import { formatFrequency } from '../format';
+import { formatFrequency } from '../base/format';
 import { gearItemFrom, loadCatalogue } from '../gear/catalogue';
 import { gazetteerGeocoder } from '../places/gazetteerGeocoder';
 import { makePlan } from '../plan/makePlan';
 import { INSIDE_MARK, planLeftovers, planNotes, planRows } from '../plan/planRows';
-import { finish } from '../steps';
+import { finish } from '../base/steps';
 import { EMPTY_SURVEY, withMark } from '../survey/survey';
 import { layOutSheet } from './layOutSheet';
 import { widthOf } from './measure';

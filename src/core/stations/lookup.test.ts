@@ -3,8 +3,8 @@ import { realData } from '../../../tests/support/data';
 import { dataWithTransmitters } from '../../../tests/support/stations';
 import { transmittersOf } from '../../../tools/stations/buildStations';
 import { readTable } from '../../../tools/stations/table';
-import { DataError } from '../dataSource';
-import { destination, distanceKm } from '../geo';
+import { DataError } from '../base/dataSource';
+import { destination, distanceKm } from '../base/geo';
 import { findTransmitters, readSnapshotDate } from './lookup';
 import { transmitterSchema } from './transmitter';
 

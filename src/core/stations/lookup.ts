@@ -1,5 +1,5 @@
-import { readData, type DataSource } from '../dataSource';
-import { distanceKm, KM_PER_DEGREE, tilesAround, type LatLon } from '../geo';
+import { readData, type DataSource } from '../base/dataSource';
+import { distanceKm, KM_PER_DEGREE, tilesAround, type LatLon } from '../base/geo';
 import {
   positionOfLine,
   STATION_TILE_DEG,
@@ -8,7 +8,7 @@ import {
   unpackLine,
   type NearbyTransmitter,
 } from './stationTile';
-import { isListed, tileName } from './tileIndex';
+import { isListed, tileName } from '../base/tileIndex';
 
 const MANIFEST = 'stations/manifest';
 const HALF_DIAGONAL_KM = (STATION_TILE_DEG * KM_PER_DEGREE) / Math.SQRT2;

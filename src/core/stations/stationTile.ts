@@ -1,9 +1,9 @@
 // A tile is a JSON array with one line of text for each transmitter. A line is checked by one pattern, several
 // times faster than an object's seventeen fields, and is unpacked only if its position is in range.
 import * as z from 'zod';
-import type { LatLon } from '../geo';
-import { channelRangeKhz } from '../spectrum/channels';
-import { tileIndexSchema } from './tileIndex';
+import type { LatLon } from '../base/geo';
+import { channelRangeKhz } from '../regions/channels';
+import { tileIndexSchema } from '../base/tileIndex';
 import { transmitterSchema, type Transmitter } from './transmitter';
 
 export const STATION_TILE_DEG = 1;

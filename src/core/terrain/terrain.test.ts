@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { realData } from '../../../tests/support/data';
 import { buildTerrain } from '../../../tools/terrain/buildTerrain';
 import { groundOf, readGrids } from '../../../tools/terrain/grids';
-import { DataError } from '../dataSource';
-import { destination } from '../geo';
+import { DataError } from '../base/dataSource';
+import { destination } from '../base/geo';
 import { decodeHeights, encodeHeights } from './heightText';
 import { groundAtM, groundBetweenM, loadTerrain } from './terrain';
 

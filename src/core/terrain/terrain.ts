@@ -1,7 +1,7 @@
 import * as z from 'zod';
-import { readData, type DataSource } from '../dataSource';
-import { KM_PER_DEGREE, tilesAround, wrapLon, type LatLon } from '../geo';
-import { isListed, tileIndexSchema, tileName } from '../stations/tileIndex';
+import { readData, type DataSource } from '../base/dataSource';
+import { KM_PER_DEGREE, tilesAround, wrapLon, type LatLon } from '../base/geo';
+import { isListed, tileIndexSchema, tileName } from '../base/tileIndex';
 import { decodeHeights } from './heightText';
 
 export const TERRAIN_TILE_DEG = 2;

@@ -3,7 +3,7 @@ import { useDeferredValue, useMemo, useRef, useState, type ReactElement } from '
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { countRatings } from '@/core/advisory/outlook';
 import { cautionsOf, DISCLAIMER } from '@/core/advisory/wording';
-import { formatCoordinates, formatDate } from '@/core/format';
+import { formatCoordinates, formatDate } from '@/core/base/format';
 import { Button } from '@/ui/Button';
 import { Column } from '@/ui/Layout';
 import { ListItem } from '@/ui/ListItem';
@@ -17,18 +17,18 @@ import { CountChips } from '../shared/CountChips';
 import { EstimateControl } from '../shared/EstimateControl';
 import { jobRoute, type JobProps } from '../shared/JobRoute';
 import { RenameDialog } from '../shared/RenameDialog';
-import { useGear } from '../shared/useGear';
-import { useGearAdvice, useOutlook } from '../shared/useOutlook';
-import { useChangeSettings, useSettings } from '../shared/useSettings';
+import { useGear } from '@/state/useGear';
+import { useGearAdvice, useOutlook } from '@/state/useOutlook';
+import { useChangeSettings, useSettings } from '@/state/useSettings';
 import { SiteNotices } from '../site/SiteNotices';
 import { Answer } from './Answer';
 import { ChannelList } from './ChannelList';
 import { distinctBlocks } from '@/core/gear/distinctBlocks';
 import { GearGroups } from './GearGroups';
 import type { Reveal } from './reveal';
-import { SaveProblems } from './SaveProblems';
+import { SaveProblems } from '../shared/SaveProblems';
 import { SidePane } from './SidePane';
-import { SpectrumStrip } from './SpectrumStrip';
+import { SpectrumStrip } from '../shared/SpectrumStrip';
 
 function Advisory({ job }: JobProps): ReactElement {
   const { id, name, place, createdAt, dataSnapshot } = job.advisory;

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { bestFor, whyNoBest, type GearAdvice } from '@/core/advisory/gearAdvice';
 import { basisOf, type Outlook } from '@/core/advisory/outlook';
 import { blockLabel, coverage } from '@/core/gear/coverage';
-import { TV_CHANNELS } from '@/core/spectrum/channels';
+import { US_BAND_PLAN } from '@/core/regions/bandPlans';
 import { RatingShape } from '@/ui/Chip';
 import { Row, Section } from '@/ui/Layout';
 import { ListItem } from '@/ui/ListItem';
@@ -16,7 +16,7 @@ function BlockLine({ advice }: { advice: GearAdvice }): ReactElement {
   const colors = useColors();
   const { item, rows, legalStatus } = advice;
   const best = bestFor(advice);
-  const cells = TV_CHANNELS.map((channel) => {
+  const cells = US_BAND_PLAN.tvChannels.map((channel) => {
     const row = rows.find((each) => each.channel === channel);
     if (!row) return <View key={channel} style={[styles.cell, { backgroundColor: colors.panel }]} />;
     const borderColor = best.some((each) => each.channel === channel) ? colors.text : undefined;

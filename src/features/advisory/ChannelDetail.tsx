@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { publicSafetyUsersOf, stationsOf } from '@/core/advisory/advisory';
 import type { Outlook } from '@/core/advisory/outlook';
-import { NOTE_FOR_CAUSE } from '@/core/advisory/reasons';
+import { NOTE_FOR_CAUSE } from '@/core/notes/noteIds';
 import type { ChannelRow } from '@/core/advisory/rows';
 import { describePublicSafety, stationFigures, stationTitle } from '@/core/advisory/stationText';
 import { ListItem } from '@/ui/ListItem';

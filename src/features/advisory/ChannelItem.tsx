@@ -6,7 +6,7 @@ import type { ChannelRow } from '@/core/advisory/rows';
 import { usablePieces } from '@/core/advisory/usableSpectrum';
 import { describePiece } from '@/core/advisory/wording';
 import { coverage } from '@/core/gear/coverage';
-import { LAST_TV_CHANNEL } from '@/core/spectrum/channels';
+import { isAboveTv } from '@/core/regions/channels';
 import { Chip, RatingChip } from '@/ui/Chip';
 import { Row } from '@/ui/Layout';
 import { ListItem } from '@/ui/ListItem';
@@ -64,7 +64,7 @@ export const ChannelItem = memo(function ChannelItem({ row, outlook, blocks, rev
     if (view.current) reveal?.scrollTo(view.current);
   }, [reveal]);
 
-  const pieces = row.channel > LAST_TV_CHANNEL ? usablePieces(row.channel) : [];
+  const pieces = isAboveTv(row.channel) ? usablePieces(row.channel) : [];
   const notes = [...pieces.map(describePiece), besideEstimate(row, outlook)].filter(Boolean);
   return (
     <View ref={view} collapsable={false} testID={`channel-${row.channel}`}>

@@ -4,7 +4,7 @@ import { tunesVhf, type GearAdvice } from '@/core/advisory/gearAdvice';
 import { basisOf, type Outlook } from '@/core/advisory/outlook';
 import type { ChannelRow } from '@/core/advisory/rows';
 import { VHF_CAVEAT } from '@/core/advisory/wording';
-import { LAST_TV_CHANNEL } from '@/core/spectrum/channels';
+import { isAboveTv } from '@/core/regions/channels';
 import { RatingChip } from '@/ui/Chip';
 import { Row, Section } from '@/ui/Layout';
 import { ListItem } from '@/ui/ListItem';
@@ -62,10 +62,10 @@ export function ChannelList({ outlook, advice, blocks, reveal }: Props): ReactEl
   return (
     <>
       <Section title={`UHF TV channels · ${basisOf(outlook)}`} gap="none">
-        {outlook.rows.filter(({ channel }) => channel <= LAST_TV_CHANNEL).map(item)}
+        {outlook.rows.filter(({ channel }) => !isAboveTv(channel)).map(item)}
       </Section>
       <Section title="Above 608 MHz" gap="none">
-        {runsOf(outlook.rows.filter(({ channel }) => channel > LAST_TV_CHANNEL)).map((run) =>
+        {runsOf(outlook.rows.filter(({ channel }) => isAboveTv(channel))).map((run) =>
           run.length === 1 ? (
             item(run[0])
           ) : (

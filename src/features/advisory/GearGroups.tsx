@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { tunesVhf, whyNoBest, type GearAdvice } from '@/core/advisory/gearAdvice';
 import { basisOf, countRatings, type Outlook } from '@/core/advisory/outlook';
 import { VHF_CAVEAT } from '@/core/advisory/wording';
-import { formatRanges } from '@/core/format';
+import { formatRanges } from '@/core/base/format';
 import { blockLabel } from '@/core/gear/coverage';
 import { Section } from '@/ui/Layout';
 import { ListItem } from '@/ui/ListItem';

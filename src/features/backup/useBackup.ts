@@ -1,17 +1,17 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { checkBackupSize, readBackup, writeBackup } from '@/core/backup';
-import { countOf } from '@/core/format';
-import type { Job } from '@/core/job';
-import { finish } from '@/core/steps';
+import { checkBackupSize, readBackup, writeBackup } from '@/core/exchange/backup/backup';
+import { countOf } from '@/core/base/format';
+import type { Job } from '@/core/plan/job';
+import { finish } from '@/core/base/steps';
 import { pickFiles } from '@/services/files';
 import { collectBackup, mergeBackup, type MergeResult } from '@/storage/backup';
 import { notify, notifyError } from '@/ui/toast';
-import { newIdentity } from '../shared/identity';
-import { fileName, sendFile } from '../shared/sendFile';
-import { useSteps } from '../shared/useSteps';
-import { useStore } from '../shared/useStore';
+import { newIdentity } from '@/state/identity';
+import { fileName, sendFile } from '@/state/sendFile';
+import { useSteps } from '@/state/useSteps';
+import { useStore } from '@/state/useStore';
 
 const MIME_TYPE = 'application/json';
 

@@ -4,7 +4,7 @@ import { ESTIMATE_NAMES } from '@/core/advisory/advisory';
 import { goodKhz, rankBands, type RankedBand } from '@/core/advisory/bandRanking';
 import { BEST_COUNT } from '@/core/advisory/gearAdvice';
 import { headlineOf } from '@/core/advisory/wording';
-import { formatRanges } from '@/core/format';
+import { formatRanges } from '@/core/base/format';
 import { Button } from '@/ui/Button';
 import { Column, Row, Section } from '@/ui/Layout';
 import { ListItem } from '@/ui/ListItem';
@@ -13,11 +13,11 @@ import { Screen } from '@/ui/Screen';
 import { ErrorState, LoadingState } from '@/ui/States';
 import { Text } from '@/ui/Text';
 import { useColors } from '@/ui/theme';
-import { useCatalogue } from '../gear/useCatalogue';
+import { useCatalogue } from '@/state/useCatalogue';
 import { BestChips } from '../shared/BestChannel';
 import { jobRoute, type JobProps } from '../shared/JobRoute';
-import { useGear } from '../shared/useGear';
-import { useOutlook } from '../shared/useOutlook';
+import { useGear } from '@/state/useGear';
+import { useOutlook } from '@/state/useOutlook';
 
 const megahertz = (widthKhz: number): string => `${Number((widthKhz / 1000).toFixed(1))} MHz`;
 

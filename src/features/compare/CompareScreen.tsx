@@ -5,9 +5,9 @@ import { outlookOf } from '@/core/advisory/outlook';
 import { Screen } from '@/ui/Screen';
 import { EmptyState, LoadingState } from '@/ui/States';
 import { JobError } from '../shared/JobError';
-import { jobQuery } from '../shared/useJob';
-import { useViewpoint } from '../shared/useOutlook';
-import { useStore } from '../shared/useStore';
+import { jobQuery } from '@/state/useJob';
+import { useViewpoint } from '@/state/useOutlook';
+import { useStore } from '@/state/useStore';
 import { Comparison } from './Comparison';
 import { MAX_COMPARED, MIN_COMPARED } from './limits';
 

@@ -6,9 +6,9 @@ import { adviseOn, BEST_COUNT, bestFor, whyNoBest, type GearAdvice } from '@/cor
 import { countRatings, type Outlook } from '@/core/advisory/outlook';
 import type { RankedChannel } from '@/core/advisory/ranking';
 import { headlineFor } from '@/core/advisory/wording';
-import { formatDate, listOf } from '@/core/format';
+import { formatDate, listOf } from '@/core/base/format';
 import { gearTitle } from '@/core/gear/coverage';
-import { TV_CHANNELS } from '@/core/spectrum/channels';
+import { US_BAND_PLAN } from '@/core/regions/bandPlans';
 import { hasFindings } from '@/core/survey/survey';
 import { RatingChip } from '@/ui/Chip';
 import { Column, Row, Section } from '@/ui/Layout';
@@ -17,7 +17,7 @@ import { Text } from '@/ui/Text';
 import { SPACE, useColors, useIsWide } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { EstimateControl } from '../shared/EstimateControl';
-import { useGear } from '../shared/useGear';
+import { useGear } from '@/state/useGear';
 import { GridLine, RatedCell } from './CompareGrid';
 
 const SHORT_RATINGS: Record<Rating, string> = { Recommended: 'Rec.', Caution: 'Caut.', Avoid: 'Avoid' };
@@ -74,7 +74,7 @@ export function Comparison({ outlooks }: { outlooks: Outlook[] }): ReactElement 
   const [{ estimate, rankedBy }] = outlooks;
   const adviceByItem = items.map((item) => outlooks.map((outlook) => adviseOn(item, outlook)));
   const word = (rating: Rating): string => (isRoomy ? rating : SHORT_RATINGS[rating]);
-  const outsideEverywhere = TV_CHANNELS.filter((channel) =>
+  const outsideEverywhere = US_BAND_PLAN.tvChannels.filter((channel) =>
     outlooks.every(({ ranked }) =>
       ranked.some((each) => each.channel === channel && each.grade !== 'inside'),
     ),
@@ -141,7 +141,7 @@ export function Comparison({ outlooks }: { outlooks: Outlook[] }): ReactElement 
             })}
           />
           <Column gap="xs" style={styles.channels}>
-            {TV_CHANNELS.map((channel, index) => (
+            {US_BAND_PLAN.tvChannels.map((channel, index) => (
               <GridLine
                 key={channel}
                 testID={`compare-${channel}`}

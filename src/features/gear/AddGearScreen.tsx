@@ -5,11 +5,11 @@ import { blockLabel } from '@/core/gear/coverage';
 import { customGearDraft } from '@/core/gear/typedGear';
 import { Screen } from '@/ui/Screen';
 import { ErrorState, LoadingState } from '@/ui/States';
-import { newIdentity } from '../shared/identity';
-import { useGear } from '../shared/useGear';
+import { newIdentity } from '@/state/identity';
+import { useGear } from '@/state/useGear';
 import { BandPicker, CUSTOM_BAND } from './BandPicker';
 import { GearForm } from './GearForm';
-import { useCatalogue } from './useCatalogue';
+import { useCatalogue } from '@/state/useCatalogue';
 
 function NewItemForm({ band }: { band?: CatalogBlock }): ReactElement {
   const navigation = useNavigation();

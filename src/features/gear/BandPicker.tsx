@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { countOf, formatRanges } from '@/core/format';
+import { countOf, formatRanges } from '@/core/base/format';
 import { searchCatalogue, type CatalogBlock } from '@/core/gear/catalogue';
 import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';

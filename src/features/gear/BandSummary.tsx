@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { formatRanges } from '@/core/format';
+import { formatRanges } from '@/core/base/format';
 import type { Block } from '@/core/gear/gearItem';
 import { Chip } from '@/ui/Chip';
 import { Column, Panel, Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import { fullName } from './BlockMarks';
-import { useCatalogue } from './useCatalogue';
+import { useCatalogue } from '@/state/useCatalogue';
 
 interface Props {
   block: Block;

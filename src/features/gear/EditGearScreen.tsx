@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/ui/Button';
 import { goBack, Screen } from '@/ui/Screen';
 import { EmptyState } from '@/ui/States';
-import { useGear } from '../shared/useGear';
+import { useGear } from '@/state/useGear';
 import { GearForm } from './GearForm';
 
 function EditItem({ id }: { id: string }): ReactElement {

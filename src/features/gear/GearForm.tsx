@@ -23,7 +23,7 @@ import { SPACE } from '@/ui/theme';
 import { notify } from '@/ui/toast';
 import { Toggle } from '@/ui/Toggle';
 import { NoteLink } from '../shared/NoteLink';
-import { useGearActions } from '../shared/useGear';
+import { useGearActions } from '@/state/useGear';
 import { BandSummary } from './BandSummary';
 import { FormField } from './FormField';
 import { ProfileEditor } from './ProfileEditor';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { countOf, formatRanges } from '@/core/format';
+import { countOf, formatRanges } from '@/core/base/format';
 import type { GearItem } from '@/core/gear/gearItem';
 import { Button } from '@/ui/Button';
 import { Column, Section } from '@/ui/Layout';
@@ -11,7 +11,7 @@ import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { TOUCH_SIZE } from '@/ui/theme';
 import { NoGear } from '../shared/NoGear';
-import { useGear, useGearActions } from '../shared/useGear';
+import { useGear, useGearActions } from '@/state/useGear';
 import { BlockMarks, fullName } from './BlockMarks';
 
 const GROUPS = [

@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import type { GearItem, SpacingProfile } from '@/core/gear/gearItem';
+import type { GearItem } from '@/core/gear/gearItem';
+import type { SpacingProfile } from '@/core/solver/spacingProfile';
 import { otherModesOf, profileOf } from '@/core/gear/profiles';
 import { profileAsText, typedProfileSchema, type TypedProfile } from '@/core/gear/typedGear';
 import { Button } from '@/ui/Button';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { countOf, formatRanges } from '@/core/format';
+import { countOf, formatRanges } from '@/core/base/format';
 import type { CatalogBlock } from '@/core/gear/catalogue';
 import { Button } from '@/ui/Button';
 import { Column } from '@/ui/Layout';

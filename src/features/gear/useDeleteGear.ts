@@ -1,6 +1,6 @@
 import type { GearItem } from '@/core/gear/gearItem';
 import { notifyWithUndo } from '@/ui/toast';
-import { useGearActions } from '../shared/useGear';
+import { useGearActions } from '@/state/useGear';
 
 export function useDeleteGear(): (item: GearItem) => Promise<void> {
   const { save, remove } = useGearActions();

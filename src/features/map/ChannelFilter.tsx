@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Advisory } from '@/core/advisory/advisory';
-import { countOf } from '@/core/format';
+import { countOf } from '@/core/base/format';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
 import { Row } from '@/ui/Layout';

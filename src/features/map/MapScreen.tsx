@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Screen } from '@/ui/Screen';
 import { jobRoute, type JobProps } from '../shared/JobRoute';
-import { useOutlook } from '../shared/useOutlook';
+import { useOutlook } from '@/state/useOutlook';
 import { MapPane } from './MapPane';
 
 const TITLE = 'Transmitter Map';

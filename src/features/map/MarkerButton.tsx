@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { stationTitle } from '@/core/advisory/stationText';
-import { formatBearing, formatDistance, type Units } from '@/core/format';
+import { formatBearing, formatDistance, type Units } from '@/core/base/format';
 import { MARKER_SIZE, type Marker } from '@/core/map/markers';
 import { Text } from '@/ui/Text';
 import { RADIUS, useColors } from '@/ui/theme';

@@ -4,7 +4,7 @@ import type { Station } from '@/core/advisory/advisory';
 import type { Outlook } from '@/core/advisory/outlook';
 import { CONTOUR_MARGIN_KM } from '@/core/advisory/rating';
 import { stationFigures, stationTitle } from '@/core/advisory/stationText';
-import { formatDistance } from '@/core/format';
+import { formatDistance } from '@/core/base/format';
 import { describeChannel, describeContour } from '@/core/map/explainStation';
 import { Button } from '@/ui/Button';
 import { Column, Row } from '@/ui/Layout';

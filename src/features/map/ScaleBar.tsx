@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Units } from '@/core/format';
+import type { Units } from '@/core/base/format';
 import { ringsAt } from '@/core/map/rings';
 import { Text } from '@/ui/Text';
 import { RADIUS, SPACE, useColors } from '@/ui/theme';

@@ -1,8 +1,8 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { LatLon } from '@/core/geo';
+import type { LatLon } from '@/core/base/geo';
 import type { Basemap } from '@/core/map/basemap';
 import { bundledData } from '@/services/bundledData';
-import { withDeadline } from '../shared/withDeadline';
+import { withDeadline } from '@/state/withDeadline';
 import type { MapCanvas } from './MapCanvas';
 
 const PATIENCE_MS = 10_000;

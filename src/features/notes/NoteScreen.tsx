@@ -9,7 +9,7 @@ import { EmptyState } from '@/ui/States';
 import { Text } from '@/ui/Text';
 import { NoteBlockView } from './NoteBlockView';
 import { NotesPending } from './NotesPending';
-import { useNotes } from './useNotes';
+import { useNotes } from '@/state/useNotes';
 
 function Article({ note, next }: { note: FieldNote; next?: FieldNote }): ReactElement {
   return (

@@ -8,7 +8,7 @@ import { ListItem } from '@/ui/ListItem';
 import { Screen } from '@/ui/Screen';
 import { EmptyState } from '@/ui/States';
 import { NotesPending } from './NotesPending';
-import { useNotes } from './useNotes';
+import { useNotes } from '@/state/useNotes';
 
 export function NotesScreen(): ReactElement {
   const query = useNotes();

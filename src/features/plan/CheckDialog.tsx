@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { countOf } from '@/core/format';
+import { countOf } from '@/core/base/format';
 import { checkList, FIFTH_ORDER_KHZ, type CheckOptions, type ListReport } from '@/core/plan/checkList';
 import { OTHERS_PROFILE } from '@/core/plan/clashes';
 import { Button } from '@/ui/Button';

@@ -5,13 +5,13 @@ import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
 import { EmptyState, ProgressBar } from '@/ui/States';
 import { messageOf } from '@/ui/toast';
-import { SaveProblems } from '../advisory/SaveProblems';
+import { SaveProblems } from '../shared/SaveProblems';
 import type { JobProps } from '../shared/JobRoute';
 import { NoGear } from '../shared/NoGear';
-import { useGear } from '../shared/useGear';
-import { useChangeJob } from '../shared/useJob';
-import { useOutlook } from '../shared/useOutlook';
-import { useSteps } from '../shared/useSteps';
+import { useGear } from '@/state/useGear';
+import { useChangeJob } from '@/state/useJob';
+import { useOutlook } from '@/state/useOutlook';
+import { useSteps } from '@/state/useSteps';
 import { GearDialog } from './GearDialog';
 
 /** Makes the plan for all the user's gear as soon as it can, and otherwise says what is in the way. */

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { formatFrequency } from '@/core/format';
+import { formatFrequency } from '@/core/base/format';
 import { switchCode } from '@/core/gear/switchCode';
 import { renameUnit, withUnit } from '@/core/plan/edits';
 import type { Plan } from '@/core/plan/plan';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { formatFrequency } from '@/core/format';
+import { formatFrequency } from '@/core/base/format';
 import { switchCode } from '@/core/gear/switchCode';
 import type { Tuning } from '@/core/plan/plan';
 import type { PlanEntry } from '@/core/plan/planRows';
-import { FIRST_UHF_CHANNEL } from '@/core/spectrum/channels';
+import { isVhf } from '@/core/regions/channels';
 import { Chip, RatingChip } from '@/ui/Chip';
 import { Row } from '@/ui/Layout';
 import { ListItem } from '@/ui/ListItem';
@@ -26,7 +26,7 @@ export function ChannelChips({
   return (
     <>
       <RatingChip rating={rating} label={grade === 'lowPower' ? rating : `TV ${channel} ${rating}`} />
-      {(grade === 'lowPower' || channel < FIRST_UHF_CHANNEL) && <Chip label={`Max ${power}`} />}
+      {(grade === 'lowPower' || isVhf(channel)) && <Chip label={`Max ${power}`} />}
       {grade === 'inside' && <Chip kind="dashed" label="Inside contour" />}
     </>
   );

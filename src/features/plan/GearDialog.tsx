@@ -8,7 +8,7 @@ import { Column, Row } from '@/ui/Layout';
 import { ListItem } from '@/ui/ListItem';
 import { Text } from '@/ui/Text';
 import { Toggle } from '@/ui/Toggle';
-import { useGear } from '../shared/useGear';
+import { useGear } from '@/state/useGear';
 
 interface Props {
   /** The plan's own copies. */

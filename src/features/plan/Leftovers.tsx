@@ -14,7 +14,7 @@ import { Column, Panel, Section } from '@/ui/Layout';
 import { ListItem } from '@/ui/ListItem';
 import { Text } from '@/ui/Text';
 import { NoteLink } from '../shared/NoteLink';
-import { useGear } from '../shared/useGear';
+import { useGear } from '@/state/useGear';
 import { ProfileButton } from './ProfileButton';
 import { namesOf, type Planner } from './usePlanner';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { readFrequencyList, type ListedFrequency } from '@/core/coordination/frequencyList';
-import { InputError } from '@/core/errors';
+import { readFrequencyList, type ListedFrequency } from '@/core/exchange/lists/frequencyList';
+import { InputError } from '@/core/base/errors';
 import { Field } from '@/ui/Field';
 import type { Planner } from './usePlanner';
 

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { outlookOf } from '@/core/advisory/outlook';
-import { formatDate } from '@/core/format';
+import { formatDate } from '@/core/base/format';
 import type { OtherSite } from '@/core/plan/plan';
 import { holdAcross } from '@/core/plan/replan';
 import { otherSiteOf } from '@/core/plan/sites';
@@ -11,8 +11,8 @@ import { Field } from '@/ui/Field';
 import { ErrorState, LoadingState } from '@/ui/States';
 import { Text } from '@/ui/Text';
 import { Toggle } from '@/ui/Toggle';
-import { jobQuery, useSavedList } from '../shared/useJob';
-import { useStore } from '../shared/useStore';
+import { jobQuery, useSavedList } from '@/state/useJob';
+import { useStore } from '@/state/useStore';
 import type { Planner } from './usePlanner';
 
 const MAX_SHOWN = 12;

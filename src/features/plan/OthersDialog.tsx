@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { countOf, formatFrequency } from '@/core/format';
+import { countOf, formatFrequency } from '@/core/base/format';
 import { addOthers } from '@/core/plan/edits';
 import { placeUnits } from '@/core/plan/placeUnits';
 import type { OtherFrequency, Plan } from '@/core/plan/plan';

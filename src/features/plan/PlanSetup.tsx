@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { countOf, formatFrequency, listOf } from '@/core/format';
+import { countOf, formatFrequency, listOf } from '@/core/base/format';
 import { planAgain, setInsideContours } from '@/core/plan/replan';
 import { Section } from '@/ui/Layout';
 import { ListItem } from '@/ui/ListItem';
@@ -8,7 +8,7 @@ import { goBack } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { Toggle } from '@/ui/Toggle';
 import { NoteLink } from '../shared/NoteLink';
-import { useGear } from '../shared/useGear';
+import { useGear } from '@/state/useGear';
 import { LocationsDialog } from './LocationsDialog';
 import type { Planner } from './usePlanner';
 

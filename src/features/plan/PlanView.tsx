@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { cautionsOf, DISCLAIMER } from '@/core/advisory/wording';
-import { countOf, formatDate } from '@/core/format';
+import { countOf, formatDate } from '@/core/base/format';
 import { clashesOf } from '@/core/plan/clashes';
 import type { Plan } from '@/core/plan/plan';
 import { planNotes } from '@/core/plan/planRows';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { powerLimitText } from '@/core/advisory/usableSpectrum';
-import { countOf } from '@/core/format';
+import { countOf } from '@/core/base/format';
 import type { Clash } from '@/core/plan/clashes';
 import { placeUnits } from '@/core/plan/placeUnits';
 import { affectedUnits, moveAffected } from '@/core/plan/replan';

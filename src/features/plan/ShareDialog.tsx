@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { planFile, planMessage, type PlanFormat } from '@/core/plan/planFiles';
+import { planFile, planMessage, type PlanFormat } from '@/core/exchange/handoff/planFiles';
 import { planWarnings } from '@/core/plan/planWarnings';
 import { Dialog } from '@/ui/Dialog';
 import { Section } from '@/ui/Layout';
@@ -9,7 +9,7 @@ import { ListItem } from '@/ui/ListItem';
 import { Notice } from '@/ui/Notice';
 import { Text } from '@/ui/Text';
 import { notify } from '@/ui/toast';
-import { fileName, sendFile } from '../shared/sendFile';
+import { fileName, sendFile } from '@/state/sendFile';
 import type { Planner } from './usePlanner';
 
 const PROGRAM_FILES: [PlanFormat, title: string, detail: string][] = [

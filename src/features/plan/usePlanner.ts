@@ -1,19 +1,19 @@
 import { useQueries } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { outlookOf, type Outlook } from '@/core/advisory/outlook';
-import { InputError } from '@/core/errors';
-import { countOf, formatFrequency, listOf } from '@/core/format';
-import type { Job } from '@/core/job';
+import { InputError } from '@/core/base/errors';
+import { countOf, formatFrequency, listOf } from '@/core/base/format';
+import type { Job } from '@/core/plan/job';
 import { clashesOf } from '@/core/plan/clashes';
 import type { Plan, PlanUnit } from '@/core/plan/plan';
 import { retunedUnits } from '@/core/plan/replan';
 import { otherSiteOf } from '@/core/plan/sites';
-import type { Steps } from '@/core/steps';
+import type { Steps } from '@/core/base/steps';
 import { notifyWithUndo } from '@/ui/toast';
-import { jobQuery, useChangeJob } from '../shared/useJob';
-import { useOutlook } from '../shared/useOutlook';
-import { useSteps, type StepRunner } from '../shared/useSteps';
-import { useStore } from '../shared/useStore';
+import { jobQuery, useChangeJob } from '@/state/useJob';
+import { useOutlook } from '@/state/useOutlook';
+import { useSteps, type StepRunner } from '@/state/useSteps';
+import { useStore } from '@/state/useStore';
 
 const MAX_NAMED = 4;
 const CLASH_TEXT = 'Some units clash: see the top of the plan.';

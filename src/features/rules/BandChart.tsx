@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { formatRanges } from '@/core/format';
+import { formatRanges } from '@/core/base/format';
 import { blockLabel, coverage } from '@/core/gear/coverage';
 import type { GearItem } from '@/core/gear/gearItem';
-import type { Country } from '@/core/places/place';
-import { uhfGridOf } from '@/core/rules/channelGrids';
-import { overlapWithRules } from '@/core/rules/overlap';
-import { intersectRanges, type RangeKhz } from '@/core/spectrum/ranges';
+import type { Country } from '@/core/regions/countries';
+import { uhfGridOf } from '@/core/regions/channels';
+import { overlapWithRules } from '@/core/regions/overlap';
+import { intersectRanges, type RangeKhz } from '@/core/base/ranges';
 import { Column, Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import { SPACE, useColors, useIsWide } from '@/ui/theme';

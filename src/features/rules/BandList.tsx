@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { formatRanges } from '@/core/format';
-import type { RuleBand, RuleStatus } from '@/core/rules/regionRules';
-import { toKhz } from '@/core/spectrum/ranges';
+import { formatRanges } from '@/core/base/format';
+import type { RuleBand, RuleStatus } from '@/core/regions/regionRules';
+import { toKhz } from '@/core/base/ranges';
 import { Chip } from '@/ui/Chip';
 import { Row, Section } from '@/ui/Layout';
 import { ListItem } from '@/ui/ListItem';

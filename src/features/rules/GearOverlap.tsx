@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { formatRanges } from '@/core/format';
+import { formatRanges } from '@/core/base/format';
 import type { GearItem } from '@/core/gear/gearItem';
-import type { Country } from '@/core/places/place';
-import { describeChannels } from '@/core/rules/channelGrids';
-import { overlapByBand, type BandOverlap } from '@/core/rules/overlap';
-import { verdictOn } from '@/core/rules/verdict';
+import type { Country } from '@/core/regions/countries';
+import { describeChannels } from '@/core/regions/channels';
+import { overlapByBand, type BandOverlap } from '@/core/regions/overlap';
+import { verdictOn } from '@/core/gear/verdict';
 import { Column, Row } from '@/ui/Layout';
 import { ListItem } from '@/ui/ListItem';
 import { Text } from '@/ui/Text';

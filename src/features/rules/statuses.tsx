@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import type { RuleStatus } from '@/core/rules/regionRules';
+import type { RuleStatus } from '@/core/regions/regionRules';
 import { useColors } from '@/ui/theme';
 
 export const STATUSES: RuleStatus[] = ['permitted', 'licensed', 'restricted'];

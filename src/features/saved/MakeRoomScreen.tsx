@@ -7,7 +7,7 @@ import { CONTENT_STYLE, goBack, Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { SPACE } from '@/ui/theme';
 import { jobRoute, type JobProps } from '../shared/JobRoute';
-import { useSavedList, useSaveNow } from '../shared/useJob';
+import { useSavedList, useSaveNow } from '@/state/useJob';
 import { describeEntry } from './SavedItem';
 import { useDeleteSaved } from './useDeleteSaved';
 

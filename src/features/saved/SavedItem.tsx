@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Estimate } from '@/core/advisory/advisory';
-import { formatDate } from '@/core/format';
+import { formatDate } from '@/core/base/format';
 import type { SavedEntry } from '@/storage/summaries';
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/Layout';
@@ -12,7 +12,7 @@ import { SPACE, useColors } from '@/ui/theme';
 import { notifyError } from '@/ui/toast';
 import { Touchable } from '@/ui/Touchable';
 import { CountChips } from '../shared/CountChips';
-import type { RunRequest } from '../shared/useRunAdvisory';
+import type { RunRequest } from '@/state/useRunAdvisory';
 import { useDeleteSaved } from './useDeleteSaved';
 
 /** The line under an entry's name. */

@@ -3,7 +3,7 @@ import { useDeferredValue, useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { ESTIMATE_NAMES } from '@/core/advisory/advisory';
 import { estimateOf } from '@/core/advisory/outlook';
-import { plainWords } from '@/core/plainWords';
+import { plainWords } from '@/core/base/text';
 import { MAX_SAVED } from '@/storage/jobs';
 import type { SavedEntry } from '@/storage/summaries';
 import { Button } from '@/ui/Button';
@@ -18,10 +18,10 @@ import { Toggle } from '@/ui/Toggle';
 import { useBackup } from '../backup/useBackup';
 import { MAX_COMPARED, MIN_COMPARED } from '../compare/limits';
 import { RenameDialog } from '../shared/RenameDialog';
-import { useSavedList } from '../shared/useJob';
-import { useRunAdvisory } from '../shared/useRunAdvisory';
-import { useSettings } from '../shared/useSettings';
-import { useSnapshotDate } from '../shared/useSnapshotDate';
+import { useSavedList } from '@/state/useJob';
+import { useRunAdvisory } from '@/state/useRunAdvisory';
+import { useSettings } from '@/state/useSettings';
+import { useSnapshotDate } from '@/state/useSnapshotDate';
 import { describeEntry, SavedItem } from './SavedItem';
 
 export function SavedScreen(): ReactElement {

@@ -1,8 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { addRow, deleteJob, readRow, type JobRow } from '@/storage/jobs';
 import { notifyWithUndo, UNDO_MS } from '@/ui/toast';
-import { jobQuery, SAVED_KEY } from '../shared/useJob';
-import { useStore } from '../shared/useStore';
+import { jobQuery, SAVED_KEY } from '@/state/useJob';
+import { useStore } from '@/state/useStore';
 
 /** Deletes in quick succession share one Undo, since each new notice replaces the last. */
 let recent = { rows: [] as JobRow[], at: 0 };

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { formatCoordinates } from '@/core/format';
+import { formatCoordinates } from '@/core/base/format';
 import type { Place } from '@/core/places/place';
 import type { IconName } from '@/ui/Icon';
 import { ListItem } from '@/ui/ListItem';

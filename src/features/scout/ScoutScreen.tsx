@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
-import { COUNTRIES, COUNTRY_NAMES, type Country, type Place } from '@/core/places/place';
+import type { Place } from '@/core/places/place';
+import { COUNTRIES, COUNTRY_NAMES, type Country } from '@/core/regions/countries';
 import { useIsOffline } from '@/services/network';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
@@ -12,9 +13,9 @@ import { Screen } from '@/ui/Screen';
 import { Segmented } from '@/ui/Segmented';
 import { EmptyState, LoadingState } from '@/ui/States';
 import { Text } from '@/ui/Text';
-import { useGear } from '../shared/useGear';
-import { useRunAdvisory } from '../shared/useRunAdvisory';
-import { useChangeSettings, useSettings } from '../shared/useSettings';
+import { useGear } from '@/state/useGear';
+import { useRunAdvisory } from '@/state/useRunAdvisory';
+import { useChangeSettings, useSettings } from '@/state/useSettings';
 import { PlaceList } from './PlaceList';
 import { useSuggestions } from './useSuggestions';
 

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { DataError } from '@/core/dataSource';
-import { InputError } from '@/core/errors';
+import { DataError } from '@/core/base/dataSource';
+import { InputError } from '@/core/base/errors';
 import type { Place } from '@/core/places/place';
 import { PLACE_NOT_FOUND } from '@/core/places/searchErrors';
 import { geocoder } from '@/services/geocoder';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { RankedChannel } from '@/core/advisory/ranking';
-import { formatRanges, listOf } from '@/core/format';
-import { channelRangeKhz } from '@/core/spectrum/channels';
+import { formatRanges, listOf } from '@/core/base/format';
+import { channelRangeKhz } from '@/core/regions/channels';
 import { RatingChip } from '@/ui/Chip';
 import { Column, Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';

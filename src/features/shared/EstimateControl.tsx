@@ -4,7 +4,7 @@ import { Column, Row } from '@/ui/Layout';
 import { Segmented } from '@/ui/Segmented';
 import { SPACE } from '@/ui/theme';
 import { Toggle } from '@/ui/Toggle';
-import { useChangeSettings, useSettings } from './useSettings';
+import { useChangeSettings, useSettings } from '@/state/useSettings';
 
 const MODELS = (['worstCase', 'terrain'] as const).map((value) => ({ value, label: ESTIMATE_NAMES[value] }));
 

@@ -3,7 +3,7 @@ import { memo, useState, type ComponentType, type ReactElement } from 'react';
 import { Screen } from '@/ui/Screen';
 import { LoadingState } from '@/ui/States';
 import { JobError } from './JobError';
-import { useJob, type OpenJob } from './useJob';
+import { useJob, type OpenJob } from '@/state/useJob';
 
 export interface JobProps {
   job: OpenJob;

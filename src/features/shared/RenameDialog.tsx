@@ -6,8 +6,8 @@ import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
 import { Field } from '@/ui/Field';
 import { messageOf, notify } from '@/ui/toast';
-import { jobQuery, SAVED_KEY, type OpenJob } from './useJob';
-import { useStore } from './useStore';
+import { jobQuery, SAVED_KEY, type OpenJob } from '@/state/useJob';
+import { useStore } from '@/state/useStore';
 
 interface Props {
   id: string;

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo, useState, type ReactElement } from 'react';
-import { countOf } from '@/core/format';
+import { countOf } from '@/core/base/format';
 import { PAPERS, type Page } from '@/core/sheet/page';
 import { makePdf, printPages } from '@/services/print';
 import { Button } from '@/ui/Button';
@@ -12,10 +12,10 @@ import { ErrorState, LoadingState } from '@/ui/States';
 import { Text } from '@/ui/Text';
 import { Toggle } from '@/ui/Toggle';
 import { jobRoute, type JobProps } from '../shared/JobRoute';
-import { fileName, sendFile } from '../shared/sendFile';
-import { useGear } from '../shared/useGear';
-import { useOutlook } from '../shared/useOutlook';
-import { useChangeSettings, useSettings } from '../shared/useSettings';
+import { fileName, sendFile } from '@/state/sendFile';
+import { useGear } from '@/state/useGear';
+import { useOutlook } from '@/state/useOutlook';
+import { useChangeSettings, useSettings } from '@/state/useSettings';
 import { PagePreview } from './PagePreview';
 
 const TITLE = 'Cheat sheet';

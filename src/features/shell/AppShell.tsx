@@ -11,11 +11,11 @@ import { Screen } from '@/ui/Screen';
 import { EmptyState, ErrorState, LoadingState } from '@/ui/States';
 import { FONTS, PaletteContext, paletteOf, useColors } from '@/ui/theme';
 import { ToastHost } from '@/ui/toast';
-import { createQueryClient } from '../shared/query';
-import { gearQuery } from '../shared/useGear';
-import { settingsQuery } from '../shared/useSettings';
-import { StoreContext } from '../shared/useStore';
-import { withDeadline } from '../shared/withDeadline';
+import { createQueryClient } from '@/state/query';
+import { gearQuery } from '@/state/useGear';
+import { settingsQuery } from '@/state/useSettings';
+import { StoreContext } from '@/state/useStore';
+import { withDeadline } from '@/state/withDeadline';
 import { APP_NAME } from './appName';
 import { CrashScreen } from './Fallbacks';
 

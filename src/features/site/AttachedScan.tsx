@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import type { Outlook } from '@/core/advisory/outlook';
-import { formatDate, formatFrequency, formatLevel, listOf } from '@/core/format';
-import { LAST_TV_CHANNEL, TV_CHANNELS } from '@/core/spectrum/channels';
+import { formatDate, formatFrequency, formatLevel, listOf } from '@/core/base/format';
+import { isAboveTv } from '@/core/regions/channels';
+import { US_BAND_PLAN } from '@/core/regions/bandPlans';
 import type { Survey } from '@/core/survey/survey';
 import { Button } from '@/ui/Button';
 import { Column, Panel, Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import { notifyWithUndo } from '@/ui/toast';
-import { fileName, sendFile } from '../shared/sendFile';
-import { useChangeJob } from '../shared/useJob';
+import { fileName, sendFile } from '@/state/sendFile';
+import { useChangeJob } from '@/state/useJob';
 
 const MAX_LISTED_CARRIERS = 12;
 
@@ -18,14 +19,14 @@ function findingsOf(
   { reading: { channels, carriers, calibrated, floorDbm } }: Scan,
   { rows }: Outlook,
 ): [string, string][] {
-  const open = rows.filter(({ channel, offLimits }) => channel <= LAST_TV_CHANNEL && !offLimits);
+  const open = rows.filter(({ channel, offLimits }) => !isAboveTv(channel) && !offLimits);
   const inState = (state: string): string => {
     const matching = channels.filter(
       (each) => each.state === state && open.some(({ channel }) => channel === each.channel),
     );
     return listOf(matching.map(({ channel }) => channel)) || 'None';
   };
-  const closed = TV_CHANNELS.filter((channel) => open.every((row) => row.channel !== channel));
+  const closed = US_BAND_PLAN.tvChannels.filter((channel) => open.every((row) => row.channel !== channel));
   const listed = carriers
     .slice(0, MAX_LISTED_CARRIERS)
     .map(({ frequencyKhz }) => formatFrequency(frequencyKhz));

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Outlook } from '@/core/advisory/outlook';
-import { LAST_TV_CHANNEL } from '@/core/spectrum/channels';
+import { isAboveTv } from '@/core/regions/channels';
 import { RatingChip, RatingShape } from '@/ui/Chip';
 import { Dialog } from '@/ui/Dialog';
 import { Row } from '@/ui/Layout';
@@ -20,7 +20,7 @@ interface Props {
 /** A key for each UHF TV channel that a mark can change. */
 export function ChannelMarks({ outlook, chosen, onChoose }: Props): ReactElement {
   const { panel, text } = useColors();
-  const rows = outlook.rows.filter(({ channel, offLimits }) => channel <= LAST_TV_CHANNEL && !offLimits);
+  const rows = outlook.rows.filter(({ channel, offLimits }) => !isAboveTv(channel) && !offLimits);
   const open = outlook.rows.find(({ channel }) => channel === chosen);
   return (
     <Row wrap gap="xs" align="stretch">

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { Outlook } from '@/core/advisory/outlook';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
-import { useChangeJob } from '../shared/useJob';
+import { useChangeJob } from '@/state/useJob';
 
 export function DeafScanNotice({ outlook }: { outlook: Outlook }): ReactElement | null {
   const changeJob = useChangeJob(outlook.advisory.id);

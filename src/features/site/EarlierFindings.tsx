@@ -1,13 +1,13 @@
 import { useQueries } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import type { Outlook } from '@/core/advisory/outlook';
-import { countOf, formatDate } from '@/core/format';
-import { distanceKm } from '@/core/geo';
+import { countOf, formatDate } from '@/core/base/format';
+import { distanceKm } from '@/core/base/geo';
 import { EMPTY_SURVEY, isEmptySurvey, mergeSurveys, missingFrom, type Survey } from '@/core/survey/survey';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
-import { jobQuery, useChangeJob, useSavedList } from '../shared/useJob';
-import { useStore } from '../shared/useStore';
+import { jobQuery, useChangeJob, useSavedList } from '@/state/useJob';
+import { useStore } from '@/state/useStore';
 
 const SAME_VENUE_KM = 1;
 const MAX_VISITS = 5;

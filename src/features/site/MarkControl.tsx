@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import type { ChannelRow } from '@/core/advisory/rows';
-import { formatDate } from '@/core/format';
+import { formatDate } from '@/core/base/format';
 import { withMark, type Mark } from '@/core/survey/survey';
 import { Column } from '@/ui/Layout';
 import { Segmented } from '@/ui/Segmented';
 import { Text } from '@/ui/Text';
-import { useChangeJob } from '../shared/useJob';
+import { useChangeJob } from '@/state/useJob';
 
 const OPTIONS = [
   { value: null, label: 'No mark' },

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Outlook } from '@/core/advisory/outlook';
-import { formatDate } from '@/core/format';
+import { formatDate } from '@/core/base/format';
 import { isEmptySurvey } from '@/core/survey/survey';
 import { Notice } from '@/ui/Notice';
 import { DeafScanNotice } from './DeafScanNotice';

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { formatDate } from '@/core/format';
+import { formatDate } from '@/core/base/format';
 import { MAX_NOTE_LENGTH, type Survey } from '@/core/survey/survey';
 import { Field } from '@/ui/Field';
 import { messageOf, notifyError } from '@/ui/toast';
-import { useChangeJob } from '../shared/useJob';
+import { useChangeJob } from '@/state/useJob';
 
 const PAUSE_MS = 500;
 

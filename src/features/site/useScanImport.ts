@@ -3,8 +3,8 @@ import { checkScanSize } from '@/core/scans/limits';
 import type { Trace } from '@/core/scans/trace';
 import type { PickedFile } from '@/services/fileTypes';
 import { messageOf, notify } from '@/ui/toast';
-import { useChangeJob } from '../shared/useJob';
-import { useSteps } from '../shared/useSteps';
+import { useChangeJob } from '@/state/useJob';
+import { useSteps } from '@/state/useSteps';
 
 export type ScanSource = Omit<PickedFile, 'bytes'> & { bytes(): Promise<Uint8Array | string> };
 

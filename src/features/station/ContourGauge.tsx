@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatDistance, type Units } from '@/core/format';
+import { formatDistance, type Units } from '@/core/base/format';
 import { Column, Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import { SPACE, useColors } from '@/ui/theme';

@@ -1,7 +1,7 @@
 import { useId, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, ClipPath, Defs, Line, Path } from 'react-native-svg';
-import { formatDistance, type Units } from '@/core/format';
+import { formatDistance, type Units } from '@/core/base/format';
 import { formatHeight } from '@/core/map/explainStation';
 import { bulgeM } from '@/core/propagation/pathGeometry';
 import type { PathProfile } from '@/core/propagation/terrainLevel';

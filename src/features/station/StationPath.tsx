@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import type { Advisory, Station } from '@/core/advisory/advisory';
-import type { Units } from '@/core/format';
+import type { Units } from '@/core/base/format';
 import { describePath } from '@/core/map/explainStation';
 import { pathProfile } from '@/core/propagation/terrainLevel';
 import { loadTerrain } from '@/core/terrain/terrain';

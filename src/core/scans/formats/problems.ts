@@ -1,4 +1,4 @@
-import { InputError } from '../../errors';
+import { InputError } from '../../base/errors';
 
 const MAX_QUOTED_LENGTH = 40;
 

@@ -1,5 +1,5 @@
 // A row for each frequency: Workbench, WSM, RF Explorer's single sweep, tinySA, TTi and most others.
-import { countOf, listOf } from '../../format';
+import { countOf, listOf } from '../../base/format';
 import { kindOf, parseDecades, parseLevel, parseNumber } from './numbers';
 import { PointList } from './pointList';
 import { badValue } from './problems';

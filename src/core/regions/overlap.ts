@@ -1,0 +1,73 @@
+import { formatRanges } from '../base/format';
+import type { Country } from './countries';
+import { intersectRanges, mergeRanges, subtractRanges, type RangeKhz } from '../base/ranges';
+import { REGION_RULES, ruleRangeKhz, type RuleRange } from './regionRules';
+
+const IN_COUNTRY: Record<Country, string> = {
+  US: 'in the US',
+  CA: 'in Canada',
+  UK: 'in the UK',
+  MX: 'in Mexico',
+};
+
+export interface RuleOverlap {
+  rangeKhz: RangeKhz;
+  /** Null where the table lists nothing, so use is not permitted. */
+  rule: RuleRange | null;
+}
+
+/** Cuts the ranges at every edge of the country's table. The pieces ascend and cover the ranges exactly. */
+export function overlapWithRules(rangesKhz: readonly RangeKhz[], country: Country): RuleOverlap[] {
+  const ranges = mergeRanges(rangesKhz);
+  const rules = REGION_RULES[country].ranges;
+  const listed = rules.flatMap((rule) =>
+    intersectRanges(ranges, [ruleRangeKhz(rule)]).map((rangeKhz): RuleOverlap => ({ rangeKhz, rule })),
+  );
+  const unlisted = subtractRanges(ranges, rules.map(ruleRangeKhz)).map((rangeKhz) => ({
+    rangeKhz,
+    rule: null,
+  }));
+  return [...listed, ...unlisted].sort((a, b) => a.rangeKhz[0] - b.rangeKhz[0]);
+}
+
+export interface BandOverlap {
+  rangesKhz: RangeKhz[];
+  rule: RuleRange | null;
+}
+
+/** The same pieces, with those of one band together, and all that are unlisted together. */
+export function overlapByBand(rangesKhz: readonly RangeKhz[], country: Country): BandOverlap[] {
+  const bands: BandOverlap[] = [];
+  for (const { rangeKhz, rule } of overlapWithRules(rangesKhz, country)) {
+    const band = bands.find((other) => other.rule?.name === rule?.name);
+    if (band) band.rangesKhz.push(rangeKhz);
+    else bands.push({ rangesKhz: [rangeKhz], rule });
+  }
+  return bands;
+}
+
+function describeUsable(rangesKhz: RangeKhz[], rule: RuleRange, where: string): string {
+  const licence = rule.needsCoordination ? 'a licence and prior coordination' : 'a licence';
+  const terms = rule.status === 'permitted' ? 'needs no licence' : `needs ${licence}`;
+  const doubt = rule.unconfirmed ? 'Unconfirmed: ' : '';
+  return `${doubt}${formatRanges(rangesKhz)} ${terms} ${where}. Power: ${rule.power}.`;
+}
+
+/** Where a block may be used in a country and on what terms, for gear that the channel list says nothing of. */
+export function describeLegalStatus(block: { rangesKhz: RangeKhz[] }, country: Country): string {
+  const where = IN_COUNTRY[country];
+  const bands = overlapByBand(block.rangesKhz, country);
+  const usable = bands.flatMap(({ rangesKhz, rule }) =>
+    rule && rule.status !== 'restricted' ? [describeUsable(rangesKhz, rule, where)] : [],
+  );
+  if (usable.length > 0) {
+    return usable.join(' ') + (usable.length < bands.length ? ' Keep off the rest of its range.' : '');
+  }
+  const ranges = formatRanges(block.rangesKhz);
+  if (bands.every(({ rule }) => rule)) {
+    const doubt = bands.some(({ rule }) => rule?.unconfirmed) ? ' (unconfirmed)' : '';
+    return `${ranges} is closed to wireless microphones ${where}${doubt}. Don’t transmit there.`;
+  }
+  const { regulator } = REGION_RULES[country];
+  return `${ranges} is not a wireless microphone band ${where}. Don’t use it unless another ${regulator} rule covers this gear.`;
+}

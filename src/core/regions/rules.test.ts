@@ -1,0 +1,124 @@
+import fc from 'fast-check';
+import * as z from 'zod';
+import tables from '../../../data/rules.json';
+import { realData } from '../../../tests/support/data';
+import { gearFromSpec, loadCatalogue } from '../gear/catalogue';
+import { COUNTRIES } from './countries';
+import { mergeRanges, totalWidthKhz, type RangeKhz } from '../base/ranges';
+import { describeChannels } from './channels';
+import { describeLegalStatus, overlapWithRules } from './overlap';
+import { REGION_RULES } from './regionRules';
+import { verdictOn } from '../gear/verdict';
+
+const text = z.string().min(1);
+const tableSchema = z.strictObject({
+  regulator: text,
+  date: z.iso.date(),
+  unconfirmed: z.boolean(),
+  summary: text,
+  source: text,
+  licenceNotes: z.array(text).min(1),
+  bands: z.array(
+    z
+      .strictObject({
+        rangesMHz: z.array(z.tuple([z.number(), z.number()])).min(1),
+        name: text,
+        status: z.enum(['permitted', 'licensed', 'restricted']),
+        power: text.nullable(),
+        licensedPower: text.optional(),
+        note: text,
+        citation: text,
+        unconfirmed: z.boolean(),
+        needsCoordination: z.boolean(),
+      })
+      .refine((band) => (band.power === null) === (band.status === 'restricted')),
+  ),
+});
+
+const item = async (id: string) => gearFromSpec(await loadCatalogue(realData), id)[0];
+
+test.each(COUNTRIES)('the %s table is well formed, ascending and free of overlaps', (country) => {
+  const { bands } = tableSchema.parse(tables[country]);
+  expect(new Set(bands.map((band) => band.name)).size).toBe(bands.length);
+  const edges = REGION_RULES[country].ranges.flatMap((range) => [range.lowMHz, range.highMHz]);
+  expect(edges).toEqual([...edges].sort((a, b) => a - b));
+});
+
+test('the US table splits the 600 MHz band as the FCC does', () => {
+  const rows = overlapWithRules([[470_000, 698_000]], 'US');
+  expect(rows.map(({ rule }) => `${rule?.lowMHz} ${rule?.status}`)).toEqual([
+    '470 permitted',
+    '608 restricted',
+    '614 permitted',
+    '616 restricted',
+    '617 restricted',
+    '652 restricted',
+    '653 licensed',
+    '657 permitted',
+    '663 restricted',
+  ]);
+});
+
+test('the holes in US 941–960 are not permitted, and the rest needs coordination', () => {
+  const pieces = overlapWithRules([[941_000, 960_000]], 'US');
+  expect(pieces.filter(({ rule }) => !rule).map(({ rangeKhz }) => rangeKhz)).toEqual([
+    [941_000, 941_500],
+    [952_000, 952_850],
+    [956_250, 956_450],
+    [959_850, 960_000],
+  ]);
+  expect(pieces.every(({ rule }) => !rule || rule.needsCoordination)).toBe(true);
+});
+
+test('all of Mexico is unconfirmed', () => {
+  expect(REGION_RULES.MX.ranges.every((range) => range.unconfirmed)).toBe(true);
+});
+
+test('the pieces cover any ranges exactly once, each inside its rule', () => {
+  const range = fc
+    .tuple(fc.integer({ min: 20_000, max: 2_500_000 }), fc.integer({ min: 1, max: 400_000 }))
+    .map(([low, width]): RangeKhz => [low, low + width]);
+  fc.assert(
+    fc.property(fc.array(range, { maxLength: 4 }), fc.constantFrom(...COUNTRIES), (ranges, country) => {
+      const pieces = overlapWithRules(ranges, country);
+      const covered = pieces.map(({ rangeKhz }) => rangeKhz);
+      expect(mergeRanges(covered)).toEqual(mergeRanges(ranges));
+      expect(totalWidthKhz(covered)).toBe(totalWidthKhz(mergeRanges(ranges)));
+      for (const { rangeKhz, rule } of pieces) {
+        expect(!rule || (rangeKhz[0] / 1000 >= rule.lowMHz && rangeKhz[1] / 1000 <= rule.highMHz)).toBe(true);
+      }
+    }),
+    { seed: 1 },
+  );
+});
+
+test.each([
+  ['shure-ulx-d-x52', '902–928 MHz needs no licence in the US.'],
+  ['shure-axient-digital-x55', 'a licence and prior coordination in the US. Power: 1 W. Keep off the rest'],
+  ['lectrosonics-single-block-block-28', 'is closed to wireless microphones in the US'],
+  ['comtek-216-series-216', 'is not a wireless microphone band in the US'],
+])('the US status of %s', async (id, sentence) => {
+  expect(describeLegalStatus((await item(id)).block, 'US')).toContain(sentence);
+});
+
+test.each([
+  ['shure-ulx-d-g50', 'US', 'No licence needed', ''],
+  ['shure-ulx-d-g50', 'CA', 'No licence needed', ''],
+  ['shure-ulx-d-g50', 'UK', 'Needs a licence', ''],
+  ['shure-ulx-d-g50', 'MX', 'May need a licence', 'This is unconfirmed.'],
+  ['shure-ulx-d-x52', 'UK', 'Can’t be used here', ''],
+  ['lectrosonics-digital-a1b1-us', 'UK', 'Needs a licence', 'Use only 470.1–606, 606.5–607.95 MHz.'],
+  ['shure-ulx-d-l50a', 'US', 'Part needs no licence', 'Without a licence, use only 657–663 MHz.'],
+  ['sound-devices-a20-mini-spectraband', 'UK', 'Needs a licence', expect.stringContaining('for 470–608 MHz')],
+  ['shure-ulx-d-j50', 'US', 'May be barred here', expect.stringContaining('mobile bands')],
+] as const)('%s in %s: %s', async (id, country, headline, caveat) => {
+  expect(verdictOn(await item(id), country)).toMatchObject({ headline, caveat });
+});
+
+test('each country numbers channels in its own way', () => {
+  const ukShared: RangeKhz[] = [[606_000, 614_000]];
+  expect(describeChannels(ukShared, 'UK')).toBe('channel 38');
+  expect(describeChannels(ukShared, 'US')).toBe('channels 36–37');
+  expect(describeChannels([[470_000, 534_000], ...ukShared], 'UK')).toBe('channels 21–28, 38');
+  expect(describeChannels([[902_000, 928_000]], 'UK')).toBe('');
+});

@@ -1,0 +1,70 @@
+// In wide spectrum, a constructed pattern of carriers holds more than any search from nothing finds.
+import type { SpacingProfile } from './spacingProfile';
+import type { Effort } from './board';
+import { frequencyOf, openCells, type Layout, type Task } from './layout';
+import { offer } from './moves';
+import type { Random } from './random';
+
+/** The work spent on patterns for one start, for each position that a pattern could use, if none is a gap. */
+const WORK_PER_POSITION = 800;
+const MAX_WORK = 2_000_000;
+
+/** All in lattice steps. */
+export interface PatternRules {
+  length: number;
+  spacing: number;
+  /** From 2A−B. */
+  margin: number;
+}
+
+/** Gives another pattern each time, as positions from 0. The board still checks every one. */
+export type PatternSource = (effort: Effort, turn: number) => number[];
+
+/** Starts a plan from the pattern that puts most carriers on open frequencies, and returns the next turn. */
+export function* startFromPattern(
+  layout: Layout,
+  createSource: (rules: PatternRules, random: Random) => PatternSource,
+  latticeKhz: number,
+  { spacingKhz, im3TwoKhz }: SpacingProfile,
+  firstTurn: number,
+  random: Random,
+): Task<number> {
+  const { effort } = layout.board;
+  const usable = new Set<number>();
+  let [first, last] = [Infinity, 0];
+  for (const slot of layout.slots) {
+    for (const cell of openCells(layout, slot)) {
+      const position = frequencyOf(layout, cell) / latticeKhz;
+      if (position % 1 !== 0) continue;
+      usable.add(position);
+      if (position < first) first = position;
+      if (position > last) last = position;
+    }
+    effort.work += 8 * slot.open.length;
+    yield;
+  }
+  if (usable.size === 0) return firstTurn;
+
+  const spacing = Math.max(1, Math.ceil(spacingKhz / latticeKhz));
+  const nextPattern = createSource(
+    { length: last - first, spacing, margin: Math.ceil(im3TwoKhz / latticeKhz) },
+    random,
+  );
+  let best: number[] = [];
+  const usableShare = usable.size / (last - first + 1);
+  const due = effort.work + Math.min(MAX_WORK, WORK_PER_POSITION * usable.size * usableShare);
+  let turn = firstTurn;
+  while (effort.work < due) {
+    const pattern = nextPattern(effort, turn++);
+    const kept = pattern.length >= best.length ? pattern.filter((offset) => usable.has(first + offset)) : [];
+    // Of two equal patterns, the shorter leaves more room to fill.
+    const isShorter = kept.length === best.length && kept[kept.length - 1] < best[best.length - 1];
+    if (kept.length > best.length || isShorter) best = kept;
+    yield;
+  }
+  for (const offset of best) {
+    offer(layout, (first + offset) * latticeKhz);
+    yield;
+  }
+  return turn;
+}

@@ -1,0 +1,80 @@
+import type { SpacingProfile } from './spacingProfile';
+import type { RangeKhz } from '../base/ranges';
+
+export const MIN_FREQUENCY_KHZ = 25_000;
+export const MAX_FREQUENCY_KHZ = 10_000_000;
+export const MAX_GROUPS = 200;
+/** The most that one group may ask for, and where `count: 'max'` stops. */
+export const MAX_GROUP_COUNT = 1000;
+export const MAX_FIXED_CARRIERS = 1000;
+
+export interface Carrier {
+  frequencyKhz: number;
+  profile: SpacingProfile;
+}
+
+/** Units that share a tuning range and a profile. */
+export interface Group {
+  name: string;
+  count: number | 'max';
+  /** Each range has its own grid, counted from its low edge. */
+  tuningKhz: readonly RangeKhz[];
+  stepKhz: number;
+  profile: SpacingProfile;
+  /** Where the group may go, edges included, best first. A later tier is used only when needed. */
+  tiersKhz: readonly (readonly RangeKhz[])[];
+}
+
+export interface Problem {
+  groups: readonly Group[];
+  /** Carriers that stay where they are. Conflicts among these alone are ignored. */
+  fixed: readonly Carrier[];
+  seed: number;
+  /** How long to search when the first pass leaves units out. */
+  budgetMs: number;
+  /** Searches for this many steps instead, which repeats an earlier plan. */
+  steps?: number;
+  /** Widens the groups' margins if everything still fits in the same tiers. */
+  widen?: boolean;
+}
+
+export interface Unit {
+  /** The group's name and the unit's number in it, such as `Lav 3`. */
+  name: string;
+  group: string;
+  groupIndex: number;
+}
+
+export interface Assignment extends Unit {
+  frequencyKhz: number;
+  /** An index into the group's `tiersKhz`. */
+  tier: number;
+}
+
+export type ShortfallCause = 'noSpectrum' | 'spacing' | 'intermodulation' | 'tooLarge';
+
+export interface Unplaced extends Unit {
+  cause: ShortfallCause;
+  /** The cause in plain words, and what would help. */
+  reason: string;
+}
+
+export interface Plan {
+  /** By group, then by frequency. */
+  assignments: Assignment[];
+  unplaced: Unplaced[];
+  /** Search steps run. With the seed, it repeats this plan. */
+  steps: number;
+  /** 1 unless the margins were widened. */
+  marginScale: number;
+  /** The margins that each group is sure to keep. */
+  margins: SpacingProfile[];
+}
+
+export interface Progress {
+  placed: number;
+  /** Null when a group asks for `max`. */
+  wanted: number | null;
+  /** The share of the budget used, from 0 to 1. */
+  fraction: number;
+}
