@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import type { Delivery, OutgoingFile, PickedFile } from './fileTypes';
+import { modifiedAt, type Delivery, type OutgoingFile, type PickedFile } from './fileTypes';
 
 /** Opens the share sheet, from which the user sends or saves the file. */
 export async function shareFile({ name, mimeType, content }: OutgoingFile): Promise<Delivery> {
@@ -15,8 +15,8 @@ export async function shareFile({ name, mimeType, content }: OutgoingFile): Prom
 /** Lets the user choose files of any type, as scanners invent their own. Empty when they cancel. */
 export async function pickFiles(multiple: boolean): Promise<PickedFile[]> {
   const { assets } = await getDocumentAsync({ multiple });
-  return (assets ?? []).map(({ name, uri }) => {
+  return (assets ?? []).map(({ name, uri, lastModified }) => {
     const file = new File(uri);
-    return { name, size: file.size, bytes: () => file.bytes() };
+    return { name, size: file.size, modifiedAt: modifiedAt(lastModified), bytes: () => file.bytes() };
   });
 }

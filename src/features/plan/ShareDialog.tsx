@@ -1,8 +1,8 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { planFile, planMessage, type PlanFormat } from '@/core/exchange/handoff/planFiles';
 import { planWarnings } from '@/core/plan/planWarnings';
+import { copyText } from '@/services/clipboard';
 import { Dialog } from '@/ui/Dialog';
 import { Section } from '@/ui/Layout';
 import { ListItem } from '@/ui/ListItem';
@@ -29,8 +29,7 @@ export function ShareDialog({
   const warnings = planWarnings(plan, outlook);
 
   async function copy(): Promise<void> {
-    if (!(await setStringAsync(planMessage(plan, outlook))))
-      throw new Error('Couldn’t copy the plan. Try the CSV.');
+    await copyText(planMessage(plan, outlook));
     notify('Copied. Paste it into a message.');
   }
 

@@ -1,5 +1,5 @@
-import { getStringAsync } from 'expo-clipboard';
 import { useState, type ReactElement } from 'react';
+import { readClipboard } from '@/services/clipboard';
 import { CAN_DROP_FILES, useFileDrop } from '@/services/fileDrop';
 import { pickFiles } from '@/services/files';
 import { Button } from '@/ui/Button';
@@ -27,7 +27,7 @@ export function ScanImporter({
 
   // Straight from the clipboard, as a text box stalls on a long scan. The box is for when that is refused.
   async function paste(): Promise<void> {
-    const text = await getStringAsync().catch(() => '');
+    const text = await readClipboard().catch(() => '');
     if (text === '') setPasted('');
     else await importText(text);
   }
