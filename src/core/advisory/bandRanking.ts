@@ -1,5 +1,5 @@
 import type { CatalogBlock } from '../gear/catalogue';
-import { mayBeBarredInUs } from '../gear/coverage';
+import { isBarredInUs } from '../gear/usStanding';
 import { channelRangeKhz } from '../regions/channels';
 import { intersectRanges, totalWidthKhz } from '../base/ranges';
 import { rankedFor } from './gearAdvice';
@@ -22,7 +22,7 @@ export function goodKhz({ widthsKhz }: RankedBand): number {
 export function rankBands(catalogue: CatalogBlock[], ranked: RankedChannel[]): RankedBand[] {
   const bands = new Map<string, RankedBand>();
   for (const block of catalogue) {
-    if (!block.currentInUs || mayBeBarredInUs({ block, usCompliant: false })) continue;
+    if (!block.currentInUs || isBarredInUs({ block, usCompliant: false })) continue;
     const key = `${block.maker} ${block.blockName} ${block.rangesKhz.join()}`;
     const band = bands.get(key) ?? {
       blocks: [],

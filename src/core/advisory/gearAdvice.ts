@@ -1,6 +1,7 @@
-import { blockLabel, coverage, mayBeBarredInUs } from '../gear/coverage';
+import { blockLabel, coverage } from '../gear/coverage';
 import type { GearItem } from '../gear/gearItem';
 import { needsWholeChannel, profileOf } from '../gear/profiles';
+import { isBarredInUs } from '../gear/usStanding';
 import { describeLegalStatus, overlapByBand } from '../regions/overlap';
 import { channelRangeKhz, isVhf } from '../regions/channels';
 import { US_BAND_PLAN } from '../regions/bandPlans';
@@ -64,7 +65,7 @@ function fallbacksFor({ block }: GearItem, { rows, viewpoint: { licensed } }: Ou
 }
 
 export function adviseOn(item: GearItem, outlook: Outlook): GearAdvice {
-  const barred = mayBeBarredInUs(item);
+  const barred = isBarredInUs(item);
   return {
     item,
     barred,

@@ -1,6 +1,5 @@
 import { formatRanges } from '../base/format';
 import { intersectRanges, subtractRanges, type RangeKhz } from '../base/ranges';
-import { US_BAND_PLAN } from '../regions/bandPlans';
 import type { Block, GearItem } from './gearItem';
 
 /** Makers list carrier centres, so a band that fills a channel can stop just short of its edge. */
@@ -43,9 +42,4 @@ export function blockLabel({ maker, series, blockName, rangesKhz }: Block): stri
 export function gearTitle(...items: Pick<GearItem, 'nickname' | 'block'>[]): string {
   const names = items.map(({ nickname }) => nickname).join(', ');
   return [...new Set([names, blockLabel(items[0].block)])].join(' · ');
-}
-
-/** An envelope is exempt: it says nothing of what one unit tunes. */
-export function mayBeBarredInUs({ block, usCompliant }: Pick<GearItem, 'block' | 'usCompliant'>): boolean {
-  return !usCompliant && block.extent === 'tuning' && coverage(block, US_BAND_PLAN.mobileKhz) !== 'none';
 }

@@ -1,5 +1,5 @@
 import { formatRanges } from '../base/format';
-import { mayBeBarredInUs } from './coverage';
+import { isBarredInUs } from './usStanding';
 import type { GearItem } from './gearItem';
 import type { Country } from '../regions/countries';
 import { intersectRanges, mergeRanges, totalWidthKhz, type RangeKhz } from '../base/ranges';
@@ -32,7 +32,7 @@ export function verdictOn(item: Pick<GearItem, 'block' | 'usCompliant'>, country
   if (free.length + licensed.length === 0) {
     return { status: 'restricted', headline: 'Can’t be used here', caveat: '' };
   }
-  if (country === 'US' && mayBeBarredInUs(item)) {
+  if (country === 'US' && isBarredInUs(item)) {
     const caveat = 'It can tune the mobile bands, so it may be barred even on a legal frequency.';
     return { status: 'restricted', headline: 'May be barred here', caveat };
   }

@@ -3,7 +3,7 @@ import { realData } from '../../../tests/support/data';
 import { advisoryAt, expectSound, NOW, planFor, view } from '../../../tests/support/plan';
 import { readFrequencyList } from '../exchange/lists/frequencyList';
 import { gearFromSpec, gearItemFrom, loadCatalogue } from '../gear/catalogue';
-import { mayBeBarredInUs } from '../gear/coverage';
+import { isBarredInUs } from '../gear/usStanding';
 import { gazetteerGeocoder } from '../places/gazetteerGeocoder';
 import { finish } from '../base/steps';
 import { checkList } from './checkList';
@@ -97,7 +97,7 @@ describe('random kits at real places', () => {
       expect(planFor(outlooks, job.gear, job.fields)).toEqual(plan);
       expect(staleUnits(plan, outlooks[0])).toEqual([]);
       expect(new Set(plan.units.map(({ name }) => name)).size).toBe(plan.units.length);
-      const barred = job.gear.filter(mayBeBarredInUs).map(({ id }) => id);
+      const barred = job.gear.filter(isBarredInUs).map(({ id }) => id);
       expect(plan.units.filter(({ gearId, tuning }) => tuning && barred.includes(gearId))).toEqual([]);
       placed += planRows(plan).length;
     });

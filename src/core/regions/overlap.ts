@@ -1,7 +1,7 @@
 import { formatRanges } from '../base/format';
 import type { Country } from './countries';
 import { intersectRanges, mergeRanges, subtractRanges, type RangeKhz } from '../base/ranges';
-import { REGION_RULES, ruleRangeKhz, type RuleRange } from './regionRules';
+import { rangesKhzOf, REGION_RULES, ruleRangeKhz, type OtherService, type RuleRange } from './regionRules';
 
 const IN_COUNTRY: Record<Country, string> = {
   US: 'in the US',
@@ -46,6 +46,13 @@ export function overlapByBand(rangesKhz: readonly RangeKhz[], country: Country):
   return bands;
 }
 
+/** The service, outside the microphone rules, that holds the whole of the ranges. */
+export function otherServiceOf(rangesKhz: readonly RangeKhz[], country: Country): OtherService | undefined {
+  return REGION_RULES[country].otherServices?.find(
+    (service) => subtractRanges(rangesKhz, rangesKhzOf(service)).length === 0,
+  );
+}
+
 function describeUsable(rangesKhz: RangeKhz[], rule: RuleRange, where: string): string {
   const licence = rule.needsCoordination ? 'a licence and prior coordination' : 'a licence';
   const terms = rule.status === 'permitted' ? 'needs no licence' : `needs ${licence}`;
@@ -55,6 +62,8 @@ function describeUsable(rangesKhz: RangeKhz[], rule: RuleRange, where: string): 
 
 /** Where a block may be used in a country and on what terms, for gear that the channel list says nothing of. */
 export function describeLegalStatus(block: { rangesKhz: RangeKhz[] }, country: Country): string {
+  const service = otherServiceOf(block.rangesKhz, country);
+  if (service) return service.line;
   const where = IN_COUNTRY[country];
   const bands = overlapByBand(block.rangesKhz, country);
   const usable = bands.flatMap(({ rangesKhz, rule }) =>

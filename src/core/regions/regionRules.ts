@@ -29,6 +29,12 @@ export interface RuleRange extends RuleTerms {
   highMHz: number;
 }
 
+/** Spectrum that is no microphone band, where other rules of the same regulator cover some audio gear. */
+export interface OtherService {
+  rangesMHz: number[][];
+  line: string;
+}
+
 export interface RegionRule {
   country: Country;
   regulator: string;
@@ -39,6 +45,7 @@ export interface RegionRule {
   licenceNotes: string[];
   /** Nothing in the table was confirmed. */
   unconfirmed: boolean;
+  otherServices?: OtherService[];
   bands: RuleBand[];
   /** Every piece of `bands`, ascending and not overlapping. Spectrum that is not listed is not permitted. */
   ranges: RuleRange[];
@@ -61,6 +68,10 @@ export const REGION_RULES: Record<Country, RegionRule> = {
   UK: regionRule('UK'),
   MX: regionRule('MX'),
 };
+
+export function rangesKhzOf({ rangesMHz }: RuleBand | OtherService): RangeKhz[] {
+  return rangesMHz.map(([low, high]) => [toKhz(low), toKhz(high)]);
+}
 
 export function ruleRangeKhz({ lowMHz, highMHz }: RuleRange): RangeKhz {
   return [toKhz(lowMHz), toKhz(highMHz)];

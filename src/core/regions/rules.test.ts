@@ -11,6 +11,7 @@ import { REGION_RULES } from './regionRules';
 import { verdictOn } from '../gear/verdict';
 
 const text = z.string().min(1);
+const rangesMHz = z.array(z.tuple([z.number(), z.number()])).min(1);
 const tableSchema = z.strictObject({
   regulator: text,
   date: z.iso.date(),
@@ -18,10 +19,11 @@ const tableSchema = z.strictObject({
   summary: text,
   source: text,
   licenceNotes: z.array(text).min(1),
+  otherServices: z.array(z.strictObject({ rangesMHz, line: text })).optional(),
   bands: z.array(
     z
       .strictObject({
-        rangesMHz: z.array(z.tuple([z.number(), z.number()])).min(1),
+        rangesMHz,
         name: text,
         status: z.enum(['permitted', 'licensed', 'restricted']),
         power: text.nullable(),
@@ -96,7 +98,7 @@ test.each([
   ['shure-ulx-d-x52', '902–928 MHz needs no licence in the US.'],
   ['shure-axient-digital-x55', 'a licence and prior coordination in the US. Power: 1 W. Keep off the rest'],
   ['lectrosonics-single-block-block-28', 'is closed to wireless microphones in the US'],
-  ['comtek-216-series-216', 'is not a wireless microphone band in the US'],
+  ['comtek-216-series-216', 'falls under the FCC’s Low Power Radio Service'],
 ])('the US status of %s', async (id, sentence) => {
   expect(describeLegalStatus((await item(id)).block, 'US')).toContain(sentence);
 });

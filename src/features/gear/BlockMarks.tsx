@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { mayBeBarredInUs } from '@/core/gear/coverage';
 import type { Block } from '@/core/gear/gearItem';
+import { US_STANDING_TEXT, usStandingOf } from '@/core/gear/usStanding';
 import { Chip } from '@/ui/Chip';
 import { Row } from '@/ui/Layout';
 
@@ -16,11 +16,11 @@ export function BlockMarks({
   block: Block;
   usCompliant?: boolean;
 }): ReactElement | null {
-  const isBarred = mayBeBarredInUs({ block, usCompliant });
-  if (!isBarred && !block.unconfirmed && block.extent === 'tuning') return null;
+  const standing = usStandingOf({ block, usCompliant });
+  if (standing === 'ordinary' && !block.unconfirmed && block.extent === 'tuning') return null;
   return (
     <Row wrap gap="xs">
-      {isBarred && <Chip label="May be barred in the US" />}
+      {standing !== 'ordinary' && <Chip label={`${US_STANDING_TEXT[standing].mark} in the US`} />}
       {block.extent === 'envelope' && <Chip kind="dashed" label="Outer limit" />}
       {block.unconfirmed && <Chip kind="dashed" label="Unconfirmed" />}
     </Row>

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
-import { mayBeBarredInUs } from '@/core/gear/coverage';
 import { gearItemSchema, type GearItem } from '@/core/gear/gearItem';
 import { profileOf } from '@/core/gear/profiles';
 import {
@@ -15,19 +14,18 @@ import {
 import { Button } from '@/ui/Button';
 import { Column, Row, Section } from '@/ui/Layout';
 import { ListItem } from '@/ui/ListItem';
-import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { Segmented } from '@/ui/Segmented';
 import { Text } from '@/ui/Text';
 import { SPACE } from '@/ui/theme';
 import { notify } from '@/ui/toast';
 import { Toggle } from '@/ui/Toggle';
-import { NoteLink } from '../shared/NoteLink';
 import { useGearActions } from '@/state/useGear';
 import { BandSummary } from './BandSummary';
 import { FormField } from './FormField';
 import { ProfileEditor } from './ProfileEditor';
 import { RangeFields } from './RangeFields';
+import { StandingNotice } from './StandingNotice';
 import { useDeleteGear } from './useDeleteGear';
 import { useDiscardGuard } from './useDiscardGuard';
 
@@ -128,20 +126,11 @@ export function GearForm({ item, isNew, onDone }: Props): ReactElement {
           onModulation={(value) => setValue('modulation', value, AS_EDIT)}
         />
       )}
-      {mayBeBarredInUs({ block, usCompliant: false }) && (
-        <Notice
-          kind={usCompliant ? 'info' : 'warning'}
-          title="This range reaches the US mobile bands"
-          message="A unit that can tune them may be barred on every frequency, so it gets no suggestions in the US. Some versions lock them out."
-        >
-          <Toggle
-            label="This unit is a US-compliant version"
-            value={usCompliant}
-            onChange={(value) => setValue('usCompliant', value, AS_EDIT)}
-          />
-          <NoteLink note="repack" label="The 600 MHz repack" />
-        </Notice>
-      )}
+      <StandingNotice
+        block={block}
+        usCompliant={usCompliant}
+        onChange={(value) => setValue('usCompliant', value, AS_EDIT)}
+      />
       <Column gap="lg">
         <FormField control={control} name="nickname" label="Nickname" selectTextOnFocus={isNew} />
         <QuantityField form={form} />
