@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
-import { adviseOn, type GearAdvice } from '@/core/advisory/gearAdvice';
-import { outlookOf, type Outlook, type Viewpoint } from '@/core/advisory/outlook';
+import { adviseOn, type GearAdvice } from '@/core/outlook/gearOutlook';
+import { outlookOf, type Outlook } from '@/core/outlook/outlook';
+import type { Viewpoint } from '@/core/outlook/settings';
 import type { Job } from '@/core/plan/job';
 import { useGear } from './useGear';
 import { useSettings } from './useSettings';

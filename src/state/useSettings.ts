@@ -1,5 +1,5 @@
 import { useQueryClient, useSuspenseQuery } from '@tanstack/react-query';
-import type { Settings } from '@/core/advisory/settings';
+import type { Settings } from '@/core/outlook/settings';
 import { readSettings, writeSettings } from '@/storage/settings';
 import type { Store } from '@/storage/store';
 import { notifyError } from '@/ui/toast';

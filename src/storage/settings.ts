@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { settingsSchema, type Settings } from '@/core/advisory/settings';
+import { settingsSchema, type Settings } from '@/core/outlook/settings';
 import { parseColumn, type Database } from './store';
 
 /** Only the settings that the user has changed. */

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { ESTIMATES, RATINGS } from '@/core/advisory/advisory';
-import { countRatings } from '@/core/advisory/outlook';
-import { rowsOf } from '@/core/advisory/rows';
+import { countRatings } from '@/core/outlook/outlook';
+import { rowsOf } from '@/core/outlook/rows';
 import type { Job } from '@/core/plan/job';
 import { placeSchema } from '@/core/places/place';
 import { hasFindings, isEmptySurvey } from '@/core/survey/survey';

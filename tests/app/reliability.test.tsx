@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import * as gearAdvice from '@/core/advisory/gearAdvice';
+import * as gearAdvice from '@/core/outlook/gearOutlook';
 import { channel, openApp, savedNames, scout, seedGear, seedJob, tap, type, wait } from './support/app';
 import { disk } from './support/sqlite';
 

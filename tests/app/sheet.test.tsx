@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { printAsync, printToFileAsync } from 'expo-print';
-import { outlookOf } from '@/core/advisory/outlook';
+import { outlookOf } from '@/core/outlook/outlook';
 import { makePlan } from '@/core/plan/makePlan';
 import { finish } from '@/core/base/steps';
 import { EMPTY_SURVEY } from '@/core/survey/survey';

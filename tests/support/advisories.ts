@@ -1,4 +1,4 @@
-import { outlookOf } from '@/core/advisory/outlook';
+import { outlookOf } from '@/core/outlook/outlook';
 import { runAdvisory } from '@/core/advisory/runAdvisory';
 import { gearFromSpec, loadCatalogue } from '@/core/gear/catalogue';
 import { destination } from '@/core/base/geo';

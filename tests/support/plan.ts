@@ -1,4 +1,4 @@
-import { outlookOf } from '@/core/advisory/outlook';
+import { outlookOf } from '@/core/outlook/outlook';
 import { runAdvisory } from '@/core/advisory/runAdvisory';
 import { DEFAULT_PROFILES } from '@/core/solver/defaultProfiles';
 import { profileOf } from '@/core/gear/profiles';

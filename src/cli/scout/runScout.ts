@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
-import { adviseOn } from '@/core/advisory/gearAdvice';
-import { outlookOf, type Outlook } from '@/core/advisory/outlook';
+import { adviseOn } from '@/core/outlook/gearOutlook';
+import { outlookOf, type Outlook } from '@/core/outlook/outlook';
 import { runAdvisory } from '@/core/advisory/runAdvisory';
 import type { DataSource } from '@/core/base/dataSource';
 import { InputError } from '@/core/base/errors';

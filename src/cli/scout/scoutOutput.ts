@@ -5,12 +5,12 @@ import {
   tunesVhf,
   whyNoBest,
   type GearAdvice,
-} from '@/core/advisory/gearAdvice';
-import { basisOf, type Outlook } from '@/core/advisory/outlook';
+} from '@/core/outlook/gearOutlook';
+import { basisOf, type Outlook } from '@/core/outlook/outlook';
 import type { RankedChannel } from '@/core/advisory/ranking';
-import type { ChannelRow } from '@/core/advisory/rows';
-import { powerLimitText, usablePieces } from '@/core/advisory/usableSpectrum';
-import * as wording from '@/core/advisory/wording';
+import type { ChannelRow } from '@/core/outlook/rows';
+import { powerLimitText, usablePieces } from '@/core/regions/usableSpectrum';
+import * as wording from '@/core/outlook/cautions';
 import { formatCoordinates, formatDate, formatFrequency, formatRanges } from '@/core/base/format';
 import { coverage } from '@/core/gear/coverage';
 import { distinctBlocks } from '@/core/gear/distinctBlocks';

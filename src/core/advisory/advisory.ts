@@ -14,12 +14,6 @@ export const ESTIMATE_NAMES: Record<Estimate, string> = {
   indoors: 'Terrain, indoors',
 };
 
-export const advisoryNameSchema = z
-  .string()
-  .trim()
-  .min(1, 'Enter a name')
-  .max(120, 'Use 120 characters or fewer');
-
 const fromPlace = { distanceKm: z.number(), bearingDeg: z.number() };
 
 const stationSchema = transmitterSchema.extend({
@@ -88,7 +82,6 @@ export type RatedChannels = z.infer<typeof ratedChannelsSchema>;
 /** One run, whole. `channels` holds the worst case; `terrain` and `indoors` hold the other estimates. */
 export const advisorySchema = ratedChannelsSchema.extend({
   id: z.uuid(),
-  name: advisoryNameSchema,
   place: placeSchema,
   createdAt: z.iso.datetime(),
   dataSnapshot: z.iso.date(),

@@ -3,7 +3,7 @@ import { advisoryAt, LOS_ANGELES, rowOf, stationAt, view, WICHITA } from '../../
 import { dataWithTransmitters } from '../../../tests/support/stations';
 import { destination } from '../base/geo';
 import { advisorySchema, publicSafetyUsersOf, RATINGS, stationsOf } from './advisory';
-import { cautionsOf } from './wording';
+import { cautionsOf } from '../outlook/cautions';
 
 const withStations = async (stations, place = WICHITA) => advisoryAt(place, dataWithTransmitters(stations));
 const ratings = (outlook, ...channels) => channels.map((channel) => rowOf(outlook, channel).rating);

@@ -13,7 +13,7 @@ import type {
 import { sumDbm } from '../base/decibels';
 import { isClosedInHawaii, isSharedWithGulfRadio } from './localUsers';
 import { describeCause } from './reasons';
-import { usablePieces } from './usableSpectrum';
+import { usablePieces } from '../regions/usableSpectrum';
 
 export const AVOID_DBM = -85;
 export const CAUTION_DBM = -100;
@@ -22,7 +22,7 @@ export const ADJACENT_DBM = -70;
 export const CONTOUR_MARGIN_KM = 4;
 
 /** All that the rating of a place rests on. */
-export interface Surroundings {
+export interface Locality {
   place: LatLon;
   /** Nearest first. */
   stations: Station[];
@@ -59,7 +59,7 @@ function signalCause(kind: 'coChannel' | 'adjacent', { strongest, levelDbm, othe
 }
 
 /** What the rule tables say, whatever the signal. */
-function ruleFinding(channel: number, { place, publicSafety }: Surroundings): Finding | undefined {
+function ruleFinding(channel: number, { place, publicSafety }: Locality): Finding | undefined {
   if (channel === 37) return ['Avoid', { kind: 'reserved' }];
   if (isAboveTv(channel)) {
     if (usablePieces(channel).length === 0) return ['Avoid', { kind: 'mobile' }];
@@ -74,7 +74,7 @@ function ruleFinding(channel: number, { place, publicSafety }: Surroundings): Fi
 
 function rateChannel(
   channel: number,
-  surroundings: Surroundings,
+  locality: Locality,
   stationsOn: (channel: number) => Station[],
   estimate: Estimate,
 ): ChannelResult {
@@ -85,7 +85,7 @@ function rateChannel(
 
   // First match wins.
   const [rating, cause] = ((): Finding => {
-    const rule = ruleFinding(channel, surroundings);
+    const rule = ruleFinding(channel, locality);
     if (rule?.[0] === 'Avoid') return rule;
     const built = stations.filter((station) => station.status === 'licensed');
     const onAir = knowsTerrain ? signalOf(built, estimate) : all;
@@ -98,8 +98,8 @@ function rateChannel(
       .flatMap((other) => signalOf(stationsOn(other), estimate) ?? [])
       .sort((a, b) => b.levelDbm - a.levelDbm);
     if (neighbour?.levelDbm >= ADJACENT_DBM) return ['Caution', signalCause('adjacent', neighbour)];
-    if (knowsTerrain && surroundings.nearBorder) return ['Caution', { kind: 'border' }];
-    if (knowsTerrain && isSharedWithGulfRadio(channel, surroundings.place))
+    if (knowsTerrain && locality.nearBorder) return ['Caution', { kind: 'border' }];
+    if (knowsTerrain && isSharedWithGulfRadio(channel, locality.place))
       return ['Caution', { kind: 'offshore' }];
     return ['Recommended', { kind: all ? 'quiet' : 'empty' }];
   })();
@@ -128,8 +128,8 @@ export function byChannel(stations: Station[]): (channel: number) => Station[] {
 }
 
 /** The one rating function, for every estimate. */
-export function rateChannels(surroundings: Surroundings, estimate: Estimate): RatedChannels {
-  const stationsOn = byChannel(surroundings.stations);
-  const rate = (channel: number): ChannelResult => rateChannel(channel, surroundings, stationsOn, estimate);
+export function rateChannels(locality: Locality, estimate: Estimate): RatedChannels {
+  const stationsOn = byChannel(locality.stations);
+  const rate = (channel: number): ChannelResult => rateChannel(channel, locality, stationsOn, estimate);
   return { channels: US_BAND_PLAN.uhfChannels.map(rate), vhfChannels: US_BAND_PLAN.vhfChannels.map(rate) };
 }

@@ -8,10 +8,6 @@ export function estimatedLevel(levelDbm: number, estimate: Estimate): string {
   return `${estimate === 'worstCase' ? 'est.' : 'about'} ${formatLevel(levelDbm)}`;
 }
 
-export function insideText(callsign: string): string {
-  return `inside ${callsign}’s service area`;
-}
-
 export function describeCause(cause: Cause, estimate: Estimate, units: Units): string {
   switch (cause.kind) {
     case 'reserved':
@@ -34,13 +30,13 @@ export function describeCause(cause: Cause, estimate: Estimate, units: Units): s
       const permit = cause.permit ? ', permit' : '';
       if (cause.kind === 'adjacent') {
         const station = `${cause.callsign} on ${cause.channel}${permit}`;
-        return `Adjacent-channel station ${figures} (${station}). An interference risk, not a legal limit`;
+        return `Adjacent-channel station ${figures} (${station})`;
       }
       const others = cause.others > 0 ? `, with ${countOf(cause.others, 'other')}` : '';
       return `Co-channel station ${figures} (${cause.callsign}${permit}${others})`;
     }
     case 'contour':
-      return `Probably ${insideText(cause.callsign)}, where FCC rules bar use`;
+      return `Probably inside ${cause.callsign}’s service area`;
     case 'border':
       return 'Quiet in our data, but stations across the border may be missing';
     case 'offshore':

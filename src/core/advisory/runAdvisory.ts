@@ -52,17 +52,16 @@ export async function runAdvisory(
   ]);
   const stations = seenFrom(place, transmitters, terrainLevelsDbm(terrain, place, transmitters));
   const publicSafety = publicSafetyUsersAt(place);
-  const surroundings = { place, stations, publicSafety, nearBorder: borders.length > 0 };
+  const locality = { place, stations, publicSafety, nearBorder: borders.length > 0 };
   return {
     ...run,
-    name: place.label,
     place,
     dataSnapshot,
     radiusKm: RADIUS_KM,
-    ...rateChannels(surroundings, 'worstCase'),
+    ...rateChannels(locality, 'worstCase'),
     transmitters: [...stations, ...publicSafety],
     borders,
-    terrain: rateChannels(surroundings, 'terrain'),
-    indoors: rateChannels(surroundings, 'indoors'),
+    terrain: rateChannels(locality, 'terrain'),
+    indoors: rateChannels(locality, 'indoors'),
   };
 }

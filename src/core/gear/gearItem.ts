@@ -18,6 +18,24 @@ export const blockSchema = z.object({
 });
 export type Block = z.infer<typeof blockSchema>;
 
+export const unitNameSchema = z.string().trim().min(1, 'Enter a name').max(48, 'Use 48 characters or fewer');
+
+const gearUnitSchema = z.object({
+  /** Its own for life, so that Lav 3 stays Lav 3 when Lav 2 goes. */
+  number: z.int().positive(),
+  /** Null goes by the item's nickname and the number. */
+  name: unitNameSchema.nullable(),
+  /** It is placed first, gets the best reach and has a spare of its own. */
+  starred: z.boolean(),
+});
+export type GearUnit = z.infer<typeof gearUnitSchema>;
+
+const presetLabel = z.string().trim().min(1).max(8);
+export const presetSchema = z.object({ group: presetLabel, channel: presetLabel, frequencyKhz: z.int().positive() });
+/** One of a unit's factory settings, named as its display shows it. */
+export type Preset = z.infer<typeof presetSchema>;
+export const MAX_PRESETS = 1000;
+
 export const gearItemSchema = z.object({
   id: z.string(),
   /** Null for a range of the user's own. */
@@ -27,6 +45,12 @@ export const gearItemSchema = z.object({
   nickname: z.string().trim().min(1, 'Enter a nickname').max(40, 'Use 40 characters or fewer'),
   quantity: z.int('Enter a whole number from 1 to 64').min(1, 'Enter 1 to 64').max(64, 'Enter 1 to 64'),
   kind: z.enum(['mic', 'iem']),
+  /** Either kind of gear can feed a camera. See `roleOf`. */
+  cameraHop: z.boolean(),
+  /** It may list fewer than the quantity: read it with `unitsOf`. */
+  units: z.array(gearUnitSchema).max(64),
+  /** The table from the unit's manual, for gear that tunes only presets. Empty follows the catalogue. */
+  presets: z.array(presetSchema).max(MAX_PRESETS),
   /** The user says that this unit cannot tune the US mobile bands, though its listed range reaches them. */
   usCompliant: z.boolean(),
   /** The user's own spacing; null follows the series. */
@@ -34,3 +58,12 @@ export const gearItemSchema = z.object({
   createdAt: z.iso.datetime(),
 });
 export type GearItem = z.infer<typeof gearItemSchema>;
+
+/** What a new item has before the user says otherwise. */
+export const GEAR_DEFAULTS: Pick<GearItem, 'cameraHop' | 'units' | 'presets' | 'usCompliant' | 'profile'> = {
+  cameraHop: false,
+  units: [],
+  presets: [],
+  usCompliant: false,
+  profile: null,
+};

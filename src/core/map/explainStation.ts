@@ -1,7 +1,7 @@
 // Why one station is as strong as it is, and whether its service area reaches the place.
 import type { Station } from '../advisory/advisory';
 import { CONTOUR_MARGIN_KM, isInsideContour } from '../advisory/rating';
-import { VHF_CAVEAT } from '../advisory/wording';
+import { VHF_CAVEAT } from '../outlook/cautions';
 import { formatDistance, formatLevel, formatRanges, type Units } from '../base/format';
 import type { PathProfile } from '../propagation/terrainLevel';
 import { channelRangeKhz, isVhf } from '../regions/channels';

@@ -1,4 +1,4 @@
-import type { Outlook } from '../advisory/outlook';
+import type { Outlook } from '../outlook/outlook';
 import { explainConflict, findConflicts } from '../solver/conflicts';
 import { InputError } from '../base/errors';
 import { formatFrequency } from '../base/format';

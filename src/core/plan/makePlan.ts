@@ -1,4 +1,4 @@
-import type { Outlook } from '../advisory/outlook';
+import type { Outlook } from '../outlook/outlook';
 import type { GearItem } from '../gear/gearItem';
 import type { Steps } from '../base/steps';
 import { withGear } from './edits';

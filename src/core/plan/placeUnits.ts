@@ -1,5 +1,5 @@
 // The one way in which units get frequencies. No unit that has one is moved here.
-import type { Outlook } from '../advisory/outlook';
+import type { Outlook } from '../outlook/outlook';
 import type { ShortfallCause } from '../solver/problem';
 import type { Steps } from '../base/steps';
 import { bestAnswer } from './bestAnswer';

@@ -1,5 +1,5 @@
 // A plan in words and figures, once for the screen, the sheet, the exports and the command line.
-import { powerLimitText } from '../advisory/usableSpectrum';
+import { powerLimitText } from '../regions/usableSpectrum';
 import { listOf } from '../base/format';
 import { blockLabel } from '../gear/coverage';
 import type { GearItem } from '../gear/gearItem';

@@ -1,4 +1,4 @@
-import type { Outlook } from '../advisory/outlook';
+import type { Outlook } from '../outlook/outlook';
 import { listOf } from '../base/format';
 import { clashesOf } from './clashes';
 import type { Plan } from './plan';

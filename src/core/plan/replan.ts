@@ -1,5 +1,5 @@
 // Changes to a plan that move units. Each moves as few as it can, and none moves a locked unit unasked.
-import type { Outlook } from '../advisory/outlook';
+import type { Outlook } from '../outlook/outlook';
 import type { GearItem } from '../gear/gearItem';
 import type { Steps } from '../base/steps';
 import { clashesOf, frequenciesToMove, type Clash } from './clashes';

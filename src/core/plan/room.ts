@@ -1,6 +1,6 @@
 // What one gear item can tune of a plan's spectrum.
-import { adviseOn, EDGE_GUARD_KHZ, type GearAdvice } from '../advisory/gearAdvice';
-import type { Outlook } from '../advisory/outlook';
+import { adviseOn, EDGE_GUARD_KHZ, type GearAdvice } from '../outlook/gearOutlook';
+import type { Outlook } from '../outlook/outlook';
 import type { Block, GearItem } from '../gear/gearItem';
 import { needsWholeChannel } from '../gear/profiles';
 import { intersectRanges, type RangeKhz } from '../base/ranges';

@@ -1,5 +1,5 @@
 // The words for a unit that gets no frequency.
-import { BEST_COUNT, whyNoBest } from '../advisory/gearAdvice';
+import { BEST_COUNT, whyNoBest } from '../outlook/gearOutlook';
 import type { ShortfallCause } from '../solver/problem';
 import { formatRanges } from '../base/format';
 import { needsWholeChannel, profileOf } from '../gear/profiles';

@@ -1,9 +1,9 @@
 // The spectrum that a plan may use at one location, and at several together.
 import { RATINGS } from '../advisory/advisory';
-import { EDGE_GUARD_KHZ } from '../advisory/gearAdvice';
-import type { Outlook } from '../advisory/outlook';
+import { EDGE_GUARD_KHZ } from '../outlook/gearOutlook';
+import type { Outlook } from '../outlook/outlook';
 import type { RankedChannel } from '../advisory/ranking';
-import { usablePieces } from '../advisory/usableSpectrum';
+import { usablePieces } from '../regions/usableSpectrum';
 import { isAboveTv } from '../regions/channels';
 import type { RangeKhz } from '../base/ranges';
 import {

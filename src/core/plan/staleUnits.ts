@@ -1,5 +1,5 @@
 // A stored plan never changes by itself. This finds what a later scan, mark or setting has made unsafe.
-import type { Outlook } from '../advisory/outlook';
+import type { Outlook } from '../outlook/outlook';
 import { formatFrequency } from '../base/format';
 import type { GearItem } from '../gear/gearItem';
 import { profileOf } from '../gear/profiles';

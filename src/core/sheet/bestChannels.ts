@@ -1,5 +1,5 @@
 import { ESTIMATE_NAMES } from '../advisory/advisory';
-import type { Outlook } from '../advisory/outlook';
+import type { Outlook } from '../outlook/outlook';
 import type { RankedChannel } from '../advisory/ranking';
 import { channelRangeKhz } from '../regions/channels';
 import { group, padded, paragraph, stack, type Box, type OptionalBox } from './boxes';

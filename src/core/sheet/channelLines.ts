@@ -1,10 +1,10 @@
 // The channel table's lines, in words.
 import { publicSafetyUsersOf } from '../advisory/advisory';
-import type { Outlook } from '../advisory/outlook';
+import type { Outlook } from '../outlook/outlook';
 import { describeCause } from '../advisory/reasons';
-import { describeEvidence, type ChannelRow } from '../advisory/rows';
-import { usablePieces } from '../advisory/usableSpectrum';
-import { describePiece } from '../advisory/wording';
+import { describeEvidence, type ChannelRow } from '../outlook/rows';
+import { usablePieces } from '../regions/usableSpectrum';
+import { describePiece } from '../outlook/cautions';
 import { listOf } from '../base/format';
 import { isAboveTv } from '../regions/channels';
 

@@ -1,4 +1,4 @@
-import { basisOf } from '../advisory/outlook';
+import { basisOf } from '../outlook/outlook';
 import { estimatedLevel } from '../advisory/reasons';
 import { blockColumns, MAX_BLOCKS } from './blockColumns';
 import { padded, paragraph, stack, type Box } from './boxes';

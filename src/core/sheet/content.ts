@@ -1,7 +1,7 @@
 // Everything that the sheet has to say, before any of it is given a place.
-import { adviseOn, tunesVhf } from '../advisory/gearAdvice';
-import type { Outlook } from '../advisory/outlook';
-import { powerLimitText } from '../advisory/usableSpectrum';
+import { adviseOn, tunesVhf } from '../outlook/gearOutlook';
+import type { Outlook } from '../outlook/outlook';
+import { powerLimitText } from '../regions/usableSpectrum';
 import {
   cautionsOf,
   CONTOUR_EXCEPTIONS,
@@ -9,7 +9,7 @@ import {
   VHF_CAVEAT,
   WHY_ESTIMATES_DIFFER,
   type Headline,
-} from '../advisory/wording';
+} from '../outlook/cautions';
 import { countOf } from '../base/format';
 import { coverage } from '../gear/coverage';
 import { distinctBlocks, type NamedBlock } from '../gear/distinctBlocks';

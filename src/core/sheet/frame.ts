@@ -1,6 +1,6 @@
 // What stands above and below every page's tables. None of it is ever cut.
-import { basisOf, type Outlook } from '../advisory/outlook';
-import { DISCLAIMER, type Headline } from '../advisory/wording';
+import { basisOf, type Outlook } from '../outlook/outlook';
+import { DISCLAIMER, type Headline } from '../outlook/cautions';
 import { formatCoordinates, formatDate } from '../base/format';
 import { group, padded, paragraph, shape, stack, type Box } from './boxes';
 import { widthOf, wrap } from './measure';

@@ -3,17 +3,17 @@ import { Encodings, Font } from '@cantoo/pdf-lib/standard-fonts';
 import fc from 'fast-check';
 import { DomUtils, parseDocument } from 'htmlparser2';
 import { realData } from '../../../tests/support/data';
-import { adviseOn, BARRED_TEXT, bestFor } from '../advisory/gearAdvice';
-import { outlookOf } from '../advisory/outlook';
+import { adviseOn, BARRED_TEXT, bestFor } from '../outlook/gearOutlook';
+import { outlookOf } from '../outlook/outlook';
 import { runAdvisory } from '../advisory/runAdvisory';
-import { powerLimitText } from '../advisory/usableSpectrum';
+import { powerLimitText } from '../regions/usableSpectrum';
 import {
   cautionsOf,
   CONTOUR_EXCEPTIONS,
   DISCLAIMER,
   VHF_CAVEAT,
   WHY_ESTIMATES_DIFFER,
-} from '../advisory/wording';
+} from '../outlook/cautions';
 import { formatFrequency } from '../base/format';
 import { gearItemFrom, loadCatalogue } from '../gear/catalogue';
 import { gazetteerGeocoder } from '../places/gazetteerGeocoder';

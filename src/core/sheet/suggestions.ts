@@ -5,10 +5,10 @@ import {
   tunesUhf,
   whyNoBest,
   type GearAdvice,
-} from '../advisory/gearAdvice';
-import type { Outlook } from '../advisory/outlook';
+} from '../outlook/gearOutlook';
+import type { Outlook } from '../outlook/outlook';
 import type { RankedChannel } from '../advisory/ranking';
-import { alternativesOf, headlineOf } from '../advisory/wording';
+import { alternativesOf, headlineOf } from '../outlook/cautions';
 import { gearTitle } from '../gear/coverage';
 
 /** Where to tune the items that get the same advice. */

@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Linking } from 'react-native';
-import { DISCLAIMER, staleDataWarning } from '@/core/advisory/wording';
+import { DISCLAIMER, staleDataWarning } from '@/core/outlook/cautions';
 import { formatDate } from '@/core/base/format';
 import { useOfflineStatus } from '@/services/offlineCopy';
 import { reviewPages } from '@/services/storeReview';

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { countRatings } from '@/core/advisory/outlook';
-import { cautionsOf, DISCLAIMER } from '@/core/advisory/wording';
+import { countRatings } from '@/core/outlook/outlook';
+import { cautionsOf, DISCLAIMER } from '@/core/outlook/cautions';
 import { formatCoordinates, formatDate } from '@/core/base/format';
 import { Button } from '@/ui/Button';
 import { Column } from '@/ui/Layout';

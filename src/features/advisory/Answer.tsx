@@ -7,15 +7,15 @@ import {
   tunesUhf,
   whyNoBest,
   type GearAdvice,
-} from '@/core/advisory/gearAdvice';
-import type { Outlook } from '@/core/advisory/outlook';
-import { powerLimitText } from '@/core/advisory/usableSpectrum';
+} from '@/core/outlook/gearOutlook';
+import type { Outlook } from '@/core/outlook/outlook';
+import { powerLimitText } from '@/core/regions/usableSpectrum';
 import {
   CONTOUR_EXCEPTIONS,
   alternativesOf,
   headlineFor,
   WHY_ESTIMATES_DIFFER,
-} from '@/core/advisory/wording';
+} from '@/core/outlook/cautions';
 import { gearTitle } from '@/core/gear/coverage';
 import { Button } from '@/ui/Button';
 import { Column, Panel } from '@/ui/Layout';

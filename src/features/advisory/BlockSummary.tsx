@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { bestFor, whyNoBest, type GearAdvice } from '@/core/advisory/gearAdvice';
-import { basisOf, type Outlook } from '@/core/advisory/outlook';
+import { bestFor, whyNoBest, type GearAdvice } from '@/core/outlook/gearOutlook';
+import { basisOf, type Outlook } from '@/core/outlook/outlook';
 import { blockLabel, coverage } from '@/core/gear/coverage';
 import { US_BAND_PLAN } from '@/core/regions/bandPlans';
 import { RatingShape } from '@/ui/Chip';

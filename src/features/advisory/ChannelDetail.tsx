@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { publicSafetyUsersOf, stationsOf } from '@/core/advisory/advisory';
-import type { Outlook } from '@/core/advisory/outlook';
+import type { Outlook } from '@/core/outlook/outlook';
 import { NOTE_FOR_CAUSE } from '@/core/notes/noteIds';
-import type { ChannelRow } from '@/core/advisory/rows';
+import type { ChannelRow } from '@/core/outlook/rows';
 import { describePublicSafety, stationFigures, stationTitle } from '@/core/advisory/stationText';
 import { ListItem } from '@/ui/ListItem';
 import { Panel } from '@/ui/Layout';

@@ -1,10 +1,10 @@
 import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Outlook } from '@/core/advisory/outlook';
+import type { Outlook } from '@/core/outlook/outlook';
 import { estimatedLevel } from '@/core/advisory/reasons';
-import type { ChannelRow } from '@/core/advisory/rows';
-import { usablePieces } from '@/core/advisory/usableSpectrum';
-import { describePiece } from '@/core/advisory/wording';
+import type { ChannelRow } from '@/core/outlook/rows';
+import { usablePieces } from '@/core/regions/usableSpectrum';
+import { describePiece } from '@/core/outlook/cautions';
 import { coverage } from '@/core/gear/coverage';
 import { isAboveTv } from '@/core/regions/channels';
 import { Chip, RatingChip } from '@/ui/Chip';

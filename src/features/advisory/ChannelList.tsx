@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { tunesVhf, type GearAdvice } from '@/core/advisory/gearAdvice';
-import { basisOf, type Outlook } from '@/core/advisory/outlook';
-import type { ChannelRow } from '@/core/advisory/rows';
-import { VHF_CAVEAT } from '@/core/advisory/wording';
+import { tunesVhf, type GearAdvice } from '@/core/outlook/gearOutlook';
+import { basisOf, type Outlook } from '@/core/outlook/outlook';
+import type { ChannelRow } from '@/core/outlook/rows';
+import { VHF_CAVEAT } from '@/core/outlook/cautions';
 import { isAboveTv } from '@/core/regions/channels';
 import { RatingChip } from '@/ui/Chip';
 import { Row, Section } from '@/ui/Layout';

@@ -1,8 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { tunesVhf, whyNoBest, type GearAdvice } from '@/core/advisory/gearAdvice';
-import { basisOf, countRatings, type Outlook } from '@/core/advisory/outlook';
-import { VHF_CAVEAT } from '@/core/advisory/wording';
+import { tunesVhf, whyNoBest, type GearAdvice } from '@/core/outlook/gearOutlook';
+import { basisOf, countRatings, type Outlook } from '@/core/outlook/outlook';
+import { VHF_CAVEAT } from '@/core/outlook/cautions';
 import { formatRanges } from '@/core/base/format';
 import { blockLabel } from '@/core/gear/coverage';
 import { Section } from '@/ui/Layout';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { GearAdvice } from '@/core/advisory/gearAdvice';
-import type { Outlook } from '@/core/advisory/outlook';
+import type { GearAdvice } from '@/core/outlook/gearOutlook';
+import type { Outlook } from '@/core/outlook/outlook';
 import { Segmented } from '@/ui/Segmented';
 import { SPACE, useColors } from '@/ui/theme';
 import { MapPane } from '../map/MapPane';

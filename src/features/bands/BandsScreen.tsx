@@ -1,9 +1,9 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ESTIMATE_NAMES } from '@/core/advisory/advisory';
-import { goodKhz, rankBands, type RankedBand } from '@/core/advisory/bandRanking';
-import { BEST_COUNT } from '@/core/advisory/gearAdvice';
-import { headlineOf } from '@/core/advisory/wording';
+import { goodKhz, rankBands, type RankedBand } from '@/core/outlook/bandRanking';
+import { BEST_COUNT } from '@/core/outlook/gearOutlook';
+import { headlineOf } from '@/core/outlook/cautions';
 import { formatRanges } from '@/core/base/format';
 import { Button } from '@/ui/Button';
 import { Column, Row, Section } from '@/ui/Layout';

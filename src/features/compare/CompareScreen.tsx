@@ -1,7 +1,7 @@
 import { useQueries } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { outlookOf } from '@/core/advisory/outlook';
+import { outlookOf } from '@/core/outlook/outlook';
 import { Screen } from '@/ui/Screen';
 import { EmptyState, LoadingState } from '@/ui/States';
 import { JobError } from '../shared/JobError';

@@ -1,7 +1,7 @@
 import { startTransition, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ESTIMATE_NAMES, publicSafetyUsersOf, stationsOf } from '@/core/advisory/advisory';
-import type { Outlook } from '@/core/advisory/outlook';
+import type { Outlook } from '@/core/outlook/outlook';
 import { countOf, formatDistance } from '@/core/base/format';
 import { useIsOffline } from '@/services/network';
 import { Button } from '@/ui/Button';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Station } from '@/core/advisory/advisory';
-import type { Outlook } from '@/core/advisory/outlook';
+import type { Outlook } from '@/core/outlook/outlook';
 import { CONTOUR_MARGIN_KM } from '@/core/advisory/rating';
 import { stationFigures, stationTitle } from '@/core/advisory/stationText';
 import { formatDistance } from '@/core/base/format';

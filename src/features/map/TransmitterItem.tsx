@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { PublicSafetyUser, Station } from '@/core/advisory/advisory';
-import type { Outlook } from '@/core/advisory/outlook';
+import type { Outlook } from '@/core/outlook/outlook';
 import { describePublicSafety, stationFigures, stationTitle } from '@/core/advisory/stationText';
 import { Column } from '@/ui/Layout';
 import { ListItem } from '@/ui/ListItem';

@@ -1,5 +1,5 @@
 import type { PublicSafetyUser, Station } from '@/core/advisory/advisory';
-import type { Outlook } from '@/core/advisory/outlook';
+import type { Outlook } from '@/core/outlook/outlook';
 
 /** What passes the channel filter. The map and the list draw the same. */
 export interface Shown {

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { CONTOUR_EXCEPTIONS } from '@/core/advisory/wording';
+import { CONTOUR_EXCEPTIONS } from '@/core/outlook/cautions';
 import type { GearItem } from '@/core/gear/gearItem';
 import { tunesAlike, withItem } from '@/core/plan/edits';
 import type { PlanUnit } from '@/core/plan/plan';

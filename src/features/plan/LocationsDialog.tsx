@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { outlookOf } from '@/core/advisory/outlook';
+import { outlookOf } from '@/core/outlook/outlook';
 import { formatDate } from '@/core/base/format';
 import type { OtherSite } from '@/core/plan/plan';
 import { holdAcross } from '@/core/plan/replan';

@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { cautionsOf, DISCLAIMER } from '@/core/advisory/wording';
+import { cautionsOf, DISCLAIMER } from '@/core/outlook/cautions';
 import { countOf, formatDate } from '@/core/base/format';
 import { clashesOf } from '@/core/plan/clashes';
 import type { Plan } from '@/core/plan/plan';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { powerLimitText } from '@/core/advisory/usableSpectrum';
+import { powerLimitText } from '@/core/regions/usableSpectrum';
 import { countOf } from '@/core/base/format';
 import type { Clash } from '@/core/plan/clashes';
 import { placeUnits } from '@/core/plan/placeUnits';

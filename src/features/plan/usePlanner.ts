@@ -1,6 +1,6 @@
 import { useQueries } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
-import { outlookOf, type Outlook } from '@/core/advisory/outlook';
+import { outlookOf, type Outlook } from '@/core/outlook/outlook';
 import { InputError } from '@/core/base/errors';
 import { countOf, formatFrequency, listOf } from '@/core/base/format';
 import type { Job } from '@/core/plan/job';

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { ESTIMATE_NAMES } from '@/core/advisory/advisory';
-import { estimateOf } from '@/core/advisory/outlook';
+import { estimateOf } from '@/core/outlook/outlook';
 import { plainWords } from '@/core/base/text';
 import { MAX_SAVED } from '@/storage/jobs';
 import type { SavedEntry } from '@/storage/summaries';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { RATINGS } from '@/core/advisory/advisory';
-import type { RatingCounts } from '@/core/advisory/outlook';
+import type { RatingCounts } from '@/core/outlook/outlook';
 import { RatingChip } from '@/ui/Chip';
 import { Row } from '@/ui/Layout';
 

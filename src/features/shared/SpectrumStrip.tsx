@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { Pressable, ScrollView, StyleSheet, View, type DimensionValue, type ViewStyle } from 'react-native';
-import { basisOf, type Outlook } from '@/core/advisory/outlook';
-import type { ChannelRow } from '@/core/advisory/rows';
+import { basisOf, type Outlook } from '@/core/outlook/outlook';
+import type { ChannelRow } from '@/core/outlook/rows';
 import { isAboveTv } from '@/core/regions/channels';
 import { US_BAND_PLAN } from '@/core/regions/bandPlans';
 import { intersectRanges } from '@/core/base/ranges';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { Outlook } from '@/core/advisory/outlook';
+import type { Outlook } from '@/core/outlook/outlook';
 import { formatDate, formatFrequency, formatLevel, listOf } from '@/core/base/format';
 import { isAboveTv } from '@/core/regions/channels';
 import { US_BAND_PLAN } from '@/core/regions/bandPlans';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Outlook } from '@/core/advisory/outlook';
+import type { Outlook } from '@/core/outlook/outlook';
 import { isAboveTv } from '@/core/regions/channels';
 import { RatingChip, RatingShape } from '@/ui/Chip';
 import { Dialog } from '@/ui/Dialog';

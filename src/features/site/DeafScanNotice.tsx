@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { Outlook } from '@/core/advisory/outlook';
+import type { Outlook } from '@/core/outlook/outlook';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { useChangeJob } from '@/state/useJob';

@@ -1,6 +1,6 @@
 import { useQueries } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import type { Outlook } from '@/core/advisory/outlook';
+import type { Outlook } from '@/core/outlook/outlook';
 import { countOf, formatDate } from '@/core/base/format';
 import { distanceKm } from '@/core/base/geo';
 import { EMPTY_SURVEY, isEmptySurvey, mergeSurveys, missingFrom, type Survey } from '@/core/survey/survey';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { ChannelRow } from '@/core/advisory/rows';
+import type { ChannelRow } from '@/core/outlook/rows';
 import { formatDate } from '@/core/base/format';
 import { withMark, type Mark } from '@/core/survey/survey';
 import { Column } from '@/ui/Layout';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { Outlook } from '@/core/advisory/outlook';
+import type { Outlook } from '@/core/outlook/outlook';
 import { formatDate } from '@/core/base/format';
 import { isEmptySurvey } from '@/core/survey/survey';
 import { Notice } from '@/ui/Notice';

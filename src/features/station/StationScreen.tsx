@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { stationsOf } from '@/core/advisory/advisory';
-import { estimateOf } from '@/core/advisory/outlook';
+import { estimateOf } from '@/core/outlook/outlook';
 import { stationFigures, stationTitle } from '@/core/advisory/stationText';
 import { formatCoordinates } from '@/core/base/format';
 import { describeAntenna, describeChannel, describeContour } from '@/core/map/explainStation';

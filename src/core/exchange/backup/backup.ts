@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { InputError } from '../../base/errors';
 import { gearItemSchema, type GearItem } from '../../gear/gearItem';
 import { jobSchema, type Job } from '../../plan/job';
-import { settingsSchema, type Settings } from '../../advisory/settings';
+import { settingsSchema, type Settings } from '../../outlook/settings';
 import type { Steps } from '../../base/steps';
 
 const FORMAT = 'micplan';

@@ -1,6 +1,6 @@
 // A plan as text and files for other people and programs.
-import { EDGE_GUARD_KHZ } from '../../advisory/gearAdvice';
-import type { Outlook } from '../../advisory/outlook';
+import { EDGE_GUARD_KHZ } from '../../outlook/gearOutlook';
+import type { Outlook } from '../../outlook/outlook';
 import { formatFrequency } from '../../base/format';
 import { asciiText } from './asciiText';
 import { messageText } from './messageText';

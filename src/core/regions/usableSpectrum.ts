@@ -1,5 +1,6 @@
-import { REGION_RULES } from '../regions/regionRules';
-import { channelRangeKhz } from '../regions/channels';
+import { REGION_RULES } from './regionRules';
+import { US_BAND_PLAN } from './bandPlans';
+import { channelRangeKhz } from './channels';
 import { intersectRanges, toKhz, type RangeKhz } from '../base/ranges';
 
 export interface UsablePiece {
@@ -25,6 +26,6 @@ export function usablePieces(channel: number, licensed = false): UsablePiece[] {
 
 /** The limit in the UHF TV band, as a sentence. */
 export function powerLimitText(licensed: boolean): string {
-  const [{ power }] = usablePieces(14, licensed);
-  return `Power limit in the TV band: ${power} ${licensed ? 'with your Part 74 licence' : 'without a licence'}.`;
+  const [{ power }] = usablePieces(US_BAND_PLAN.tvChannels[0], licensed);
+  return `Power limit: ${power}, ${licensed ? 'with your Part 74 licence' : 'unlicensed'}.`;
 }

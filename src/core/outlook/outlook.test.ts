@@ -3,8 +3,8 @@ import { realData } from '../../../tests/support/data';
 import { dataWithTransmitters } from '../../../tests/support/stations';
 import { loadCatalogue } from '../gear/catalogue';
 import { goodKhz, rankBands } from './bandRanking';
-import { adviseOn, bestFor, whyNoBest } from './gearAdvice';
-import { alternativesOf, headlineFor } from './wording';
+import { adviseOn, bestFor, whyNoBest } from './gearOutlook';
+import { alternativesOf, headlineFor } from './cautions';
 
 let open;
 beforeAll(async () => {

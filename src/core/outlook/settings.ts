@@ -9,9 +9,11 @@ export const settingsSchema = z.object({
   lastCountry: countrySchema.catch('US'),
   licensed: z.boolean().catch(false),
   model: z.enum(['worstCase', 'terrain']).catch('worstCase'),
-  indoors: z.boolean().catch(false),
   paper: z.enum(['letter', 'a4']).catch('letter'),
   searchOnDevice: z.boolean().catch(false),
   recentSearches: z.array(placeSchema).catch([]),
 });
 export type Settings = z.infer<typeof settingsSchema>;
+
+/** The settings that change how a venue reads. */
+export type Viewpoint = Pick<Settings, 'model' | 'licensed' | 'units'>;

@@ -1,0 +1,65 @@
+import { ESTIMATE_NAMES, type Estimate, type Rating } from '../advisory/advisory';
+import { SURROUNDINGS, type Venue } from '../advisory/venue';
+import type { GearItem } from '../gear/gearItem';
+import { isAboveTv, isUhfTv, isVhf } from '../regions/channels';
+import { powerLimitText } from '../regions/usableSpectrum';
+import type { Findings } from '../survey/findings';
+import { answerOf, type Answer } from './answer';
+import { gearOutlookOf, type GearOutlook } from './gearOutlook';
+import { usableByAny } from './lead';
+import { conditionsOf, findingsAt, prospectOf, rankProspects } from './prospects';
+import { estimateOf, rowsOf, type ChannelRow } from './rows';
+import type { Viewpoint } from './settings';
+
+export type RatingCounts = Record<Rating, number>;
+
+/** A venue as one user sees it now. The screen, the sheet and the command line draw this, and work nothing out. */
+export interface Outlook {
+  venue: Venue;
+  viewpoint: Viewpoint;
+  /** What the ratings come from. Reach never does. */
+  estimate: Estimate;
+  /** The same in words, such as `Worst case + site findings`. */
+  basis: string;
+  findings: Findings;
+  /** Channels 14 to 51. */
+  rows: ChannelRow[];
+  vhfRows: ChannelRow[];
+  /** Every channel among 14 to 36 that may be suggested for the gear, by permission and then reach. */
+  best: ChannelRow[];
+  gear: GearOutlook[];
+  answer: Answer;
+  powerLimit: string;
+}
+
+export function outlookOf(venue: Venue, viewpoint: Viewpoint, items: readonly GearItem[]): Outlook {
+  const findings = findingsAt(venue);
+  const conditions = conditionsOf(venue.advisory, findings);
+  const rows = rowsOf(venue, viewpoint, conditions, findings);
+  const ranked = rankProspects(rows);
+  const gear = items.map((item) => gearOutlookOf(item, { rows, ranked, licensed: viewpoint.licensed }));
+  const shelters = SURROUNDINGS.slice(SURROUNDINGS.indexOf(venue.surroundings) + 1).map((surroundings) => ({
+    surroundings,
+    prospects: conditions.map((condition) => prospectOf(condition, surroundings)),
+  }));
+  const estimate = estimateOf(viewpoint, venue);
+  const tvRows = rows.filter(({ channel }) => !isAboveTv(channel));
+  return {
+    ...{ venue, viewpoint, estimate, findings, gear },
+    basis: `${ESTIMATE_NAMES[estimate]}${findings.channels.size > 0 ? ' + site findings' : ''}`,
+    rows: rows.filter(({ channel }) => !isVhf(channel)),
+    vhfRows: rows.filter(({ channel }) => isVhf(channel)),
+    best: usableByAny(items, ranked).filter(({ channel }) => !isVhf(channel)),
+    answer: answerOf(tvRows, gear, shelters),
+    powerLimit: powerLimitText(viewpoint.licensed),
+  };
+}
+
+/** Counts channels 14 to 36: the rest are rated alike everywhere. */
+export function countRatings(rows: readonly ChannelRow[]): RatingCounts {
+  const counts = { Recommended: 0, Caution: 0, Avoid: 0 };
+  for (const { channel, rating } of rows) {
+    if (isUhfTv(channel)) counts[rating] += 1;
+  }
+  return counts;
+}
