@@ -12,6 +12,8 @@ export interface ProfileOptions {
   im3Two?: number;
   im3Three?: number;
   im5Two?: number;
+  im7Two?: number;
+  im9Two?: number;
 }
 
 function wholeKhz(text: string): number {
@@ -30,7 +32,9 @@ export function addProfileOptions(command: Command, carriers: string): Command {
     .option('--spacing <kHz>', 'their distance from other carriers', wholeKhz)
     .option('--im3-two <kHz>', 'their margin from 2A-B products (0: not checked)', wholeKhz)
     .option('--im3-three <kHz>', 'their margin from A+B-C products', wholeKhz)
-    .option('--im5-two <kHz>', 'their margin from 3A-2B products', wholeKhz);
+    .option('--im5-two <kHz>', 'their margin from 3A-2B products', wholeKhz)
+    .option('--im7-two <kHz>', 'their margin from 4A-3B products', wholeKhz)
+    .option('--im9-two <kHz>', 'their margin from 5A-4B products', wholeKhz);
 }
 
 export async function profileFrom(options: ProfileOptions): Promise<SpacingProfile> {
@@ -42,6 +46,8 @@ export async function profileFrom(options: ProfileOptions): Promise<SpacingProfi
     im3TwoKhz: options.im3Two ?? base.im3TwoKhz,
     im3ThreeKhz: options.im3Three ?? base.im3ThreeKhz,
     im5TwoKhz: options.im5Two ?? base.im5TwoKhz,
+    im7TwoKhz: options.im7Two ?? base.im7TwoKhz,
+    im9TwoKhz: options.im9Two ?? base.im9TwoKhz,
   });
   if (error) throw new InputError(`${String(error.issues[0].path[0])}: ${error.issues[0].message}`);
   return data;

@@ -131,7 +131,7 @@ test('a band that reaches the mobile spectrum is marked until the unit is called
 
 test('a profile says whose figures it holds, and can go back to the default', async () => {
   await edit('shure-psm1000-g10');
-  await tap(/our own defaults for analogue IEMs/);
+  await tap(/Wireless Workbench’s Standard figures/);
   await type('Carrier spacing, kHz', '0');
   await tap('Use these figures');
   await screen.findByText('Enter 25 or more');
@@ -139,13 +139,20 @@ test('a profile says whose figures it holds, and can go back to the default', as
   await tap('Use these figures');
   await screen.findByText('Carriers 750 kHz apart');
   await save();
-  expect(stored()[0].profile).toEqual({ spacingKhz: 750, im3TwoKhz: 150, im3ThreeKhz: 50, im5TwoKhz: 0 });
+  expect(stored()[0].profile).toEqual({
+    spacingKhz: 750,
+    im3TwoKhz: 250,
+    im3ThreeKhz: 50,
+    im5TwoKhz: 0,
+    im7TwoKhz: 0,
+    im9TwoKhz: 0,
+  });
 
   await tap(/PSM1000 G10/);
   await tap(/your own figures/);
   await tap('Load Default');
   await tap('Use these figures');
-  await screen.findByText('Carriers 500 kHz apart');
+  await screen.findByText('Carriers 350 kHz apart');
   await save();
   expect(stored()[0].profile).toBeNull();
 });

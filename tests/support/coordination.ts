@@ -14,6 +14,8 @@ export function bruteForceConflicts(carriers: readonly Carrier[]) {
       for (let b = 0; b < khz.length; b++) {
         test('im3Two', 2 * khz[a] - khz[b], profile.im3TwoKhz, a, b);
         test('im5Two', 3 * khz[a] - 2 * khz[b], profile.im5TwoKhz, a, b);
+        test('im7Two', 4 * khz[a] - 3 * khz[b], profile.im7TwoKhz, a, b);
+        test('im9Two', 5 * khz[a] - 4 * khz[b], profile.im9TwoKhz, a, b);
         for (let c = 0; a < b && profile.im3ThreeKhz > 0 && c < khz.length; c++) {
           test('im3Three', khz[a] + khz[b] - khz[c], profile.im3ThreeKhz, a, b, c);
         }
@@ -28,4 +30,6 @@ export const profileOf = (spacingKhz: number, im3TwoKhz = 0, im3ThreeKhz = 0, im
   im3TwoKhz,
   im3ThreeKhz,
   im5TwoKhz,
+  im7TwoKhz: 0,
+  im9TwoKhz: 0,
 });

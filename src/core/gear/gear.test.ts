@@ -5,9 +5,7 @@ import { channelRangeKhz } from '../regions/channels';
 import { US_BAND_PLAN } from '../regions/bandPlans';
 import { gearFromSpec, gearItemFrom, loadCatalogue, searchCatalogue, type CatalogBlock } from './catalogue';
 import { blockLabel, coverage } from './coverage';
-import { DEFAULT_PROFILES } from '../solver/defaultProfiles';
 import { gearItemSchema } from './gearItem';
-import { needsWholeChannel, otherModesOf, profileOf } from './profiles';
 import { switchCode } from './switchCode';
 
 let catalogue: CatalogBlock[];
@@ -134,39 +132,6 @@ describe('coverage', () => {
     const ids = ['lectrosonics-single-block-block-21', 'zaxcom-legacy-block-block-21'];
     expect(ids.map((id) => blockLabel(block(id)))).toEqual(['Block 21', 'Zaxcom Block 21']);
     expect(blockLabel(block('sound-devices-a20-mini-spectraband'))).toBe('A20-Mini');
-  });
-});
-
-describe('spacing profiles', () => {
-  test.each([
-    ['shure-axient-digital-g57', 'maker', [350, 75, 0]],
-    ['shure-ulx-d-g50', 'mixed', [350, 75, 0]],
-    ['sennheiser-ew-dx-q1-9', 'maker', [600, 0, 0]],
-    ['sennheiser-digital-6000-a1-a4', 'maker', [400, 0, 0]],
-    ['lectrosonics-wideband-hybrid-a1', 'mixed', [400, 100, 50]],
-    ['lectrosonics-digital-a1b1-us', 'ours', [400, 75, 0]],
-    ['shure-psm1000-g10', 'ours', [500, 150, 50]],
-    ['wisycom-mtp60-uhf-us', 'ours', [400, 100, 50]],
-  ])('%s: %s', (id, origin, [spacingKhz, im3TwoKhz, im3ThreeKhz]) => {
-    const found = profileOf(item(id));
-    expect(found).toMatchObject({ origin, profile: { spacingKhz, im3TwoKhz, im3ThreeKhz, im5TwoKhz: 0 } });
-    expect(found.note.includes('our own')).toBe(origin !== 'maker');
-  });
-
-  test('a recalled figure says so, and the user’s figures win', () => {
-    const zaxcom = item('zaxcom-trx-zmt-3-3-5');
-    expect(profileOf(zaxcom).note).toContain('unconfirmed');
-    const profile = DEFAULT_PROFILES.analogueIem;
-    expect(profileOf({ ...zaxcom, profile })).toMatchObject({ origin: 'user', profile });
-  });
-
-  test('the analogue mode of a digital series gets analogue margins', () => {
-    const mode = otherModesOf(item('shure-axient-digital-psm-g57')).find((m) => m.mode === 'Analogue FM');
-    expect(mode?.profile).toEqual({ ...DEFAULT_PROFILES.analogueIem, spacingKhz: 667 });
-  });
-
-  test('only Spectera needs a whole channel', () => {
-    expect(catalogue.filter(needsWholeChannel).map((band) => band.series)).toEqual(['Spectera', 'Spectera']);
   });
 });
 

@@ -41,19 +41,21 @@ export const typedProfileSchema = z.object({
   im3TwoKhz: typedMargin,
   im3ThreeKhz: typedMargin,
   im5TwoKhz: typedMargin,
+  im7TwoKhz: typedMargin,
+  im9TwoKhz: typedMargin,
 });
 export type TypedProfile = z.input<typeof typedProfileSchema>;
 
-export const typedGearSchema = gearItemSchema
-  .pick({ nickname: true, kind: true, usCompliant: true, profile: true })
-  .extend({
-    quantity: typedNumber(/^\d+$/, 'Enter a whole number from 1 to 64').pipe(gearItemSchema.shape.quantity),
-    ranges: typedRanges,
-    /** The user has compared an unconfirmed range with their unit. */
-    rangeChecked: z.boolean(),
-    modulation: blockSchema.shape.modulation,
-    stepKhz: blockSchema.shape.stepKhz,
-  });
+export const typedGearSchema = gearItemSchema.pick({ nickname: true, kind: true, usCompliant: true }).extend({
+  quantity: typedNumber(/^\d+$/, 'Enter a whole number from 1 to 64').pipe(gearItemSchema.shape.quantity),
+  ranges: typedRanges,
+  /** `typedProfileSchema` has checked it already. */
+  profile: z.custom<GearItem['profile']>(),
+  /** The user has compared an unconfirmed range with their unit. */
+  rangeChecked: z.boolean(),
+  modulation: blockSchema.shape.modulation,
+  stepKhz: blockSchema.shape.stepKhz,
+});
 export type TypedGear = z.input<typeof typedGearSchema>;
 export type GearValues = z.output<typeof typedGearSchema>;
 

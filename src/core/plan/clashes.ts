@@ -1,5 +1,6 @@
 // Conflicts between a plan's frequencies and other carriers, and the fewest moves that end them.
 import { explainConflict, findConflicts, type Conflict } from '../solver/conflicts';
+import { NO_PRODUCTS } from '../solver/spacingProfile';
 import type { Carrier } from '../solver/problem';
 import { DEFAULT_PROFILES } from '../solver/defaultProfiles';
 import { profileOf } from '../gear/profiles';
@@ -58,7 +59,7 @@ function clashesIn(
 }
 
 function spacingOnly(carrier: NamedCarrier): NamedCarrier {
-  return { ...carrier, profile: { ...carrier.profile, im3TwoKhz: 0, im3ThreeKhz: 0, im5TwoKhz: 0 } };
+  return { ...carrier, profile: { ...carrier.profile, ...NO_PRODUCTS } };
 }
 
 /** Every conflict in which one of `ours` takes part, among themselves or with the plan's other people. */

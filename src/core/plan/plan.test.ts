@@ -66,6 +66,8 @@ describe('random kits at real places', () => {
         im3TwoKhz: 75,
         im3ThreeKhz: 25,
         im5TwoKhz: 50,
+        im7TwoKhz: 0,
+        im9TwoKhz: 0,
       }),
     });
     return fc
@@ -256,7 +258,14 @@ test('changing the gear keeps names and frequencies, and wider margins move only
   const grown = finish(changeGear(plan, outlook, [lavs, more]));
   expect(grown.units.map(({ name }) => name)).toEqual(['Ana', 'Lav 2', 'Lav 3', 'Lav 4', 'Lav 1', 'Lav 5']);
   expect(retuned(plan, grown)).toEqual(['Lav 1', 'Lav 5']);
-  const profile = { spacingKhz: 1500, im3TwoKhz: 100, im3ThreeKhz: 50, im5TwoKhz: 50 };
+  const profile = {
+    spacingKhz: 1500,
+    im3TwoKhz: 100,
+    im3ThreeKhz: 50,
+    im5TwoKhz: 50,
+    im7TwoKhz: 0,
+    im9TwoKhz: 0,
+  };
   const wider = finish(changeGear(plan, outlook, [{ ...lavs, profile }]));
   expectSound(wider, outlook);
   expect(retuned(plan, wider).length).toBeLessThan(4);

@@ -1,5 +1,5 @@
 // The board tallies, for every frequency that a group could take, the rules that a carrier there would break.
-import type { SpacingProfile } from './spacingProfile';
+import { DISTANCES, type SpacingProfile } from './spacingProfile';
 import type { GroupGrid, Run } from './grid';
 import type { Carrier } from './problem';
 
@@ -9,6 +9,7 @@ export interface Effort {
 }
 
 const WORK_PER_RULE = 3;
+const HIGH_ORDERS = ['im5TwoKhz', 'im7TwoKhz', 'im9TwoKhz'] as const;
 /** Tags run from this to just under twice this, so that the sum of two is never itself a tag. */
 const LEAST_TAG = 2 ** 12;
 const FIXED_TAG = 2 * LEAST_TAG - 1;
@@ -46,7 +47,7 @@ export function planLanes(grids: readonly GroupGrid[]): { lanes: Lane[]; laneOf:
   const laneOf = new Map<Run, Lane>();
   for (const { group, runs } of grids) {
     const { profile } = group;
-    const margins = [profile.spacingKhz, profile.im3TwoKhz, profile.im3ThreeKhz, profile.im5TwoKhz].join();
+    const margins = DISTANCES.map((name) => profile[name]).join();
     for (const run of runs) {
       const { lowKhz, highKhz, cellKhz: stepKhz } = run;
       const key = `${margins},${stepKhz},${lowKhz % stepKhz}`;
@@ -104,16 +105,22 @@ function markThirdOrder(board: Board, lane: Lane, carrier: Carrier, changes: rea
   }
 }
 
-/** A new carrier can be the victim of 3A−2B, its A or its B. */
-function markFifthOrder(board: Board, lane: Lane, source: Carrier, other: Carrier, change: number): void {
+const highOrderKhz = (profile: SpacingProfile): number =>
+  profile.im5TwoKhz + profile.im7TwoKhz + profile.im9TwoKhz;
+
+/** A new carrier can be the victim of nA − (n−1)B, its A or its B. */
+function markHighOrders(board: Board, lane: Lane, source: Carrier, other: Carrier, change: number): void {
   const a = source.frequencyKhz;
   const b = other.frequencyKhz;
-  const otherKhz = other.profile.im5TwoKhz;
-  if (lane.profile.im5TwoKhz) mark(board, lane, 3 * a - 2 * b, lane.profile.im5TwoKhz, change);
-  if (!otherKhz) return;
-  // Thirds are inexact, so the reach stops just short of the margin: whole kHz can't fall in the gap.
-  mark(board, lane, (2 * a + b) / 3, (otherKhz - 0.5) / 3, change);
-  mark(board, lane, (3 * a - b) / 2, otherKhz / 2, change);
+  HIGH_ORDERS.forEach((name, index) => {
+    const n = index + 3;
+    if (lane.profile[name]) mark(board, lane, n * a - (n - 1) * b, lane.profile[name], change);
+    if (!other.profile[name]) return;
+    // Fractions are inexact, so the reach stops just short of the margin: whole kHz can't fall in the gap.
+    const reachKhz = other.profile[name] - 0.5;
+    mark(board, lane, ((n - 1) * a + b) / n, reachKhz / n, change);
+    mark(board, lane, (n * a - b) / (n - 1), reachKhz / (n - 1), change);
+  });
 }
 
 /**
@@ -176,11 +183,11 @@ function markRules(board: Board, carrier: Carrier, tag: number, sign: number): v
   // By carrier: what a rule adds to a cell, if it involves that one, the given one and none with a lower tag.
   const changes: number[] = [];
   let hasThreeTone = carrier.profile.im3ThreeKhz > 0;
-  let hasFifth = carrier.profile.im5TwoKhz > 0;
+  let hasHighOrders = highOrderKhz(carrier.profile) > 0;
   for (let i = 0; i < carriers.length; i++) {
     changes.push(sign * (tags[i] < tag ? tags[i] : tag));
     if (carriers[i].profile.im3ThreeKhz > 0) hasThreeTone = true;
-    if (carriers[i].profile.im5TwoKhz > 0) hasFifth = true;
+    if (highOrderKhz(carriers[i].profile) > 0) hasHighOrders = true;
   }
   for (const lane of board.lanes) {
     const { profile, stepKhz } = lane;
@@ -189,13 +196,13 @@ function markRules(board: Board, carrier: Carrier, tag: number, sign: number): v
     mark(board, lane, carrier.frequencyKhz, spacingKhz, sign * tag);
     markThirdOrder(board, lane, carrier, changes);
     if (hasThreeTone || profile.im3ThreeKhz > 0) markThreeTone(board, lane, carrier, changes);
-    if (hasFifth || profile.im5TwoKhz > 0) {
+    if (hasHighOrders || highOrderKhz(profile) > 0) {
       for (let i = 0; i < carriers.length; i++) {
-        markFifthOrder(board, lane, carrier, carriers[i], changes[i]);
-        markFifthOrder(board, lane, carriers[i], carrier, changes[i]);
+        markHighOrders(board, lane, carrier, carriers[i], changes[i]);
+        markHighOrders(board, lane, carriers[i], carrier, changes[i]);
       }
     }
-    const cellsPerRule = (profile.im3TwoKhz + 2 * profile.im5TwoKhz) / stepKhz;
+    const cellsPerRule = (profile.im3TwoKhz + 2 * highOrderKhz(profile)) / stepKhz;
     board.effort.work += spacingKhz / stepKhz + (carriers.length + 1) * 5 * (WORK_PER_RULE + cellsPerRule);
   }
 }

@@ -9,7 +9,14 @@ test('finds exactly what brute force finds', () => {
   const margin = fc.constantFrom(0, 50, 75, 400);
   const carrier = fc.record({
     frequencyKhz: fc.nat(160).map((step) => 500_000 + 25 * step),
-    profile: fc.record({ spacingKhz: margin, im3TwoKhz: margin, im3ThreeKhz: margin, im5TwoKhz: margin }),
+    profile: fc.record({
+      spacingKhz: margin,
+      im3TwoKhz: margin,
+      im3ThreeKhz: margin,
+      im5TwoKhz: margin,
+      im7TwoKhz: margin,
+      im9TwoKhz: margin,
+    }),
   });
   const key = (kind: string, victim: number, [a, b, c]: number[]) => {
     if (kind === 'spacing') return [kind, ...[victim, a].sort()].join();

@@ -6,7 +6,7 @@ import type { Carrier } from './problem';
 const MAX_CHECKED_CARRIERS = 1000;
 const MAX_CONFLICTS = 20_000;
 
-export type ConflictKind = 'spacing' | 'im3Two' | 'im3Three' | 'im5Two';
+export type ConflictKind = 'spacing' | 'im3Two' | 'im3Three' | 'im5Two' | 'im7Two' | 'im9Two';
 
 export interface Conflict {
   kind: ConflictKind;
@@ -23,7 +23,7 @@ export interface Conflict {
 }
 
 export interface CheckResult {
-  /** Spacing first, then 2A−B, A+B−C and 3A−2B, each by the victim's frequency. */
+  /** Spacing first, then 2A−B, A+B−C and the higher orders, each by the victim's frequency. */
   conflicts: Conflict[];
   /** There are more conflicts than those listed. */
   truncated: boolean;
@@ -33,7 +33,7 @@ interface Listed extends Carrier {
   index: number;
 }
 
-const FORMULAS = { im3Two: '2A−B', im3Three: 'A+B−C', im5Two: '3A−2B' };
+const FORMULAS = { im3Two: '2A−B', im3Three: 'A+B−C', im5Two: '3A−2B', im7Two: '4A−3B', im9Two: '5A−4B' };
 
 function conflict(kind: ConflictKind, victim: Listed, sources: Listed[], productKhz: number): Conflict {
   return {
@@ -63,7 +63,7 @@ function* spacingConflicts(sorted: readonly Listed[]): Generator<Conflict> {
 /** Products `order`·A − (`order` − 1)·B. The B that hits a victim rises with A, so one sweep finds all. */
 function* twoToneConflicts(
   sorted: readonly Listed[],
-  kind: 'im3Two' | 'im5Two',
+  kind: Exclude<ConflictKind, 'spacing' | 'im3Three'>,
   order: number,
 ): Generator<Conflict> {
   const khz = sorted.map((carrier) => carrier.frequencyKhz);
@@ -114,6 +114,8 @@ export function findConflicts(carriers: readonly Carrier[], limit = MAX_CONFLICT
     twoToneConflicts(sorted, 'im3Two', 2),
     threeToneConflicts(sorted),
     twoToneConflicts(sorted, 'im5Two', 3),
+    twoToneConflicts(sorted, 'im7Two', 4),
+    twoToneConflicts(sorted, 'im9Two', 5),
   ]) {
     for (const found of finder) {
       if (conflicts.length >= limit) return { conflicts, truncated: true };

@@ -36,7 +36,11 @@ export function checkWorkload(grids: readonly GroupGrid[], { fixed }: Problem): 
   }
   const work = lanes.reduce((sum, lane) => {
     const profiles = [lane, ...fixed].map(({ profile }) => profile);
-    const twoToneKhz = Math.max(...profiles.map((profile) => profile.im3TwoKhz + profile.im5TwoKhz));
+    const twoToneKhz = Math.max(
+      ...profiles.map(
+        (profile) => profile.im3TwoKhz + profile.im5TwoKhz + profile.im7TwoKhz + profile.im9TwoKhz,
+      ),
+    );
     const threeToneKhz = Math.max(...profiles.map((profile) => profile.im3ThreeKhz));
     const cost = (marginKhz: number): number => (marginKhz ? 2 + (2 * marginKhz) / lane.stepKhz : 0);
     return sum + 2 * fixed.length ** 2 * cost(twoToneKhz) + (fixed.length ** 3 / 2) * cost(threeToneKhz);

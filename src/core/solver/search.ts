@@ -1,4 +1,4 @@
-import type { SpacingProfile } from './spacingProfile';
+import { mapDistances, type SpacingProfile } from './spacingProfile';
 import type { Effort } from './board';
 import { clusterPatterns } from './clusters';
 import { onLattice, type GroupGrid } from './grid';
@@ -69,14 +69,7 @@ function keepIfBest(search: Search, { placements }: Layout): number {
 }
 
 function widestProfile(grids: readonly GroupGrid[]): SpacingProfile {
-  const widest = (key: keyof SpacingProfile): number =>
-    Math.max(0, ...grids.map(({ group }) => group.profile[key]));
-  return {
-    spacingKhz: widest('spacingKhz'),
-    im3TwoKhz: widest('im3TwoKhz'),
-    im3ThreeKhz: widest('im3ThreeKhz'),
-    im5TwoKhz: widest('im5TwoKhz'),
-  };
+  return mapDistances((name) => Math.max(0, ...grids.map(({ group }) => group.profile[name])));
 }
 
 /** As wide as the margin of the most numerous products. */

@@ -2,8 +2,7 @@ import type { Effort } from './board';
 import type { GroupGrid } from './grid';
 import { createLayout, openCells, type Task } from './layout';
 import type { Carrier, Group, ShortfallCause } from './problem';
-
-const NO_PRODUCTS = { im3TwoKhz: 0, im3ThreeKhz: 0, im5TwoKhz: 0 };
+import { NO_PRODUCTS } from './spacingProfile';
 
 /** Why each group could take no further unit: it would have room but for the products, or not even then. */
 export function* findCauses(

@@ -46,6 +46,8 @@ const anyProfile = fc.record({
   im3TwoKhz: oneOf(0, 33, 75, 100, 250),
   im3ThreeKhz: oneOf(0, 0, 50, 61),
   im5TwoKhz: oneOf(0, 0, 25, 90),
+  im7TwoKhz: oneOf(0, 0, 0, 50, 151),
+  im9TwoKhz: oneOf(0, 0, 0, 25, 150),
 });
 
 function anyProblem(spanKhz: number, maxCount: number) {

@@ -1,4 +1,4 @@
-import type { SpacingProfile } from './spacingProfile';
+import { mapDistances, type SpacingProfile } from './spacingProfile';
 import { finish } from '../base/steps';
 import { groupGrid, type GroupGrid } from './grid';
 import { createLayout, restore, type Placement, type Task } from './layout';
@@ -39,12 +39,7 @@ function* refine(search: Search): Task {
 }
 
 function scaleProfile(profile: SpacingProfile, scale: number): SpacingProfile {
-  return {
-    spacingKhz: Math.ceil(profile.spacingKhz * scale),
-    im3TwoKhz: Math.ceil(profile.im3TwoKhz * scale),
-    im3ThreeKhz: Math.ceil(profile.im3ThreeKhz * scale),
-    im5TwoKhz: Math.ceil(profile.im5TwoKhz * scale),
-  };
+  return { ...profile, ...mapDistances((name) => Math.ceil(profile[name] * scale)) };
 }
 
 /** The same groups with wider margins, each kept to the tiers that the plan already uses. */

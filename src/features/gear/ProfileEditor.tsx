@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import type { GearItem } from '@/core/gear/gearItem';
 import type { SpacingProfile } from '@/core/solver/spacingProfile';
-import { otherModesOf, profileOf } from '@/core/gear/profiles';
+import { profileOf, tightProfileOf } from '@/core/gear/profiles';
 import { profileAsText, typedProfileSchema, type TypedProfile } from '@/core/gear/typedGear';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
@@ -20,6 +20,10 @@ const FIELD_ROWS: [keyof TypedProfile, string][][] = [
     ['im3ThreeKhz', 'A+B−C margin, kHz'],
     ['im5TwoKhz', '3A−2B margin, kHz'],
   ],
+  [
+    ['im7TwoKhz', '4A−3B margin, kHz'],
+    ['im9TwoKhz', '5A−4B margin, kHz'],
+  ],
 ];
 
 interface Props {
@@ -32,7 +36,8 @@ interface Props {
 /** A dialog that edits an item's spacing profile, and says whose the figures are. */
 export function ProfileEditor({ item, onSave, onClose }: Props): ReactElement {
   const standard = { mode: 'Default', ...profileOf({ ...item, profile: null }) };
-  const presets = [standard, ...otherModesOf(item)];
+  const tight = tightProfileOf({ ...item, profile: null });
+  const presets = [standard, ...(tight?.mode ? [{ ...tight, note: tight.cost }] : [])];
   const { control, handleSubmit, reset } = useForm({
     resolver: zodResolver(typedProfileSchema),
     defaultValues: profileAsText(profileOf(item).profile),
