@@ -8,3 +8,10 @@ export function finish<Result>(steps: Generator<unknown, Result, void>): Result 
     if (step.done) return step.value;
   }
 }
+
+/** Runs one part of a longer job, whose progress it moves from `from` to `to`. */
+export function* asPart<Result>(steps: Steps<Result>, from: number, to: number): Steps<Result> {
+  let step = steps.next();
+  for (; !step.done; step = steps.next()) yield from + step.value * (to - from);
+  return step.value;
+}

@@ -1,92 +1,94 @@
 // Conflicts between a plan's frequencies and other carriers, and the fewest moves that end them.
-import { explainConflict, findConflicts, type Conflict } from '../solver/conflicts';
-import { NO_PRODUCTS } from '../solver/spacingProfile';
+import { groupsOf } from '../base/lists';
+import type { Preset } from '../gear/gearItem';
+import { groupsHolding, presetIn } from '../gear/presets';
+import { explainConflict, findConflicts, type ConflictKind } from '../solver/conflicts';
 import type { Carrier } from '../solver/problem';
-import { DEFAULT_PROFILES } from '../solver/defaultProfiles';
-import { profileOf } from '../gear/profiles';
-import type { OtherFrequency, Plan } from './plan';
-
-/** Other people's gear is unknown, so it is taken to be an analogue mic. */
-export const OTHERS_PROFILE = DEFAULT_PROFILES.analogueMic;
-
-interface NamedCarrier extends Carrier {
-  name?: string;
-}
+import { zonesApart, type OtherCarrier, type Placement, type Scene } from './scene';
 
 export interface Clash {
-  /** The frequencies of ours that take part. */
-  oursKhz: number[];
+  kind: ConflictKind;
+  ours: Placement[];
+  theirs: OtherCarrier[];
+  victim: Placement | OtherCarrier;
   explain(): string;
 }
 
-export function asOtherCarrier({ name, frequencyKhz }: Omit<OtherFrequency, 'distant'>): NamedCarrier {
-  return { name, frequencyKhz, profile: OTHERS_PROFILE };
+export function carrierOf({ group: { profile, zone, slots }, frequencyKhz }: Placement): Carrier {
+  return { frequencyKhz, profile, zone, slots };
 }
 
-export function nearbyCarriers({ others }: Plan): NamedCarrier[] {
-  return others.filter(({ distant }) => !distant).map(asOtherCarrier);
+/** For preset gear, each frequency's setting in the factory group that most of its band uses, or else in any group. */
+export function presetsOf(placements: readonly Placement[]): Map<Placement, Preset & { band: string }> {
+  const presets = new Map<Placement, Preset & { band: string }>();
+  for (const sharing of groupsOf(placements, ({ group }) => factoryKeyOf(group))) {
+    const { dial } = sharing[0].group;
+    if (dial.kind !== 'presets') continue;
+    const { table } = dial;
+    const [shared] = groupsHolding(table, sharing.map(({ frequencyKhz }) => frequencyKhz));
+    for (const placement of sharing) {
+      const preset = presetIn([...shared, ...table.groups.flat()], placement.frequencyKhz);
+      if (preset) presets.set(placement, { ...preset, band: table.band });
+    }
+  }
+  return presets;
 }
 
-function carriersOf(
-  { gear }: Plan,
-  holders: (Plan['spares' | 'units'][number] & { name?: string })[],
-): NamedCarrier[] {
-  const profiles = new Map(gear.map((item) => [item.id, profileOf(item).profile]));
-  return holders.flatMap(({ gearId, name, tuning }) => {
-    const profile = profiles.get(gearId);
-    return tuning && profile ? { name, frequencyKhz: tuning.frequencyKhz, profile } : [];
-  });
+/** The same for units that must share a factory group: those of one band that are on air together. */
+export function factoryKeyOf({ dial, zone, actId }: Placement['group']): string | null {
+  return dial.kind === 'presets' ? JSON.stringify([dial.table.band, dial.table.unconfirmed, zone, actId]) : null;
 }
 
-export const unitCarriers = (plan: Plan): NamedCarrier[] => carriersOf(plan, plan.units);
-export const spareCarriers = (plan: Plan): NamedCarrier[] => carriersOf(plan, plan.spares);
-
-function clashesIn(
-  ours: NamedCarrier[],
-  theirs: NamedCarrier[],
-  counts: (found: Conflict) => boolean,
-): Clash[] {
-  const carriers = [...ours, ...theirs];
-  const names = carriers.map(({ name }) => name);
-  return findConflicts(carriers, Infinity).conflicts.flatMap((found) => {
-    const own = [found.victimIndex, ...found.sourceIndexes].filter((index) => index < ours.length);
-    if (own.length === 0 || !counts(found)) return [];
+/** Every conflict in which one of `ours` takes part. Different channels of one factory group suit each other by design. */
+export function clashesOf(scene: Scene, ours: readonly Placement[]): Clash[] {
+  if (ours.length === 0) return [];
+  const all = [...ours, ...scene.others];
+  const names = all.map((each) => ('holder' in each ? each.holder.name : (each.other.name ?? undefined)));
+  const presets = presetsOf(ours);
+  const factoryGroups = ours.map((each) => presets.get(each)).map((preset) => preset && `${preset.band} ${preset.group}`);
+  const { conflicts } = findConflicts([...ours.map(carrierOf), ...scene.others], { limit: Infinity, apart: zonesApart(scene) });
+  return conflicts.flatMap((found) => {
+    const indexes = [found.victimIndex, ...found.sourceIndexes];
+    const factoryGroup = factoryGroups[found.victimIndex];
+    const isByDesign =
+      factoryGroup && indexes.every((index) => factoryGroups[index] === factoryGroup) && !found.sourcesKhz.includes(found.victimKhz);
+    if (isByDesign || Math.min(...indexes) >= ours.length) return [];
     return {
-      oursKhz: own.map((index) => ours[index].frequencyKhz),
+      kind: found.kind,
+      ours: indexes.flatMap((index) => ours[index] ?? []),
+      theirs: indexes.flatMap((index) => scene.others[index - ours.length] ?? []),
+      victim: all[found.victimIndex],
       explain: () => explainConflict(found, names),
     };
   });
 }
 
-function spacingOnly(carrier: NamedCarrier): NamedCarrier {
-  return { ...carrier, profile: { ...carrier.profile, ...NO_PRODUCTS } };
-}
-
-/** Every conflict in which one of `ours` takes part, among themselves or with the plan's other people. */
-export function clashesOf(plan: Plan, ours = unitCarriers(plan)): Clash[] {
-  const distant = plan.others.filter((other) => other.distant).map(asOtherCarrier);
-  const involvesTheirs = (found: Conflict): boolean =>
-    Math.max(found.victimIndex, ...found.sourceIndexes) >= ours.length;
-  return [
-    ...(distant.length > 0 ? clashesIn(ours.map(spacingOnly), distant.map(spacingOnly), involvesTheirs) : []),
-    ...clashesIn(ours, nearbyCarriers(plan), () => true),
-  ];
-}
-
-/** Few of `movableKhz` whose moving ends every clash that can be ended: each time, the one in most of them. */
-export function frequenciesToMove(clashes: readonly Clash[], movableKhz: readonly number[]): number[] {
-  const moves: number[] = [];
-  for (let left = clashes; ;) {
-    const counts = new Map(movableKhz.map((khz) => [khz, 0]));
-    let [worstKhz, most] = [0, 0];
-    for (const khz of left.flatMap(({ oursKhz }) => oursKhz)) {
-      const count = counts.get(khz);
-      if (count === undefined) continue;
-      counts.set(khz, count + 1);
-      if (count >= most) [worstKhz, most] = [khz, count + 1];
-    }
-    if (most === 0) return moves;
-    moves.push(worstKhz);
-    left = left.filter(({ oursKhz }) => !oursKhz.includes(worstKhz));
+/** Lays the clashes at the doors of few culprits: each time, the one in most of those left. Among equals, the last. */
+export function blame<Culprit>(
+  clashes: readonly Clash[],
+  culprits: readonly Culprit[],
+  partiesOf: (clash: Clash) => readonly unknown[],
+): Map<Culprit, Clash[]> {
+  const involving = new Map<unknown, Set<Clash>>(culprits.map((culprit) => [culprit, new Set()]));
+  for (const clash of clashes) partiesOf(clash).forEach((party) => involving.get(party)?.add(clash));
+  const countOf = (culprit: Culprit): number => involving.get(culprit)?.size ?? 0;
+  const blamed = new Map<Culprit, Clash[]>();
+  while (culprits.some(countOf)) {
+    const worst = culprits.reduce((a, b) => (countOf(b) >= countOf(a) ? b : a));
+    const own = [...(involving.get(worst) ?? [])];
+    blamed.set(worst, own);
+    for (const clash of own) partiesOf(clash).forEach((party) => involving.get(party)?.delete(clash));
   }
+  return blamed;
+}
+
+/** As many of `movable` as can stay without a clash that their moving would end. The earlier ones stay first. */
+export function compatibleOf<Movable extends Placement>(
+  scene: Scene,
+  held: readonly Placement[],
+  movable: readonly Movable[],
+): Movable[] {
+  if (movable.length === 0) return [];
+  const moving = blame(clashesOf(scene, [...held, ...movable]), movable, ({ ours }) => ours);
+  return movable.filter((placement) => !moving.has(placement));
 }

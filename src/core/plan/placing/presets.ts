@@ -1,0 +1,52 @@
+// Preset gear takes channels from one factory group, so it has too little freedom for the solver: every group is tried.
+import { groupsOf, sortedBy } from '../../base/lists';
+import type { Steps } from '../../base/steps';
+import type { Preset } from '../../gear/gearItem';
+import { groupsHolding, type PresetTable } from '../../gear/presets';
+import { clashesOf, factoryKeyOf } from '../clashes';
+import { isWithin } from '../dial';
+import type { Placement, Scene } from '../scene';
+import { better, type Demand } from './demands';
+
+function* placeInGroup(scene: Scene, held: readonly Placement[], demands: Demand[], presets: Preset[]): Steps<Placement[]> {
+  // Items take turns, so that a shortage is shared.
+  const queue = sortedBy(
+    demands.flatMap((demand) => demand.holders.map((holder, turn) => ({ ...demand, holder, turn }))),
+    ({ holder, turn }) => [Number(!holder.starred), turn],
+  );
+  const placed: Placement[] = [];
+  const triedKhz = new Set<number>();
+  for (const { group, holder, room } of queue) {
+    const open = room.flatMap(({ rangesKhz }) => presets.filter(({ frequencyKhz }) => isWithin(rangesKhz, frequencyKhz)));
+    for (const { frequencyKhz } of open) {
+      if (triedKhz.has(frequencyKhz) || !isWithin(group.item.block.rangesKhz, frequencyKhz)) continue;
+      triedKhz.add(frequencyKhz);
+      const candidate = { group, holder, frequencyKhz };
+      yield 0;
+      if (clashesOf(scene, [...held, ...placed, candidate]).some(({ ours }) => ours.includes(candidate))) continue;
+      placed.push(candidate);
+      break;
+    }
+  }
+  return placed;
+}
+
+function* placeBand(scene: Scene, held: readonly Placement[], demands: Demand[], table: PresetTable): Steps<Placement[]> {
+  const key = factoryKeyOf(demands[0].group);
+  const settledKhz = held.flatMap(({ group, frequencyKhz }) => (factoryKeyOf(group) === key ? frequencyKhz : []));
+  let best: Placement[] = [];
+  for (const presets of groupsHolding(table, settledKhz)) {
+    best = better(scene, best, yield* placeInGroup(scene, held, demands, presets));
+  }
+  return best;
+}
+
+/** Meets those of the demands that are for preset gear. */
+export function* placePresets(scene: Scene, held: readonly Placement[], demands: readonly Demand[]): Steps<Placement[]> {
+  const placed: Placement[] = [];
+  for (const band of groupsOf(demands, ({ group }) => factoryKeyOf(group))) {
+    const { dial } = band[0].group;
+    if (dial.kind === 'presets') placed.push(...(yield* placeBand(scene, [...held, ...placed], band, dial.table)));
+  }
+  return placed;
+}

@@ -1,0 +1,83 @@
+// An IEM or a camera hop transmits beside the mics' receivers, so it keeps its distance from them where that costs nothing.
+import type { RangeKhz } from '../../base/ranges';
+import type { Steps } from '../../base/steps';
+import { transmitsBesideReceivers } from '../../gear/roles';
+import { without, type Group, type Placement, type Scene } from '../scene';
+import { countAsked, type Demand } from './demands';
+import { demandsFor, seatedAs } from './seats';
+import { solveFor, type Effort } from './solveFor';
+
+export const ROLE_GAP_KHZ = 4000;
+/** Where the whole gap can't be had, half of it is still worth having. */
+const GAPS_KHZ = [ROLE_GAP_KHZ, ROLE_GAP_KHZ / 2];
+
+const isBeside = ({ group }: { group: Group }): boolean => transmitsBesideReceivers(group.item);
+
+function needGap(a: Group, b: Group): boolean {
+  const areOnTogether = !a.slots || a.slots.some((slot) => b.slots?.includes(slot) ?? true);
+  return transmitsBesideReceivers(a.item) !== transmitsBesideReceivers(b.item) && a.zone === b.zone && areOnTogether;
+}
+
+/** Those of `placed` that are too near a unit of the other role, among them or in `held`. */
+export function tooNear<Placed extends Placement>(placed: readonly Placed[], held: readonly Placement[], gapKhz = ROLE_GAP_KHZ): Placed[] {
+  const all = [...held, ...placed];
+  return placed.filter((own) =>
+    all.some((other) => Math.abs(own.frequencyKhz - other.frequencyKhz) < gapKhz && needGap(own.group, other.group)),
+  );
+}
+
+export function clearOf(demands: readonly Demand[], held: readonly Placement[], gapKhz = ROLE_GAP_KHZ): Demand[] {
+  return demands.map((demand) => {
+    const holesKhz = held
+      .filter(({ group }) => needGap(group, demand.group))
+      .map(({ frequencyKhz }): RangeKhz => [frequencyKhz - gapKhz, frequencyKhz + gapKhz]);
+    return { ...demand, room: without(demand.room, holesKhz) };
+  });
+}
+
+/** Packs a role against one end of its room, which leaves the most for the other. */
+function fromEnd(demand: Demand, direction: 1 | -1): Demand {
+  const sliceKhz = 1000;
+  const slices = demand.room.flatMap((stretch) =>
+    stretch.rangesKhz.flatMap(([low, high]) =>
+      Array.from({ length: Math.floor((high - low) / sliceKhz) + 1 }, (_, index) => {
+        const toKhz = high - index * sliceKhz;
+        return { ...stretch, rangesKhz: [[Math.max(low, toKhz - sliceKhz + 1), toKhz] as RangeKhz] };
+      }),
+    ),
+  );
+  return { ...demand, room: slices.sort((a, b) => direction * (a.rangesKhz[0][0] - b.rangesKhz[0][0])) };
+}
+
+/** `placed` again with the roles apart, if every unit can keep its class of reach. Otherwise `placed` itself. */
+export function* withRoleGap(
+  scene: Scene,
+  held: readonly Placement[],
+  demands: readonly Demand[],
+  placed: Placement[],
+  effort: Effort,
+): Steps<Placement[]> {
+  const seats = demandsFor(seatedAs(scene, demands, placed));
+  const brief = effort === 'glance' ? effort : 'quick';
+  for (const gapKhz of GAPS_KHZ) {
+    if (tooNear(placed, held, gapKhz).length === 0) return placed;
+    // One role goes first, where it is or else against an end, and the other keeps clear of it.
+    for (const direction of [0, 1, -1] as const) {
+      for (const besideFirst of direction === 0 ? [false, true] : [true, false]) {
+        const isFirst = (each: { group: Group }): boolean => isBeside(each) === besideFirst;
+        const leaders = clearOf(seats.filter(isFirst), held, gapKhz);
+        if (direction !== 0 && leaders.length === 0) continue;
+        const first =
+          direction === 0
+            ? placed.filter(isFirst)
+            : yield* solveFor(scene, held, leaders.map((demand) => fromEnd(demand, direction)), brief);
+        const followers = clearOf(seats.filter((seat) => !isFirst(seat)), [...held, ...first], gapKhz);
+        const isHopeless = followers.some(({ room }) => room.length === 0) || tooNear(first, held, gapKhz).length > 0;
+        if (isHopeless || first.length < countAsked(leaders)) continue;
+        const second = yield* solveFor(scene, [...held, ...first], followers, brief);
+        if (second.length === countAsked(followers)) return [...first, ...second];
+      }
+    }
+  }
+  return placed;
+}

@@ -1,0 +1,105 @@
+// Making a show, and the changes to it that need no search.
+import type { Venue } from '../advisory/venue';
+import { InputError } from '../base/errors';
+import type { GearItem } from '../gear/gearItem';
+import { unitsOf } from '../gear/units';
+import { MAIN_ZONE, NO_CHOICES, unitIdOf, type Frequencies, type Post, type Show, type ShowUnit, type Stop } from './show';
+import { stopOf, withStop, type At } from './today';
+
+const MAX_UNITS = 1000;
+const CHANGEOVER_MINUTES = 20;
+
+type StopPlace = Pick<Stop, 'venueId' | 'label' | 'country'>;
+
+export function placeOfStop(venue: Venue): StopPlace {
+  return { venueId: venue.id, label: venue.name, country: 'US' };
+}
+
+export function newStop(id: string, place: StopPlace, date: string | null = null): Stop {
+  return {
+    ...{ id, ...place, date, choices: NO_CHOICES },
+    ...{ frequenciesKhz: {}, lockedIds: [], dialledKhz: {}, spares: [], spareCounts: {} },
+    ...{ badKhz: [], others: [], trials: [] },
+  };
+}
+
+export function unitsFor(gear: readonly GearItem[], post: Post, arrivals: Frequencies = {}): ShowUnit[] {
+  return gear.flatMap((item) =>
+    unitsOf(item).map(({ number }) => {
+      const unit = { gearId: item.id, number };
+      return { ...unit, ...post, arrivesKhz: arrivals[unitIdOf(unit)] ?? null };
+    }),
+  );
+}
+
+/** The items that the show's units and stand-ins point at. */
+export function gearIdsOf({ units, stops }: Show): Set<string> {
+  const choices = stops.flatMap((stop) => [stop, ...stop.trials]).map((each) => each.choices);
+  return new Set([...units.map(({ gearId }) => gearId), ...choices.flatMap(({ standIns }) => Object.values(standIns))]);
+}
+
+/** Takes copies of those of the items that it uses: for sending it on, or as they leave the user's Gear. */
+export function withOwnGear(show: Show, items: readonly GearItem[]): Show {
+  const usedIds = gearIdsOf(show);
+  const kept = show.ownGear.filter((own) => items.every(({ id }) => id !== own.id));
+  return { ...show, ownGear: [...kept, ...items].filter(({ id }) => usedIds.has(id)) };
+}
+
+/** Sets which units are in the show. Those that stay keep their frequencies, and new ones have none yet. */
+export function withUnits(show: Show, units: ShowUnit[]): Show {
+  if (units.length > MAX_UNITS) {
+    throw new InputError(`That makes ${units.length} units, and a plan holds ${MAX_UNITS}. Choose less gear.`);
+  }
+  const ids = new Set(units.map(unitIdOf));
+  const staying = <Value>(byUnit: Record<string, Value>): Record<string, Value> =>
+    Object.fromEntries(Object.entries(byUnit).filter(([id]) => ids.has(id)));
+  const stops = show.stops.map((stop) => ({
+    ...stop,
+    choices: { ...stop.choices, standIns: staying(stop.choices.standIns) },
+    frequenciesKhz: staying(stop.frequenciesKhz),
+    dialledKhz: staying(stop.dialledKhz),
+    lockedIds: stop.lockedIds.filter((id) => ids.has(id)),
+  }));
+  return withOwnGear({ ...show, units, stops }, []);
+}
+
+interface NewShow extends Pick<Show, 'id' | 'createdAt' | 'stops'> {
+  gear: readonly GearItem[];
+  /** What the units are tuned to now, from the last plan. */
+  arrivals?: Frequencies;
+}
+
+/** A show with no frequencies yet. */
+export function newShow({ id, createdAt, stops, gear, arrivals }: NewShow): Show {
+  const empty: Show = {
+    ...{ id, name: null, createdAt, revision: 1, revisedAt: createdAt, seed: 1, ownGear: [], units: [], stops },
+    ...{ zones: [MAIN_ZONE], apart: [], acts: [], changeoverMinutes: CHANGEOVER_MINUTES },
+  };
+  return withUnits(empty, unitsFor(gear, { zone: MAIN_ZONE, actId: null }, arrivals));
+}
+
+/** Numbers a changed show. Undoing is a change too, so one number never means two plans. A tick is no change. */
+export function revised(before: Show, after: Show, now: string): Show {
+  const stamp = { revision: before.revision, revisedAt: before.revisedAt };
+  const content = (show: Show): string =>
+    JSON.stringify({ ...show, ...stamp, stops: show.stops.map((stop) => ({ ...stop, dialledKhz: {} })) });
+  return { ...after, ...(content(before) === content(after) ? stamp : { revision: before.revision + 1, revisedAt: now }) };
+}
+
+export function setLocked(at: At, unitId: string, locked: boolean): Show {
+  const others = stopOf(at).lockedIds.filter((id) => id !== unitId);
+  return withStop(at, { lockedIds: locked ? [...others, unitId] : others });
+}
+
+/** Ticks a unit off as set to its frequency, or takes the tick back. */
+export function setDialled(at: At, unitId: string, dialled: boolean): Show {
+  const stop = stopOf(at);
+  const { [unitId]: _, ...others } = stop.dialledKhz;
+  const frequencyKhz = stop.frequenciesKhz[unitId];
+  return withStop(at, { dialledKhz: dialled && frequencyKhz ? { ...others, [unitId]: frequencyKhz } : others });
+}
+
+/** The frequency may be planned again. No unit moves. */
+export function removeBadMark(at: At, frequencyKhz: number): Show {
+  return withStop(at, { badKhz: stopOf(at).badKhz.filter((khz) => khz !== frequencyKhz) });
+}

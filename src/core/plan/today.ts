@@ -1,0 +1,43 @@
+import type { Venue } from '../advisory/venue';
+import type { GearItem } from '../gear/gearItem';
+import type { Frequencies, Show, Stop } from './show';
+import { unitIdOf } from './show';
+
+/** All that a show points at, as it is now. */
+export interface Today {
+  venues: readonly Venue[];
+  gear: readonly GearItem[];
+  licensed: boolean;
+}
+
+/** One stop of a show: what every change to a plan starts from. */
+export interface At {
+  show: Show;
+  today: Today;
+  stopId: string;
+}
+
+export function stopOf({ show, stopId }: Pick<At, 'show' | 'stopId'>): Stop {
+  const stop = show.stops.find(({ id }) => id === stopId);
+  if (!stop) throw new RangeError('The show has no such stop');
+  return stop;
+}
+
+export function withStop({ show, stopId }: Pick<At, 'show' | 'stopId'>, changes: Partial<Stop>): Show {
+  return { ...show, stops: show.stops.map((stop) => (stop.id === stopId ? { ...stop, ...changes } : stop)) };
+}
+
+export function venueAt({ venueId }: Stop, { venues }: Pick<Today, 'venues'>): Venue | undefined {
+  return venues.find(({ id }) => id === venueId);
+}
+
+export function gearItemOf(gearId: string, show: Show, today: Pick<Today, 'gear'>): GearItem | undefined {
+  return [...today.gear, ...show.ownGear].find(({ id }) => id === gearId);
+}
+
+/** What each unit is tuned to as it arrives: its frequency at the last stop that gave it one. */
+export function arrivalsAt({ show, stopId }: Pick<At, 'show' | 'stopId'>): Frequencies {
+  const first = show.units.flatMap((unit) => (unit.arrivesKhz ? [[unitIdOf(unit), unit.arrivesKhz]] : []));
+  const earlier = show.stops.slice(0, show.stops.findIndex(({ id }) => id === stopId));
+  return Object.assign(Object.fromEntries(first), ...earlier.map(({ frequenciesKhz }) => frequenciesKhz));
+}
