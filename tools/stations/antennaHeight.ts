@@ -8,8 +8,8 @@ const HEADINGS_DEG = [0, 45, 90, 135, 180, 225, 270, 315];
 const AVERAGING_KM = [3, 4, 5, 6, 7, 8, 9, 10, 11, 12, 13, 14, 15, 16];
 const SAME_FARM_KM = 2;
 const SUMMIT_SEARCH_KM = [0, 2, 4];
-// Fitted so that three lone Class A antennas in four come out too high: a low guess hides a station.
-const SUMMIT_STRETCH = 1.6;
+// Fitted so that four lone Class A antennas in five come out too high: a low guess hides a station.
+const SUMMIT_STRETCH = 2;
 const MAST_M = 140;
 
 type Ground = (point: LatLon) => number;
