@@ -1,6 +1,6 @@
 import { tilesAround, type LatLon } from '@/core/base/geo';
 import { countryAmong, TERRITORIAL_SEA_KM, type Area } from '@/core/outlines/areas';
-import { NEIGHBOUR_CELL_DEG, NEIGHBOURS } from '@/core/outlines/borders';
+import { MEXICO_CELL_DEG } from '@/core/outlines/borders';
 import { decodeLine, encodeLine, type Line, type Ring } from '@/core/outlines/lines';
 import { OUTLINE_TILE_DEG, type OutlineTile } from '@/core/outlines/outlineTiles';
 import { tileName } from '@/core/base/tileIndex';
@@ -12,7 +12,7 @@ import { allCities, type City } from '../places/cities';
 import { allAirports, allVenues } from '../places/sites';
 import { allZips } from '../places/zips';
 import { readAtlases } from './atlases';
-import { findFrontier } from './frontier';
+import { findFrontier, NEIGHBOURS } from './frontier';
 import {
   boxAt,
   clipLines,
@@ -95,7 +95,7 @@ function mapCities(cities: City[]): OutlineTile['cities'] {
 
 function neighbourCells(rings: Ring[], cells: Map<string, LatLon>): string {
   const rows = [...cells].flatMap(([name, corner]) => {
-    const lines = clipLines(rings, boxAt(corner, NEIGHBOUR_CELL_DEG));
+    const lines = clipLines(rings, boxAt(corner, MEXICO_CELL_DEG));
     const encoded = lines.map((line) => encodeLine(simplifyLine(line, NEIGHBOUR_TOLERANCE_KM)));
     return lines.length > 0 ? [[name, ...encoded].join(' ')] : [];
   });
@@ -174,10 +174,10 @@ export function buildOutlines(): DataFiles {
       if (tile) tiles[tileName({ lat, lon })] = tile;
     }
   }
-  const cells = cornersNear(usPoints, REACH_KM, NEIGHBOUR_CELL_DEG);
+  const cells = cornersNear(usPoints, REACH_KM, MEXICO_CELL_DEG);
   return {
     ...tiles,
     index: ` ${Object.keys(tiles).join(' ')} `,
-    neighbours: { CA: neighbourCells(canada, cells), MX: neighbourCells(mexico, cells) },
+    mexico: neighbourCells(mexico, cells),
   };
 }

@@ -1,11 +1,12 @@
 // The two atlases draw the US border up to a few km apart, and the Census line is the better. So each stretch
 // of it that faces Canada or Mexico gets a strip of that country laid along its far side, closing the gap.
 import { bearingDeg, destination, distanceKm } from '@/core/base/geo';
-import { NEIGHBOURS, type Neighbour } from '@/core/outlines/borders';
 import { distanceToLineKm, ringContains, type Line, type Point, type Ring } from '@/core/outlines/lines';
 import type { Atlases } from './atlases';
 import { boxAt, clockwiseArea, latLonOf, mayTouch, stretchesOf } from './geometry';
 
+export const NEIGHBOURS = ['CA', 'MX'] as const;
+type Neighbour = (typeof NEIGHBOURS)[number];
 const STRIP_KM = 3;
 
 export interface Frontier {

@@ -108,7 +108,7 @@ test.each([[[]], [['--date', '01/02/2025']], [['--date', '2025-02-30']], [['--da
   async (dateArgs) => expectRefused(await refreshFromCopy(wholeQuery, dateArgs), /YYYY-MM-DD/),
 );
 
-test('it reports what changed, and keeps border stations and filed heights', async () => {
+test('it reports what changed, and keeps Canada, Mexico and filed heights', async () => {
   const [gone, ...rest] = withKtla({ antennaM: 1880 });
   const sample = { ...rest[0], facility: '1', country: 'US', channel: 21 };
   const { stdout } = await refreshFromCopy(
@@ -128,6 +128,7 @@ test('it reports what changed, and keeps border stations and filed heights', asy
   expect((await refreshFromCopy(queryOf(withKtla({ antennaM: null })))).failed).toBe(false);
   expect(ktla().antennaM).toBe(1880);
   const borderRows = (all) => all.filter(({ source }) => source !== 'fcc');
+  expect(new Set(borderRows(rows).map(({ country }) => country))).toEqual(new Set(['CA', 'MX']));
   expect(borderRows(readTable(table).rows)).toEqual(borderRows(rows));
 });
 

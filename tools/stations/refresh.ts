@@ -78,7 +78,7 @@ async function refresh(options: Options): Promise<void> {
 }
 
 new Command('npm run data:refresh --')
-  .description('Rewrite the transmitter table from the FCC TV Query, keeping the border stations.')
+  .description('Rewrite the transmitter table from the FCC TV Query, keeping Canada’s and Mexico’s stations.')
   .addOption(new Option('--from <file>', 'read a saved copy and download nothing').conflicts('url'))
   .option('--date <YYYY-MM-DD>', 'the date of the data; needed with --from')
   .option('--url <address>', 'where to download it', TV_QUERY_URL)

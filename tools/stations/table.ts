@@ -16,7 +16,7 @@ const numeric = z.string().trim().min(1).pipe(z.coerce.number());
 const numericOrBlank = z.union([z.literal('').transform(() => null), numeric]);
 
 export const rowSchema = z.object({
-  /** The FCC's facility number. Empty for a border station. */
+  /** The FCC's facility number. Empty in a row from elsewhere. */
   facility: z.string().regex(/^\d*$/),
   callsign: z.string().regex(/^[\w ().-]+$/),
   kind: z.enum(['full-power', 'class-a', 'low-power', 'translator']),
@@ -31,8 +31,8 @@ export const rowSchema = z.object({
   city: z.string(),
   state: z.string(),
   country: shape.country,
-  /** `fcc`, or for a border station how its channel is known. */
-  source: z.enum(['fcc', 'published', 'recalled']),
+  /** The regulator whose record this is, or for a Mexican station how its channel is known. */
+  source: z.enum(['fcc', 'ised', 'published', 'recalled']),
   note: z.string(),
 });
 export type Row = z.infer<typeof rowSchema>;

@@ -35,7 +35,7 @@ function refuseIfIncomplete(before: readonly Row[], { rows, unreadable }: TvQuer
   }
 }
 
-/** Border stations stay, as do the old rows of a facility that can't be read, and heights no longer given. */
+/** Rows from elsewhere stay, as do those of a facility that can't be read, and heights no longer given. */
 export function updatedRows(before: readonly Row[], query: TvQuery): Row[] {
   refuseIfIncomplete(
     before.filter(({ source }) => source === 'fcc'),

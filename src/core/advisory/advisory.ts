@@ -94,7 +94,7 @@ export const advisorySchema = ratedChannelsSchema.extend({
   dataSnapshot: z.iso.date(),
   radiusKm: z.number(),
   transmitters: z.array(z.discriminatedUnion('service', [stationSchema, publicSafetyUserSchema])),
-  /** Countries within the radius, whose stations are only partly listed. */
+  /** Neighbours within the radius whose stations this run lists only in part. Canada is in older runs alone. */
   borders: z.array(z.enum(['CA', 'MX'])),
   terrain: ratedChannelsSchema,
   indoors: ratedChannelsSchema,

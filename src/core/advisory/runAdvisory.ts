@@ -1,7 +1,7 @@
 import type { DataSource } from '../base/dataSource';
 import { InputError } from '../base/errors';
 import { bearingDeg, type LatLon } from '../base/geo';
-import { bordersWithin } from '../outlines/borders';
+import { isNearMexico } from '../outlines/borders';
 import type { Place } from '../places/place';
 import { COUNTRY_NAMES } from '../regions/countries';
 import { INDOOR_LOSS_DB } from '../propagation/buildingLoss';
@@ -45,14 +45,14 @@ export async function runAdvisory(
   if (place.country !== 'US') {
     throw new InputError(`${place.label} is in ${COUNTRY_NAMES[place.country]}. Ratings cover the US only.`);
   }
-  const [{ dataSnapshot, transmitters }, terrain, borders] = await Promise.all([
+  const [{ dataSnapshot, transmitters }, terrain, nearBorder] = await Promise.all([
     findTransmitters(data, place, RADIUS_KM),
     loadTerrain(data, place, RADIUS_KM),
-    bordersWithin(data, place, RADIUS_KM),
+    isNearMexico(data, place, RADIUS_KM),
   ]);
   const stations = seenFrom(place, transmitters, terrainLevelsDbm(terrain, place, transmitters));
   const publicSafety = publicSafetyUsersAt(place);
-  const surroundings = { place, stations, publicSafety, nearBorder: borders.length > 0 };
+  const surroundings = { place, stations, publicSafety, nearBorder };
   return {
     ...run,
     name: place.label,
@@ -61,7 +61,7 @@ export async function runAdvisory(
     radiusKm: RADIUS_KM,
     ...rateChannels(surroundings, 'worstCase'),
     transmitters: [...stations, ...publicSafety],
-    borders,
+    borders: nearBorder ? ['MX'] : [],
     terrain: rateChannels(surroundings, 'terrain'),
     indoors: rateChannels(surroundings, 'indoors'),
   };

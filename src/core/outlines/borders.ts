@@ -7,12 +7,10 @@ import { decodeLine, distanceToLineKm } from './lines';
 import { readOutlineTiles, type OutlineTile } from './outlineTiles';
 import { tileName } from '../base/tileIndex';
 
-export const NEIGHBOURS = ['CA', 'MX'] as const;
-export type Neighbour = (typeof NEIGHBOURS)[number];
-export const NEIGHBOUR_CELL_DEG = 2;
+export const MEXICO_CELL_DEG = 2;
 
-/** For each neighbour, a line of text for every cell that its outline crosses: the cell's name, then lines. */
-const neighboursSchema = z.object({ CA: z.string(), MX: z.string() });
+/** A line of text for every cell that Mexico's outline crosses: the cell's name, then lines. */
+const cellsSchema = z.string();
 
 function areasOf(tiles: OutlineTile[]): Area[] {
   return tiles
@@ -39,15 +37,10 @@ function linesIn(cells: string, cell: LatLon): string[] {
         .slice(1);
 }
 
-/** The neighbours whose border or coast is within reach of a point in the US, to about 2 km. */
-export async function bordersWithin(data: DataSource, point: LatLon, radiusKm: number): Promise<Neighbour[]> {
-  const outlines = await readData(data, 'outlines/neighbours', neighboursSchema);
-  const cells = tilesAround(point, radiusKm, NEIGHBOUR_CELL_DEG);
-  return NEIGHBOURS.filter((neighbour) =>
-    cells.some((cell) =>
-      linesIn(outlines[neighbour], cell).some(
-        (line) => distanceToLineKm(decodeLine(line), point) <= radiusKm,
-      ),
-    ),
+/** Whether Mexico's border or coast is within reach of a point in the US, to about 2 km. */
+export async function isNearMexico(data: DataSource, point: LatLon, radiusKm: number): Promise<boolean> {
+  const cells = await readData(data, 'outlines/mexico', cellsSchema);
+  return tilesAround(point, radiusKm, MEXICO_CELL_DEG).some((cell) =>
+    linesIn(cells, cell).some((line) => distanceToLineKm(decodeLine(line), point) <= radiusKm),
   );
 }

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { realData } from '../../../tests/support/data';
 import { parseEntry } from '../places/entry';
 import { REGION_BY_CODE } from '../places/regions';
-import { bordersWithin, countryAt } from './borders';
+import { countryAt, isNearMexico } from './borders';
 import { decodeLine, encodeLine, ringContains } from './lines';
 import { loadMapOutlines } from './mapOutlines';
 
@@ -52,17 +52,14 @@ test('every gazetteer place lies in its own country', async () => {
 }, 120_000);
 
 test.each([
-  ['San Diego', 32.72, -117.16, ['MX']],
-  ['Tucson', 32.22, -110.97, ['MX']],
-  ['Los Angeles', 34.05, -118.24, []],
-  ['Seattle', 47.61, -122.33, ['CA']],
-  ['Cleveland', 41.5, -81.69, ['CA']],
-  ['Juneau', 58.3, -134.42, ['CA']],
-  ['Minot', 48.23, -101.3, ['CA']],
-  ['Chicago', 41.88, -87.63, []],
-  ['Guam', 13.47, 144.75, []],
-])('the borders within 160 km of %s', async (_, lat, lon, borders) => {
-  expect(await bordersWithin(realData, { lat, lon }, 160)).toEqual(borders);
+  ['San Diego', 32.72, -117.16, true],
+  ['Tucson', 32.22, -110.97, true],
+  ['Brownsville', 25.9, -97.5, true],
+  ['Los Angeles', 34.05, -118.24, false],
+  ['Seattle', 47.61, -122.33, false],
+  ['Guam', 13.47, 144.75, false],
+])('whether Mexico is within 160 km of %s', async (_, lat, lon, isNear) => {
+  expect(await isNearMexico(realData, { lat, lon }, 160)).toBe(isNear);
 });
 
 test('a map has land on both sides of a border, and none at sea', async () => {
