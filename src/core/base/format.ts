@@ -60,3 +60,14 @@ export function listOf(items: readonly (string | number)[]): string {
     ? items.join('')
     : `${items.slice(0, -1).join(', ')} and ${items[items.length - 1]}`;
 }
+
+/** `Lav 1, Lav 2, Boom and 9 more`. */
+export function shortListOf(items: readonly string[], most = 4): string {
+  return listOf(items.length > most ? [...items.slice(0, most - 1), `${items.length - most + 1} more`] : items);
+}
+
+/** `9 Jan 2027 14:05`, in local time. */
+export function formatDateTime(iso: string): string {
+  const date = new Date(iso);
+  return `${formatDate(iso)} ${[date.getHours(), date.getMinutes()].map((part) => String(part).padStart(2, '0')).join(':')}`;
+}

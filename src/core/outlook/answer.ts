@@ -6,7 +6,7 @@ import { isVhf } from '../regions/channels';
 import { describePieces, type GearOutlook } from './gearOutlook';
 import { leadOf, tvList, tvPhrase, usableByAny, type Lead, type Tuner } from './lead';
 import { rankProspects, toneOf, type Prospect, type Tone } from './prospects';
-import { REACH_NAMES } from './reach';
+import { reachWords } from './reach';
 
 export interface Answer {
   sentence: string;
@@ -21,7 +21,6 @@ export interface Answer {
 
 const WHERE: Record<Surroundings, string> = { open: 'in the open', street: 'in the street', indoors: 'indoors' };
 
-const reachWords = ({ reach }: Lead): string => REACH_NAMES[reach].toLowerCase();
 const capitalised = (text: string): string => text[0].toUpperCase() + text.slice(1);
 
 /** Each channel's prospect in one kind of surroundings. */

@@ -62,3 +62,8 @@ export function reachOf(share: number): Reach {
 export function isWorkable(reach: Reach): boolean {
   return LEAST_SHARE[reach] >= LEAST_SHARE.half;
 }
+
+/** `half reach`, within a sentence. */
+export function reachWords({ reach }: { reach: Reach }): string {
+  return REACH_NAMES[reach].toLowerCase();
+}

@@ -6,6 +6,9 @@ import { explainConflict, findConflicts, type ConflictKind } from '../solver/con
 import type { Carrier } from '../solver/problem';
 import { zonesApart, type OtherCarrier, type Placement, type Scene } from './scene';
 
+/** From the worst. */
+export const CLASH_ORDER: ConflictKind[] = ['spacing', 'im3Two', 'im3Three', 'im5Two', 'im7Two', 'im9Two'];
+
 export interface Clash {
   kind: ConflictKind;
   ours: Placement[];

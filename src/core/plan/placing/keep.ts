@@ -8,7 +8,8 @@ import { problemAt } from '../problems';
 import type { Placement, Scene } from '../scene';
 import type { Frequencies } from '../show';
 import { unmet, type Demand } from './demands';
-import { tooNear, withRoleGap } from './roleGap';
+import { withRoleGap } from './rolesApart';
+import { tooNear } from '../roleGap';
 import { demandsFor, type Seat, type Seated } from './seats';
 import { solveFor, type Effort } from './solveFor';
 

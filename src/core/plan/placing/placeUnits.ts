@@ -5,7 +5,7 @@ import { isInside } from '../airwaves';
 import type { Placement, Scene } from '../scene';
 import { placeByReach } from './byReach';
 import { narrowed, type Demand } from './demands';
-import { withRoleGap } from './roleGap';
+import { withRoleGap } from './rolesApart';
 import type { Effort } from './solveFor';
 
 /** How many are placed, allowed, and likely to work. */

@@ -1,6 +1,6 @@
 // Puts demands to the solver, and decides how hard to search so that a usual kit feels instant whether or not it fits.
 import { asPart, type Steps } from '../../base/steps';
-import type { Group as SolverGroup } from '../../solver/problem';
+import type { Group as SolverGroup, Problem } from '../../solver/problem';
 import { solveInSteps } from '../../solver/solve';
 import { carrierOf } from '../clashes';
 import { zonesApart, type Placement, type Scene } from '../scene';
@@ -17,6 +17,8 @@ const THOROUGH_STEPS = 400;
 const NEARLY_WHOLE = 0.15;
 const STEPS_PER_PLACED_UNIT = { nearlyWhole: 6, otherwise: 2 };
 
+const isBrief = (effort: Effort): boolean => effort === 'glance' || effort === 'quick';
+
 function solverGroupOf({ group, holders, room }: Demand): SolverGroup | [] {
   const { item, dial, profile, zone, slots } = group;
   if (dial.kind !== 'steps') return [];
@@ -28,14 +30,14 @@ function solverGroupOf({ group, holders, room }: Demand): SolverGroup | [] {
   };
 }
 
-function* search(scene: Scene, held: readonly Placement[], demands: Demand[], steps: number): Steps<Placement[]> {
+function* search(scene: Scene, held: readonly Placement[], demands: Demand[], budget: Pick<Problem, 'steps' | 'widen'>): Steps<Placement[]> {
   const solving = solveInSteps({
     groups: demands.flatMap(solverGroupOf),
     fixed: [...held.map(carrierOf), ...scene.others],
     apart: zonesApart(scene),
     seed: scene.show.seed,
     budgetMs: 0,
-    steps,
+    ...budget,
   });
   let step = solving.next();
   for (; !step.done; step = solving.next()) yield step.value.fraction;
@@ -46,7 +48,7 @@ function* search(scene: Scene, held: readonly Placement[], demands: Demand[], st
 }
 
 function stepsEarned(placed: number, missing: number, effort: Effort): number {
-  if (missing === 0 || placed === 0 || effort === 'glance' || effort === 'quick') return 0;
+  if (missing === 0 || placed === 0 || isBrief(effort)) return 0;
   const outcome = missing <= Math.ceil(NEARLY_WHOLE * placed) ? 'nearlyWhole' : 'otherwise';
   return Math.min(THOROUGH_STEPS, placed * STEPS_PER_PLACED_UNIT[outcome] * (effort === 'thorough' ? 5 : 1));
 }
@@ -57,7 +59,9 @@ export function* solveFor(scene: Scene, held: readonly Placement[], demands: rea
   const free = demands.filter(({ group }) => group.dial.kind === 'steps');
   if (free.length === 0) return presets;
   const fixed = [...held, ...presets];
-  const quick = yield* asPart(search(scene, fixed, free, effort === 'glance' ? 0 : QUICK_STEPS), 0, 0.1);
+  // A whole new plan spreads out where there is room to.
+  const widen = held.length === 0 && !isBrief(effort);
+  const quick = yield* asPart(search(scene, fixed, free, { steps: effort === 'glance' ? 0 : QUICK_STEPS, widen }), 0, 0.1);
   const steps = stepsEarned(quick.length, countAsked(free) - quick.length, effort);
-  return [...presets, ...(steps > QUICK_STEPS ? yield* asPart(search(scene, fixed, free, steps), 0.1, 1) : quick)];
+  return [...presets, ...(steps > QUICK_STEPS ? yield* asPart(search(scene, fixed, free, { steps }), 0.1, 1) : quick)];
 }

@@ -1,11 +1,10 @@
 // Spares take only what the units leave. Those that are still sound stay, as they may be on a printed sheet.
 import type { Steps } from '../../base/steps';
 import { isInside } from '../airwaves';
-import { compatibleOf } from '../clashes';
 import type { Holder } from '../groups';
-import { problemAt } from '../problems';
 import type { Group, Placement, Scene } from '../scene';
 import type { Stop } from '../show';
+import { mayGoInside, soundSpares } from '../sound';
 import { narrowed, type Demand } from './demands';
 import { placeUnits } from './placeUnits';
 
@@ -20,19 +19,6 @@ export interface WantedSpare extends Holder {
 export function wantedSpare({ id }: Group, key: string | number): WantedSpare {
   const unitId = typeof key === 'string' ? key : null;
   return { id: `${id} spare for ${key}`, name: 'A spare', starred: unitId !== null, unitId };
-}
-
-/** Inside a service area, a spare is of use only to units that are there already. */
-function mayGoInside({ airwaves }: Scene, units: readonly Placement[], group: Group): boolean {
-  return units.some((unit) => unit.group === group && isInside(airwaves.spotAt(unit.frequencyKhz)));
-}
-
-export function soundSpares(scene: Scene, units: readonly Placement[]): Scene['spares'] {
-  const safe = scene.spares.filter(
-    ({ group, frequencyKhz }) =>
-      !problemAt(scene, group, frequencyKhz) && (!isInside(scene.airwaves.spotAt(frequencyKhz)) || mayGoInside(scene, units, group)),
-  );
-  return compatibleOf(scene, units, safe);
 }
 
 function demandOf(scene: Scene, group: Group, units: readonly Placement[], kept: Scene['spares']): Demand[] {

@@ -1,30 +1,17 @@
-// An IEM or a camera hop transmits beside the mics' receivers, so it keeps its distance from them where that costs nothing.
+// Moves IEMs and hops away from the mics, where that costs no unit its place or its reach.
 import type { RangeKhz } from '../../base/ranges';
 import type { Steps } from '../../base/steps';
 import { transmitsBesideReceivers } from '../../gear/roles';
+import { needGap, ROLE_GAP_KHZ, tooNear } from '../roleGap';
 import { without, type Group, type Placement, type Scene } from '../scene';
 import { countAsked, type Demand } from './demands';
 import { demandsFor, seatedAs } from './seats';
 import { solveFor, type Effort } from './solveFor';
 
-export const ROLE_GAP_KHZ = 4000;
 /** Where the whole gap can't be had, half of it is still worth having. */
 const GAPS_KHZ = [ROLE_GAP_KHZ, ROLE_GAP_KHZ / 2];
 
 const isBeside = ({ group }: { group: Group }): boolean => transmitsBesideReceivers(group.item);
-
-function needGap(a: Group, b: Group): boolean {
-  const areOnTogether = !a.slots || a.slots.some((slot) => b.slots?.includes(slot) ?? true);
-  return transmitsBesideReceivers(a.item) !== transmitsBesideReceivers(b.item) && a.zone === b.zone && areOnTogether;
-}
-
-/** Those of `placed` that are too near a unit of the other role, among them or in `held`. */
-export function tooNear<Placed extends Placement>(placed: readonly Placed[], held: readonly Placement[], gapKhz = ROLE_GAP_KHZ): Placed[] {
-  const all = [...held, ...placed];
-  return placed.filter((own) =>
-    all.some((other) => Math.abs(own.frequencyKhz - other.frequencyKhz) < gapKhz && needGap(own.group, other.group)),
-  );
-}
 
 export function clearOf(demands: readonly Demand[], held: readonly Placement[], gapKhz = ROLE_GAP_KHZ): Demand[] {
   return demands.map((demand) => {

@@ -1,0 +1,137 @@
+import { compareFigures, sortedBy, unique } from '../base/lists';
+import { asPart, type Steps } from '../base/steps';
+import { REACHES, reachWords } from '../outlook/reach';
+import { isInside } from './airwaves';
+import { stageOf } from './placing/byReach';
+import { demandsBeside, narrowed, type Demand } from './placing/demands';
+import { keepWhatFits } from './placing/keep';
+import { placeUnits } from './placing/placeUnits';
+import { withRoleGap } from './placing/rolesApart';
+import { demandsFor, seatAt, seatedAs } from './placing/seats';
+import { solveFor } from './placing/solveFor';
+import { lockedIn, soundSpares } from './sound';
+import { frequenciesOf, withPlan } from './planStop';
+import { sceneOf, type Placement, type Scene } from './scene';
+import type { Show } from './show';
+import { stopOf, withStop, type At } from './today';
+
+/** How many pairs of other units are tried, once no single one makes room. */
+const MAX_PAIRS = 120;
+
+export interface Move {
+  unitId: string;
+  name: string;
+  fromKhz: number;
+  /** Null when nothing is left for it. */
+  toKhz: number | null;
+}
+
+/** What marking a frequency bad would do. Nothing is stored until the caller stores `show`. */
+export interface Replacement {
+  show: Show;
+  /** The unit whose frequency it was comes first. Empty for a spare's. */
+  moves: Move[];
+  /** Set when a new frequency is worse in reach or permission. */
+  drawback: string | null;
+  /** It is worse, moves others or finds nothing, so the user should agree first. */
+  needsAsking: boolean;
+}
+
+function demandsOf(scene: Scene, movers: readonly Placement[]): Demand[] {
+  return narrowed(demandsBeside(scene, []), { holder: (holder) => movers.some((mover) => mover.holder === holder) });
+}
+
+const apartFrom = ({ tuned }: Scene, movers: readonly Placement[]): Placement[] => tuned.filter((unit) => !movers.includes(unit));
+
+/** The best frequency that moves nobody else. Among equals a spare comes first, and one held for another unit last. */
+function* alone(scene: Scene, unit: Placement): Steps<Placement[]> {
+  const held = apartFrom(scene, [unit]);
+  const spares = soundSpares(scene, held);
+  const own = spares.filter(({ group, holder, spare }) => group === unit.group && (!holder.starred || spare.unitId === unit.holder.id));
+  const demands = demandsOf(scene, [unit]);
+  const choices = [
+    ...sortedBy(own, ({ holder }) => [Number(!holder.starred)]).map(({ frequencyKhz }) => ({ ...unit, frequencyKhz })),
+    ...(yield* placeUnits(scene, [...held, ...spares], demands, 'glance')),
+    ...(yield* placeUnits(scene, held, demands, 'glance')),
+  ];
+  return sortedBy(choices, ({ frequencyKhz }) => [stageOf(scene.airwaves.spotAt(frequencyKhz))]).slice(0, 1);
+}
+
+/** One other unit moves too, or else two, and none of them loses reach. */
+function* withHelp(scene: Scene, unit: Placement, helpers: Placement[]): Steps<Placement[]> {
+  const pairs = helpers.flatMap((second, index) => helpers.slice(0, index).map((first) => [first, second]));
+  for (const team of [...helpers.map((helper) => [helper]), ...pairs.slice(0, MAX_PAIRS)]) {
+    const movers = [unit, ...team];
+    const held = apartFrom(scene, movers);
+    const demands = demandsFor(seatedAs(scene, demandsOf(scene, movers), movers));
+    const placed = yield* solveFor(scene, held, demands, team.length === 1 ? 'quick' : 'glance');
+    if (placed.length === movers.length) return yield* withRoleGap(scene, held, demands, placed, 'glance');
+  }
+  return [];
+}
+
+/** Any number move, as long as none is left out. */
+function* reshuffled(scene: Scene, movers: Placement[]): Steps<Placement[]> {
+  const [held, demands] = [apartFrom(scene, movers), demandsOf(scene, movers)];
+  const fresh = yield* placeUnits(scene, held, demands, 'thorough');
+  if (fresh.length < movers.length) return [];
+  const tunedKhz = frequenciesOf(movers);
+  return yield* keepWhatFits(scene, { held, demands, fresh, tunedKhz, seatOf: (khz) => seatAt(scene, khz), effort: 'quick' });
+}
+
+/** The new placements that are in a worse class than their units were. */
+function worsened({ airwaves, stop }: Scene, placed: readonly Placement[]): Placement[] {
+  const rankAt = (khz: number): number => airwaves.spotAt(khz).rank;
+  return placed.filter(({ holder, frequencyKhz }) => rankAt(frequencyKhz) > rankAt(stop.frequenciesKhz[holder.id]));
+}
+
+function* smallestMove(scene: Scene, unit: Placement): Steps<Placement[]> {
+  const harmOf = (placed: Placement[]): number[] => {
+    const spots = worsened(scene, placed).map(({ frequencyKhz }) => scene.airwaves.spotAt(frequencyKhz));
+    return [Number(placed.length === 0), spots.filter(isInside).length, spots.length];
+  };
+  const single = yield* asPart(alone(scene, unit), 0, 0.1);
+  if (!harmOf(single).some(Boolean)) return single;
+  const helpers = sortedBy(apartFrom(scene, [unit, ...lockedIn(scene)]), ({ holder, frequencyKhz }) => [
+    Number(holder.starred),
+    Math.abs(frequencyKhz - unit.frequencyKhz),
+  ]);
+  const few = yield* asPart(withHelp(scene, unit, helpers), 0.1, 0.5);
+  if (few.length > 0) return few;
+  // Less reach for one unit is no reason to retune many; no frequency, or an unlawful one, is.
+  if (!harmOf(single).slice(0, 2).some(Boolean)) return single;
+  const many = yield* asPart(reshuffled(scene, [unit, ...helpers]), 0.5, 1);
+  return compareFigures(harmOf(many), harmOf(single)) < 0 ? many : single;
+}
+
+function drawbackOf({ airwaves, stop }: Scene, placed: readonly Placement[]): string | null {
+  const drawbacks = placed.flatMap(({ holder, frequencyKhz }) => {
+    const [was, now] = [airwaves.spotAt(stop.frequenciesKhz[holder.id]), airwaves.spotAt(frequencyKhz)];
+    const lessReach = REACHES.indexOf(now.reach) > REACHES.indexOf(was.reach);
+    if (was.busy ? now.rank === 0 : !lessReach && stageOf(now) <= stageOf(was)) return [];
+    if (isInside(now) && !isInside(was)) return `${holder.name} would go inside a TV station’s area, with ${reachWords(now)}.`;
+    if (now.reach !== was.reach) return `${holder.name} would have ${reachWords(now)}, not ${reachWords(was)}.`;
+    return `${holder.name} would ${now.power === was.power ? 'be on a noisier channel' : `be limited to ${now.power}`}.`;
+  });
+  return drawbacks.join(' ') || null;
+}
+
+/** Bars a unit's or a spare's frequency at this stop, and finds the smallest move that replaces it. A lock stays on. */
+export function* markBad(at: At, badKhz: number, holderId: string): Steps<Replacement> {
+  const scene = sceneOf({ ...at, show: withStop(at, { badKhz: unique([...stopOf(at).badKhz, badKhz]) }) });
+  const unit = scene.tuned.find(({ holder }) => holder.id === holderId);
+  if (!unit) return { show: yield* withPlan(scene, scene.tuned), moves: [], drawback: null, needsAsking: false };
+  const placed = yield* smallestMove(scene, unit);
+  const newKhz = frequenciesOf(placed);
+  const others = apartFrom(scene, [unit]);
+  const moves = [unit, ...others.filter(({ holder, frequencyKhz }) => (newKhz[holder.id] ?? frequencyKhz) !== frequencyKhz)].map(
+    ({ holder: { id, name }, frequencyKhz }): Move => ({ unitId: id, name, fromKhz: frequencyKhz, toKhz: newKhz[id] ?? null }),
+  );
+  const drawback = drawbackOf(scene, placed);
+  return {
+    show: yield* withPlan(scene, [...others.filter(({ holder }) => !(holder.id in newKhz)), ...placed]),
+    moves,
+    drawback,
+    needsAsking: drawback !== null || moves.length > 1 || placed.length === 0,
+  };
+}

@@ -1,0 +1,138 @@
+// Ways out when units are left without a frequency. Each has really been planned, so its count is its result.
+import { listOf } from '../base/format';
+import { sortedBy, unique } from '../base/lists';
+import { asPart, type Steps } from '../base/steps';
+import type { CatalogBlock } from '../gear/catalogue';
+import { blockLabel } from '../gear/coverage';
+import { tightProfileOf } from '../gear/profiles';
+import { INSIDE_RULE } from '../outlook/prospects';
+import { REACHES, type Reach } from '../outlook/reach';
+import { isInside } from './airwaves';
+import { changeChoices, type Change } from './choices';
+import { otherBandsFor, rentalOf } from './otherBands';
+import { planStop } from './planStop';
+import { shortfallOf } from './review/shortfall';
+import { sceneOf, type Group, type Scene } from './scene';
+import type { Show } from './show';
+import type { At } from './today';
+
+const MAX_GROUPS_SWAPPED = 4;
+/** Of the same series, and then of like ones. */
+const BANDS_TRIED = [2, 1];
+
+export interface PlanOption {
+  /** `retune` gives nothing up: it moves units that an edit had left alone. */
+  kind: 'retune' | 'tighter' | 'otherBand' | 'insideContours';
+  /** `High Density: 24 of 24`. */
+  label: string;
+  /** What it costs, in a line. */
+  detail: string;
+  /** How many units then have a frequency. */
+  placed: number;
+  /** The least reach among the units that it adds, if any get a frequency. */
+  reach: Reach | null;
+  /** How many units that have a frequency now it retunes. */
+  retuned: number;
+  /** The result: storing it applies the option. */
+  show: Show;
+}
+
+type Try = (change: Change) => Steps<Show>;
+type Found = Pick<PlanOption, 'kind' | 'detail' | 'show'> & { title: string };
+
+/** For each group that has some, the units that need a choice. */
+function leftOut(scene: Scene): { group: Group; unitIds: string[] }[] {
+  return scene.groups.flatMap((group) => {
+    const shortfall = shortfallOf(scene, group);
+    return shortfall?.needsChoice ? { group, unitIds: shortfall.unitIds } : [];
+  });
+}
+
+const countLeftOut = (scene: Scene): number => leftOut(scene).flatMap(({ unitIds }) => unitIds).length;
+
+function* tighter(scene: Scene, attempt: Try): Steps<Found | null> {
+  const crowded = leftOut(scene).flatMap(({ group }) => group.room.map(({ channel }) => channel));
+  const able = scene.groups.flatMap(({ item, tight, room }) => {
+    const profile = !tight && room.some(({ channel }) => crowded.includes(channel)) && tightProfileOf(item);
+    return profile ? { id: item.id, ...profile } : [];
+  });
+  if (able.length === 0) return null;
+  const { choices } = scene.stop;
+  const modes = unique(able.map(({ mode }) => mode));
+  return {
+    kind: 'tighter',
+    title: (modes.length === 1 && modes[0]) || 'Tight spacing',
+    detail: unique(able.map(({ cost }) => cost)).join(' '),
+    show: yield* attempt({ choices: { ...choices, tightGearIds: unique([...choices.tightGearIds, ...able.map(({ id }) => id)]) } }),
+  };
+}
+
+/** Swaps only the units that are left out, group after group, each for the band that then fits the most. */
+function* otherBand(scene: Scene, attempt: Try, catalogue: readonly CatalogBlock[]): Steps<Found | null> {
+  let best = { change: { choices: scene.stop.choices } as Change, show: scene.show, missing: countLeftOut(scene), swaps: [] as string[] };
+  for (const { group, unitIds } of sortedBy(leftOut(scene), ({ unitIds }) => [-unitIds.length]).slice(0, MAX_GROUPS_SWAPPED)) {
+    const { change: { choices, rentals = [] }, missing, swaps } = best;
+    const own = group.item.block;
+    for (const block of otherBandsFor(group, scene, catalogue).flatMap((bands, kin) => bands.slice(0, BANDS_TRIED[kin]))) {
+      if (best.missing <= missing - unitIds.length) break;
+      const rental = rentalOf(block, group, unitIds.length);
+      const standIns = { ...choices.standIns, ...Object.fromEntries(unitIds.map((id) => [id, rental.id])) };
+      const change = { choices: { ...choices, standIns }, rentals: [...rentals, rental] };
+      const show = yield* attempt(change);
+      const [from, to] = [own, block].map((each) => (block.series === own.series ? each.blockName : blockLabel(each)));
+      const trial = { change, show, missing: countLeftOut(sceneOf({ ...scene, show })), swaps: [...swaps, `${unitIds.length} ${from} for ${to}`] };
+      if (trial.missing < best.missing) best = trial;
+    }
+  }
+  if (best.swaps.length === 0) return null;
+  return { kind: 'otherBand', title: `Swap ${listOf(best.swaps)}`, detail: 'Rent or borrow them. Your Gear stays as it is.', show: best.show };
+}
+
+function* insideContours(scene: Scene, attempt: Try): Steps<Found | null> {
+  const { choices } = scene.stop;
+  if (choices.insideContours || !leftOut(scene).some(({ group }) => group.tunable.some(isInside))) return null;
+  const show = yield* attempt({ choices: { ...choices, insideContours: true } });
+  return { kind: 'insideContours', title: 'Inside TV areas', detail: INSIDE_RULE, show };
+}
+
+function* retune(scene: Scene): Steps<Found | null> {
+  if (leftOut(scene).every(({ group }) => group.room.length === 0)) return null;
+  return { kind: 'retune', title: 'Plan again', detail: 'It keeps every frequency that it can.', show: yield* planStop(scene) };
+}
+
+function optionOf(before: Scene, { kind, title, detail, show }: Found): PlanOption | null {
+  const after = sceneOf({ ...before, show });
+  if (countLeftOut(after) >= countLeftOut(before)) return null;
+  const total = after.groups.flatMap(({ units }) => units).length;
+  const added = after.tuned.filter(({ holder }) => !(holder.id in before.stop.frequenciesKhz));
+  return {
+    ...{ kind, detail, show },
+    label: `${title}: ${total - countLeftOut(after)} of ${total}`,
+    placed: after.tuned.length,
+    reach: REACHES[Math.max(...added.map(({ frequencyKhz }) => REACHES.indexOf(after.airwaves.spotAt(frequencyKhz).reach)))] ?? null,
+    retuned: before.tuned.filter(({ holder, frequencyKhz }) => after.stop.frequenciesKhz[holder.id] !== frequencyKhz).length,
+  };
+}
+
+/**
+ * The choices that place more units, with the service areas last. By default each is tried on the plan as it stands.
+ * A caller that always plans from nothing gives its own `attempt`, and so gets the counts that it would.
+ */
+export function* planOptions(at: At, catalogue: readonly CatalogBlock[], attempt?: Try): Steps<PlanOption[]> {
+  const scene = sceneOf(at);
+  if (countLeftOut(scene) === 0) return [];
+  const tryChange = attempt ?? ((change: Change): Steps<Show> => changeChoices(at, change));
+  const searches = [
+    ...(attempt ? [] : [retune(scene)]),
+    tighter(scene, tryChange),
+    otherBand(scene, tryChange, catalogue),
+    insideContours(scene, tryChange),
+  ];
+  const options: PlanOption[] = [];
+  for (const [index, search] of searches.entries()) {
+    const found = yield* asPart(search, index / searches.length, (index + 1) / searches.length);
+    const option = found && optionOf(scene, found);
+    if (option) options.push(option);
+  }
+  return options;
+}
