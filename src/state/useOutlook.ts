@@ -1,23 +1,18 @@
 import { useMemo } from 'react';
-import { adviseOn, type GearAdvice } from '@/core/outlook/gearOutlook';
+import type { Venue } from '@/core/advisory/venue';
 import { outlookOf, type Outlook } from '@/core/outlook/outlook';
 import type { Viewpoint } from '@/core/outlook/settings';
-import type { Job } from '@/core/plan/job';
 import { useGear } from './useGear';
 import { useSettings } from './useSettings';
 
 export function useViewpoint(): Viewpoint {
-  const { model, indoors, licensed, units } = useSettings();
-  return useMemo(() => ({ model, indoors, licensed, units }), [model, indoors, licensed, units]);
+  const { model, licensed, units } = useSettings();
+  return useMemo(() => ({ model, licensed, units }), [model, licensed, units]);
 }
 
-export function useOutlook({ advisory, survey }: Job): Outlook {
+/** Always for the current gear, never for the gear at the time of the run. */
+export function useOutlook(venue: Venue): Outlook {
   const viewpoint = useViewpoint();
-  return useMemo(() => outlookOf(advisory, survey, viewpoint), [advisory, survey, viewpoint]);
-}
-
-/** Always from the current gear, never from the gear at the time of the run. */
-export function useGearAdvice(outlook: Outlook): GearAdvice[] {
   const { items } = useGear();
-  return useMemo(() => items.map((item) => adviseOn(item, outlook)), [items, outlook]);
+  return useMemo(() => outlookOf(venue, viewpoint, items), [venue, viewpoint, items]);
 }

@@ -2,20 +2,22 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useCallback, useRef } from 'react';
 import type { Advisory } from '@/core/advisory/advisory';
+import { venueOf } from '@/core/advisory/venue';
 import type { Place } from '@/core/places/place';
-import { EMPTY_SURVEY } from '@/core/survey/survey';
 import { bundledData } from '@/services/bundledData';
+import { findUntouchedAt } from '@/storage/summaries';
 import { messageOf } from '@/ui/toast';
 import { newIdentity } from './identity';
-import { useAddJob } from './useJob';
+import { useStore } from './useStore';
+import { useAddVenue, useChangeVenue } from './useVenue';
 import { withDeadline } from './withDeadline';
 
 const TIMEOUT_MS = 15_000;
 
 export interface RunRequest {
   place: Place;
-  /** Keeps the name that the user gave an earlier run. */
-  name?: string;
+  /** Runs a saved venue again: its advisory is renewed, and it keeps the rest. */
+  venueId?: string;
 }
 
 type Runner = UseMutationResult<void, Error, RunRequest> & {
@@ -32,11 +34,13 @@ async function rate(place: Place): Promise<Advisory> {
 }
 
 export function useRunAdvisory(onSuccess?: (request: RunRequest) => void): Runner {
-  const addJob = useAddJob();
+  const store = useStore();
+  const addVenue = useAddVenue();
+  const changeVenue = useChangeVenue();
   const running = useRef(false);
   const prepared = useRef<{ place: Place; advisory: Promise<Advisory> }>(null);
 
-  async function run({ place, name }: RunRequest): Promise<void> {
+  async function run({ place, venueId }: RunRequest): Promise<void> {
     const rating = prepared.current?.place === place ? prepared.current.advisory : rate(place);
     prepared.current = null;
     const rated = await withDeadline(rating, TIMEOUT_MS, 'The transmitter data gave no answer in 15 s').catch(
@@ -44,9 +48,10 @@ export function useRunAdvisory(onSuccess?: (request: RunRequest) => void): Runne
         throw new Error(`${messageOf(error)}. Nothing was saved.`);
       },
     );
-    const advisory = { ...rated, ...newIdentity(), name: name ?? rated.name };
-    const saving = addJob({ advisory, survey: EMPTY_SURVEY, plan: null });
-    router.push(`/advisory/${advisory.id}`);
+    const advisory = { ...rated, ...newIdentity() };
+    const id = venueId ?? (await store.read((db) => findUntouchedAt(db, place))) ?? advisory.id;
+    const saving = venueId ? changeVenue(id, () => ({ advisory })) : addVenue({ ...venueOf(advisory), id });
+    router.push(`/advisory/${id}`);
     await saving;
   }
 

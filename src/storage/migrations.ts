@@ -12,4 +12,16 @@ export const MIGRATIONS = [
    );
    CREATE TABLE gear_items (id TEXT PRIMARY KEY NOT NULL, created_at TEXT NOT NULL, item TEXT NOT NULL);
    CREATE TABLE settings (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL);`,
+  `ALTER TABLE advisories RENAME TO jobs;
+   CREATE TABLE venues (
+     id TEXT PRIMARY KEY NOT NULL,
+     name TEXT NOT NULL,
+     surroundings TEXT NOT NULL,
+     run_at TEXT NOT NULL,
+     edited_at TEXT NOT NULL,
+     summary TEXT NOT NULL,
+     survey TEXT NOT NULL
+   );
+   CREATE TABLE advisories (id TEXT PRIMARY KEY NOT NULL, advisory TEXT NOT NULL);
+   CREATE TABLE shows (id TEXT PRIMARY KEY NOT NULL, revised_at TEXT NOT NULL, summary TEXT NOT NULL, show TEXT NOT NULL);`,
 ];

@@ -28,6 +28,7 @@ export const venueSchema = z.object({
   surroundings: z.enum(SURROUNDINGS),
   advisory: advisorySchema,
   survey: surveySchema,
+  editedAt: z.iso.datetime(),
 });
 export type Venue = z.infer<typeof venueSchema>;
 
@@ -35,7 +36,7 @@ const defaultName = ({ place }: Advisory): string => place.label.slice(0, MAX_NA
 
 /** A venue takes the id of its first run, and keeps it through later ones. */
 export function venueOf(advisory: Advisory): Venue {
-  return { id: advisory.id, name: defaultName(advisory), surroundings: 'open', advisory, survey: EMPTY_SURVEY };
+  return { id: advisory.id, name: defaultName(advisory), surroundings: 'open', advisory, survey: EMPTY_SURVEY, editedAt: advisory.createdAt };
 }
 
 /** The user has not named it, set its surroundings or surveyed it. */

@@ -56,6 +56,7 @@ export const gearItemSchema = z.object({
   /** The user's own spacing; null follows the series. */
   profile: spacingProfileSchema.nullable(),
   createdAt: z.iso.datetime(),
+  editedAt: z.iso.datetime(),
 });
 export type GearItem = z.infer<typeof gearItemSchema>;
 

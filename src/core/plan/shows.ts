@@ -86,6 +86,13 @@ export function revised(before: Show, after: Show, now: string): Show {
   return { ...after, ...(content(before) === content(after) ? stamp : { revision: before.revision + 1, revisedAt: now }) };
 }
 
+/** Its units' names and bands are on every sheet, so an edit to its gear is a revision too. */
+export function withGearEdits(show: Show, gear: readonly GearItem[]): Show {
+  const usedIds = gearIdsOf(show);
+  const edits = gear.flatMap(({ id, editedAt }) => (usedIds.has(id) && editedAt > show.revisedAt ? editedAt : []));
+  return edits.length === 0 ? show : { ...show, revision: show.revision + 1, revisedAt: edits.sort()[edits.length - 1] };
+}
+
 export function setLocked(at: At, unitId: string, locked: boolean): Show {
   const others = stopOf(at).lockedIds.filter((id) => id !== unitId);
   return withStop(at, { lockedIds: locked ? [...others, unitId] : others });
@@ -102,4 +109,13 @@ export function setDialled(at: At, unitId: string, dialled: boolean): Show {
 /** The frequency may be planned again. No unit moves. */
 export function removeBadMark(at: At, frequencyKhz: number): Show {
   return withStop(at, { badKhz: stopOf(at).badKhz.filter((khz) => khz !== frequencyKhz) });
+}
+
+/** What an item's units were last given: at the latest stop whose date has come, or else the first. A stand-in's don't count. */
+export function leavesOn({ units, stops }: Show, gearId: string, now: string): Frequencies {
+  const ids = units.filter((unit) => unit.gearId === gearId).map(unitIdOf);
+  const played = stops.filter(({ date }, index) => index === 0 || !date || date <= now);
+  return Object.fromEntries(
+    played.flatMap(({ frequenciesKhz, choices }) => Object.entries(frequenciesKhz).filter(([id]) => ids.includes(id) && !choices.standIns[id])),
+  );
 }
