@@ -33,8 +33,10 @@ const PATHS = {
   edit: 'M4 20l1-5L16 4l4 4L9 19zM13.5 6.5l4 4',
   trash: 'M4 7h16M9 7V3h6v4M6 7l1 14h10l1-14',
   lock: 'M5 11h14v10H5zM8 11V7a4 4 0 0 1 8 0v4',
-  refresh: 'M20 12a8 8 0 1 1-2.5-5.800L20 8.5M20 3.5v5h-5',
+  refresh: 'M20 12a8 8 0 1 1-2.5-5.8L20 8.5M20 3.5v5h-5',
   columns: 'M3 4h18v16H3zM9 4v16M15 4v16',
+  more: `${circle(5, 12, 0.8)}${circle(12, 12, 0.8)}${circle(19, 12, 0.8)}`,
+  star: 'm12 3 2.7 6 6.3.6-4.8 4.4 1.4 6.5-5.6-3.4-5.6 3.4 1.4-6.5L3 9.6 9.3 9z',
 };
 
 export type IconName = keyof typeof PATHS;

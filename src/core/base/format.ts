@@ -71,3 +71,14 @@ export function formatDateTime(iso: string): string {
   const date = new Date(iso);
   return `${formatDate(iso)} ${[date.getHours(), date.getMinutes()].map((part) => String(part).padStart(2, '0')).join(':')}`;
 }
+
+/** `9 Jan`, and with its year once that is no longer obvious. */
+export function formatRecentDate(iso: string, now: Date): string {
+  const ageDays = Math.abs(now.getTime() - Date.parse(iso)) / 86_400_000;
+  return ageDays < 180 ? formatDate(iso).replace(/ \d+$/, '') : formatDate(iso);
+}
+
+/** `34.052, −118.244`. */
+export function formatLatLon({ lat, lon }: LatLon): string {
+  return [lat, lon].map((degrees) => degrees.toFixed(3).replace('-', '−')).join(', ');
+}

@@ -1,4 +1,4 @@
-import { ESTIMATE_NAMES, type Estimate, type Rating } from '../advisory/advisory';
+import { ESTIMATE_NAMES, RATINGS, type Estimate, type Rating } from '../advisory/advisory';
 import { SURROUNDINGS, type Venue } from '../advisory/venue';
 import type { GearItem } from '../gear/gearItem';
 import { isAboveTv, isUhfTv, isVhf } from '../regions/channels';
@@ -55,6 +55,10 @@ export function outlookOf(venue: Venue, viewpoint: Viewpoint, items: readonly Ge
   };
 }
 
+export function tunesVhf({ gear }: Outlook): boolean {
+  return gear.some(({ rows }) => rows.some(({ channel }) => isVhf(channel)));
+}
+
 /** Counts channels 14 to 36: the rest are rated alike everywhere. */
 export function countRatings(rows: readonly ChannelRow[]): RatingCounts {
   const counts = { Recommended: 0, Caution: 0, Avoid: 0 };
@@ -62,4 +66,9 @@ export function countRatings(rows: readonly ChannelRow[]): RatingCounts {
     if (isUhfTv(channel)) counts[rating] += 1;
   }
   return counts;
+}
+
+/** `0 Recommended · 2 Caution · 21 Avoid`. */
+export function describeCounts(counts: RatingCounts): string {
+  return RATINGS.map((rating) => `${counts[rating]} ${rating}`).join(' · ');
 }

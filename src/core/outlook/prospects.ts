@@ -106,14 +106,21 @@ export function rankProspects<Ranked extends Prospect>(prospects: readonly Ranke
 /** How good a channel or a frequency is, for its colour. Only what is allowed is ever `good`. */
 export type Tone = 'good' | 'fair' | 'poor';
 
-export function toneOf({ reach, permission, busy }: Pick<Prospect, 'reach' | 'permission' | 'busy'>): Tone {
+type Judged = Pick<Prospect, 'reach' | 'permission' | 'busy'> & { channel?: number | null };
+
+/** Above the TV band there is no television to measure reach by, and only 20 mW. */
+const isLowPower = ({ channel }: Judged): boolean => isAboveTv(channel ?? 0);
+
+export function toneOf(judged: Judged): Tone {
+  const { reach, permission, busy } = judged;
   if (busy || permission === 'barred' || !isWorkable(reach)) return 'poor';
-  return reach === 'full' && permission === 'allowed' ? 'good' : 'fair';
+  return reach === 'full' && permission === 'allowed' && !isLowPower(judged) ? 'good' : 'fair';
 }
 
 /** `Half reach`, with the permission first whenever it is not `allowed`. */
-export function verdictOf({ reach, permission, busy }: Pick<Prospect, 'reach' | 'permission' | 'busy'>): string {
+export function verdictOf(judged: Judged): string {
+  const { reach, permission, busy } = judged;
   if (permission === 'barred') return PERMISSION_NAMES.barred;
-  const works = busy ? 'Busy' : REACH_NAMES[reach];
+  const works = busy ? 'Busy' : isLowPower(judged) ? 'Low power' : REACH_NAMES[reach];
   return permission === 'allowed' ? works : `${PERMISSION_NAMES.inside}, ${works.toLowerCase()}`;
 }

@@ -12,9 +12,17 @@ import { NoteLink } from '../shared/NoteLink';
 import { MarkControl } from '../site/MarkControl';
 import { openStation } from '../station/links';
 
+interface Props {
+  row: ChannelRow;
+  outlook: Outlook;
+  /** Called before another screen opens. */
+  onLeave?: () => void;
+}
+
 /** Why a channel has its rating: everyone on it, strongest first. */
-export function ChannelDetail({ row, outlook }: { row: ChannelRow; outlook: Outlook }): ReactElement {
-  const { advisory, estimate, viewpoint } = outlook;
+export function ChannelDetail({ row, outlook, onLeave }: Props): ReactElement {
+  const { venue, estimate, viewpoint } = outlook;
+  const { advisory } = venue;
   const onChannel = ({ channel }: { channel: number }): boolean => channel === row.channel;
   const users = publicSafetyUsersOf(advisory).filter(onChannel);
   const stations = stationsOf(advisory)
@@ -22,8 +30,8 @@ export function ChannelDetail({ row, outlook }: { row: ChannelRow; outlook: Outl
     .sort((a, b) => b.levelsDbm[estimate] - a.levelsDbm[estimate]);
   return (
     <Panel gap="none" style={{ marginBottom: SPACE.md }} testID={`detail-${row.channel}`}>
-      {row.usableKhz.length > 0 && !row.offLimits && <MarkControl advisoryId={advisory.id} row={row} />}
-      <NoteLink note={NOTE_FOR_CAUSE[row.cause.kind]} label="Field Note on this reason" />
+      {(row.permission !== 'barred' || row.mark) && <MarkControl venueId={venue.id} row={row} />}
+      <NoteLink note={NOTE_FOR_CAUSE[row.cause.kind]} label="Field Note on this reason" onLeave={onLeave} />
       {users.map((user) => (
         <ListItem
           key={user.id}
@@ -36,7 +44,10 @@ export function ChannelDetail({ row, outlook }: { row: ChannelRow; outlook: Outl
           key={station.id}
           title={stationTitle(station)}
           detail={stationFigures(station, estimate, viewpoint.units)}
-          onPress={() => openStation(advisory.id, station.id)}
+          onPress={() => {
+ onLeave?.();
+ openStation(venue.id, station.id);
+}}
         />
       ))}
       {stations.length === 0 && (

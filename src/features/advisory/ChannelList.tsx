@@ -1,24 +1,15 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { tunesVhf, type GearAdvice } from '@/core/outlook/gearOutlook';
-import { basisOf, type Outlook } from '@/core/outlook/outlook';
-import type { ChannelRow } from '@/core/outlook/rows';
+import type { NamedBlock } from '@/core/gear/distinctBlocks';
 import { VHF_CAVEAT } from '@/core/outlook/cautions';
+import { tunesVhf, type Outlook } from '@/core/outlook/outlook';
+import type { ChannelRow } from '@/core/outlook/rows';
 import { isAboveTv } from '@/core/regions/channels';
 import { RatingChip } from '@/ui/Chip';
 import { Row, Section } from '@/ui/Layout';
 import { ListItem } from '@/ui/ListItem';
 import { Text } from '@/ui/Text';
 import { ChannelItem } from './ChannelItem';
-import type { NamedBlock } from '@/core/gear/distinctBlocks';
-import type { Reveal } from './reveal';
-
-interface Props {
-  outlook: Outlook;
-  advice: GearAdvice[];
-  blocks: NamedBlock[];
-  reveal?: Reveal;
-}
 
 /** Consecutive mobile-network channels make one run; every other row stands alone. */
 function runsOf(rows: ChannelRow[]): ChannelRow[][] {
@@ -38,32 +29,22 @@ function FoldedRun({ run, children }: { run: ChannelRow[]; children: ReactElemen
   return (
     <ListItem expanded={false} onPress={() => setOpen(true)}>
       <Row wrap>
-        <Text variant="heading">{`${first.channel}–${last.channel}`}</Text>
+        <Text variant="heading">{`TV ${first.channel}–${last.channel}`}</Text>
         <Text variant="small" color="muted" style={{ flexGrow: 1 }}>
           {`${first.freqLowMHz}–${last.freqHighMHz} MHz`}
         </Text>
         <RatingChip rating={first.rating} />
       </Row>
-      <Text variant="small">{first.reason}</Text>
+      <Text variant="small" color="muted">{first.reason}</Text>
     </ListItem>
   );
 }
 
-export function ChannelList({ outlook, advice, blocks, reveal }: Props): ReactElement {
-  const item = (row: ChannelRow): ReactElement => (
-    <ChannelItem
-      key={row.channel}
-      row={row}
-      outlook={outlook}
-      blocks={blocks}
-      reveal={reveal?.channel === row.channel ? reveal : undefined}
-    />
-  );
+export const ChannelList = memo(function ChannelList({ outlook, blocks }: { outlook: Outlook; blocks: NamedBlock[] }): ReactElement {
+  const item = (row: ChannelRow): ReactElement => <ChannelItem key={row.channel} row={row} outlook={outlook} blocks={blocks} />;
   return (
     <>
-      <Section title={`UHF TV channels · ${basisOf(outlook)}`} gap="none">
-        {outlook.rows.filter(({ channel }) => !isAboveTv(channel)).map(item)}
-      </Section>
+      <View>{outlook.rows.filter(({ channel }) => !isAboveTv(channel)).map(item)}</View>
       <Section title="Above 608 MHz" gap="none">
         {runsOf(outlook.rows.filter(({ channel }) => isAboveTv(channel))).map((run) =>
           run.length === 1 ? (
@@ -75,7 +56,7 @@ export function ChannelList({ outlook, advice, blocks, reveal }: Props): ReactEl
           ),
         )}
       </Section>
-      {tunesVhf(advice) && (
+      {tunesVhf(outlook) && (
         <Section title="VHF TV channels">
           <Text variant="small">{VHF_CAVEAT}</Text>
           <View>{outlook.vhfRows.map(item)}</View>
@@ -83,4 +64,4 @@ export function ChannelList({ outlook, advice, blocks, reveal }: Props): ReactEl
       )}
     </>
   );
-}
+});

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { GearAdvice } from '@/core/outlook/gearOutlook';
 import type { Outlook } from '@/core/outlook/outlook';
 import { Segmented } from '@/ui/Segmented';
 import { SPACE, useColors } from '@/ui/theme';
@@ -12,14 +11,14 @@ const PANES = [
   { value: 'map', label: 'Map' },
 ];
 
-export function SidePane({ outlook, advice }: { outlook: Outlook; advice: GearAdvice[] }): ReactElement {
-  const [pane, setPane] = useState(advice.length > 0 ? 'blocks' : 'map');
+export function SidePane({ outlook }: { outlook: Outlook }): ReactElement {
+  const [pane, setPane] = useState(outlook.gear.length > 0 ? 'blocks' : 'map');
   return (
     <View style={[styles.pane, { borderColor: useColors().rule }]}>
       <View style={styles.chooser}>
         <Segmented label="Right pane" options={PANES} value={pane} onChange={setPane} />
       </View>
-      {pane === 'map' ? <MapPane outlook={outlook} /> : <BlockSummary outlook={outlook} advice={advice} />}
+      {pane === 'map' ? <MapPane outlook={outlook} /> : <BlockSummary outlook={outlook} />}
     </View>
   );
 }

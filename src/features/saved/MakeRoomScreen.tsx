@@ -6,17 +6,17 @@ import { ListItem } from '@/ui/ListItem';
 import { CONTENT_STYLE, goBack, Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { SPACE } from '@/ui/theme';
-import { jobRoute, type JobProps } from '../shared/JobRoute';
-import { useSavedList, useSaveNow } from '@/state/useJob';
+import { venueRoute, type VenueProps } from '../shared/VenueRoute';
+import { useSavedList, useSaveNow } from '@/state/useVenue';
 import { describeEntry } from './SavedItem';
 import { useDeleteSaved } from './useDeleteSaved';
 
-function MakeRoom({ job }: JobProps): ReactElement {
+function MakeRoom({ venue }: VenueProps): ReactElement {
   const entries = useSavedList().data ?? [];
   const deleteSaved = useDeleteSaved();
   const saveNow = useSaveNow();
-  const back = `/advisory/${job.advisory.id}`;
-  const save = (): Promise<void> => saveNow(job).then(() => goBack(back));
+  const back = `/advisory/${venue.id}`;
+  const save = (): Promise<void> => saveNow(venue).then(() => goBack(back));
   return (
     <Screen
       title="Make room"
@@ -38,7 +38,7 @@ function MakeRoom({ job }: JobProps): ReactElement {
         contentContainerStyle={CONTENT_STYLE}
         ListHeaderComponent={
           <Text style={{ paddingVertical: SPACE.md }}>
-            {`${entries.length} of ${MAX_SAVED} are saved, oldest first. Delete at least one to keep “${job.advisory.name}”.`}
+            {`${entries.length} of ${MAX_SAVED} are saved, oldest first. Delete at least one to keep “${venue.name}”.`}
           </Text>
         }
         renderItem={({ item }) => (
@@ -59,4 +59,4 @@ function MakeRoom({ job }: JobProps): ReactElement {
   );
 }
 
-export const MakeRoomScreen = jobRoute('Make room', MakeRoom);
+export const MakeRoomScreen = venueRoute('Make room', MakeRoom);

@@ -3,15 +3,13 @@ import type { ReactElement } from 'react';
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/Layout';
 import { Notice } from '@/ui/Notice';
-import type { JobProps } from './JobRoute';
-import { useSaveNow } from '@/state/useJob';
+import type { VenueProps } from './VenueRoute';
+import { useSaveNow } from '@/state/useVenue';
 
-const PART_NAMES = { survey: 'site findings', plan: 'plan' };
-
-/** Says when a result is not saved, or a part of it could not be read. */
-export function SaveProblems({ job }: JobProps): ReactElement | null {
+/** Says when a result is not saved, or its survey could not be read. */
+export function SaveProblems({ venue }: VenueProps): ReactElement | null {
   const saveNow = useSaveNow();
-  const { unsaved, damaged } = job;
+  const { unsaved, surveyDamaged } = venue;
 
   if (unsaved) {
     return (
@@ -20,20 +18,14 @@ export function SaveProblems({ job }: JobProps): ReactElement | null {
           {unsaved.isFull && (
             <Button
               label="Choose what to delete"
-              onPress={() => router.navigate(`/advisory/${job.advisory.id}/make-room`)}
+              onPress={() => router.navigate(`/advisory/${venue.id}/make-room`)}
             />
           )}
-          <Button label="Save now" onPress={() => saveNow(job)} />
+          <Button label="Save now" onPress={() => saveNow(venue)} />
         </Row>
       </Notice>
     );
   }
-  if (damaged.length === 0) return null;
-  const parts = damaged.map((part) => PART_NAMES[part]).join(' and ');
-  return (
-    <Notice
-      kind="warning"
-      message={`The saved ${parts} of this advisory couldn’t be read. Restore a backup, or enter it again.`}
-    />
-  );
+  if (!surveyDamaged) return null;
+  return <Notice kind="warning" message="The site findings of this venue couldn’t be read. Restore a backup, or enter them again." />;
 }

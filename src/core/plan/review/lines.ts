@@ -64,18 +64,16 @@ export interface GroupReview extends Pick<Group, 'id' | 'zone' | 'profile' | 'ti
 function tuningOf(scene: Scene, { group, frequencyKhz }: Placement, preset: Preset | undefined, clashes: boolean): Tuning {
   const problem = problemAt(scene, group, frequencyKhz) ?? (clashes ? CLASH : null);
   const { channel, reach, reachShare, busy, power, ...spot } = scene.airwaves.spotAt(frequencyKhz);
-  const prospect = { reach, busy, permission: problem?.kind === 'gearBarred' ? 'barred' : spot.permission };
-  const isLowPower = channel !== null && isAboveTv(channel);
-  const isFallback = isLowPower && prospect.permission === 'allowed' && !busy;
+  const prospect = { channel, reach, busy, permission: problem?.kind === 'gearBarred' ? 'barred' : spot.permission };
   const code = switchCode(group.item.block, frequencyKhz);
   return {
     ...{ ...prospect, frequencyKhz, reachShare, power, problem },
-    channel: isLowPower ? null : channel,
+    channel: isAboveTv(channel ?? 0) ? null : channel,
     display: preset ? `Group ${preset.group} Ch ${preset.channel}` : code,
     switchCode: code,
     preset: preset ? { group: preset.group, channel: preset.channel } : null,
-    verdict: isFallback ? 'Low power' : verdictOf(prospect),
-    tone: problem ? 'poor' : isFallback ? 'fair' : toneOf(prospect),
+    verdict: verdictOf(prospect),
+    tone: problem ? 'poor' : toneOf(prospect),
   };
 }
 

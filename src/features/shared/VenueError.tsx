@@ -8,7 +8,7 @@ import type { Action } from '@/ui/Touchable';
 const TITLE = 'Couldn’t open the advisory';
 
 /** One that is gone or damaged gains nothing from Retry. */
-export function JobError({ error, onRetry }: { error: unknown; onRetry: Action }): ReactElement {
+export function VenueError({ error, onRetry }: { error: unknown; onRetry: Action }): ReactElement {
   if (!(error instanceof StorageError)) return <ErrorState title={TITLE} error={error} onRetry={onRetry} />;
   return (
     <EmptyState icon="alert" title={TITLE} message={error.message}>

@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { GearOutlook } from '@/core/outlook/gearOutlook';
+import type { Outlook } from '@/core/outlook/outlook';
+import { Icon, type IconName } from '@/ui/Icon';
+import { Row } from '@/ui/Layout';
+import { Text } from '@/ui/Text';
+import { FONTS, SPACE, useColors } from '@/ui/theme';
+import { Touchable, type Action } from '@/ui/Touchable';
+import { toneColor, Verdict } from '@/ui/Verdict';
+
+interface Props {
+  gear: GearOutlook;
+  /** False where an earlier line has said the same. */
+  saysNote?: boolean;
+  /** Set for a line that opens in place. */
+  expanded?: boolean;
+  onPress: Action;
+}
+
+/** Where one gear item can tune, and how well. */
+export function GearLine({ gear: { item, line, needsOptions }, saysNote = true, expanded, onPress }: Props): ReactElement {
+  const chevron: IconName = expanded === undefined ? 'next' : expanded ? 'up' : 'down';
+  return (
+    <Touchable
+      onPress={onPress}
+      aria-expanded={expanded}
+      style={[styles.line, { borderColor: useColors().rule }]}
+      testID={`gear-line-${item.nickname}`}
+    >
+      <Row wrap style={styles.row}>
+        <Text variant="strong" style={styles.name}>
+          {item.nickname}
+        </Text>
+        <Text variant="strong" color={line.verdict ? 'text' : toneColor(line.tone)} style={styles.where}>
+          {line.where}
+        </Text>
+        <Row gap="xs">
+          {line.verdict && <Verdict text={line.verdict} tone={line.tone} />}
+          {needsOptions && expanded === undefined && (
+            <Text variant="label" color="accent">
+              See options
+            </Text>
+          )}
+          <Icon name={chevron} size={14} />
+        </Row>
+      </Row>
+      {saysNote && line.note && (
+        <Text variant="small" color="muted">
+          {line.note}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+export function GearLines({ outlook, onPick }: { outlook: Outlook; onPick: (channel: number) => void }): ReactElement {
+  function open({ item, best, pieces, needsOptions }: GearOutlook): void {
+    if (best[0]?.permission === 'allowed') onPick(best[0].channel);
+    else router.navigate(needsOptions || pieces ? `/advisory/${outlook.venue.id}/plan` : `/gear/${item.id}`);
+  }
+  return (
+    <View>
+      {outlook.gear.map((gear) => (
+        <GearLine
+          key={gear.item.id}
+          gear={gear}
+          saysNote={outlook.gear.find(({ line }) => line.note === gear.line.note) === gear}
+          onPress={() => open(gear)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { borderTopWidth: 1, paddingVertical: SPACE.sm + 2, justifyContent: 'center', gap: 2 },
+  row: { rowGap: 0, justifyContent: 'flex-end' },
+  name: { fontFamily: FONTS.bold, minWidth: 64 },
+  where: { flexGrow: 1 },
+});

@@ -1,0 +1,121 @@
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { Pressable, StyleSheet, useWindowDimensions, View, type DimensionValue } from 'react-native';
+import { countOf } from '@/core/base/format';
+import type { GearItem } from '@/core/gear/gearItem';
+import type { Prospect } from '@/core/outlook/prospects';
+import { barsOf, bracketLanes, type Bar, type Bracket } from '@/core/outlook/strip';
+import { Column, Row } from '@/ui/Layout';
+import { Text } from '@/ui/Text';
+import { FONTS, useColors } from '@/ui/theme';
+import { ReachBars, type StripCarrier } from './ReachBars';
+
+const MAX_LANES = 4;
+/** Generous guesses, which only decide whether two labels may share a line. */
+const LETTER_WIDTH = 7.5;
+const NARROWEST_STRIP = 328;
+
+const KEY: Record<Bar['look'], string> = {
+  allowed: 'Taller is more reach',
+  inside: 'hatched is inside a TV area',
+  barred: '× is barred',
+  busy: '• is busy',
+};
+
+const across = ([from, to]: [number, number]): { left: DimensionValue; width: DimensionValue } => ({
+  left: `${100 * from}%`,
+  width: `${100 * (to - from)}%`,
+});
+
+function Lane({ brackets }: { brackets: Bracket[] }): ReactElement {
+  const { accent, ground } = useColors();
+  return (
+    <View>
+      <Text variant="label" aria-hidden>
+        {'\u00a0'}
+      </Text>
+      {brackets.flatMap(({ spans }) =>
+        spans.map((span) => <View key={span[0]} style={[styles.bracket, across(span), { borderColor: accent }]} />),
+      )}
+      {brackets.map(({ label, labelSpan }) => (
+        <View key={labelSpan[0]} style={[styles.bracketLabel, across(labelSpan)]}>
+          <Text variant="label" color="accent" numberOfLines={1} style={{ backgroundColor: ground, paddingHorizontal: 3 }}>
+            {label}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+interface Props {
+  prospects: readonly Prospect[];
+  height?: number;
+  /** The channels whose numbers stand out. */
+  named?: readonly number[];
+  gear?: readonly GearItem[];
+  carriers?: readonly StripCarrier[];
+  /** Drawn over the bars, such as a scan. */
+  overlay?: ReactNode;
+  hasKey?: boolean;
+  onPick?: (channel: number) => void;
+}
+
+/** The picture of TV 14 to 36, with their numbers and the gear's bands beneath. */
+export function ReachStrip({ prospects, height = 104, named = [], gear = [], carriers, overlay, hasKey, onPick }: Props): ReactElement {
+  const colors = useColors();
+  const { fontScale } = useWindowDimensions();
+  const bars = useMemo(() => barsOf(prospects), [prospects]);
+  const lanes = bracketLanes(gear, (label) => ((label.length + 1) * LETTER_WIDTH * fontScale) / NARROWEST_STRIP);
+  const hiddenCount = lanes.slice(MAX_LANES).flat().length;
+  const key = Object.entries(KEY).flatMap(([look, words]) => (look === 'allowed' || bars.some((bar) => bar.look === look) ? words : []));
+  return (
+    <Column gap="xs" testID="spectrum-strip">
+      <View style={styles.plot}>
+        <ReachBars bars={bars} height={height} carriers={carriers} />
+        {overlay && <View style={[StyleSheet.absoluteFill, { height }]}>{overlay}</View>}
+        <Row gap="none" align="stretch" style={StyleSheet.absoluteFill}>
+          {bars.map(({ channel, label }) => {
+            const isNamed = named.includes(channel);
+            return (
+              <Pressable
+                key={channel}
+                role={onPick ? 'button' : 'img'}
+                aria-label={label}
+                onPress={onPick && (() => onPick(channel))}
+                // The rows themselves are the keyboard's way in.
+                tabIndex={-1}
+                style={({ pressed }) => [styles.column, pressed && onPick && { backgroundColor: `${colors.accent}33` }]}
+              >
+                <Text
+                  variant="label"
+                  color={isNamed ? 'ground' : 'muted'}
+                  maxFontSizeMultiplier={1}
+                  style={[styles.number, isNamed && { backgroundColor: colors.text, fontFamily: FONTS.bold }]}
+                >
+                  {channel}
+                </Text>
+              </Pressable>
+            );
+          })}
+        </Row>
+      </View>
+      {lanes.slice(0, MAX_LANES).map((brackets, index) => (
+        <Lane key={index} brackets={brackets} />
+      ))}
+      {hasKey && (
+        <Text variant="label" color="muted" style={styles.key}>
+          {`${key.join(', ')}.${hiddenCount > 0 ? ` ${countOf(hiddenCount, 'more band is', 'more bands are')} not drawn.` : ''}`}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  plot: { paddingBottom: 18 },
+  column: { flex: 1, justifyContent: 'flex-end' },
+  number: { fontSize: 11, lineHeight: 15, letterSpacing: -0.5, textAlign: 'center', borderRadius: 2 },
+  bracket: { position: 'absolute', top: 2, bottom: '42%', borderWidth: 1.5, borderTopWidth: 0 },
+  bracketLabel: { position: 'absolute', alignItems: 'center' },
+  key: { fontFamily: FONTS.regular, fontSize: 13 },
+});

@@ -1,0 +1,31 @@
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import { memo, useState, type ComponentType, type ReactElement } from 'react';
+import { Screen } from '@/ui/Screen';
+import { LoadingState } from '@/ui/States';
+import { VenueError } from './VenueError';
+import { useVenue, type OpenVenue } from '@/state/useVenue';
+
+export interface VenueProps {
+  venue: OpenVenue;
+}
+
+/** Makes a route under `/advisory/[id]` from a screen that needs the venue, with its loading and error states. */
+export function venueRoute(title: string, Content: ComponentType<VenueProps>): () => ReactElement {
+  const StillContent = memo(Content);
+  return function VenueRoute(): ReactElement {
+    const { data: venue, error, refetch } = useVenue(useLocalSearchParams<{ id: string }>().id);
+    // A screen under another one catches up when it shows again, so that changes on top stay quick.
+    const [shown, setShown] = useState(venue);
+    if ((useIsFocused() || !shown) && shown !== venue) setShown(venue);
+    if (shown) return <StillContent key={shown.id} venue={shown} />;
+    return (
+      <Screen title={title} back="/saved">
+        {error ? (
+          <VenueError error={error} onRetry={refetch} />
+        ) : (
+          <LoadingState label="Opening the advisory…" />
+        )}
+      </Screen>
+    );
+  };
+}
