@@ -129,6 +129,47 @@ test('a band that reaches the mobile spectrum is marked until the unit is called
   await waitFor(() => expect(screen.queryByText('May be barred in the US')).toBeNull());
 });
 
+test('the name on a unit finds its bands, and an IFB transmitter is added as one', async () => {
+  await openApp('/gear/new');
+  await type('Search all makers', 'ifb-t4 blk 26');
+  expect(screen.getByText(/^The block \(21\) or band/)).toBeTruthy();
+  expect(screen.getByText('Barred in the US')).toBeTruthy();
+  await tap(/IFBT4/);
+  await screen.findByText('Barred');
+  expect(screen.queryByText('This unit is a US-compliant version')).toBeNull();
+  await save('Add to my gear');
+  expect(stored()).toMatchObject([{ catalogBlockId: 'lectrosonics-single-block-block-26', kind: 'iem' }]);
+});
+
+test('changing the band keeps the item, and drops what was said of the old range', async () => {
+  await edit('shure-ulx-d-j50', { quantity: 6, usCompliant: true });
+  const [{ id }] = stored();
+  await tap('Change band');
+  await tap(/^ULX-D H50/);
+  await tap('Back');
+  await tap('Keep editing');
+  await save();
+  const block = { blockName: 'H50', rangesKhz: [[534_000, 598_000]] };
+  expect(stored()).toMatchObject([{ id, block, nickname: 'ULX-D H50', quantity: 6, usCompliant: false }]);
+
+  await tap(/534–598/);
+  await type('Nickname', 'Band');
+  await tap('Change band');
+  await type('Search all makers', 'p10t j8a');
+  await tap(/PSM1000 J8A/);
+  await save();
+  expect(stored()).toMatchObject([
+    {
+      id,
+      catalogBlockId: 'shure-psm1000-j8a',
+      nickname: 'Band',
+      kind: 'iem',
+      block: { modulation: 'analogue' },
+    },
+  ]);
+  expect(stored()[0].block.rangesKhz).toHaveLength(2);
+});
+
 test('a profile says whose figures it holds, and can go back to the default', async () => {
   await edit('shure-psm1000-g10');
   await tap(/Wireless Workbench’s Standard figures/);

@@ -12,7 +12,15 @@ test('searches by several words, quoted or not', () => {
   );
 });
 
+test('says which model matched, and marks barred bands', () => {
+  expect(micplan('gear', 'UR1 J5', '--json').json()[0]).toMatchObject({
+    model: 'UR1',
+    usStanding: 'mayBeBarred',
+  });
+  expect(micplan('gear', 'smqv 26').stdout).toMatch(/Block 26 \(SMQV\) .* barred\n\nBarred: Nothing/);
+});
+
 test('no match is an empty answer, not a failure', () => {
   expect(micplan('gear', 'qqq', '--json')).toMatchObject({ status: 0, stdout: '[]\n' });
-  expect(micplan('gear', 'qqq').stdout).toBe('No band matches "qqq".\n');
+  expect(micplan('gear', 'qqq').stdout).toMatch(/^No band matches "qqq"\. Try the model/);
 });

@@ -48,6 +48,8 @@ export type TypedProfile = z.input<typeof typedProfileSchema>;
 
 export const typedGearSchema = gearItemSchema.pick({ nickname: true, kind: true, usCompliant: true }).extend({
   quantity: typedNumber(/^\d+$/, 'Enter a whole number from 1 to 64').pipe(gearItemSchema.shape.quantity),
+  /** The band as chosen, before `ranges` correct it. A custom one has no ranges yet. */
+  band: z.custom<Pick<GearItem, 'catalogBlockId' | 'block'>>(),
   ranges: typedRanges,
   /** `typedProfileSchema` has checked it already. */
   profile: z.custom<GearItem['profile']>(),
@@ -64,7 +66,8 @@ export function profileAsText(profile: SpacingProfile): TypedProfile {
   return Object.fromEntries(entries) as TypedProfile;
 }
 
-export function gearAsText({ block, nickname, quantity, kind, usCompliant, profile }: GearItem): TypedGear {
+export function gearAsText(item: GearItem): TypedGear {
+  const { catalogBlockId, block, nickname, quantity, kind, usCompliant, profile } = item;
   const ranges = block.rangesKhz.map(([low, high]) => ({
     low: String(low / 1000),
     high: String(high / 1000),
@@ -75,6 +78,7 @@ export function gearAsText({ block, nickname, quantity, kind, usCompliant, profi
     kind,
     usCompliant,
     profile,
+    band: { catalogBlockId, block },
     ranges: ranges.length > 0 ? ranges : [{ low: '', high: '' }],
     rangeChecked: false,
     modulation: block.modulation,
@@ -94,10 +98,10 @@ export function blockAsTyped(block: Block, ranges: TypedGear['ranges']): Block {
 }
 
 export function withValues(item: GearItem, values: GearValues): GearItem {
-  const { ranges, rangeChecked, modulation, stepKhz, ...fields } = values;
-  const block = withRanges(item.block, ranges);
+  const { band, ranges, rangeChecked, modulation, stepKhz, ...fields } = values;
+  const block = withRanges(band.block, ranges);
   const unconfirmed = block.unconfirmed && !rangeChecked;
-  return { ...item, ...fields, block: { ...block, modulation, stepKhz, unconfirmed } };
+  return { ...item, ...fields, ...band, block: { ...block, modulation, stepKhz, unconfirmed } };
 }
 
 /** The start of an item with a range of the user's own. It is not valid until it has that range. */

@@ -2,24 +2,26 @@ import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { gearItemFrom, unusedNickname, type CatalogBlock } from '@/core/gear/catalogue';
 import { blockLabel } from '@/core/gear/coverage';
+import { gearItemSchema } from '@/core/gear/gearItem';
 import { customGearDraft } from '@/core/gear/typedGear';
 import { Screen } from '@/ui/Screen';
-import { ErrorState, LoadingState } from '@/ui/States';
 import { newIdentity } from '@/state/identity';
 import { useGear } from '@/state/useGear';
 import { BandPicker, CUSTOM_BAND } from './BandPicker';
+import { CataloguePending } from './CataloguePending';
 import { GearForm } from './GearForm';
 import { useCatalogue } from '@/state/useCatalogue';
 
 function NewItemForm({ band }: { band?: CatalogBlock }): ReactElement {
   const navigation = useNavigation();
+  const kind = gearItemSchema.shape.kind.safeParse(useLocalSearchParams().kind).data;
   const taken = useGear().items.map((item) => item.nickname);
   const [draft] = useState(() => {
     const fields = {
       ...newIdentity(),
       nickname: unusedNickname(band ? blockLabel(band) : 'My wireless', taken),
     };
-    return band ? gearItemFrom(band, fields) : customGearDraft(fields);
+    return band ? gearItemFrom(band, { ...fields, kind }) : customGearDraft(fields);
   });
 
   /** Closes every step, back to wherever the user came from. */
@@ -37,19 +39,13 @@ function NewItemForm({ band }: { band?: CatalogBlock }): ReactElement {
 /** Each step is its own entry in the stack, so the system's Back goes back one step. */
 export function AddGearScreen(): ReactElement {
   const { maker, band: bandId } = useLocalSearchParams<{ maker?: string; band?: string }>();
-  const { data: catalogue, error, refetch } = useCatalogue();
+  const catalogue = useCatalogue().data;
   const band = catalogue?.find(({ id }) => id === bandId);
   if (band || bandId === CUSTOM_BAND) return <NewItemForm band={band} />;
   const knownMaker = catalogue?.find((block) => block.maker === maker)?.maker;
   return (
     <Screen title={knownMaker ?? 'Add gear'} back="/gear">
-      {catalogue ? (
-        <BandPicker catalogue={catalogue} maker={knownMaker} />
-      ) : error ? (
-        <ErrorState title="Couldn’t open the catalogue" error={error} onRetry={refetch} />
-      ) : (
-        <LoadingState label="Opening the catalogue…" />
-      )}
+      {catalogue ? <BandPicker catalogue={catalogue} maker={knownMaker} /> : <CataloguePending />}
     </Screen>
   );
 }

@@ -1,6 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
+import type { CatalogBlock } from '@/core/gear/catalogue';
+import { withBand } from '@/core/gear/changeBand';
 import { gearItemSchema, type GearItem } from '@/core/gear/gearItem';
 import { profileOf } from '@/core/gear/profiles';
 import {
@@ -20,8 +22,9 @@ import { Text } from '@/ui/Text';
 import { SPACE } from '@/ui/theme';
 import { notify } from '@/ui/toast';
 import { Toggle } from '@/ui/Toggle';
-import { useGearActions } from '@/state/useGear';
+import { useGear, useGearActions } from '@/state/useGear';
 import { BandSummary } from './BandSummary';
+import { ChangeBandDialog } from './ChangeBandDialog';
 import { FormField } from './FormField';
 import { ProfileEditor } from './ProfileEditor';
 import { RangeFields } from './RangeFields';
@@ -69,24 +72,36 @@ interface Props {
 
 export function GearForm({ item, isNew, onDone }: Props): ReactElement {
   const { save } = useGearActions();
+  const others = useGear().items.filter(({ id }) => id !== item.id);
   const deleteGear = useDeleteGear();
   const form = useForm({ resolver: zodResolver(typedGearSchema), defaultValues: gearAsText(item) });
   const { control, setValue } = form;
   const guard = useDiscardGuard(form);
-  const [kind, usCompliant, profile, ranges, rangeChecked, modulation, stepKhz] = useWatch({
+  const [band, kind, usCompliant, profile, ranges, rangeChecked, modulation, stepKhz] = useWatch({
     control,
-    name: ['kind', 'usCompliant', 'profile', 'ranges', 'rangeChecked', 'modulation', 'stepKhz'],
+    name: ['band', 'kind', 'usCompliant', 'profile', 'ranges', 'rangeChecked', 'modulation', 'stepKhz'],
   });
-  const isCustom = item.catalogBlockId === null;
+  const isCustom = band.catalogBlockId === null;
+  const [isBandOpen, setBandOpen] = useState(false);
   const [isRangeOpen, setRangeOpen] = useState(false);
   const [isProfileOpen, setProfileOpen] = useState(false);
-  const block = { ...blockAsTyped(item.block, ranges), modulation };
+  const block = { ...blockAsTyped(band.block, ranges), modulation };
   const spacing = profileOf({ block, kind, profile });
 
   function close(): void {
     guard.release();
     onDone();
   }
+
+  function changeBand(next: CatalogBlock): void {
+    const taken = others.map(({ nickname }) => nickname);
+    form.reset(withBand(form.getValues(), next, taken), { keepDefaultValues: true });
+    setBandOpen(false);
+  }
+
+  const changeBandButton = (
+    <Button kind="plain" icon="search" label="Change band" onPress={() => setBandOpen(true)} />
+  );
 
   const submit = form.handleSubmit(async (values) => {
     await save(withValues(item, values));
@@ -103,7 +118,7 @@ export function GearForm({ item, isNew, onDone }: Props): ReactElement {
   return (
     <Screen title={isNew ? 'Add gear' : 'Edit gear'} back="/gear" footer={footer}>
       {!isCustom && (
-        <BandSummary block={block} catalogBlockId={item.catalogBlockId}>
+        <BandSummary block={block} catalogBlockId={band.catalogBlockId}>
           {block.unconfirmed && (
             <Toggle
               kind="checkbox"
@@ -112,9 +127,12 @@ export function GearForm({ item, isNew, onDone }: Props): ReactElement {
               onChange={(value) => setValue('rangeChecked', value, AS_EDIT)}
             />
           )}
-          {!isRangeOpen && (
-            <Button kind="plain" icon="edit" label="Correct the range" onPress={() => setRangeOpen(true)} />
-          )}
+          <Row wrap>
+            {changeBandButton}
+            {!isRangeOpen && (
+              <Button kind="plain" icon="edit" label="Correct the range" onPress={() => setRangeOpen(true)} />
+            )}
+          </Row>
         </BandSummary>
       )}
       {(isCustom || isRangeOpen) && (
@@ -126,6 +144,7 @@ export function GearForm({ item, isNew, onDone }: Props): ReactElement {
           onModulation={(value) => setValue('modulation', value, AS_EDIT)}
         />
       )}
+      {isCustom && !isNew && changeBandButton}
       <StandingNotice
         block={block}
         usCompliant={usCompliant}
@@ -155,6 +174,9 @@ export function GearForm({ item, isNew, onDone }: Props): ReactElement {
           onSave={(value) => setValue('profile', value, AS_EDIT)}
           onClose={() => setProfileOpen(false)}
         />
+      )}
+      {isBandOpen && (
+        <ChangeBandDialog block={block} onPick={changeBand} onClose={() => setBandOpen(false)} />
       )}
       {guard.dialog}
     </Screen>

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { countOf, formatRanges } from '@/core/base/format';
 import type { CatalogBlock } from '@/core/gear/catalogue';
+import { US_STANDING_TEXT, usStandingOf } from '@/core/gear/usStanding';
 import { Button } from '@/ui/Button';
 import { Column } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
@@ -21,10 +22,15 @@ function Tiles({ series, bands, onPick }: Props): ReactElement {
     <View style={styles.grid}>
       {bands.map((band) => {
         const range = formatRanges(band.rangesKhz);
+        const standing = usStandingOf({ block: band, usCompliant: false });
+        const marks = [
+          standing !== 'ordinary' && US_STANDING_TEXT[standing].mark,
+          band.unconfirmed && 'Unconfirmed',
+        ].filter(Boolean);
         return (
           <View key={band.id} style={[styles.cell, { width }]}>
             <Touchable
-              aria-label={`${series} ${band.blockName}, ${range}${band.unconfirmed ? ', unconfirmed' : ''}`}
+              aria-label={[`${series} ${band.blockName}`, range, ...marks].join(', ')}
               onPress={() => onPick(band)}
               style={[styles.tile, { borderColor: outline }, band.unconfirmed && styles.dashed]}
             >
@@ -32,9 +38,9 @@ function Tiles({ series, bands, onPick }: Props): ReactElement {
                 {band.blockName}
               </Text>
               <Text variant="small">{range.replace(/, /g, ',\n')}</Text>
-              {band.unconfirmed && (
+              {marks.length > 0 && (
                 <Text variant="label" color="muted">
-                  Unconfirmed
+                  {marks.join(' · ')}
                 </Text>
               )}
             </Touchable>
