@@ -35,6 +35,7 @@ test('every Workbench profile reaches every band of its series', async () => {
         im5TwoKhz: Number(row.im5_2tx_khz),
         im7TwoKhz: Number(row.im7_2tx_khz),
         im9TwoKhz: Number(row.im9_2tx_khz),
+        filterKhz: row.filter_kind === 'tracking' ? Number(row.filter_khz) : undefined,
       });
     }
   }

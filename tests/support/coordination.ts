@@ -1,13 +1,32 @@
-import type { Carrier } from '@/core/solver/problem';
+import type { Carrier, Plan, Problem, ZonePair } from '@/core/solver/problem';
+
+const zoneOf = (carrier: Carrier) => carrier.zone ?? '';
+
+function allOnTogether(carriers: Carrier[]) {
+  const timed = carriers.flatMap(({ slots }) => (slots?.length ? [slots] : []));
+  return timed.length === 0 || timed[0].some((slot) => timed.every((slots) => slots.includes(slot)));
+}
+
+function ruleApplies(kind: string, victim: Carrier, sources: Carrier[], apart: readonly ZonePair[]) {
+  const isHeard = (source: Carrier) =>
+    zoneOf(source) === zoneOf(victim) &&
+    Math.abs(source.frequencyKhz - victim.frequencyKhz) <= (victim.profile.filterKhz ?? Infinity);
+  const isNear = (source: Carrier) =>
+    zoneOf(source) === zoneOf(victim) ||
+    !apart.some((pair) => pair.includes(zoneOf(source)) && pair.includes(zoneOf(victim)));
+  return sources.every(kind === 'spacing' ? isNear : isHeard) && allOnTogether([victim, ...sources]);
+}
 
 /** Every broken rule, with carriers by index, found by trying all combinations. */
-export function bruteForceConflicts(carriers: readonly Carrier[]) {
+export function bruteForceConflicts(carriers: readonly Carrier[], apart: readonly ZonePair[] = []) {
   const found: { kind: string; victim: number; sources: number[] }[] = [];
   const khz = carriers.map((carrier) => carrier.frequencyKhz);
   carriers.forEach(({ frequencyKhz, profile }, victim) => {
     const test = (kind: string, productKhz: number, marginKhz: number, ...sources: number[]) => {
-      const distinct = Math.abs(productKhz - frequencyKhz) < marginKhz && new Set([victim, ...sources]);
-      if (distinct && distinct.size === sources.length + 1) found.push({ kind, victim, sources });
+      if (productKhz - frequencyKhz >= marginKhz || frequencyKhz - productKhz >= marginKhz) return;
+      if (new Set([victim, ...sources]).size <= sources.length) return;
+      const others = sources.map((index) => carriers[index]);
+      if (ruleApplies(kind, carriers[victim], others, apart)) found.push({ kind, victim, sources });
     };
     for (let a = 0; a < khz.length; a++) {
       test('spacing', khz[a], profile.spacingKhz, a);
@@ -23,6 +42,26 @@ export function bruteForceConflicts(carriers: readonly Carrier[]) {
     }
   });
   return found;
+}
+
+/** A plan's units, each with its group's zone and slots and the margins that the plan promises. */
+export const carriersOf = ({ groups }: Problem, plan: Plan): Carrier[] =>
+  plan.assignments.map(({ frequencyKhz, groupIndex }) => ({
+    frequencyKhz,
+    profile: plan.margins[groupIndex],
+    zone: groups[groupIndex].zone,
+    slots: groups[groupIndex].slots,
+  }));
+
+/** Whether any of `added` is part of a broken rule, or on the frequency of a carrier that it meets. */
+export function breaksRules({ fixed, apart }: Pick<Problem, 'fixed' | 'apart'>, added: readonly Carrier[]) {
+  const spaced = added.map((carrier) => ({
+    ...carrier,
+    profile: { ...carrier.profile, spacingKhz: carrier.profile.spacingKhz || 1 },
+  }));
+  return bruteForceConflicts([...fixed, ...spaced], apart).some(
+    ({ victim, sources }) => Math.max(victim, ...sources) >= fixed.length,
+  );
 }
 
 export const profileOf = (spacingKhz: number, im3TwoKhz = 0, im3ThreeKhz = 0, im5TwoKhz = 0) => ({

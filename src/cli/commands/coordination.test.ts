@@ -51,7 +51,36 @@ describe('plan', () => {
     expect(run('plan', request, '--spacing', '350').stdout).toMatch(/Lav 1 +501\.600/);
   });
 
+  test('reuses a locked frequency only in another slot or a zone that is apart, and repeats the zone', () => {
+    const assigned = (lock: object, apart: string[][] = []) => {
+      const groups = [{ ...LAV, count: 1, zone: 'Main', slots: ['Early'], filterKhz: 70000 }];
+      const request = {
+        rangesKhz: [[500000, 500000]],
+        groups,
+        locked: [{ frequencyKhz: 500000, ...lock }],
+        apart,
+      };
+      return run('plan', request, '--json').json().assignments;
+    };
+    const reused = [{ name: 'Lav 1', group: 'Lav', frequencyKhz: 500000, zone: 'Main' }];
+    expect(assigned({ zone: 'Tent' })).toEqual([]);
+    expect(assigned({ zone: 'Tent' }, [['Main', 'Tent']])).toEqual(reused);
+    expect(assigned({ zone: 'Main', slots: ['Late'] })).toEqual(reused);
+  });
+
+  test('gives a locked carrier the flags’ figures where it has none of its own', () => {
+    // 4 × 501 − 3 × 500 is 504.
+    const placed = (own: object) => {
+      const locked = [{ frequencyKhz: 501000 }, { frequencyKhz: 504000, ...own }];
+      const request = { rangesKhz: [[500000, 500000]], groups: [{ ...LAV, count: 1 }], locked };
+      return run('plan', request, '--im7-two', '50', '--json').json().assignments.length;
+    };
+    expect([placed({}), placed({ im7TwoKhz: 0 })]).toEqual([0, 1]);
+  });
+
   test.each([
+    [{ ...REQUEST, apart: [['Main', 'Tent']] }, /zone "Main", but nothing/],
+    [{ ...REQUEST, groups: [{ ...LAV, slots: [] }] }, /leave them out for always/],
     ['{', /not valid JSON/],
     [{ ...REQUEST, lockedKHz: [] }, /lockedKHz/],
     [{ ...REQUEST, rangesKhz: [[476, 482]] }, /whole kHz/],
@@ -68,6 +97,26 @@ describe('plan', () => {
 });
 
 describe('check', () => {
+  test('finds seventh and ninth orders when asked', () => {
+    const { conflicts } = run(
+      'check',
+      '500 501 504 505',
+      '--im3-three',
+      '0',
+      '--im7-two',
+      '50',
+      '--im9-two',
+      '50',
+      '--json',
+    ).json();
+    expect(conflicts.map(({ kind, victimKhz }) => `${kind} ${victimKhz}`)).toEqual([
+      'im7Two 501000',
+      'im7Two 504000',
+      'im9Two 500000',
+      'im9Two 505000',
+    ]);
+  });
+
   const LIST = 'Boom 500.000\nLav 1 501.000\nLav 2 502.075\n';
 
   test('lists conflicts and exits 0', () => {

@@ -1,12 +1,18 @@
 import type { Command } from 'commander';
-import type { Plan } from '@/core/solver/problem';
+import type { Plan, Problem } from '@/core/solver/problem';
 import type { DataSource } from '@/core/base/dataSource';
 import { countOf, formatFrequency, listOf } from '@/core/base/format';
 import { addProfileOptions, profileFrom, readTextFile, type ProfileOptions } from '../coordinationInput';
 import { print, table, type OutputOptions } from '../output';
 
-function describePlan({ assignments, unplaced, steps, marginScale }: Plan, seed: number): string {
-  const rows = assignments.map(({ name, frequencyKhz }) => [name, formatFrequency(frequencyKhz)]);
+function describePlan(
+  { assignments, unplaced, steps, marginScale }: Plan,
+  { seed, groups }: Problem,
+): string {
+  const headings = ['Unit', 'MHz', ...(groups.some(({ zone }) => zone) ? ['Zone'] : [])];
+  const rows = assignments.map(({ name, frequencyKhz, groupIndex }) =>
+    [name, formatFrequency(frequencyKhz), groups[groupIndex].zone ?? ''].slice(0, headings.length),
+  );
   const shortfalls = [...new Set(unplaced.map(({ groupIndex }) => groupIndex))].map((groupIndex) => {
     const units = unplaced.filter((unit) => unit.groupIndex === groupIndex);
     const names = units.map(({ name }) => name);
@@ -14,7 +20,7 @@ function describePlan({ assignments, unplaced, steps, marginScale }: Plan, seed:
   });
   const widened = marginScale > 1 ? ` Margins are ${marginScale} times those asked for.` : '';
   const summary = `Placed ${countOf(assignments.length, 'unit')} (seed ${seed}, ${countOf(steps, 'step')}).${widened}`;
-  return [...(rows.length > 0 ? [table(['Unit', 'MHz'], rows)] : []), summary, ...shortfalls].join('\n\n');
+  return [...(rows.length > 0 ? [table(headings, rows)] : []), summary, ...shortfalls].join('\n\n');
 }
 
 export function addPlanCommand(program: Command, _data: DataSource): void {
@@ -29,12 +35,17 @@ export function addPlanCommand(program: Command, _data: DataSource): void {
       const problem = readPlanRequest(await readTextFile(path), await profileFrom(options));
       const plan = solve(problem);
       const result = {
-        assignments: plan.assignments.map(({ name, group, frequencyKhz }) => ({ name, group, frequencyKhz })),
+        assignments: plan.assignments.map(({ name, group, frequencyKhz, groupIndex }) => ({
+          name,
+          group,
+          frequencyKhz,
+          zone: problem.groups[groupIndex].zone,
+        })),
         unplaced: plan.unplaced.map(({ name, group, reason, cause }) => ({ name, group, reason, cause })),
         steps: plan.steps,
         ...(problem.widen && { marginScale: plan.marginScale, margins: plan.margins }),
       };
-      print(options, result, () => describePlan(plan, problem.seed));
+      print(options, result, () => describePlan(plan, problem));
     },
   );
 }

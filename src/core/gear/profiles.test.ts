@@ -13,6 +13,8 @@ const item = (series: string) =>
   gearFromSpec(catalogue, catalogue.find((band) => band.series === series)!.id)[0];
 
 test.each([
+  ['Axient Digital', 'maker', { ...figures(350, 75), filterKhz: 70_000 }],
+  ['Axient Digital PSM', 'maker', figures(350, 75)],
   ['ULX-D', 'maker', figures(350, 75)],
   ['SLX-D', 'maker', figures(450, 200)],
   ['PSM1000', 'maker', figures(350, 250, 50)],

@@ -2,7 +2,7 @@
 import * as z from 'zod';
 import { mergeRanges, toKhz, type RangeKhz } from '../base/ranges';
 import { blockSchema, gearItemSchema, type Block, type GearItem } from './gearItem';
-import { spacingProfileSchema, type SpacingProfile } from '../solver/spacingProfile';
+import { mapDistances, spacingProfileSchema, type SpacingProfile } from '../solver/spacingProfile';
 
 export const MAX_RANGES = 8;
 const LOWEST_MHZ = 25;
@@ -62,8 +62,7 @@ export type TypedGear = z.input<typeof typedGearSchema>;
 export type GearValues = z.output<typeof typedGearSchema>;
 
 export function profileAsText(profile: SpacingProfile): TypedProfile {
-  const entries = Object.entries(profile).map(([name, khz]) => [name, String(khz)]);
-  return Object.fromEntries(entries) as TypedProfile;
+  return mapDistances((name) => String(profile[name]));
 }
 
 export function gearAsText(item: GearItem): TypedGear {

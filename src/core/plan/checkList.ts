@@ -63,7 +63,7 @@ export function checkList(
     ...(withPlan ? unitCarriers(plan) : []),
   ];
   const names = carriers.map(({ name }) => name);
-  const { conflicts, truncated } = findConflicts(carriers, MAX_CONFLICTS);
+  const { conflicts, truncated } = findConflicts(carriers, { limit: MAX_CONFLICTS });
   const spectrum = spectrumOf(outlook, plan.otherSites);
   return {
     conflicts: conflicts

@@ -48,7 +48,7 @@ function clashesIn(
 ): Clash[] {
   const carriers = [...ours, ...theirs];
   const names = carriers.map(({ name }) => name);
-  return findConflicts(carriers, Infinity).conflicts.flatMap((found) => {
+  return findConflicts(carriers, { limit: Infinity }).conflicts.flatMap((found) => {
     const own = [found.victimIndex, ...found.sourceIndexes].filter((index) => index < ours.length);
     if (own.length === 0 || !counts(found)) return [];
     return {

@@ -1,230 +1,102 @@
 // The board tallies, for every frequency that a group could take, the rules that a carrier there would break.
-import { DISTANCES, type SpacingProfile } from './spacingProfile';
-import type { GroupGrid, Run } from './grid';
-import type { Carrier } from './problem';
+import { laneSize, laneWith, mark, type Lane, type LaneShape, type Source } from './lane';
+import { NEVER, type Site } from './terms';
+import { markThreeTone } from './threeTone';
+import { highOrderKhz, markHighOrders, markThirdOrder } from './twoTone';
 
 /** Work done so far, in rough loop turns. It stands in for the clock, so that runs can be repeated. */
 export interface Effort {
   work: number;
 }
 
-const WORK_PER_RULE = 3;
-const HIGH_ORDERS = ['im5TwoKhz', 'im7TwoKhz', 'im9TwoKhz'] as const;
 /** Tags run from this to just under twice this, so that the sum of two is never itself a tag. */
-const LEAST_TAG = 2 ** 12;
-const FIXED_TAG = 2 * LEAST_TAG - 1;
+export const LEAST_TAG = 2 ** 29;
+export const FIXED_TAG = 2 * LEAST_TAG - 1;
 
-/** A stretch of the board's cells, shared by the groups that have one grid and one profile. */
-export interface Lane {
-  profile: SpacingProfile;
-  lowKhz: number;
-  highKhz: number;
-  stepKhz: number;
-  firstCell: number;
+interface Zone {
+  /** In the order of their tags. */
+  sources: Source[];
+  /** Whether any carrier here has had such a margin. */
+  hasThreeTone: boolean;
+  hasHighOrders: boolean;
 }
 
 export interface Board {
+  site: Site;
   lanes: Lane[];
-  /** For each cell, the sum over the rules that block it of the lowest tag among each rule's carriers. */
-  blocks: number[];
-  /** In the order of their tags. */
-  carriers: Carrier[];
-  /** Older carriers have lower tags until the numbers wrap round, and fixed ones have the highest. */
-  tags: number[];
-  added: number;
-  /** Cells that the last removal unblocked. */
-  freed: number[];
+  zones: Zone[];
   effort: Effort;
 }
 
-export function laneSize(lane: Lane): number {
-  return (lane.highKhz - lane.lowKhz) / lane.stepKhz + 1;
+/** Lanes come before any carrier. */
+export function addLane(board: Board, shape: LaneShape): void {
+  board.lanes.push(laneWith(shape, new Array<number>(laneSize(shape)).fill(0)));
+  board.effort.work += laneSize(shape);
 }
 
-/** The lanes that the groups need, and the lane of each run. */
-export function planLanes(grids: readonly GroupGrid[]): { lanes: Lane[]; laneOf: Map<Run, Lane> } {
-  const byKey = new Map<string, Lane>();
-  const laneOf = new Map<Run, Lane>();
-  for (const { group, runs } of grids) {
-    const { profile } = group;
-    const margins = DISTANCES.map((name) => profile[name]).join();
-    for (const run of runs) {
-      const { lowKhz, highKhz, cellKhz: stepKhz } = run;
-      const key = `${margins},${stepKhz},${lowKhz % stepKhz}`;
-      const lane = byKey.get(key) ?? { profile, lowKhz, highKhz, stepKhz, firstCell: 0 };
-      lane.lowKhz = Math.min(lane.lowKhz, lowKhz);
-      lane.highKhz = Math.max(lane.highKhz, highKhz);
-      byKey.set(key, lane);
-      laneOf.set(run, lane);
-    }
-  }
-  const lanes = [...byKey.values()];
-  for (let i = 1; i < lanes.length; i++) lanes[i].firstCell = lanes[i - 1].firstCell + laneSize(lanes[i - 1]);
-  return { lanes, laneOf };
-}
-
-export function createBoard(lanes: Lane[], effort: Effort): Board {
-  const cellCount = lanes.reduce((sum, lane) => sum + laneSize(lane), 0);
+export function copyBoard(board: Board): Board {
+  for (const { blocks } of board.lanes) board.effort.work += blocks.length / 4;
   return {
-    lanes,
-    blocks: new Array<number>(cellCount).fill(0),
-    carriers: [],
-    tags: [],
-    added: 0,
-    freed: [],
-    effort,
+    ...board,
+    lanes: board.lanes.map((lane) => laneWith(lane, lane.blocks.slice())),
+    zones: board.zones.map((zone) => ({ ...zone, sources: zone.sources.slice() })),
   };
 }
 
-/** Adds `change` to the lane's cells that lie closer than `reachKhz` to `centreKhz`. */
-function mark(board: Board, lane: Lane, centreKhz: number, reachKhz: number, change: number): void {
-  const { lowKhz, highKhz, stepKhz, firstCell } = lane;
-  const fromKhz = centreKhz - reachKhz - lowKhz;
-  const toKhz = centreKhz + reachKhz > highKhz ? highKhz - lowKhz + 1 : centreKhz + reachKhz - lowKhz;
-  const { blocks } = board;
-  for (let i = fromKhz < 0 ? 0 : ((fromKhz / stepKhz) | 0) + 1; i * stepKhz < toKhz; i++) {
-    if ((blocks[firstCell + i] += change) === 0) board.freed.push(firstCell + i);
+/** The carriers that are on in any of the slots. */
+function onDuring({ site, effort }: Board, sources: Source[], slots: number): Source[] {
+  if (!site.hasSlots()) return sources;
+  effort.work += 3 * sources.length;
+  return sources.filter(({ terms }) => site.sharedSlots(slots, terms.slots) !== NEVER);
+}
+
+/** Counts in or out every rule that involves `source`, which must not be in `board.zones`. */
+function markRules(board: Board, source: Source, sign: number): void {
+  const { site, lanes, effort } = board;
+  const { terms } = source;
+  const zone = board.zones[terms.zone];
+  let partners: Source[] = [];
+  let partnersSlots = NEVER;
+  effort.work += 3 * lanes.length;
+  for (let i = 0; i < lanes.length; i++) {
+    const lane = lanes[i];
+    if (!site.meet(lane.terms, terms)) continue;
+    // Even with no spacing rule, two units that meet never share a frequency.
+    const spacingKhz = Math.max(1, lane.terms.spacingKhz, terms.spacingKhz);
+    mark(lane, source.frequencyKhz, spacingKhz, sign * source.tag);
+    effort.work += 15 + spacingKhz / lane.stepKhz;
+    if (lane.terms.zone !== terms.zone) continue;
+    const slots = site.sharedSlots(lane.terms.slots, terms.slots);
+    if (slots !== partnersSlots) partners = onDuring(board, zone.sources, slots);
+    partnersSlots = slots;
+    effort.work += markThirdOrder(lane, source, partners, sign);
+    if (zone.hasThreeTone || lane.terms.im3ThreeKhz > 0) {
+      effort.work += markThreeTone(lane, source, partners, sign, site);
+    }
+    if (zone.hasHighOrders || highOrderKhz(lane.terms) > 0) {
+      effort.work += markHighOrders(lane, source, partners, sign);
+    }
   }
 }
 
-/** In 2A−B against V, B and V can trade places, so the wider of their two margins holds. */
-function markThirdOrder(board: Board, lane: Lane, carrier: Carrier, changes: readonly number[]): void {
-  const y = carrier.frequencyKhz;
-  const laneKhz = lane.profile.im3TwoKhz;
-  const ownKhz = carrier.profile.im3TwoKhz;
-  const sharedKhz = Math.max(laneKhz, ownKhz);
-  const { carriers } = board;
-  for (let i = 0; i < carriers.length; i++) {
-    const a = carriers[i].frequencyKhz;
-    const otherKhz = carriers[i].profile.im3TwoKhz;
-    const change = changes[i];
-    if (laneKhz || otherKhz) mark(board, lane, 2 * y - a, laneKhz > otherKhz ? laneKhz : otherKhz, change);
-    if (sharedKhz) mark(board, lane, 2 * a - y, sharedKhz, change);
-    if (ownKhz || otherKhz)
-      mark(board, lane, (y + a) / 2, (ownKhz > otherKhz ? ownKhz : otherKhz) / 2, change);
-  }
-}
-
-const highOrderKhz = (profile: SpacingProfile): number =>
-  profile.im5TwoKhz + profile.im7TwoKhz + profile.im9TwoKhz;
-
-/** A new carrier can be the victim of nA − (n−1)B, its A or its B. */
-function markHighOrders(board: Board, lane: Lane, source: Carrier, other: Carrier, change: number): void {
-  const a = source.frequencyKhz;
-  const b = other.frequencyKhz;
-  HIGH_ORDERS.forEach((name, index) => {
-    const n = index + 3;
-    if (lane.profile[name]) mark(board, lane, n * a - (n - 1) * b, lane.profile[name], change);
-    if (!other.profile[name]) return;
-    // Fractions are inexact, so the reach stops just short of the margin: whole kHz can't fall in the gap.
-    const reachKhz = other.profile[name] - 0.5;
-    mark(board, lane, ((n - 1) * a + b) / n, reachKhz / n, change);
-    mark(board, lane, (n * a - b) / (n - 1), reachKhz / (n - 1), change);
+export function addSource(board: Board, source: Source): void {
+  const zone = (board.zones[source.terms.zone] ??= {
+    sources: [],
+    hasThreeTone: false,
+    hasHighOrders: false,
   });
+  zone.hasThreeTone ||= source.terms.im3ThreeKhz > 0;
+  zone.hasHighOrders ||= highOrderKhz(source.terms) > 0;
+  markRules(board, source, 1);
+  const { sources } = zone;
+  let index = sources.length;
+  while (index > 0 && sources[index - 1].tag > source.tag) index--;
+  sources.splice(index, 0, source);
 }
 
-/**
- * A+B−C against V means A+B = C+V, where any of the four is a victim, so the widest margin holds.
- * This loop is most of the solver's time, so it counts in cells and does the work of `mark` itself.
- */
-function markThreeTone(board: Board, lane: Lane, carrier: Carrier, changes: readonly number[]): void {
-  const { carriers, blocks, freed } = board;
-  const { stepKhz, firstCell } = lane;
-  const count = carriers.length;
-  const y = carrier.frequencyKhz - lane.lowKhz;
-  const endKhz = lane.highKhz - lane.lowKhz + 1;
-  const leastKhz = Math.max(lane.profile.im3ThreeKhz, carrier.profile.im3ThreeKhz);
-  const offsets = carriers.map((other) => other.frequencyKhz - lane.lowKhz);
-  const margins = carriers.map((other) => Math.max(leastKhz, other.profile.im3ThreeKhz));
-  // Carriers on the lane's grid, with a margin of a step at most, block one cell with each product.
-  const cells = offsets.map((offset, i) =>
-    y % stepKhz === 0 && offset % stepKhz === 0 && margins[i] <= stepKhz ? offset / stepKhz : null,
-  );
-  const endCell = firstCell + laneSize(lane);
-  const [below, above] = [firstCell - Math.floor(y / stepKhz), firstCell + Math.floor(y / stepKhz)];
-  const onGrid = cells.filter((cell) => cell !== null).length;
-  const slowPairs = count * count - onGrid * onGrid;
-  board.effort.work +=
-    10 * count + 2 * onGrid * onGrid + slowPairs * 1.5 * (WORK_PER_RULE + leastKhz / stepKhz);
-  for (let i = 0; i < count; i++) {
-    const a = offsets[i];
-    const aCell = cells[i];
-    const firstKhz = margins[i];
-    const change = changes[i];
-    for (let j = i + 1; j < count; j++) {
-      const reachKhz = firstKhz >= margins[j] ? firstKhz : margins[j];
-      if (reachKhz === 0) continue;
-      const bCell = cells[j];
-      if (aCell !== null && bCell !== null) {
-        let cell = below + aCell + bCell;
-        if (cell >= firstCell && cell < endCell && (blocks[cell] += change) === 0) freed.push(cell);
-        cell = above + aCell - bCell;
-        if (cell >= firstCell && cell < endCell && (blocks[cell] += change) === 0) freed.push(cell);
-        cell = above + bCell - aCell;
-        if (cell >= firstCell && cell < endCell && (blocks[cell] += change) === 0) freed.push(cell);
-        continue;
-      }
-      const b = offsets[j];
-      for (let form = 0; form < 3; form++) {
-        const centreKhz = form === 0 ? a + b - y : form === 1 ? y + a - b : y + b - a;
-        const fromKhz = centreKhz - reachKhz;
-        const toKhz = centreKhz + reachKhz < endKhz ? centreKhz + reachKhz : endKhz;
-        for (let k = fromKhz < 0 ? 0 : ((fromKhz / stepKhz) | 0) + 1; k * stepKhz < toKhz; k++) {
-          if ((blocks[firstCell + k] += change) === 0) freed.push(firstCell + k);
-        }
-      }
-    }
-  }
-}
-
-/** Counts in or out every rule that involves `carrier`, which must not be in `board.carriers`. */
-function markRules(board: Board, carrier: Carrier, tag: number, sign: number): void {
-  const { carriers, tags } = board;
-  // By carrier: what a rule adds to a cell, if it involves that one, the given one and none with a lower tag.
-  const changes: number[] = [];
-  let hasThreeTone = carrier.profile.im3ThreeKhz > 0;
-  let hasHighOrders = highOrderKhz(carrier.profile) > 0;
-  for (let i = 0; i < carriers.length; i++) {
-    changes.push(sign * (tags[i] < tag ? tags[i] : tag));
-    if (carriers[i].profile.im3ThreeKhz > 0) hasThreeTone = true;
-    if (highOrderKhz(carriers[i].profile) > 0) hasHighOrders = true;
-  }
-  for (const lane of board.lanes) {
-    const { profile, stepKhz } = lane;
-    // Even with no spacing rule, two units never share a frequency.
-    const spacingKhz = Math.max(1, profile.spacingKhz, carrier.profile.spacingKhz);
-    mark(board, lane, carrier.frequencyKhz, spacingKhz, sign * tag);
-    markThirdOrder(board, lane, carrier, changes);
-    if (hasThreeTone || profile.im3ThreeKhz > 0) markThreeTone(board, lane, carrier, changes);
-    if (hasHighOrders || highOrderKhz(profile) > 0) {
-      for (let i = 0; i < carriers.length; i++) {
-        markHighOrders(board, lane, carrier, carriers[i], changes[i]);
-        markHighOrders(board, lane, carriers[i], carrier, changes[i]);
-      }
-    }
-    const cellsPerRule = (profile.im3TwoKhz + 2 * highOrderKhz(profile)) / stepKhz;
-    board.effort.work += spacingKhz / stepKhz + (carriers.length + 1) * 5 * (WORK_PER_RULE + cellsPerRule);
-  }
-}
-
-export function addCarrier(board: Board, carrier: Carrier, isFixed = false): void {
-  const tag = isFixed ? FIXED_TAG : LEAST_TAG + (board.added++ % (LEAST_TAG - 1));
-  markRules(board, carrier, tag, 1);
-  let index = board.tags.length;
-  while (index > 0 && board.tags[index - 1] > tag) index--;
-  board.tags.splice(index, 0, tag);
-  board.carriers.splice(index, 0, carrier);
-}
-
-export function removeCarrier(board: Board, carrier: Carrier): void {
-  const index = board.carriers.indexOf(carrier);
-  board.carriers.splice(index, 1);
-  board.freed = [];
-  markRules(board, carrier, board.tags.splice(index, 1)[0], -1);
-}
-
-/** If one rule alone blocks the cell, its oldest movable carrier, or rarely another with the same tag. */
-export function soleBlocker(board: Board, cell: number): Carrier | undefined {
-  const sum = board.blocks[cell];
-  return sum < FIXED_TAG ? board.carriers[board.tags.indexOf(sum)] : undefined;
+export function removeSource(board: Board, source: Source): void {
+  const { sources } = board.zones[source.terms.zone];
+  sources.splice(sources.indexOf(source), 1);
+  for (const lane of board.lanes) if (lane.freed.length > 0) lane.freed = [];
+  markRules(board, source, -1);
 }

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { anyApart, anyPresence } from '../../../tests/support/anyPresence';
 import { bruteForceConflicts, profileOf } from '../../../tests/support/coordination';
 import { explainConflict, findConflicts } from './conflicts';
 
@@ -16,21 +17,27 @@ test('finds exactly what brute force finds', () => {
       im5TwoKhz: margin,
       im7TwoKhz: margin,
       im9TwoKhz: margin,
+      filterKhz: fc.constantFrom(undefined, undefined, 500, 2000),
     }),
+    ...anyPresence,
   });
   const key = (kind: string, victim: number, [a, b, c]: number[]) => {
     if (kind === 'spacing') return [kind, ...[victim, a].sort()].join();
     return [kind, victim, ...(kind === 'im3Three' ? [a, b].sort() : [a, b]), c].join();
   };
-  const property = fc.property(fc.array(carrier, { maxLength: 9 }), (carriers) => {
-    const expected = new Set(
-      bruteForceConflicts(carriers).map(({ kind, victim, sources }) => key(kind, victim, sources)),
-    );
-    const found = findConflicts(carriers).conflicts.map((one) =>
-      key(one.kind, one.victimIndex, one.sourceIndexes),
-    );
-    expect(found.sort()).toEqual([...expected].sort());
-  });
+  const property = fc.property(
+    fc.array(carrier, { maxLength: 14, size: 'max' }),
+    anyApart,
+    (carriers, apart) => {
+      const expected = new Set(
+        bruteForceConflicts(carriers, apart).map(({ kind, victim, sources }) => key(kind, victim, sources)),
+      );
+      const found = findConflicts(carriers, { apart }).conflicts.map((one) =>
+        key(one.kind, one.victimIndex, one.sourceIndexes),
+      );
+      expect(found.sort()).toEqual([...expected].sort());
+    },
+  );
   fc.assert(property, { seed: 7, numRuns: 300 });
 });
 
@@ -55,7 +62,7 @@ test('explains conflicts by name, or by frequency where there is none', () => {
 
 test('bounds its output and its input', () => {
   const evenly = (length: number) => analogue(...Array.from({ length }, (_, i) => 470_000 + 400 * i));
-  const { conflicts, truncated } = findConflicts(evenly(300), 50);
+  const { conflicts, truncated } = findConflicts(evenly(300), { limit: 50 });
   expect([conflicts.length, truncated]).toEqual([50, true]);
   expect(() => findConflicts(evenly(1001))).toThrow(/limit is 1000/);
 });

@@ -1,7 +1,7 @@
 // Checks a list of carriers from the rules alone. It shares nothing with the solver's counts.
 import { InputError } from '../base/errors';
 import { formatFrequency, listOf } from '../base/format';
-import type { Carrier } from './problem';
+import type { Carrier, ZonePair } from './problem';
 
 const MAX_CHECKED_CARRIERS = 1000;
 const MAX_CONFLICTS = 20_000;
@@ -29,10 +29,27 @@ export interface CheckResult {
   truncated: boolean;
 }
 
-interface Listed extends Carrier {
-  index: number;
+export interface CheckOptions {
+  /** The most conflicts to list. */
+  limit?: number;
+  apart?: readonly ZonePair[];
 }
 
+interface Listed extends Pick<Carrier, 'frequencyKhz' | 'profile'> {
+  index: number;
+  zone: string;
+  /** Null if it is always on. */
+  slots: Set<string> | null;
+}
+
+/** The carriers whose products can hit each other, by frequency. */
+interface Zone {
+  carriers: Listed[];
+  khz: number[];
+  pairs?: Float64Array;
+}
+
+const ORDERS = { im3Two: 2, im5Two: 3, im7Two: 4, im9Two: 5 };
 const FORMULAS = { im3Two: '2A−B', im3Three: 'A+B−C', im5Two: '3A−2B', im7Two: '4A−3B', im9Two: '5A−4B' };
 
 function conflict(kind: ConflictKind, victim: Listed, sources: Listed[], productKhz: number): Conflict {
@@ -47,14 +64,38 @@ function conflict(kind: ConflictKind, victim: Listed, sources: Listed[], product
   };
 }
 
+function shareSlot(carriers: readonly Listed[]): boolean {
+  const timed = carriers.find(({ slots }) => slots)?.slots;
+  if (!timed) return true;
+  for (const slot of timed) if (carriers.every(({ slots }) => !slots || slots.has(slot))) return true;
+  return false;
+}
+
+/** Whether the two are ever on together. */
+const overlap = (a: Listed, b: Listed): boolean => !a.slots || !b.slots || shareSlot([a, b]);
+
+/** Whether a carrier other than the victim is inside its filter. */
+function hears(victim: Listed, source: Listed): boolean {
+  const { filterKhz } = victim.profile;
+  return (
+    source !== victim && (!filterKhz || Math.abs(source.frequencyKhz - victim.frequencyKhz) <= filterKhz)
+  );
+}
+
 /** One conflict for a pair: its victim needs the wider spacing, or else is the lower of the two. */
-function* spacingConflicts(sorted: readonly Listed[]): Generator<Conflict> {
+function* spacingConflicts(sorted: readonly Listed[], apart: readonly ZonePair[]): Generator<Conflict> {
+  const widestKhz = Math.max(...sorted.map(({ profile }) => profile.spacingKhz));
+  const pairKey = (zones: readonly string[]): string => JSON.stringify([...zones].sort());
+  const farPairs = new Set(apart.map(pairKey));
   for (let i = 0; i < sorted.length; i++) {
     for (let j = i + 1; j < sorted.length; j++) {
+      const gapKhz = sorted[j].frequencyKhz - sorted[i].frequencyKhz;
+      if (gapKhz >= widestKhz) break;
       const lowerIsVictim = sorted[i].profile.spacingKhz >= sorted[j].profile.spacingKhz;
       const victim = sorted[lowerIsVictim ? i : j];
       const other = sorted[lowerIsVictim ? j : i];
-      if (sorted[j].frequencyKhz - sorted[i].frequencyKhz >= victim.profile.spacingKhz) continue;
+      if (gapKhz >= victim.profile.spacingKhz || !overlap(victim, other)) continue;
+      if (victim.zone !== other.zone && farPairs.has(pairKey([victim.zone, other.zone]))) continue;
       yield conflict('spacing', victim, [other], other.frequencyKhz);
     }
   }
@@ -62,65 +103,105 @@ function* spacingConflicts(sorted: readonly Listed[]): Generator<Conflict> {
 
 /** Products `order`·A − (`order` − 1)·B. The B that hits a victim rises with A, so one sweep finds all. */
 function* twoToneConflicts(
-  sorted: readonly Listed[],
-  kind: Exclude<ConflictKind, 'spacing' | 'im3Three'>,
-  order: number,
+  victim: Listed,
+  { carriers, khz }: Zone,
+  kind: keyof typeof ORDERS,
 ): Generator<Conflict> {
-  const khz = sorted.map((carrier) => carrier.frequencyKhz);
-  for (let v = 0; v < khz.length; v++) {
-    const marginKhz = sorted[v].profile[`${kind}Khz`];
-    for (let a = 0, first = 0; marginKhz > 0 && a < khz.length; a++) {
-      const wantedKhz = order * khz[a] - khz[v];
-      while (first < khz.length && (order - 1) * khz[first] <= wantedKhz - marginKhz) first++;
-      for (let b = first; b < khz.length && (order - 1) * khz[b] < wantedKhz + marginKhz; b++) {
-        if (a === v || b === v || a === b) continue;
-        yield conflict(kind, sorted[v], [sorted[a], sorted[b]], order * khz[a] - (order - 1) * khz[b]);
-      }
+  const order = ORDERS[kind];
+  const marginKhz = victim.profile[`${kind}Khz`];
+  for (let a = 0, first = 0; a < khz.length; a++) {
+    const wantedKhz = order * khz[a] - victim.frequencyKhz;
+    while (first < khz.length && (order - 1) * khz[first] <= wantedKhz - marginKhz) first++;
+    for (let b = first; b < khz.length && (order - 1) * khz[b] < wantedKhz + marginKhz; b++) {
+      if (b === first && !(hears(victim, carriers[a]) && overlap(victim, carriers[a]))) break;
+      if (a === b || !hears(victim, carriers[b]) || !shareSlot([victim, carriers[a], carriers[b]])) continue;
+      yield conflict(kind, victim, [carriers[a], carriers[b]], order * khz[a] - (order - 1) * khz[b]);
     }
   }
 }
 
-/** For each victim and C, the pairs whose sum is near V + C, found from both ends of the list. */
-function* threeToneConflicts(sorted: readonly Listed[]): Generator<Conflict> {
-  const khz = sorted.map((carrier) => carrier.frequencyKhz);
-  for (let v = 0; v < khz.length; v++) {
-    const marginKhz = sorted[v].profile.im3ThreeKhz;
-    for (let c = 0; marginKhz > 0 && c < khz.length; c++) {
-      const sumKhz = khz[v] + khz[c];
-      for (let a = 0, last = khz.length - 1; c !== v && a < last; a++) {
-        const wantedKhz = sumKhz - khz[a];
-        while (last > a && khz[last] >= wantedKhz + marginKhz) last--;
-        for (let b = last; b > a && khz[b] > wantedKhz - marginKhz; b--) {
-          if (a === v || a === c || b === v || b === c) continue;
-          yield conflict('im3Three', sorted[v], [sorted[a], sorted[b], sorted[c]], khz[a] + khz[b] - khz[c]);
-        }
-      }
+/** Each pair that is on together as one number, which sorts by their sum and ends in their two positions. */
+function listPairs({ carriers, khz }: Zone): Float64Array {
+  const pairs: number[] = [];
+  for (let a = 0; a < khz.length; a++) {
+    for (let b = a + 1; b < khz.length; b++) {
+      if (overlap(carriers[a], carriers[b]))
+        pairs.push(((khz[a] + khz[b]) * khz.length + a) * khz.length + b);
+    }
+  }
+  return new Float64Array(pairs).sort();
+}
+
+function firstAtLeast(sorted: Float64Array, least: number): number {
+  let low = 0;
+  for (let high = sorted.length; low < high;) {
+    const middle = (low + high) >> 1;
+    if (sorted[middle] < least) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** For each C, the pairs whose sum is near V + C. */
+function* threeToneConflicts(victim: Listed, zone: Zone): Generator<Conflict> {
+  const { carriers } = zone;
+  const count = carriers.length;
+  const pairs = (zone.pairs ??= listPairs(zone));
+  const marginKhz = victim.profile.im3ThreeKhz;
+  for (const c of carriers) {
+    if (!hears(victim, c) || !overlap(victim, c)) continue;
+    const sumKhz = victim.frequencyKhz + c.frequencyKhz;
+    const end = (sumKhz + marginKhz) * count * count;
+    for (let i = firstAtLeast(pairs, (sumKhz - marginKhz + 1) * count * count); pairs[i] < end; i++) {
+      const a = carriers[Math.floor(pairs[i] / count) % count];
+      const b = carriers[pairs[i] % count];
+      if (a === c || b === c || !hears(victim, a) || !hears(victim, b) || !shareSlot([victim, a, b, c]))
+        continue;
+      yield conflict('im3Three', victim, [a, b, c], a.frequencyKhz + b.frequencyKhz - c.frequencyKhz);
     }
   }
 }
 
-export function findConflicts(carriers: readonly Carrier[], limit = MAX_CONFLICTS): CheckResult {
+function* allConflicts(sorted: readonly Listed[], apart: readonly ZonePair[]): Generator<Conflict> {
+  yield* spacingConflicts(sorted, apart);
+  const zones = new Map<string, Zone>();
+  for (const carrier of sorted) {
+    const zone = zones.get(carrier.zone) ?? { carriers: [], khz: [] };
+    zone.carriers.push(carrier);
+    zone.khz.push(carrier.frequencyKhz);
+    zones.set(carrier.zone, zone);
+  }
+  for (const kind of Object.keys(FORMULAS) as (keyof typeof FORMULAS)[]) {
+    for (const victim of sorted.filter(({ profile }) => profile[`${kind}Khz`] > 0)) {
+      const zone = zones.get(victim.zone) as Zone;
+      yield* kind === 'im3Three' ? threeToneConflicts(victim, zone) : twoToneConflicts(victim, zone, kind);
+    }
+  }
+}
+
+/** Frequencies are whole kHz. */
+export function findConflicts(
+  carriers: readonly Carrier[],
+  { limit = MAX_CONFLICTS, apart = [] }: CheckOptions = {},
+): CheckResult {
   if (carriers.length > MAX_CHECKED_CARRIERS) {
     throw new InputError(
       `The list has ${carriers.length} frequencies, and the limit is ${MAX_CHECKED_CARRIERS}.`,
     );
   }
   const sorted = carriers
-    .map(({ frequencyKhz, profile }, index) => ({ frequencyKhz, profile, index }))
+    .map(({ frequencyKhz, profile, zone = '', slots }, index) => ({
+      frequencyKhz,
+      profile,
+      index,
+      zone,
+      slots: slots?.length ? new Set(slots) : null,
+    }))
     .sort((a, b) => a.frequencyKhz - b.frequencyKhz || a.index - b.index);
   const conflicts: Conflict[] = [];
-  for (const finder of [
-    spacingConflicts(sorted),
-    twoToneConflicts(sorted, 'im3Two', 2),
-    threeToneConflicts(sorted),
-    twoToneConflicts(sorted, 'im5Two', 3),
-    twoToneConflicts(sorted, 'im7Two', 4),
-    twoToneConflicts(sorted, 'im9Two', 5),
-  ]) {
-    for (const found of finder) {
-      if (conflicts.length >= limit) return { conflicts, truncated: true };
-      conflicts.push(found);
-    }
+  for (const found of allConflicts(sorted, apart)) {
+    if (conflicts.length >= limit) return { conflicts, truncated: true };
+    conflicts.push(found);
   }
   return { conflicts, truncated: false };
 }

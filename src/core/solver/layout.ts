@@ -1,117 +1,107 @@
 // A plan in the making: the board, the units placed on it, and the cells still open to each group.
-import {
-  addCarrier,
-  createBoard,
-  planLanes,
-  removeCarrier,
-  type Board,
-  type Effort,
-  type Lane,
-} from './board';
-import { runHolds, type GroupGrid, type Run } from './grid';
-import type { Carrier } from './problem';
+import { addLane, addSource, copyBoard, LEAST_TAG, removeSource, type Board, type Effort } from './board';
+import type { GroupGrid } from './grid';
+import { planLanes, type Lane, type Source } from './lane';
+import type { Group } from './problem';
+import type { Site } from './terms';
 
 /** Work that yields after each small piece, so that its caller can pause or stop it. */
 export type Task<Result = void> = Generator<void, Result, void>;
 
-export interface Placement extends Carrier {
-  groupIndex: number;
+/** What every layout of one problem stands on. */
+export interface Ground {
+  site: Site;
+  fixed: readonly Source[];
+  effort: Effort;
+}
+
+export interface Placement extends Source {
+  poolIndex: number;
   tier: number;
 }
 
-export interface Slot extends GroupGrid {
-  groupIndex: number;
+/** A group's units, and the cells of its lane that they can take. */
+export interface Pool {
+  index: number;
+  group: Group;
+  lane: Lane;
+  target: number;
   placed: number;
-  /** Every cell that the group could take on an empty board. */
+  /** Every cell that the group could take on an empty board, in the order of its runs. */
   cells: readonly number[];
   /** Every free cell of the group, and some that were blocked after `openCells` last ran. */
   open: number[];
   /** By cell: 0 where the group can't go, and otherwise its tier plus 1, negated while it is not in `open`. */
-  ranks: Int16Array;
+  ranks: Int32Array;
 }
 
 export interface Layout {
   board: Board;
-  laneOf: Map<Run, Lane>;
-  slots: Slot[];
+  pools: Pool[];
+  /** Oldest first. */
   placements: Placement[];
+  nextTag: number;
 }
 
-function cellIn(layout: Layout, run: Run, frequencyKhz: number): number {
-  const lane = layout.laneOf.get(run) as Lane;
-  return lane.firstCell + (frequencyKhz - lane.lowKhz) / lane.stepKhz;
-}
+export const frequencyOf = ({ lane }: Pool, cell: number): number => lane.lowKhz + cell * lane.stepKhz;
 
-export function frequencyOf({ board: { lanes } }: Layout, cell: number): number {
-  let index = lanes.length - 1;
-  while (lanes[index].firstCell > cell) index--;
-  return lanes[index].lowKhz + (cell - lanes[index].firstCell) * lanes[index].stepKhz;
-}
+export const isShort = (pool: Pool): boolean => pool.placed < pool.target;
 
 /** The group's cell at a frequency, if it has one and no rule blocks it. */
-export function freeCellAt(layout: Layout, slot: Slot, frequencyKhz: number): number | undefined {
-  const run = slot.runs.find((candidate) => runHolds(candidate, frequencyKhz));
-  const cell = run && cellIn(layout, run, frequencyKhz);
-  return cell !== undefined && layout.board.blocks[cell] === 0 ? cell : undefined;
+export function freeCellAt({ lane, ranks }: Pool, frequencyKhz: number): number | undefined {
+  const cell = (frequencyKhz - lane.lowKhz) / lane.stepKhz;
+  return Number.isInteger(cell) && ranks[cell] && lane.blocks[cell] === 0 ? cell : undefined;
 }
 
-export function* createLayout(
-  grids: readonly GroupGrid[],
-  fixed: readonly Carrier[],
-  effort: Effort,
-): Task<Layout> {
-  const { lanes, laneOf } = planLanes(grids);
-  const layout: Layout = { board: createBoard(lanes, effort), laneOf, slots: [], placements: [] };
-  for (const grid of grids) {
-    const ranks = new Int16Array(layout.board.blocks.length);
-    const open: number[] = [];
-    for (const run of grid.runs) {
-      const last = cellIn(layout, run, run.highKhz);
-      const stride = run.stepKhz / run.cellKhz;
-      const rank = run.tier + 1;
-      for (let cell = cellIn(layout, run, run.lowKhz); cell <= last; cell += stride) {
-        if (ranks[cell] !== 0) continue;
-        ranks[cell] = rank;
-        open.push(cell);
-      }
+function createPool({ group, runs, target }: GroupGrid, index: number, lane: Lane): Pool {
+  const ranks = new Int32Array(lane.blocks.length);
+  const cells: number[] = [];
+  for (const { lowKhz, highKhz, stepKhz, tier } of runs) {
+    const last = (highKhz - lane.lowKhz) / lane.stepKhz;
+    const stride = Math.ceil(stepKhz / lane.stepKhz);
+    for (let cell = (lowKhz - lane.lowKhz) / lane.stepKhz; cell <= last; cell += stride) {
+      if (ranks[cell] !== 0) continue;
+      ranks[cell] = tier + 1;
+      cells.push(cell);
     }
-    layout.slots.push({
-      ...grid,
-      groupIndex: layout.slots.length,
-      placed: 0,
-      cells: open.slice(),
-      open,
-      ranks,
-    });
-    effort.work += 2 * open.length;
+  }
+  return { index, group, lane, target, placed: 0, cells, open: cells.slice(), ranks };
+}
+
+export function* createLayout(grids: readonly GroupGrid[], { site, fixed, effort }: Ground): Task<Layout> {
+  const { shapes, laneIndexes } = planLanes(grids);
+  const board: Board = { site, lanes: [], zones: [], effort };
+  for (const shape of shapes) {
+    addLane(board, shape);
     yield;
   }
-  for (const carrier of fixed) {
-    addCarrier(layout.board, carrier, true);
+  const pools: Pool[] = [];
+  for (const [index, grid] of grids.entries()) {
+    pools.push(createPool(grid, index, board.lanes[laneIndexes[index]]));
+    effort.work += 3 * pools[index].cells.length;
     yield;
   }
-  return layout;
+  for (const source of fixed) {
+    addSource(board, source);
+    yield;
+  }
+  return { board, pools, placements: [], nextTag: LEAST_TAG };
 }
 
 /** An independent copy, which is far cheaper than counting the fixed carriers' products again. */
-export function copyLayout({ board, laneOf, slots, placements }: Layout): Layout {
-  board.effort.work += (board.blocks.length * slots.length) / 8;
-  return {
-    board: {
-      ...board,
-      blocks: board.blocks.slice(),
-      carriers: board.carriers.slice(),
-      tags: board.tags.slice(),
-    },
-    laneOf,
-    slots: slots.map((slot) => ({ ...slot, open: slot.open.slice(), ranks: slot.ranks.slice() })),
-    placements: placements.slice(),
-  };
+export function copyLayout(layout: Layout): Layout {
+  const board = copyBoard(layout.board);
+  const pools = layout.pools.map((pool) => ({
+    ...pool,
+    lane: board.lanes[layout.board.lanes.indexOf(pool.lane)],
+    open: pool.open.slice(),
+    ranks: pool.ranks.slice(),
+  }));
+  return { ...layout, board, pools, placements: layout.placements.slice() };
 }
 
 /** The cells that the group can take now. Until a unit is removed, they are in the order of its runs. */
-export function openCells({ board }: Layout, { open, ranks }: Slot): number[] {
-  const { blocks } = board;
+export function openCells({ board }: Layout, { lane: { blocks }, open, ranks }: Pool): number[] {
   const count = open.length;
   let kept = 0;
   for (let i = 0; i < count; i++) {
@@ -120,48 +110,45 @@ export function openCells({ board }: Layout, { open, ranks }: Slot): number[] {
     else ranks[cell] = -ranks[cell];
   }
   board.effort.work += count + 10;
-  open.length = kept;
+  if (kept < count) open.length = kept;
   return open;
 }
 
-export function place(layout: Layout, slot: Slot, cell: number): void {
+export function place(layout: Layout, pool: Pool, cell: number): void {
   const placement = {
-    frequencyKhz: frequencyOf(layout, cell),
-    profile: slot.group.profile,
-    groupIndex: slot.groupIndex,
-    tier: slot.ranks[cell] - 1,
+    frequencyKhz: frequencyOf(pool, cell),
+    terms: pool.lane.terms,
+    tag: layout.nextTag++,
+    poolIndex: pool.index,
+    tier: pool.ranks[cell] - 1,
   };
-  addCarrier(layout.board, placement);
+  addSource(layout.board, placement);
   layout.placements.push(placement);
-  slot.placed++;
+  pool.placed++;
 }
 
-export function unplace(layout: Layout, placement: Placement): void {
-  removeCarrier(layout.board, placement);
-  layout.placements.splice(layout.placements.indexOf(placement), 1);
-  layout.slots[placement.groupIndex].placed--;
-  const { freed } = layout.board;
-  for (const { open, ranks } of layout.slots) {
+export function unplace({ board, pools, placements }: Layout, placement: Placement): void {
+  removeSource(board, placement);
+  placements.splice(placements.indexOf(placement), 1);
+  pools[placement.poolIndex].placed--;
+  for (const { lane, open, ranks } of pools) {
+    const { freed } = lane;
     for (let i = 0; i < freed.length; i++) {
       const cell = freed[i];
       if (ranks[cell] >= 0) continue;
       ranks[cell] = -ranks[cell];
       open.push(cell);
     }
+    board.effort.work += 2 + freed.length;
   }
-  layout.board.effort.work += freed.length * layout.slots.length;
 }
 
 /** Places the units of another layout, leaving out any that this one has no free cell for. */
 export function* restore(layout: Layout, placements: readonly Placement[]): Task {
-  for (const { groupIndex, frequencyKhz } of placements) {
-    const slot = layout.slots[groupIndex];
-    const cell = freeCellAt(layout, slot, frequencyKhz);
-    if (cell !== undefined) place(layout, slot, cell);
+  for (const { poolIndex, frequencyKhz } of placements) {
+    const pool = layout.pools[poolIndex];
+    const cell = freeCellAt(pool, frequencyKhz);
+    if (cell !== undefined) place(layout, pool, cell);
     yield;
   }
-}
-
-export function isShort(slot: Slot): boolean {
-  return slot.placed < slot.target;
 }

@@ -1,5 +1,4 @@
-import { soleBlocker } from './board';
-import { clipRun, type GroupGrid } from './grid';
+import { claimOf, classOf, NUMBERED, STARRED } from './claims';
 import {
   freeCellAt,
   frequencyOf,
@@ -9,13 +8,13 @@ import {
   unplace,
   type Layout,
   type Placement,
-  type Slot,
+  type Pool,
   type Task,
 } from './layout';
 import type { Random } from './random';
 
-/** Puts groups that ask for `max` behind all that ask for a number. */
-const MAX_GROUP_DELAY = 1e12;
+/** Outweighs any urgency. */
+const HEAD_START = 1e9;
 /** The search for a cell to move to looks at so many, a prime number apart so that they are scattered. */
 const MAX_PROBES = 300;
 const PROBE_STRIDE = 7919;
@@ -23,121 +22,106 @@ const PROBE_STRIDE = 7919;
 const RESTING_UNITS = 4;
 
 /** Lower goes first. It is given a group and the number of cells open to it. */
-export type Urgency = (slot: Slot, openCount: number) => number;
+export type Urgency = (pool: Pool, openCount: number) => number;
+
+export const nextClaim = (pool: Pool): number => claimOf(pool.group, pool.placed + 1);
 
 /** The group with the fewest frequencies left for each missing unit goes first. */
-export const scarcestFirst: Urgency = (slot, openCount) => openCount / (slot.target - slot.placed);
+export const scarcestFirst: Urgency = (pool, openCount) => openCount / (pool.target - pool.placed);
 
-/** The group with the smallest share of its units placed goes first. */
-export const inTurn: Urgency = (slot) => slot.placed / slot.target;
+/** The group that is furthest from its fair share goes first. */
+export const inTurn: Urgency = (pool) => -nextClaim(pool);
 
-function nextSlot(layout: Layout, urgency: Urgency): Slot | undefined {
-  let next: Slot | undefined;
+/** Whatever the urgency, starred units go first and those of `max` groups last. */
+function headStart(pool: Pool): number {
+  const claim = nextClaim(pool);
+  return claim >= STARRED ? 2 * HEAD_START : claim >= NUMBERED ? HEAD_START : 0;
+}
+
+/** The most urgent of the groups that lack a unit and have room for one. */
+export function nextPool(
+  layout: Layout,
+  urgency: Urgency,
+  pools: readonly Pool[] = layout.pools,
+): Pool | undefined {
+  let next: Pool | undefined;
   let lowest = Infinity;
-  for (const slot of layout.slots) {
-    const openCount = isShort(slot) ? openCells(layout, slot).length : 0;
+  for (let i = 0; i < pools.length; i++) {
+    const pool = pools[i];
+    const openCount = isShort(pool) ? openCells(layout, pool).length : 0;
     if (openCount === 0) continue;
-    const rank = urgency(slot, openCount) + (slot.group.count === 'max' ? MAX_GROUP_DELAY : 0);
-    if (rank < lowest) [next, lowest] = [slot, rank];
+    const rank = urgency(pool, openCount) - headStart(pool);
+    if (rank >= lowest) continue;
+    next = pool;
+    lowest = rank;
   }
   return next;
 }
 
 /** Gives units the first cell open to them, until no more fit. */
 export function* fill(layout: Layout, urgency: Urgency): Task {
-  for (let slot = nextSlot(layout, urgency); slot; slot = nextSlot(layout, urgency)) {
-    place(layout, slot, slot.open[0]);
+  for (let pool = nextPool(layout, urgency); pool; pool = nextPool(layout, urgency)) {
+    place(layout, pool, pool.open[0]);
     yield;
   }
 }
 
-/** Gives a frequency to the group with the least spectrum that lacks a unit and is free to take it. */
-export function offer(layout: Layout, frequencyKhz: number): void {
-  const takers = layout.slots.filter(
-    (slot) => isShort(slot) && freeCellAt(layout, slot, frequencyKhz) !== undefined,
+/** Gives a frequency to the group with the least spectrum that lacks a unit, if any is free to take it. */
+export function offer(layout: Layout, pools: readonly Pool[], frequencyKhz: number): boolean {
+  const takers = pools.filter((pool) => isShort(pool) && freeCellAt(pool, frequencyKhz) !== undefined);
+  layout.board.effort.work += 5 * pools.length;
+  if (takers.length === 0) return false;
+  const need = (pool: Pool): number => scarcestFirst(pool, pool.open.length) - headStart(pool);
+  const pool = takers.reduce((a, b) => (need(b) < need(a) ? b : a));
+  place(layout, pool, freeCellAt(pool, frequencyKhz) as number);
+  return true;
+}
+
+/** A short group may take the place of another's unit, if that leaves the shares within a unit of fair. */
+function mayDisplace(pool: Pool, owner: Pool): boolean {
+  if (owner === pool) return true;
+  const claim = nextClaim(pool);
+  return (
+    isShort(pool) &&
+    claim >= nextClaim(owner) &&
+    classOf(claim) >= classOf(claimOf(owner.group, owner.placed))
   );
-  if (takers.length === 0) return;
-  const need = (slot: Slot): number => scarcestFirst(slot, slot.open.length);
-  const slot = takers.reduce((a, b) => (need(b) < need(a) ? b : a));
-  place(layout, slot, freeCellAt(layout, slot, frequencyKhz) as number);
 }
 
-/** A short group may take the place of another's unit, unless that one ranks higher or is its group's last. */
-function mayDisplace(slot: Slot, owner: Slot): boolean {
-  if (owner === slot) return true;
-  return isShort(slot) && owner.placed > 1 && (slot.group.count !== 'max' || owner.group.count === 'max');
+function unitWithTag(placements: readonly Placement[], tag: number): Placement {
+  let low = 0;
+  for (let high = placements.length - 1; low < high;) {
+    const middle = (low + high) >> 1;
+    if (placements[middle].tag < tag) low = middle + 1;
+    else high = middle;
+  }
+  return placements[low];
 }
 
-/** Gives a random group a frequency that a single rule blocks, by taking out a unit that the rule involves. */
+/** Gives a random group a frequency that a single rule blocks, by taking out that rule's oldest unit. */
 export function displace(layout: Layout, random: Random): void {
-  const { board, slots, placements } = layout;
-  const slot = slots[random(slots.length)];
-  const { cells } = slot;
+  const { board, pools, placements } = layout;
+  const pool = pools[random(pools.length)];
+  const {
+    cells,
+    lane: { blocks },
+  } = pool;
+  const resting = placements[Math.max(placements.length - RESTING_UNITS, Math.ceil(placements.length / 2))];
+  const restingTag = resting?.tag ?? layout.nextTag;
   const probes = Math.min(cells.length, MAX_PROBES);
-  for (let probe = 0, index = random(cells.length || 1); probe < probes; probe++) {
+  for (let probe = 0, index = random(cells.length); probe < probes; probe++) {
     index = (index + PROBE_STRIDE) % cells.length;
     const cell = cells[index];
-    const blocker = soleBlocker(board, cell);
-    board.effort.work += 2;
-    if (!blocker) continue;
-    const position = placements.indexOf(blocker as Placement);
-    const unit = placements[position];
-    if (position >= placements.length - RESTING_UNITS && position >= placements.length / 2) continue;
-    if (!mayDisplace(slot, slots[unit.groupIndex])) continue;
-    if (unit.groupIndex === slot.groupIndex && unit.frequencyKhz === frequencyOf(layout, cell)) continue;
+    const tag = blocks[cell];
+    board.effort.work++;
+    if (tag === 0 || tag >= restingTag) continue;
+    const unit = unitWithTag(placements, tag);
+    board.effort.work += 15;
+    if (!mayDisplace(pool, pools[unit.poolIndex])) continue;
+    if (unit.poolIndex === pool.index && unit.frequencyKhz === frequencyOf(pool, cell)) continue;
     unplace(layout, unit);
-    if (board.blocks[cell] === 0) place(layout, slot, cell);
+    place(layout, pool, cell);
     return;
   }
-  if (placements.length > 0) unplace(layout, placements[random(placements.length)]);
-}
-
-/** Moves a unit to the best tier that has room for it, and says whether that was a better one. */
-function promote(layout: Layout, placement: Placement): boolean {
-  const slot = layout.slots[placement.groupIndex];
-  unplace(layout, placement);
-  let best = freeCellAt(layout, slot, placement.frequencyKhz) as number;
-  for (const cell of openCells(layout, slot)) if (slot.ranks[cell] < slot.ranks[best]) best = cell;
-  place(layout, slot, best);
-  return slot.ranks[best] - 1 < placement.tier;
-}
-
-export function isBelowBestTier(grids: readonly GroupGrid[], { groupIndex, tier }: Placement): boolean {
-  return tier > grids[groupIndex].runs[0].tier;
-}
-
-/** Leaves no missing unit that could be added, and no unit that could move to an earlier tier. */
-export function* settle(layout: Layout): Task {
-  for (let moved = true; moved;) {
-    moved = false;
-    yield* fill(layout, scarcestFirst);
-    for (const placement of layout.placements.filter((unit) => isBelowBestTier(layout.slots, unit))) {
-      moved = promote(layout, placement) || moved;
-      yield;
-    }
-  }
-}
-
-/** Orders each group's runs so that, within a tier, it starts where the other groups need the room least. */
-export function leastContestedFirst(grids: readonly GroupGrid[]): GroupGrid[] {
-  const demands = grids.map(({ group, runs, target }) => {
-    const lowKhz = runs.reduce((low, run) => Math.min(low, run.lowKhz), Infinity);
-    const endKhz = runs.reduce((end, run) => Math.max(end, run.highKhz + 1), 0);
-    const widthKhz = runs.reduce((sum, run) => sum + run.highKhz - run.lowKhz + run.stepKhz, 1);
-    return { lowKhz, endKhz, density: group.count === 'max' ? 0 : target / widthKhz };
-  });
-  const edges = [...new Set(demands.flatMap(({ lowKhz, endKhz }) => [lowKhz, endKhz]))].sort((a, b) => a - b);
-  const zones = edges.slice(1).map((endKhz, i) => {
-    const rivals = demands.filter((demand) => demand.lowKhz <= edges[i] && demand.endKhz >= endKhz);
-    return { lowKhz: edges[i], endKhz, density: rivals.reduce((sum, rival) => sum + rival.density, 0) };
-  });
-  zones.sort((a, b) => a.density - b.density || a.lowKhz - b.lowKhz);
-  return grids.map((grid) => {
-    const pieces = zones.flatMap((zone) =>
-      grid.runs.flatMap((run) => clipRun(run, zone.lowKhz, zone.endKhz - 1)),
-    );
-    // Not a sort by tier, since some engines' sorts are unstable.
-    const runs = grid.group.tiersKhz.flatMap((_, tier) => pieces.filter((run) => run.tier === tier));
-    return { ...grid, runs };
-  });
+  unplace(layout, placements[random(placements.length)]);
 }

@@ -1,7 +1,7 @@
 // In wide spectrum, a constructed pattern of carriers holds more than any search from nothing finds.
 import type { SpacingProfile } from './spacingProfile';
 import type { Effort } from './board';
-import { frequencyOf, openCells, type Layout, type Task } from './layout';
+import { frequencyOf, openCells, type Layout, type Pool, type Task } from './layout';
 import { offer } from './moves';
 import type { Random } from './random';
 
@@ -20,9 +20,10 @@ export interface PatternRules {
 /** Gives another pattern each time, as positions from 0. The board still checks every one. */
 export type PatternSource = (effort: Effort, turn: number) => number[];
 
-/** Starts a plan from the pattern that puts most carriers on open frequencies, and returns the next turn. */
+/** Starts one zone's pools from the pattern that puts most carriers on open frequencies, and returns the next turn. */
 export function* startFromPattern(
   layout: Layout,
+  pools: readonly Pool[],
   createSource: (rules: PatternRules, random: Random) => PatternSource,
   latticeKhz: number,
   { spacingKhz, im3TwoKhz }: SpacingProfile,
@@ -32,15 +33,15 @@ export function* startFromPattern(
   const { effort } = layout.board;
   const usable = new Set<number>();
   let [first, last] = [Infinity, 0];
-  for (const slot of layout.slots) {
-    for (const cell of openCells(layout, slot)) {
-      const position = frequencyOf(layout, cell) / latticeKhz;
+  for (const pool of pools) {
+    for (const cell of openCells(layout, pool)) {
+      const position = frequencyOf(pool, cell) / latticeKhz;
       if (position % 1 !== 0) continue;
       usable.add(position);
       if (position < first) first = position;
       if (position > last) last = position;
     }
-    effort.work += 8 * slot.open.length;
+    effort.work += 8 * pool.open.length;
     yield;
   }
   if (usable.size === 0) return firstTurn;
@@ -63,8 +64,8 @@ export function* startFromPattern(
     yield;
   }
   for (const offset of best) {
-    offer(layout, (first + offset) * latticeKhz);
-    yield;
+    // Groups that are never on together can all take it.
+    while (offer(layout, pools, (first + offset) * latticeKhz)) yield;
   }
   return turn;
 }

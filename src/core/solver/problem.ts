@@ -8,16 +8,29 @@ export const MAX_GROUPS = 200;
 export const MAX_GROUP_COUNT = 1000;
 export const MAX_FIXED_CARRIERS = 1000;
 
-export interface Carrier {
+/** Where and when a carrier is on. */
+export interface Presence {
+  /** Spacing holds between zones, but a product counts only within one. Left out, it is the zone named ''. */
+  zone?: string;
+  /** A rule applies only among carriers that all share one slot. With none, the carrier is always on. */
+  slots?: readonly string[];
+}
+
+/** Two zones so far apart that they may share frequencies. */
+export type ZonePair = readonly [string, string];
+
+export interface Carrier extends Presence {
   frequencyKhz: number;
   profile: SpacingProfile;
 }
 
 /** Units that share a tuning range and a profile. */
-export interface Group {
+export interface Group extends Presence {
   name: string;
   count: number | 'max';
-  /** Each range has its own grid, counted from its low edge. */
+  /** This many of its units are served before any shortage is shared. */
+  firstCount?: number;
+  /** Each range has its own grid, counted from its low edge. A preset is a range of one frequency. */
   tuningKhz: readonly RangeKhz[];
   stepKhz: number;
   profile: SpacingProfile;
@@ -29,6 +42,7 @@ export interface Problem {
   groups: readonly Group[];
   /** Carriers that stay where they are. Conflicts among these alone are ignored. */
   fixed: readonly Carrier[];
+  apart?: readonly ZonePair[];
   seed: number;
   /** How long to search when the first pass leaves units out. */
   budgetMs: number;

@@ -1,27 +1,18 @@
-import type { Effort } from './board';
-import type { GroupGrid } from './grid';
+import type { Source } from './lane';
 import { createLayout, openCells, type Task } from './layout';
-import type { Carrier, Group, ShortfallCause } from './problem';
+import type { Group, ShortfallCause } from './problem';
+import type { Search } from './search';
 import { NO_PRODUCTS } from './spacingProfile';
 
 /** Why each group could take no further unit: it would have room but for the products, or not even then. */
-export function* findCauses(
-  grids: readonly GroupGrid[],
-  carriers: readonly Carrier[],
-  effort: Effort,
-): Task<ShortfallCause[]> {
-  const layout = yield* createLayout(
-    grids.map((grid) => ({
-      ...grid,
-      group: { ...grid.group, profile: { ...grid.group.profile, ...NO_PRODUCTS } },
-    })),
-    carriers.map((carrier) => ({ ...carrier, profile: { ...carrier.profile, ...NO_PRODUCTS } })),
-    effort,
-  );
-  return layout.slots.map((slot) => {
-    if (slot.runs.length === 0) return 'noSpectrum';
-    return openCells(layout, slot).length === 0 ? 'spacing' : 'intermodulation';
+export function* findCauses({ grids, best, ground }: Search): Task<ShortfallCause[]> {
+  const spacingOnly = <Item extends Pick<Source, 'terms'>>(item: Item): Item => ({
+    ...item,
+    terms: { ...item.terms, ...NO_PRODUCTS },
   });
+  const fixed = [...ground.fixed, ...best].map(spacingOnly);
+  const layout = yield* createLayout(grids.map(spacingOnly), { ...ground, fixed });
+  return layout.pools.map((pool) => (openCells(layout, pool).length === 0 ? 'spacing' : 'intermodulation'));
 }
 
 export function describeShortfall(cause: ShortfallCause, { profile }: Group): string {

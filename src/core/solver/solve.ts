@@ -1,13 +1,15 @@
-import { mapDistances, type SpacingProfile } from './spacingProfile';
 import { finish } from '../base/steps';
-import { groupGrid, type GroupGrid } from './grid';
-import { createLayout, restore, type Placement, type Task } from './layout';
+import { FIXED_TAG, type Effort } from './board';
+import { groupGrid, withRuns, type GroupGrid } from './grid';
+import { createLayout, restore, type Task } from './layout';
 import { checkCounts, checkWorkload } from './limits';
-import { isBelowBestTier, settle } from './moves';
 import type { Group, Plan, Problem, Progress, ShortfallCause, Unit } from './problem';
 import { seededRandom } from './random';
-import { firstPass, isComplete, searchOn, type Search } from './search';
+import { createSearch, firstPass, isComplete, keep, searchOn, type Search } from './search';
+import { settle } from './settle';
 import { describeShortfall, findCauses } from './shortfall';
+import { mapDistances, type SpacingProfile } from './spacingProfile';
+import { createSite } from './terms';
 
 /** A few milliseconds on Hermes. */
 const WORK_PER_STEP = 50_000;
@@ -17,48 +19,83 @@ const MARGIN_SCALES = [2, 1.5, 1.25];
 
 const wantedBy = ({ count }: Group): number => (count === 'max' ? Infinity : count);
 
-/** Cuts a task into steps of equal work. */
-function* inSteps(task: Task<unknown>, { effort }: Search): Task {
+/** Cuts tasks into steps of equal work, which they take in turn. */
+function* inSteps(tasks: readonly Task<unknown>[], effort: Effort): Task {
+  const queue = tasks.slice();
   let due = effort.work + WORK_PER_STEP;
-  while (!task.next().done) {
-    if (effort.work < due) continue;
-    due = effort.work + WORK_PER_STEP;
+  while (queue.length > 0) {
+    if (queue[0].next().done) queue.shift();
+    else if (effort.work >= due) {
+      queue.push(queue.shift() as Task<unknown>);
+      due = effort.work + WORK_PER_STEP;
+      yield;
+    }
+  }
+}
+
+/** Adds a search for each set of groups that never meets the others, so that no set waits on another's luck. */
+function* prepare(problem: Problem, effort: Effort, searches: Search[]): Task {
+  const site = createSite(problem.apart);
+  const fixed = problem.fixed.map((carrier) => ({
+    frequencyKhz: carrier.frequencyKhz,
+    terms: site.termsOf(carrier),
+    tag: FIXED_TAG,
+  }));
+  let parts: GroupGrid[][] = [];
+  for (const [index, group] of problem.groups.entries()) {
+    const grid = groupGrid(group, index, site.termsOf(group));
+    if (grid) {
+      const met = parts.filter((part) => part.some(({ terms }) => site.meet(terms, grid.terms)));
+      parts = [...parts.filter((part) => !met.includes(part)), [...met.flat(), grid]];
+    }
+    effort.work += 20 * index + (100 + group.tuningKhz.length) * group.tiersKhz.flat().length;
     yield;
   }
+  const ground = { site, fixed, effort };
+  checkWorkload(parts.flat(), ground);
+  searches.push(...parts.map((grids) => createSearch(grids, ground)));
 }
 
 /** Puts the best plan on the gear's own grids, where the search's lattice may have hidden some room. */
 function* refine(search: Search): Task {
-  const layout = yield* createLayout(search.grids, search.fixed, search.effort);
-  yield* restore(layout, search.best);
+  const { grids, best } = search;
+  if (isComplete(search) && best.every(({ poolIndex, tier }) => tier === grids[poolIndex].runs[0].tier))
+    return;
+  const layout = yield* createLayout(grids, search.ground);
+  yield* restore(layout, best);
   const settling = settle(layout);
   while (!settling.next().done) {
-    search.best = layout.placements.slice();
+    keep(search, layout);
     yield;
   }
 }
 
-function scaleProfile(profile: SpacingProfile, scale: number): SpacingProfile {
+const hasAllWanted = ({ grids, counts }: Search): boolean =>
+  grids.every(({ group }, index) => counts[index] === wantedBy(group));
+
+function scaled<Profile extends SpacingProfile>(profile: Profile, scale: number): Profile {
   return { ...profile, ...mapDistances((name) => Math.ceil(profile[name] * scale)) };
 }
 
-/** The same groups with wider margins, each kept to the tiers that the plan already uses. */
-function widenedGrids({ grids, best }: Search, scale: number): GroupGrid[] {
-  return grids.map(({ group, runs, target }, index) => {
-    const lastTier = Math.max(...best.filter((unit) => unit.groupIndex === index).map((unit) => unit.tier));
-    return {
-      group: { ...group, profile: scaleProfile(group.profile, scale) },
-      runs: runs.filter((run) => run.tier <= lastTier),
-      target,
-    };
+/** A new search with wider margins, in which each group is kept to the tiers that the plan already uses. */
+function widened({ grids, best, ground }: Search, scale: number): Search {
+  const wider = grids.map((grid, index) => {
+    const lastTier = Math.max(...best.filter((unit) => unit.poolIndex === index).map((unit) => unit.tier));
+    const runs = grid.runs.filter((run) => run.tier <= lastTier);
+    return withRuns({ ...grid, terms: scaled(grid.terms, scale) }, runs);
   });
+  return createSearch(wider, ground);
 }
 
 function listUnits(
   { groups }: Problem,
-  placements: readonly Placement[],
+  searches: readonly Search[],
   causes: readonly ShortfallCause[],
 ): Pick<Plan, 'assignments' | 'unplaced'> {
+  const placed = groups.map((): Search['best'] => []);
+  for (const { grids, best } of searches) {
+    for (const placement of best) placed[grids[placement.poolIndex].groupIndex].push(placement);
+  }
   const units: Pick<Plan, 'assignments' | 'unplaced'> = { assignments: [], unplaced: [] };
   groups.forEach((group, groupIndex) => {
     const unit = (index: number): Unit => ({
@@ -66,8 +103,7 @@ function listUnits(
       group: group.name,
       groupIndex,
     });
-    const own = placements.filter((placement) => placement.groupIndex === groupIndex);
-    own.sort((a, b) => a.frequencyKhz - b.frequencyKhz);
+    const own = placed[groupIndex].sort((a, b) => a.frequencyKhz - b.frequencyKhz);
     own.forEach(({ frequencyKhz, tier }, index) =>
       units.assignments.push({ ...unit(index), frequencyKhz, tier }),
     );
@@ -86,32 +122,34 @@ function listUnits(
  */
 export function* solveInSteps(problem: Problem): Generator<Progress, Plan, void> {
   checkCounts(problem);
-  const { groups, fixed, budgetMs } = problem;
-  const grids = groups.map(groupGrid);
-  checkWorkload(grids, problem);
-  const search: Search = { grids, fixed, effort: { work: 0 }, best: [] };
+  const { groups, budgetMs } = problem;
+  const effort = { work: 0 };
   const asked = groups.reduce((sum, group) => sum + wantedBy(group), 0);
+  let searches: Search[] = [];
   let [steps, spentMs, fraction] = [0, 0, 0];
 
-  /** Runs a task while `goesOn` allows, and says whether it ended by itself. */
+  /** Runs tasks while `goesOn` allows. */
   function* run(
-    task: Task<unknown>,
+    tasks: readonly Task<unknown>[],
     goesOn = (stepsRun: number): boolean => stepsRun < MAX_STEPS_PER_PASS,
-  ): Generator<Progress, boolean, void> {
-    const stepper = inSteps(task, search);
+  ): Generator<Progress, void, void> {
+    const stepper = inSteps(tasks, effort);
     for (let stepsRun = 0; goesOn(stepsRun); stepsRun++) {
       const startMs = Date.now();
       const { done } = stepper.next();
       spentMs += Date.now() - startMs;
-      if (done) return true;
-      yield { placed: search.best.length, wanted: asked === Infinity ? null : asked, fraction };
+      if (done) return;
+      const placed = searches.reduce((sum, { best }) => sum + best.length, 0);
+      yield { placed, wanted: asked === Infinity ? null : asked, fraction };
     }
-    return false;
   }
 
-  yield* run(firstPass(search));
-  if (!isComplete(search)) {
-    yield* run(searchOn(search, seededRandom(problem.seed)), () => {
+  yield* run([prepare(problem, effort, searches)], () => true);
+  yield* run(searches.map(firstPass));
+  if (!searches.every(isComplete)) {
+    const random = seededRandom(problem.seed);
+    const tasks = searches.map((search) => searchOn(search, random));
+    yield* run(tasks, () => {
       const [used, allowed] = problem.steps === undefined ? [spentMs, budgetMs] : [steps, problem.steps];
       fraction = used < allowed ? used / allowed : 1;
       if (used < allowed) steps++;
@@ -120,29 +158,26 @@ export function* solveInSteps(problem: Problem): Generator<Progress, Plan, void>
   }
 
   let marginScale = 1;
-  // A group with no spectrum at all takes no room from the others.
-  const placeable = grids.reduce((sum, { group, runs }) => sum + (runs.length > 0 ? wantedBy(group) : 0), 0);
-  if (problem.widen && search.best.length === placeable) {
-    for (const scale of MARGIN_SCALES) {
-      const wider: Search = { ...search, grids: widenedGrids(search, scale), best: [] };
-      yield* run(firstPass(wider));
-      if (!isComplete(wider)) continue;
-      Object.assign(search, wider);
-      marginScale = scale;
-      break;
-    }
+  // A group with no spectrum at all is in no search, as it takes no room from the others.
+  for (const scale of problem.widen && searches.every(hasAllWanted) ? MARGIN_SCALES : []) {
+    const wider = searches.map((search) => widened(search, scale));
+    yield* run(wider.map(firstPass));
+    if (!wider.every(isComplete)) continue;
+    [searches, marginScale] = [wider, scale];
+    break;
   }
 
-  const isSettled = isComplete(search) && !search.best.some((unit) => isBelowBestTier(grids, unit));
-  let causes: ShortfallCause[] = groups.map(() => 'tooLarge');
-  if ((isSettled || (yield* run(refine(search)))) && search.best.length < asked) {
-    const explain = function* (): Task {
-      causes = yield* findCauses(grids, [...fixed, ...search.best], search.effort);
-    };
-    yield* run(explain());
-  }
-  const margins = search.grids.map(({ group }) => group.profile);
-  return { ...listUnits(problem, search.best, causes), steps, marginScale, margins };
+  const causes = groups.map((): ShortfallCause => 'noSpectrum');
+  for (const { groupIndex } of searches.flatMap(({ grids }) => grids)) causes[groupIndex] = 'tooLarge';
+  const conclude = function* (search: Search): Task {
+    yield* refine(search);
+    if (hasAllWanted(search)) return;
+    const found = yield* findCauses(search);
+    search.grids.forEach(({ groupIndex }, index) => (causes[groupIndex] = found[index]));
+  };
+  yield* run(searches.map(conclude));
+  const margins = groups.map(({ profile }) => scaled(profile, marginScale));
+  return { ...listUnits(problem, searches, causes), steps, marginScale, margins };
 }
 
 /** Plans without pausing. */

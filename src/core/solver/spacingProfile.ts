@@ -15,6 +15,8 @@ export const spacingProfileSchema = z.object({
   im7TwoKhz: marginKhz.default(0),
   /** 5A−4B */
   im9TwoKhz: marginKhz.default(0),
+  /** A product counts against the carrier only if every source is within this of it. Left out, all count. */
+  filterKhz: z.int().min(1).max(10_000_000).optional(),
 });
 export type SpacingProfile = z.infer<typeof spacingProfileSchema>;
 

@@ -1,0 +1,53 @@
+import { claimOf } from './claims';
+import {
+  freeCellAt,
+  isShort,
+  openCells,
+  place,
+  unplace,
+  type Layout,
+  type Placement,
+  type Pool,
+  type Task,
+} from './layout';
+import { fill, inTurn, nextClaim, nextPool } from './moves';
+
+/** Takes a unit out and gives its room to the strongest claim, in the best tier. Says whether anything changed. */
+function reconsider(layout: Layout, unit: Placement): boolean {
+  const owner = layout.pools[unit.poolIndex];
+  unplace(layout, unit);
+  const stronger = layout.pools.filter((pool) => nextClaim(pool) > nextClaim(owner));
+  const taker = nextPool(layout, inTurn, stronger) ?? owner;
+  const open = openCells(layout, taker);
+  const { ranks } = taker;
+  let best = freeCellAt(taker, unit.frequencyKhz) ?? open[0];
+  for (let i = 0; i < open.length; i++) if (ranks[open[i]] < ranks[best]) best = open[i];
+  layout.board.effort.work += open.length;
+  place(layout, taker, best);
+  return taker !== owner || ranks[best] - 1 < unit.tier;
+}
+
+function isOutranked({ pools, board }: Layout, owner: Pool): boolean {
+  const claim = claimOf(owner.group, owner.placed);
+  board.effort.work += 3 * pools.length;
+  return pools.some(
+    (pool) => isShort(pool) && nextClaim(pool) > claim && board.site.meet(pool.lane.terms, owner.lane.terms),
+  );
+}
+
+/**
+ * Leaves no missing unit that could be added, or could replace one with a weaker claim, and no unit that
+ * could move to an earlier tier.
+ */
+export function* settle(layout: Layout): Task {
+  for (let moved = true; moved;) {
+    moved = false;
+    yield* fill(layout, inTurn);
+    for (const unit of layout.placements.slice()) {
+      const owner = layout.pools[unit.poolIndex];
+      const bestTier = Math.abs(owner.ranks[owner.cells[0]]) - 1;
+      if (unit.tier > bestTier || isOutranked(layout, owner)) moved = reconsider(layout, unit) || moved;
+      yield;
+    }
+  }
+}
