@@ -20,7 +20,7 @@ const COUNTRY_BY_ID: Record<string, Country> = {
 };
 const ANTARCTICA = '010';
 
-type Atlas<Name extends string> = Topology<Record<Name, GeometryCollection>>;
+export type Atlas<Name extends string> = Topology<Record<Name, GeometryCollection>>;
 
 export interface Atlases {
   /** The Census outline of the US, which is the more exact and follows the shores of the Great Lakes. */

@@ -23,6 +23,7 @@ import {
   simplifyRing,
   type Box,
 } from './geometry';
+import { withoutGreatLakes } from './greatLakes';
 
 /** How far from the US a map or a border note can reach. */
 const REACH_KM = 350;
@@ -104,9 +105,10 @@ function neighbourCells(rings: Ring[], cells: Map<string, LatLon>): string {
 
 export function buildOutlines(): DataFiles {
   const atlases = readAtlases();
-  const frontier = findFrontier(atlases);
   const [us, canada, mexico, uk, others] = (['US', 'CA', 'MX', 'UK', null] as const).map(atlases.world);
-  const coasts = [...frontier.coasts, ...atlases.foreignCoasts];
+  const dryCanada = withoutGreatLakes(canada);
+  const frontier = findFrontier(atlases, { CA: dryCanada.land, MX: mexico });
+  const coasts = [...frontier.coasts, ...dryCanada.shores, ...atlases.foreignCoasts];
   const cities = allCities().filter(({ region }) => REGION_BY_CODE.has(region));
   const spots: Spot[] = [...cities, ...allZips(cities), ...allVenues(), ...allAirports()];
   const [citiesByTile, spotsByTile] = [
@@ -135,7 +137,7 @@ export function buildOutlines(): DataFiles {
     const covered = [
       area('US', atlases.census, 0),
       ...NEIGHBOURS.map((neighbour) => area(neighbour, frontier.strips[neighbour], 0)),
-      area('CA', canada, toleranceKm),
+      area('CA', dryCanada.land, toleranceKm),
       area('MX', mexico, toleranceKm),
       area('UK', uk, toleranceKm),
     ];
@@ -146,10 +148,11 @@ export function buildOutlines(): DataFiles {
       covered.every(({ rings }) => rings.length === 0)
     )
       return undefined;
-    // Natural Earth's US adds the US side of the Great Lakes, and islets that the Census outline drops.
+    // Whole territories add each country's side of the Great Lakes, and islets that the Census outline drops.
     const areas = [
       ...covered,
       area(null, others, toleranceKm),
+      area('CA', clipLines(dryCanada.shores, box).length > 0 ? canada : [], toleranceKm, false),
       area('US', us, UNDRAWN_TOLERANCE_KM, false),
     ].filter(({ rings }) => rings.length > 0);
     if (areas.length === 0 && !spotsByTile[name]) return undefined;

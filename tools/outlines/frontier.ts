@@ -1,9 +1,9 @@
 // The two atlases draw the US border up to a few km apart, and the Census line is the better. So each stretch
 // of it that faces Canada or Mexico gets a strip of that country laid along its far side, closing the gap.
 import { bearingDeg, destination, distanceKm } from '@/core/base/geo';
-import { distanceToLineKm, ringContains, type Line, type Point, type Ring } from '@/core/outlines/lines';
+import { distanceToLineKm, type Line, type Point, type Ring } from '@/core/outlines/lines';
 import type { Atlases } from './atlases';
-import { boxAt, clockwiseArea, latLonOf, mayTouch, stretchesOf } from './geometry';
+import { anyHolds, boxAt, clockwiseArea, latLonOf, mayTouch, middleOf, stretchesOf } from './geometry';
 
 export const NEIGHBOURS = ['CA', 'MX'] as const;
 type Neighbour = (typeof NEIGHBOURS)[number];
@@ -14,8 +14,6 @@ export interface Frontier {
   borders: Line[];
   coasts: Line[];
 }
-
-const middleOf = (from: Point, to: Point): Point => [(from[0] + to[0]) / 2, (from[1] + to[1]) / 2];
 
 /** A point moved out of a clockwise ring, square to one of its segments. */
 function outward(point: Point, from: Point, to: Point): Point {
@@ -35,12 +33,10 @@ function stripAlong(line: Line): Ring[] {
   );
 }
 
-export function findFrontier({ census, world, borders }: Atlases): Frontier {
-  const land = { CA: world('CA'), MX: world('MX') };
+export function findFrontier({ census, borders }: Atlases, land: Record<Neighbour, Ring[]>): Frontier {
   const neighbourFacing = (from: Point, to: Point): Neighbour | undefined => {
-    const probe = latLonOf(outward(middleOf(from, to), from, to));
-    const holds = (ring: Ring): boolean => mayTouch(ring, boxAt(probe, 0)) && ringContains(ring, probe);
-    return NEIGHBOURS.find((neighbour) => land[neighbour].some(holds));
+    const probe = outward(middleOf(from, to), from, to);
+    return NEIGHBOURS.find((neighbour) => anyHolds(land[neighbour], probe));
   };
   const facing = census.map((ring) => ring.slice(1).map((to, index) => neighbourFacing(ring[index], to)));
   const stretchesFacing = (neighbour?: Neighbour): Line[] =>

@@ -1,6 +1,6 @@
 import { geoClipRectangle, type GeoStream } from 'd3-geo';
 import type { LatLon } from '@/core/base/geo';
-import { distanceToLineKm, type Line, type Point, type Ring } from '@/core/outlines/lines';
+import { distanceToLineKm, ringContains, type Line, type Point, type Ring } from '@/core/outlines/lines';
 
 export interface Box {
   west: number;
@@ -10,6 +10,8 @@ export interface Box {
 }
 
 export const latLonOf = ([lon, lat]: Point): LatLon => ({ lat, lon });
+
+export const middleOf = (from: Point, to: Point): Point => [(from[0] + to[0]) / 2, (from[1] + to[1]) / 2];
 
 const boxes = new WeakMap<Line, Box>();
 
@@ -36,6 +38,11 @@ export function boxAt({ lat, lon }: LatLon, sizeDeg: number, marginDeg = 0): Box
 export function mayTouch(line: Line, box: Box): boolean {
   const { west, south, east, north } = boxOf(line);
   return west <= box.east && east >= box.west && south <= box.north && north >= box.south;
+}
+
+export function anyHolds(rings: Ring[], point: Point): boolean {
+  const spot = latLonOf(point);
+  return rings.some((ring) => mayTouch(ring, boxAt(spot, 0)) && ringContains(ring, spot));
 }
 
 /** Twice the area on a flat map, positive when the ring runs clockwise. */

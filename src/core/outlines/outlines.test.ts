@@ -24,6 +24,9 @@ test.each([
   ['Key West', 24.5465, -81.7975, 'US'],
   ['Santa Monica Pier', 34.0075, -118.5, 'US'],
   ['Lake Michigan', 43.5, -87, 'US'],
+  ['Lake Erie, off Cleveland', 41.8, -81.7, 'US'],
+  ['Lake Ontario, off Oshawa', 43.68, -78.7, 'CA'],
+  ['Lake Superior, off Marathon', 48.3, -87, 'CA'],
   ['Guam', 13.51, 144.8, 'US'],
   ['Pago Pago', -14.28, -170.69, 'US'],
   ['Apia', -13.83, -171.76, null],
@@ -68,6 +71,27 @@ test('a map has land on both sides of a border, and none at sea', async () => {
   expect([isLand(32.8, -117), isLand(32.4, -116.8), isLand(32.6, -117.6)]).toEqual([true, true, false]);
   expect(map.cities.map(({ name }) => name)).toEqual(expect.arrayContaining(['San Diego', 'Tijuana']));
   for (const layer of [map.coasts, map.borders, map.states, map.counties]) expect(layer).not.toEqual([]);
+});
+
+test.each([
+  ['Lake Michigan', 42, -87.2, false],
+  ['Lake Superior, US side', 47, -91.3, false],
+  ['Lake Superior, Canadian side', 48.3, -87, false],
+  ['Lake Huron, US side', 44.4, -82.9, false],
+  ['Lake Huron, Canadian side', 43.7, -81.95, false],
+  ['Georgian Bay', 45.3, -80.9, false],
+  ['Lake St Clair', 42.38, -82.6, false],
+  ['Lake Erie, US side', 41.8, -81.7, false],
+  ['Lake Erie, Canadian side', 42.45, -81.2, false],
+  ['Lake Ontario, US side', 43.45, -77.3, false],
+  ['Lake Ontario, Canadian side', 43.75, -78.5, false],
+  ['Manitoulin Island', 45.68, -82.1, true],
+  ['Isle Royale', 48, -88.85, true],
+  ['Windsor', 42.28, -83, true],
+  ['the Niagara peninsula', 43.02, -79.3, true],
+])('whether the map has land at %s', async (_, lat, lon, isLand) => {
+  const { land } = await loadMapOutlines(realData, { lat, lon }, 50);
+  expect(land.some((ring) => ringContains(ring, { lat, lon }))).toBe(isLand);
 });
 
 test.each([
