@@ -1,4 +1,4 @@
-import { byId, control, tap, text } from './support/actions';
+import { byId, control, fill, tap, text } from './support/actions';
 import { seed } from './support/seed';
 import { expect, expectAccessible, test } from './support/test';
 
@@ -78,6 +78,30 @@ test('a marker leads to its station’s path, and back to its contour', async ({
   await expect(byId(page, 'pin')).toBeInViewport({ ratio: 1 });
   await expect(byId(page, 'marker-card')).toContainText('KSMV-LD');
 });
+
+for (const [whose, goBack] of [
+  ['the app’s', (page) => tap(page, 'Back')],
+  ['the browser’s', (page) => page.goBack()],
+] as const) {
+  test(`after trips between the list, a station and the map, ${whose} Back leaves at once`, async ({
+    page,
+  }) => {
+    const [path] = await seed(page, { places: ['los angeles'] });
+    await page.goto(path);
+    await tap(page, 'Map');
+    for (const callsign of ['ktla', 'ktla-tv', 'kabc']) {
+      await tap(page, 'Show list');
+      await fill(page, 'Find a call sign', callsign);
+      await byId(page, 'transmitter-list').getByRole('button').first().click();
+      await tap(page, 'Show on map');
+      await expect(byId(page, 'marker-card')).toContainText(callsign.slice(0, 4).toUpperCase());
+    }
+    await expect(page).toHaveURL(/\/map\?station=/);
+    await goBack(page);
+    await expect(page).toHaveURL(path);
+    await expect(page.getByText('Transmitter Map')).toHaveCount(0);
+  });
+}
 
 test('the filter and the list are accessible, and the list reaches its last station', async ({ page }) => {
   await openMap(page, 'boise');

@@ -4,7 +4,7 @@ import { stationsOf } from '@/core/advisory/advisory';
 import { stationFigures, stationTitle } from '@/core/advisory/stationText';
 import * as labels from '@/core/map/labels';
 import { bundledFiles } from '@generated/bundledFiles';
-import { openApp, seedJob, seedSettings, tap, wait } from './support/app';
+import { openApp, seedJob, seedSettings, tap, type, wait } from './support/app';
 import { device } from './support/device';
 
 const HIDDEN = { includeHiddenElements: true };
@@ -39,7 +39,7 @@ describe('the map', () => {
     const station = named(advisory, 'KSMV-LD');
     await tap(/^KSMV-LD, channel 23/);
     const card = await inside('marker-card');
-    expect(card.getByText('Channel 23 · 524–530 MHz')).toBeTruthy();
+    expect(card.getByText('TV 23 · 524–530 MHz')).toBeTruthy();
     expect(card.getByText(stationFigures(station, 'terrain', 'mi'))).toBeTruthy();
     expect(screen.getByText(/Estimate: Terrain$/)).toBeTruthy();
     expect(screen.getAllByText('50 mi', HIDDEN)[0]).toBeTruthy();
@@ -81,7 +81,7 @@ describe('the map', () => {
   test('the channel filter holds for the map and the list', async () => {
     const advisory = await openMap();
     await tap('All channels');
-    await tap(/^Channel 35,/, 'radio');
+    await tap(/^TV 35,/, 'radio');
     const onChannel = stationsOf(advisory).filter(({ channel }) => channel === 35);
     const counts = markerNames().map((name) => Number(/^(\d+) stations/.exec(name)?.[1] ?? 1));
     expect(counts.reduce((a, b) => a + b)).toBe(onChannel.length);
@@ -89,6 +89,30 @@ describe('the map', () => {
     const list = await inside('transmitter-list');
     expect(list.getAllByRole('button')).toHaveLength(onChannel.length);
     expect(list.queryByText(/Public safety/)).toBeNull();
+  });
+
+  test('a call sign leads to its marker and its details, in miles, and one Back leaves them both', async () => {
+    await seedSettings({ units: 'mi' });
+    const advisory = await seedJob('Los Angeles');
+    await openApp(`/advisory/${advisory.id}`);
+    await tap('Map');
+    await tap('All channels');
+    await tap(/^TV 23,/, 'radio');
+    await type('Find a call sign', 'wnbc');
+    expect(await screen.findByText('No such call sign near here')).toBeTruthy();
+    await type('Find a call sign', 'ktla-tv');
+    fireEvent.press((await inside('transmitter-list')).getByText('KTLA'));
+    for (let round = 0; round < 2; round++) {
+      expect((await inside('marker-card')).getByText('KTLA')).toBeTruthy();
+      await tap('Path and details');
+      expect(await screen.findByText(/^est\. \d+ ft$/)).toBeTruthy();
+      expect(screen.queryAllByText(/\d k?m\b/)).toHaveLength(0);
+      await tap('Show on map');
+    }
+    await screen.findByTestId('marker-card');
+    await tap('Back');
+    expect(await screen.findByText('My gear only')).toBeTruthy();
+    expect(screen.queryByText('Transmitter Map', HIDDEN)).toBeNull();
   });
 
   test('a link to a station that is not there opens the plain map', async () => {
@@ -178,7 +202,7 @@ describe('a station', () => {
     await tap('Show on map');
     expect((await inside('marker-card')).getByText('KTLA')).toBeTruthy();
     expect(screen.getByTestId('contour', HIDDEN)).toBeTruthy();
-    await tap(/Show contour/, 'switch');
+    await tap(/Show service area/, 'switch');
     expect(screen.queryByTestId('contour', HIDDEN)).toBeNull();
   });
 

@@ -27,6 +27,6 @@ export function describePublicSafety(
   { distanceKm, bearingDeg, radiusKm }: PublicSafetyUser,
   units: Units,
 ): string {
-  const centre = `${inBothUnits(distanceKm, units)} ${formatBearing(bearingDeg)}`;
+  const centre = `${formatDistance(distanceKm, units)} ${formatBearing(bearingDeg)}`;
   return `Police, fire and business radio within about ${formatDistance(radiusKm, units)} of a centre ${centre} from here.`;
 }

@@ -30,7 +30,7 @@ function ChannelGrid({ transmitters, value, onChange }: Props): ReactElement {
             key={channel ?? 'all'}
             role="radio"
             aria-checked={chosen}
-            aria-label={`${channel ? `Channel ${channel}` : 'All channels'}, ${users}`}
+            aria-label={`${channel ? `TV ${channel}` : 'All channels'}, ${users}`}
             onPress={() => onChange(channel)}
             style={[
               styles.cell,
@@ -38,7 +38,7 @@ function ChannelGrid({ transmitters, value, onChange }: Props): ReactElement {
             ]}
           >
             <Text variant="heading" color={chosen ? 'accent' : 'text'}>
-              {channel ?? 'All'}
+              {channel ? `TV ${channel}` : 'All'}
             </Text>
             <Text variant="label" color="muted">
               {users}
@@ -62,7 +62,7 @@ export function ChannelFilter({ transmitters, value, onChange }: Props): ReactEl
     <>
       <Button
         icon="down"
-        label={value ? `Channel ${value} only` : 'All channels'}
+        label={value ? `TV ${value} only` : 'All channels'}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

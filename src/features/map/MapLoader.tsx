@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Dimensions, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import type { Station } from '@/core/advisory/advisory';
 import type { Size } from '@/core/map/camera';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
@@ -9,8 +10,15 @@ import type { Shown } from './shown';
 import { TransmitterList } from './TransmitterList';
 import { useMapParts } from './useMapParts';
 
+interface Props extends Shown {
+  focusId?: string;
+  /** While a call sign is typed, its matches are listed in place of the map. */
+  callsign: string;
+  onFound: (station: Station) => void;
+}
+
 /** The map once it has loaded, and the same data as a list when it cannot be drawn. */
-export function MapLoader({ focusId, ...shown }: Shown & { focusId?: string }): ReactElement {
+export function MapLoader({ focusId, callsign, onFound, ...shown }: Props): ReactElement {
   const { data, error, refetch } = useMapParts(shown.outlook.advisory.place);
   const [size, setSize] = useState<Size>(() => Dimensions.get('window'));
 
@@ -22,6 +30,7 @@ export function MapLoader({ focusId, ...shown }: Shown & { focusId?: string }): 
   const unavailable = (retry: () => unknown): ReactElement => (
     <TransmitterList
       {...shown}
+      callsign={callsign}
       notice={
         <Notice kind="warning" title="Map unavailable" message="The same transmitters are listed below.">
           <Button kind="plain" icon="refresh" label="Retry" onPress={retry} />
@@ -34,7 +43,11 @@ export function MapLoader({ focusId, ...shown }: Shown & { focusId?: string }): 
     <View style={styles.fill} onLayout={measure}>
       {data ? (
         <CrashBoundary fallback={unavailable}>
-          <data.Canvas {...shown} basemap={data.basemap} size={size} focusId={focusId} />
+          {callsign ? (
+            <TransmitterList {...shown} callsign={callsign} onPick={onFound} />
+          ) : (
+            <data.Canvas {...shown} basemap={data.basemap} size={size} focusId={focusId} />
+          )}
         </CrashBoundary>
       ) : error ? (
         unavailable(refetch)

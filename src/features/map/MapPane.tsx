@@ -1,17 +1,21 @@
 import { startTransition, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ESTIMATE_NAMES, publicSafetyUsersOf, stationsOf } from '@/core/advisory/advisory';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { ESTIMATE_NAMES, publicSafetyUsersOf, stationsOf, type Station } from '@/core/advisory/advisory';
 import type { Outlook } from '@/core/advisory/outlook';
 import { countOf, formatDistance } from '@/core/base/format';
+import { findCallsign } from '@/core/map/findCallsign';
 import { useIsOffline } from '@/services/network';
 import { Button } from '@/ui/Button';
-import { Column, Row } from '@/ui/Layout';
+import { Field } from '@/ui/Field';
+import { Row } from '@/ui/Layout';
 import { Notice } from '@/ui/Notice';
 import { Text } from '@/ui/Text';
-import { SPACE, useColors } from '@/ui/theme';
+import { SPACE, TOUCH_SIZE, useColors } from '@/ui/theme';
 import { ChannelFilter } from './ChannelFilter';
 import { MapLoader } from './MapLoader';
 import { TransmitterList } from './TransmitterList';
+
+const MAX_CALLSIGN_LENGTH = 20;
 
 interface Props {
   outlook: Outlook;
@@ -26,11 +30,15 @@ export function MapPane({ outlook, focusId }: Props): ReactElement {
   const isOffline = useIsOffline();
   const [chosenView, setChosenView] = useState<'map' | 'list' | undefined>(focusId ? 'map' : undefined);
   const [channel, setChannel] = useState<number>();
+  const [typed, setTyped] = useState('');
+  const [foundId, setFoundId] = useState<string>();
+  const callsign = typed.trim();
   const showsMap = chosenView ? chosenView === 'map' : !isOffline;
   const { stations, users } = useMemo(() => {
+    if (callsign) return { stations: findCallsign(stationsOf(advisory), callsign), users: [] };
     const transmitters = advisory.transmitters.filter((each) => !channel || each.channel === channel);
     return { stations: stationsOf({ transmitters }), users: publicSafetyUsersOf({ transmitters }) };
-  }, [advisory, channel]);
+  }, [advisory, channel, callsign]);
   const shown = { outlook, stations, users };
   const reach = `${stations.length > 0 ? countOf(stations.length, 'station') : 'No station listed'} within ${formatDistance(advisory.radiusKm, viewpoint.units)}`;
 
@@ -40,26 +48,57 @@ export function MapPane({ outlook, focusId }: Props): ReactElement {
     return false;
   }
 
+  function showOnMap(station: Station): void {
+    Keyboard.dismiss();
+    setTyped('');
+    setFoundId(station.id);
+    if (station.channel !== channel) setChannel(undefined);
+  }
+
   return (
     <View style={styles.fill}>
-      <Column gap="xs" style={[styles.bar, { borderColor: rule }]}>
-        <Row wrap style={styles.controls}>
-          <ChannelFilter transmitters={advisory.transmitters} value={channel} onChange={setChannel} />
-          <Button
-            icon={showsMap ? 'sheet' : 'map'}
-            label={showsMap ? 'Show list' : 'Show map'}
-            onPress={() => setChosenView(showsMap ? 'list' : 'map')}
+      <Row wrap align="flex-end" style={[styles.bar, { borderColor: rule }]}>
+        <Row align="flex-end" style={styles.half}>
+          <Field
+            grow
+            label="Find a call sign"
+            icon="search"
+            autoCapitalize="characters"
+            maxLength={MAX_CALLSIGN_LENGTH}
+            value={typed}
+            onChangeText={setTyped}
           />
+          {callsign ? (
+            <Button label="Clear" style={styles.besideField} onPress={() => setTyped('')} />
+          ) : (
+            <Button
+              icon={showsMap ? 'sheet' : 'map'}
+              label={showsMap ? 'Show list' : 'Show map'}
+              style={styles.besideField}
+              onPress={() => setChosenView(showsMap ? 'list' : 'map')}
+            />
+          )}
         </Row>
-        <Text variant="small" color="muted">{`${reach} · Estimate: ${ESTIMATE_NAMES[estimate]}`}</Text>
-      </Column>
+        {!callsign && (
+          <Row wrap gap="md" style={styles.half}>
+            <ChannelFilter transmitters={advisory.transmitters} value={channel} onChange={setChannel} />
+            <Text
+              grow
+              variant="small"
+              color="muted"
+              style={styles.count}
+            >{`${reach}\nEstimate: ${ESTIMATE_NAMES[estimate]}`}</Text>
+          </Row>
+        )}
+      </Row>
       {showsMap ? (
         <View style={styles.fill} onStartShouldSetResponderCapture={keepMap}>
-          <MapLoader {...shown} focusId={focusId} />
+          <MapLoader {...shown} focusId={foundId ?? focusId} callsign={callsign} onFound={showOnMap} />
         </View>
       ) : (
         <TransmitterList
           {...shown}
+          callsign={callsign}
           notice={
             !chosenView && (
               <Notice message="You are offline, so the list opens first. The map works offline too." />
@@ -74,5 +113,8 @@ export function MapPane({ outlook, focusId }: Props): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   bar: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm, borderBottomWidth: 1 },
-  controls: { justifyContent: 'space-between' },
+  // Side by side where there is room, and otherwise one over the other.
+  half: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
+  count: { minWidth: 150 },
+  besideField: { minHeight: TOUCH_SIZE + SPACE.xs },
 });

@@ -8,10 +8,10 @@ import { MapPane } from './MapPane';
 const TITLE = 'Transmitter Map';
 
 function TransmitterMap({ job }: JobProps): ReactElement {
-  const { station } = useLocalSearchParams<{ station?: string }>();
+  const { station, asked } = useLocalSearchParams<{ station?: string; asked?: string }>();
   return (
     <Screen title={TITLE} back={`/advisory/${job.advisory.id}`} scroll={false} wide>
-      <MapPane key={station} outlook={useOutlook(job)} focusId={station} />
+      <MapPane key={`${station} ${asked}`} outlook={useOutlook(job)} focusId={station} />
     </Screen>
   );
 }

@@ -42,7 +42,7 @@ export const MarkerButton = memo(function MarkerButton(props: Props): ReactEleme
     >
       <View style={[styles.centred, shape, { backgroundColor, borderColor: accent }]}>
         <Text variant="label" color={isSelected ? 'onAccent' : 'accent'} allowFontScaling={false}>
-          {isCluster ? stations.length : `Ch ${stations[0].channel}`}
+          {isCluster ? stations.length : `TV ${stations[0].channel}`}
         </Text>
       </View>
     </Touchable>

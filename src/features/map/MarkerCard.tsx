@@ -2,9 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Station } from '@/core/advisory/advisory';
 import type { Outlook } from '@/core/advisory/outlook';
-import { CONTOUR_MARGIN_KM } from '@/core/advisory/rating';
 import { stationFigures, stationTitle } from '@/core/advisory/stationText';
-import { formatDistance } from '@/core/base/format';
 import { describeChannel, describeContour } from '@/core/map/explainStation';
 import { Button } from '@/ui/Button';
 import { Column, Row } from '@/ui/Layout';
@@ -54,12 +52,7 @@ export function MarkerCard(props: Props): ReactElement {
             {describeContour(station, units).title}
           </Text>
         ) : (
-          <Toggle
-            label="Show contour"
-            detail={`About ${formatDistance(station.contourKm, units)}, plus ${formatDistance(CONTOUR_MARGIN_KM, units)} dotted`}
-            value={showsContour}
-            onChange={onContour}
-          />
+          <Toggle label="Show service area" value={showsContour} onChange={onContour} />
         )}
         <Row wrap>
           {siteCount > 1 && <Button grow label={`${siteCount - 1} more here`} onPress={onSite} />}

@@ -19,7 +19,7 @@ export function TransmitterItem({ transmitter, outlook, onPick }: Props): ReactE
   const channel = (
     <Column gap="none" align="center" style={styles.channel}>
       <Text variant="overline" color="muted">
-        Ch
+        TV
       </Text>
       <Text variant="title">{transmitter.channel}</Text>
     </Column>

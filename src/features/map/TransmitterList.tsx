@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import type { Station } from '@/core/advisory/advisory';
 import { CONTENT_STYLE } from '@/ui/Screen';
 import { EmptyState } from '@/ui/States';
 import { SPACE } from '@/ui/theme';
@@ -7,13 +8,23 @@ import { openStation } from '../station/links';
 import type { Shown } from './shown';
 import { TransmitterItem } from './TransmitterItem';
 
-/** Public safety first, then the stations from the nearest out. `notice` says why the list is showing. */
+interface Props extends Shown {
+  /** Says why the list is showing. */
+  notice?: ReactNode;
+  /** What was searched for, if anything. */
+  callsign: string;
+  onPick?: (station: Station) => void;
+}
+
+/** Public safety first, then the stations. */
 export function TransmitterList({
   outlook,
   stations,
   users,
   notice,
-}: Shown & { notice?: ReactNode }): ReactElement {
+  callsign,
+  onPick = (station) => openStation(outlook.advisory.id, station.id),
+}: Props): ReactElement {
   const transmitters = useMemo(() => [...users, ...stations], [users, stations]);
   return (
     <FlatList
@@ -21,23 +32,26 @@ export function TransmitterList({
       tabIndex={0}
       data={transmitters}
       windowSize={7}
+      keyboardShouldPersistTaps="handled"
       // The first row's rule lies under the bar's.
       style={styles.list}
       contentContainerStyle={CONTENT_STYLE}
-      renderItem={({ item }) => (
-        <TransmitterItem
-          transmitter={item}
-          outlook={outlook}
-          onPick={(station) => openStation(outlook.advisory.id, station.id)}
-        />
-      )}
+      renderItem={({ item }) => <TransmitterItem transmitter={item} outlook={outlook} onPick={onPick} />}
       ListHeaderComponent={notice ? <View style={styles.notice}>{notice}</View> : null}
       ListEmptyComponent={
-        <EmptyState
-          icon="map"
-          title="No transmitters listed"
-          message="The data has none in range of this place, and may be incomplete. Scan on site before you tune."
-        />
+        callsign ? (
+          <EmptyState
+            icon="search"
+            title="No such call sign near here"
+            message="Check its letters, or type fewer."
+          />
+        ) : (
+          <EmptyState
+            icon="map"
+            title="No transmitters listed"
+            message="The data may be incomplete. Scan on site before you tune."
+          />
+        )
       }
     />
   );

@@ -1,7 +1,7 @@
 import type { PublicSafetyUser, Station } from '@/core/advisory/advisory';
 import type { Outlook } from '@/core/advisory/outlook';
 
-/** What passes the channel filter. The map and the list draw the same. */
+/** What the search finds, or else what passes the channel filter. The map and the list draw the same. */
 export interface Shown {
   outlook: Outlook;
   stations: Station[];

@@ -34,8 +34,8 @@ export function ContourGauge({ contourKm, distanceKm, units }: Props): ReactElem
   );
   return (
     <Column>
-      {bar('Contour radius', contourKm, accent)}
-      {bar('Your distance', distanceKm, text)}
+      {bar('From the mast to its edge', contourKm, accent)}
+      {bar('From the mast to you', distanceKm, text)}
     </Column>
   );
 }

@@ -1,6 +1,7 @@
 import { useId, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, ClipPath, Defs, Line, Path } from 'react-native-svg';
+import type { Station } from '@/core/advisory/advisory';
 import { formatDistance, type Units } from '@/core/base/format';
 import { formatHeight } from '@/core/map/explainStation';
 import { bulgeM } from '@/core/propagation/pathGeometry';
@@ -16,12 +17,12 @@ const FOOTING = 14;
 
 interface Props {
   profile: PathProfile;
-  callsign: string;
+  station: Station;
   units: Units;
 }
 
 /** The ground from the mast to the place, on the earth's curve, with what rises above the sight line in ink. */
-export function PathChart({ profile, callsign, units }: Props): ReactElement {
+export function PathChart({ profile, station: { callsign, antennaBasis }, units }: Props): ReactElement {
   const { groundM, antennaM, receiverM, lengthKm, lineOfSight } = profile;
   const colors = useColors();
   const clipId = `above-${useId().replace(/\W/g, '')}`;
@@ -38,11 +39,11 @@ export function PathChart({ profile, callsign, units }: Props): ReactElement {
   const curve = through(groundM.map((_, point) => bulgeM((lengthKm * point) / last, lengthKm)));
   const showsSea = bulgeM(lengthKm / 2, lengthKm) >= lowestM;
   const sight = `M${x(0)} ${y(antennaM)}L${x(last)} ${y(receiverM)}`;
-  const end = (name: string, heightM: number, align: 'flex-start' | 'flex-end'): ReactElement => (
+  const end = (name: string, height: string, align: 'flex-start' | 'flex-end'): ReactElement => (
     <Column grow gap="none" align={align}>
       <Text variant="label">{name}</Text>
       <Text variant="label" color="muted">
-        {formatHeight(heightM, units)}
+        {height}
       </Text>
     </Column>
   );
@@ -86,16 +87,18 @@ export function PathChart({ profile, callsign, units }: Props): ReactElement {
         </Svg>
       </View>
       <Row align="flex-start">
-        {end(callsign, antennaM, 'flex-start')}
+        {end(
+          callsign,
+          `${antennaBasis === 'filed' ? '' : 'est. '}${formatHeight(antennaM, units)}`,
+          'flex-start',
+        )}
         <Text variant="label" color="muted">
           {formatDistance(lengthKm, units)}
         </Text>
-        {end('You', receiverM, 'flex-end')}
+        {end('You', formatHeight(receiverM, units), 'flex-end')}
       </Row>
       <Text variant="small" color="muted">
-        {`The straight line is the sight line${showsSea ? ', and the dotted curve is sea level' : ''}. `}
-        Heights are stretched. The ground is a coarse grid that flattens summits, and has no buildings or
-        trees.
+        {`Heights above sea level${showsSea ? ' (dotted)' : ''}, drawn on the earth’s curve. No buildings or trees.`}
       </Text>
     </Column>
   );

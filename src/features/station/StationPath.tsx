@@ -26,8 +26,8 @@ export function StationPath({ advisory: { id, place }, station, units }: Props):
   if (!data) return <LoadingState label="Reading the terrain…" />;
   return (
     <>
-      <Text>{describePath(data, station, units)}</Text>
-      <PathChart profile={data} callsign={station.callsign} units={units} />
+      <Text>{describePath(data, units)}</Text>
+      <PathChart profile={data} station={station} units={units} />
     </>
   );
 }

@@ -2,9 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { stationsOf } from '@/core/advisory/advisory';
 import { estimateOf } from '@/core/advisory/outlook';
-import { stationFigures, stationTitle } from '@/core/advisory/stationText';
+import { stationTitle } from '@/core/advisory/stationText';
 import { formatCoordinates } from '@/core/base/format';
-import { describeAntenna, describeChannel, describeContour } from '@/core/map/explainStation';
+import { describeChannel, describeContour, describeStation } from '@/core/map/explainStation';
 import { Button } from '@/ui/Button';
 import { Column, Section } from '@/ui/Layout';
 import { Notice } from '@/ui/Notice';
@@ -20,7 +20,6 @@ import { openStationOnMap } from './links';
 import { StationPath } from './StationPath';
 
 const TITLE = 'Station';
-const SERVICE_NAMES = { TV: 'Full-power TV', LPTV: 'Low-power TV' };
 
 function StationDetail({ job: { advisory } }: JobProps): ReactElement {
   const { stationId } = useLocalSearchParams<{ stationId: string }>();
@@ -57,31 +56,32 @@ function StationDetail({ job: { advisory } }: JobProps): ReactElement {
     >
       <Column gap="xs">
         <Text variant="title">{describeChannel(station.channel)}</Text>
-        <Text>{stationFigures(station, estimate, units)}</Text>
+        <Text>{describeStation(station, units)}</Text>
         <Text variant="small" color="muted">
-          {`${SERVICE_NAMES[station.service]} · ${formatCoordinates(station)}`}
+          {formatCoordinates(station)}
         </Text>
         {station.unconfirmed && (
           <Notice message="This station is not taken from a record, and may be wrong." />
         )}
       </Column>
-      <Section title={`Signal at ${advisory.place.label}`}>
-        <EstimateFigures station={station} inUse={estimate} />
-      </Section>
-      <Section title="Path">
-        <StationPath advisory={advisory} station={station} units={units} />
-      </Section>
-      <Section title="Antenna height" gap="none">
-        <Text>{describeAntenna(station, units)}</Text>
-        <NoteLink note="estimates" label="How this app estimates" />
-      </Section>
-      <Section title="Service area">
-        <Text variant="strong">{contour.title}</Text>
+      <Column>
+        <Text variant="heading" level={2}>
+          {contour.title}
+        </Text>
         {station.contourKm !== null && (
           <ContourGauge contourKm={station.contourKm} distanceKm={station.distanceKm} units={units} />
         )}
-        <Text variant="small">{contour.detail}</Text>
-        <NoteLink note="contours" label="What the contour rule says" />
+        <Column gap="none">
+          <Text variant="small">{contour.detail}</Text>
+          <NoteLink note="contours" label="What the rule says" />
+        </Column>
+      </Column>
+      <Section title="Path">
+        <StationPath advisory={advisory} station={station} units={units} />
+      </Section>
+      <Section title={`Signal at ${advisory.place.label}`}>
+        <EstimateFigures station={station} inUse={estimate} />
+        <NoteLink note="estimates" label="How this app estimates" />
       </Section>
     </Screen>
   );
