@@ -87,7 +87,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
         scanCsv({ occupied: [18, 22, 23, 25, 28, 29, 31, 33, 34, 35, 36], carriersKhz: [490_100] }),
       );
       await upload(page, 'Import scan', { name: 'stage.csv', mimeType: 'text/csv', buffer });
-      await check(page, 'site-scan', 'Narrow carriers');
+      await check(page, 'site-scan', 'Plans avoid');
       await page.goto(path);
       await tap(page, 'My gear only', 'switch');
       await byId(page, 'group-Lav').scrollIntoViewIfNeeded();

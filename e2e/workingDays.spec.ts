@@ -161,5 +161,5 @@ test('a scan dropped on the page is imported', async ({ page }) => {
   await page.dispatchEvent('body', 'dragover', { dataTransfer });
   await expect(text(page, 'Drop to import')).toBeVisible();
   await page.dispatchEvent('body', 'drop', { dataTransfer });
-  await expect(text(page, '18 and 35')).toBeVisible();
+  await expect(text(page, 'Occupied: TV 18, 35')).toBeVisible();
 });

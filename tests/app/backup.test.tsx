@@ -4,7 +4,7 @@ import { device } from './support/device';
 import { disk } from './support/sqlite';
 
 const NOW = '2027-01-06T12:00:00.000Z';
-const noted = (text) => ({ scan: null, marks: [], note: { text, writtenAt: NOW } });
+const noted = (text) => ({ scans: [], marks: [], note: { text, writtenAt: NOW } });
 const everything = () =>
   ['advisories', 'gear_items', 'settings'].map((table) => disk.rows(`SELECT * FROM ${table} ORDER BY 1`));
 

@@ -131,7 +131,7 @@ test('a channel marked busy later is announced, and changes the plan only on a t
   const { id, url } = await openPlan();
   const before = stored();
   const { channel } = before.units[0].tuning;
-  const survey = { scan: null, note: null, marks: [{ channel, state: 'busy', markedAt: before.createdAt }] };
+  const survey = { scans: [], note: null, marks: [{ channel, state: 'busy', markedAt: before.createdAt }] };
   await write((db) =>
     db.runAsync('UPDATE advisories SET survey = ? WHERE id = ?', JSON.stringify(survey), id),
   );

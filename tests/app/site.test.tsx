@@ -21,6 +21,7 @@ test('a scan shows beside the estimate and overrules it, and removing it brings 
   const stored = disk.rows('SELECT advisory FROM advisories');
   await importScans(id, SOUND);
   await screen.findByText('Scan attached');
+  await tap('Export');
   await tap('Workbench CSV');
   await wait();
   expect(device.shared[0].content).toMatch(/^470\.000,-10\d\.\d\s+470\.100,/);
@@ -32,8 +33,8 @@ test('a scan shows beside the estimate and overrules it, and removing it brings 
   expect(screen.getByText('1 channel found clear')).toBeTruthy();
 
   await tap('On site');
-  await tap('Remove scan');
-  await screen.findByText(/Scan removed/);
+  await tap('Remove scan1.csv');
+  await screen.findByText('scan1.csv removed');
   await tap('Back');
   expect(await (await channel(17)).findByText('Avoid')).toBeTruthy();
   expect(disk.rows('SELECT advisory FROM advisories')).toEqual(stored);
@@ -46,7 +47,7 @@ test.each([
   await importScans((await seedJob('Boise')).id, SOUND, content);
   expect(await screen.findByText(message)).toBeTruthy();
   await screen.findByText('Nothing was imported');
-  expect(disk.rows(`SELECT survey ->> 'scan' AS scan FROM advisories`)).toEqual([{ scan: null }]);
+  expect(disk.rows(`SELECT survey ->> 'scans' AS scans FROM advisories`)).toEqual([{ scans: '[]' }]);
 });
 
 test('a scan of another band says why it cannot be attached', async () => {
@@ -84,7 +85,7 @@ test('a mark and a note are kept, the note even when the user leaves at once', a
 
 test('a later advisory within 1 km offers the earlier findings with their date', async () => {
   const marks = [{ channel: 17, state: 'busy', markedAt: EARLIER }];
-  await seedJob('34.050, -118.24', { createdAt: EARLIER, survey: { scan: null, marks, note: null } });
+  await seedJob('34.050, -118.24', { createdAt: EARLIER, survey: { scans: [], marks, note: null } });
   const [far, near] = [await seedJob('34.060, -118.24'), await seedJob('34.058, -118.24')];
   await openApp(`/advisory/${far.id}`);
   await channel(17);
@@ -99,7 +100,7 @@ test('a later advisory within 1 km offers the earlier findings with their date',
 
 test('an accepted earlier note is not wiped by a box that the user had emptied', async () => {
   const note = { text: 'Ask for Sam', writtenAt: EARLIER };
-  await seedJob('Boise', { createdAt: EARLIER, survey: { scan: null, marks: [], note } });
+  await seedJob('Boise', { createdAt: EARLIER, survey: { scans: [], marks: [], note } });
   await openApp(`/advisory/${(await seedJob('Boise')).id}/site`);
   await type('Note on the venue', 'x');
   await type('Note on the venue', '');

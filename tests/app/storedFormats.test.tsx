@@ -1,6 +1,7 @@
 // The fixtures are what version 1 stored. They never change: every later version must open them whole.
 import { readFileSync } from 'node:fs';
 import { screen } from '@testing-library/react-native';
+import { upgradeSurvey } from '@/core/survey/upgradeSurvey';
 import { collectBackup } from '@/storage/backup';
 import { openStore } from '@/storage/store';
 import { openApp, tap } from './support/app';
@@ -11,6 +12,7 @@ const backup = readFileSync('tests/fixtures/backup-v1.json', 'utf8');
 
 async function expectEverything() {
   const { settings, gear, jobs } = JSON.parse(backup);
+  for (const job of jobs) job.survey = upgradeSurvey(job.survey);
   const byId = (a, b) => a.advisory.id.localeCompare(b.advisory.id);
   const stored = await (await openStore()).read(collectBackup);
   stored.backup.jobs.sort(byId);

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { gearFromSpec, loadCatalogue } from '@/core/gear/catalogue';
 import { planLeftovers, planRows } from '@/core/plan/planRows';
 import { moveAffected } from '@/core/plan/replan';
-import { attachScan } from '@/core/scans/attachScan';
+import { toScanFile } from '@/core/scans/toScanFiles';
 import { readScan } from '@/core/scans/readScan';
 import { finish } from '@/core/base/steps';
 import { readCsv, realData, referencePath } from '../support/data';
@@ -36,8 +36,8 @@ test('in the 300 largest cities a bag kit gets a sound plan, and a whole one ins
 test('a real scan moves a plan off the channels that it finds occupied', async () => {
   const advisory = await advisoryAt(cities().find(({ label }) => label === 'Boise'));
   const bytes = readFileSync(referencePath('scans/formats/wwb7-ulxd-g50.sdb3'));
-  const scan = { ...attachScan([finish(readScan(bytes, 'scan.sdb3'))]), importedAt: NOW, confirmed: true };
-  const scanned = view(advisory, { survey: { scan } });
+  const scan = { ...toScanFile(finish(readScan(bytes, 'scan.sdb3')), NOW), confirmed: true };
+  const scanned = view(advisory, { survey: { scans: [scan] } });
   const plan = planFor(view(advisory), await kit('shure-ulx-d-g50:16'), { insideContours: true });
   const occupiedIn = (each) => planRows(each).filter(({ channel }) => channel === 14 || channel >= 18);
   expect(occupiedIn(plan).length).toBeGreaterThan(0);

@@ -2,8 +2,8 @@ import { outlookOf } from '@/core/advisory/outlook';
 import { runAdvisory } from '@/core/advisory/runAdvisory';
 import { gearFromSpec, loadCatalogue } from '@/core/gear/catalogue';
 import { destination } from '@/core/base/geo';
-import { attachScan } from '@/core/scans/attachScan';
 import { readScan } from '@/core/scans/readScan';
+import { toScanFile } from '@/core/scans/toScanFiles';
 import { channelCentreMHz } from '@/core/regions/channels';
 import { finish } from '@/core/base/steps';
 import { EMPTY_SURVEY } from '@/core/survey/survey';
@@ -39,9 +39,8 @@ export function stationAt(from, channel, levelDbm, lengthKm = 42) {
   return { channel, erpKw: 10 ** ((levelDbm + lossDb) / 10) / 1e6, ...destination(from, 0, lengthKm) };
 }
 
-/** One synthetic file for each set of options, merged. */
-export const scanOf = (...files) => ({
-  ...attachScan(files.map((options) => finish(readScan(scanCsv(options), 'scan.csv')))),
-  importedAt: NOW,
-  confirmed: false,
+/** A scan file, from its text or the options of a synthetic one. */
+export const scanOf = (file, fields = {}) => ({
+  ...toScanFile(finish(readScan(typeof file === 'string' ? file : scanCsv(file), 'scan.csv')), NOW),
+  ...fields,
 });

@@ -52,7 +52,7 @@ function faultsOf({ frequencyKhz: khz, grade }, { block }, plan, outlook) {
     'restricted or busy': row.offLimits || row.evidence?.state === 'busy',
     'inside a contour unasked or unmarked': isInside && !(plan.insideContours && grade === 'inside'),
     'marked bad': plan.badKhz.includes(khz),
-    'on a scanned signal': outlook.survey.scan?.reading.carriers.some((each) =>
+    'on a scanned signal': outlook.findings.carriers.some((each) =>
       near(each.frequencyKhz, each.widthKhz / 2 + 250),
     ),
     'on someone else': plan.others.some((other) => near(other.frequencyKhz, 400)),

@@ -27,6 +27,13 @@ function televisionDb(offsetKhz: number, heightDb: number): number {
   return insideKhz >= 0 ? heightDb - (300 - insideKhz) / 12 : heightDb - 25 + insideKhz / 40;
 }
 
+/** Seeded noise with a standard deviation of 1. */
+export function noiseSource(seed: number): () => number {
+  let state = (seed * 7919 + 1) % 2147483647;
+  const random = () => (state = (state * 48271) % 2147483647) / 2147483647;
+  return () => (random() + random() + random() - 1.5) * 2;
+}
+
 /** Pairs of kHz and dBm. By default, noise from 470 to 608 MHz in 25 kHz steps. */
 export function scanPoints(options: ScanOptions = {}): [number, number][] {
   const { lowKhz = 470_000, highKhz = 608_000, stepKhz = 25, floorDbm = -105, slopeDb = 0 } = options;
@@ -38,8 +45,7 @@ export function scanPoints(options: ScanOptions = {}): [number, number][] {
     channelRangeKhz(Number(channel))[0],
     Number(heightDb),
   ]);
-  let state = ((options.seed ?? 1) * 7919 + 1) % 2147483647;
-  const random = () => (state = (state * 48271) % 2147483647) / 2147483647;
+  const noise = noiseSource(options.seed ?? 1);
 
   return Array.from({ length: Math.floor((highKhz - lowKhz) / stepKhz + 1e-6) + 1 }, (_, index) => {
     const khz = lowKhz + index * stepKhz;
@@ -48,8 +54,7 @@ export function scanPoints(options: ScanOptions = {}): [number, number][] {
       const square = khz >= edgeKhz && khz < edgeKhz + 6000 ? heightDb : 0;
       aboveDb = Math.max(aboveDb, shaped ? televisionDb(khz - edgeKhz, heightDb) : square);
     }
-    const noise = (random() + random() + random() - 1.5) * 2 * noiseDb;
-    const level = floorDbm + (slopeDb * (khz - lowKhz)) / (highKhz - lowKhz) + aboveDb + noise;
+    const level = floorDbm + (slopeDb * (khz - lowKhz)) / (highKhz - lowKhz) + aboveDb + noise() * noiseDb;
     return [khz, Math.round(level * 10) / 10 || 0];
   });
 }

@@ -1,9 +1,10 @@
 import { writeFile } from 'node:fs/promises';
 import type { Command } from 'commander';
 import type { DataSource } from '@/core/base/dataSource';
-import { countOf, formatFrequency, formatLevel, formatRanges } from '@/core/base/format';
+import { countOf, formatDate, formatFrequency, formatLevel, formatRanges } from '@/core/base/format';
+import type { Doubt } from '@/core/scans/reading';
 import type { ScanSummary } from '@/core/scans/summariseScan';
-import type { Trace } from '@/core/scans/trace';
+import type { PickedTrace } from '@/core/scans/toScanFiles';
 import { channelRangeKhz } from '@/core/regions/channels';
 import { print, table, type OutputOptions } from '../output';
 
@@ -12,10 +13,26 @@ interface ScanOptions extends OutputOptions {
   wsm?: string;
 }
 
+const DOUBTS: Record<Doubt, string> = {
+  faint: 'unsure: a little over the floor',
+  partial: 'unsure: only partly measured',
+  coarse: 'unsure: too coarse or rough',
+  noFloor: 'unsure: no noise to compare it with',
+};
+
 function describe(scan: ScanSummary): string {
   const level = (value: number): string => formatLevel(value, scan.calibrated ? 'dBm' : 'dB');
-  const channels = scan.channels.flatMap(({ channel, medianDbm, state }) =>
-    medianDbm === null ? [] : [[channel, formatRanges([channelRangeKhz(channel)]), level(medianDbm), state]],
+  const channels = scan.channels.flatMap(({ channel, medianDbm, state, doubt }) =>
+    medianDbm === null
+      ? []
+      : [
+          [
+            channel,
+            formatRanges([channelRangeKhz(channel)]),
+            level(medianDbm),
+            doubt ? DOUBTS[doubt] : state,
+          ],
+        ],
   );
   const carriers = scan.carriers.map(({ frequencyKhz, widthKhz, levelDbm }) => [
     `${formatFrequency(frequencyKhz)} MHz`,
@@ -23,7 +40,10 @@ function describe(scan: ScanSummary): string {
     level(levelDbm),
   ]);
   const overview = [
-    ...scan.sources.map(({ name, format, note }) => `${name}: ${format}. ${note}.`),
+    ...scan.sources.flatMap(({ name, scannedAt, format, note, problem }) => [
+      `${name}: ${format}, ${formatDate(scannedAt)}. ${note}.`,
+      problem,
+    ]),
     `${countOf(scan.points, 'point')}, ${scan.lowMHz.toFixed(3)} to ${scan.highMHz.toFixed(3)} MHz`,
     `Peak ${level(scan.peakDbm)} at ${scan.peakMHz.toFixed(3)} MHz`,
     scan.floorDbm !== null && `Noise floor ${level(scan.floorDbm)}`,
@@ -31,19 +51,24 @@ function describe(scan: ScanSummary): string {
   ];
   return [
     overview.filter(Boolean).join('\n'),
-    channels.length > 0
-      ? `${table(['Channel', 'Range', 'Median', 'State'], channels)}\nChannels not listed are unmeasured.`
-      : 'It measures no TV channel from 7 to 51.',
+    ...(channels.length > 0
+      ? [`${table(['Channel', 'Range', 'Median', 'State'], channels)}\nChannels not listed are unmeasured.`]
+      : []),
     ...(carriers.length > 0 ? [table(['Narrow carrier', 'Width', 'Level'], carriers)] : []),
   ].join('\n\n');
 }
 
-async function writeExports(traces: Trace[], { workbench, wsm }: ScanOptions): Promise<void> {
-  const { attachScan } = await import('@/core/scans/attachScan');
+async function writeExports(
+  traces: PickedTrace[],
+  now: string,
+  { workbench, wsm }: ScanOptions,
+): Promise<void> {
+  const { toScanFiles } = await import('@/core/scans/toScanFiles');
+  const { mergedTrace } = await import('@/core/scans/mergedTrace');
   const { workbenchScanCsv, wsmScanCsv } = await import('@/core/scans/exportScan');
-  const scan = attachScan(traces);
-  if (workbench) await writeFile(workbench, workbenchScanCsv(scan));
-  if (wsm) await writeFile(wsm, wsmScanCsv(scan, new Date()));
+  const trace = mergedTrace(toScanFiles(traces, now).scans);
+  if (workbench) await writeFile(workbench, workbenchScanCsv(trace));
+  if (wsm) await writeFile(wsm, wsmScanCsv(trace));
 }
 
 export function addScanCommand(program: Command, _data: DataSource): void {
@@ -57,8 +82,9 @@ export function addScanCommand(program: Command, _data: DataSource): void {
       const { readScanFiles } = await import('../readScanFiles');
       const { summariseScan } = await import('@/core/scans/summariseScan');
       const traces = await readScanFiles(paths);
-      if (options.workbench || options.wsm) await writeExports(traces, options);
-      const summary = summariseScan(traces);
+      const now = new Date().toISOString();
+      if (options.workbench || options.wsm) await writeExports(traces, now, options);
+      const summary = summariseScan(traces, now);
       print(options, summary, () => describe(summary));
     });
 }

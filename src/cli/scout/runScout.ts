@@ -12,7 +12,7 @@ import type { Plan } from '@/core/plan/plan';
 import type { SheetInput } from '@/core/sheet/content';
 import type { Paper } from '@/core/sheet/page';
 import { finish } from '@/core/base/steps';
-import { EMPTY_SURVEY, type Survey } from '@/core/survey/survey';
+import { EMPTY_SURVEY, withScans, type Survey } from '@/core/survey/survey';
 import { print, type OutputOptions } from '../output';
 import { scoutJson, scoutText } from './scoutOutput';
 
@@ -44,14 +44,15 @@ async function gearOf(data: DataSource, { gear, compliant = false }: ScoutOption
   }));
 }
 
-async function surveyOf({ scan, trustScan = false }: ScoutOptions, importedAt: string): Promise<Survey> {
+async function surveyOf({ scan, trustScan = false }: ScoutOptions, now: string): Promise<Survey> {
   if (!scan) return EMPTY_SURVEY;
   const { readScanFiles } = await import('../readScanFiles');
-  const { attachScan } = await import('@/core/scans/attachScan');
-  return {
-    ...EMPTY_SURVEY,
-    scan: { ...attachScan(await readScanFiles(scan)), importedAt, confirmed: trustScan },
-  };
+  const { toScanFiles } = await import('@/core/scans/toScanFiles');
+  const { scans } = toScanFiles(await readScanFiles(scan), now);
+  return withScans(
+    EMPTY_SURVEY,
+    scans.map((file) => ({ ...file, confirmed: trustScan })),
+  );
 }
 
 async function planOf(

@@ -1,9 +1,10 @@
 import type { Units } from '../base/format';
 import { isUhfTv, isVhf } from '../regions/channels';
+import type { Findings } from '../survey/findings';
 import { hasFindings, type Survey } from '../survey/survey';
 import { ESTIMATE_NAMES, stationsOf, type Advisory, type Estimate, type Rating } from './advisory';
 import { rankChannels, type RankedChannel } from './ranking';
-import { rowsOf, scanSeemsDeaf, type ChannelRow } from './rows';
+import { findingsAt, rowsOf, type ChannelRow } from './rows';
 
 /** The user's settings that change how an advisory reads. */
 export interface Viewpoint {
@@ -27,8 +28,7 @@ export interface Outlook {
   /** Channels among 14 to 36 that may be suggested, best first. */
   ranked: RankedChannel[];
   rankedVhf: RankedChannel[];
-  /** The scan may be deaf and is unconfirmed, so it improves nothing. */
-  scanInDoubt: boolean;
+  findings: Findings;
 }
 
 export type RatingCounts = Record<Rating, number>;
@@ -65,7 +65,7 @@ export function outlookOf(advisory: Advisory, survey: Survey, viewpoint: Viewpoi
     vhfRows: shown.filter(onVhf),
     ranked: rank(underTerrain.filter(isUhf)),
     rankedVhf: rank(underTerrain.filter(onVhf)),
-    scanInDoubt: survey.scan?.confirmed === false && scanSeemsDeaf(advisory, survey),
+    findings: findingsAt(advisory, survey),
   };
 }
 

@@ -1,8 +1,8 @@
 // A row is a stored result as the user should see it now: in their units, and overruled by what they found on site.
-import { formatLevel, type Units } from '../base/format';
-import type { ChannelReading } from '../scans/reading';
+import type { Units } from '../base/format';
 import { isVhf } from '../regions/channels';
 import type { RangeKhz } from '../base/ranges';
+import { findingsOf, type Findings } from '../survey/findings';
 import type { Mark, Survey } from '../survey/survey';
 import { publicSafetyUsersOf, resultsOf } from './advisory';
 import type { Advisory, Cause, ChannelResult, Estimate, Rating } from './advisory';
@@ -31,25 +31,11 @@ export interface ChannelRow extends ChannelResult {
   measurement: string | null;
 }
 
-/** True when a file measured channels that should carry strong TV and found none: its antenna may have been off. */
-export function scanSeemsDeaf(advisory: Advisory, { scan }: Survey): boolean {
+export function findingsAt(advisory: Advisory, survey: Survey): Findings {
   const strong = resultsOf(advisory, 'terrain')
     .filter(({ rating, cause }) => rating === 'Avoid' && cause.kind === 'coChannel')
     .map(({ channel }) => channel);
-  const hasStrong = (channels: number[]): boolean => channels.some((channel) => strong.includes(channel));
-  return scan?.sources.some(({ clear, television }) => hasStrong(clear) && !hasStrong(television)) ?? false;
-}
-
-/** Busy from either source outweighs clear from the other. */
-function evidenceOf(
-  reading: ChannelReading | undefined,
-  mark: Mark | null,
-  trustScan: boolean,
-): Evidence | null {
-  if (reading?.state === 'occupied') return { state: 'busy', source: 'scan' };
-  if (mark?.state === 'busy') return { state: 'busy', source: 'mark' };
-  if (reading?.state === 'clear' && trustScan) return { state: 'clear', source: 'scan' };
-  return mark ? { state: 'clear', source: 'mark' } : null;
+  return findingsOf(survey, strong);
 }
 
 export function describeEvidence({ state, source }: Evidence): string {
@@ -57,16 +43,9 @@ export function describeEvidence({ state, source }: Evidence): string {
   return `${state === 'busy' ? 'Occupied' : 'Clear'} in your scan`;
 }
 
-function describeMeasurement({ scan }: Survey, reading: ChannelReading | undefined): string | null {
-  if (!scan || !reading || reading.state === 'unmeasured' || reading.medianDbm === null) return null;
-  const { calibrated, floorDbm } = scan.reading;
-  const aboveFloor = `${formatLevel(Math.max(0, reading.medianDbm - floorDbm), 'dB')} over the floor`;
-  return `${calibrated ? formatLevel(reading.medianDbm) : aboveFloor}, ${reading.state}`;
-}
-
 /** VHF and UHF rows of one estimate, in channel order. */
 export function rowsOf(advisory: Advisory, survey: Survey, estimate: Estimate, units: Units): ChannelRow[] {
-  const trustScan = Boolean(survey.scan?.confirmed) || !scanSeemsDeaf(advisory, survey);
+  const findings = findingsAt(advisory, survey);
   const publicSafety = publicSafetyUsersOf(advisory);
   const underTerrain = resultsOf(advisory, 'terrain');
   const describe = (cause: Cause): string => describeCause(cause, estimate, units);
@@ -85,10 +64,9 @@ export function rowsOf(advisory: Advisory, survey: Survey, estimate: Estimate, u
 
   return resultsOf(advisory, estimate).map((result, index) => {
     const { channel, cause } = result;
-    const reading = survey.scan?.reading.channels.find((each) => each.channel === channel);
     const mark = survey.marks.find((each) => each.channel === channel) ?? null;
     const closed = CLOSED.includes(cause.kind);
-    const evidence = closed ? null : evidenceOf(reading, mark, trustScan);
+    const evidence = closed ? null : (findings.channels.get(channel) ?? null);
     const row: ChannelRow = {
       ...result,
       reason: describe(cause),
@@ -97,7 +75,7 @@ export function rowsOf(advisory: Advisory, survey: Survey, estimate: Estimate, u
       offLimits: closed || publicSafety.some((user) => user.channel === channel),
       evidence,
       mark,
-      measurement: describeMeasurement(survey, reading),
+      measurement: findings.measurements.get(channel) ?? null,
     };
     if (!evidence) return row;
     const found = describeEvidence(evidence);

@@ -12,7 +12,7 @@ const mark = (channel, state) => ({ channel, state, markedAt: NOW });
 
 test('a scan overrules the estimate, but not restrictions or the contour rule', () => {
   const before = JSON.stringify(advisory);
-  const outlook = view(advisory, {}, { scan: scanOf({ occupied: [19, ...ON_AIR] }) });
+  const outlook = view(advisory, {}, { scans: [scanOf({ occupied: [19, ...ON_AIR] })] });
   expect(rowOf(outlook, 17)).toMatchObject({
     rating: 'Recommended',
     estimatedRating: 'Avoid',
@@ -32,7 +32,7 @@ test('a scan overrules the estimate, but not restrictions or the contour rule', 
 });
 
 test('a channel that the scan did not reach keeps its estimate', () => {
-  const outlook = view(advisory, {}, { scan: scanOf({ occupied: [18], highKhz: 500_000 }) });
+  const outlook = view(advisory, {}, { scans: [scanOf({ occupied: [18], highKhz: 500_000 })] });
   expect(rowOf(outlook, 19)).toEqual(rowOf(view(advisory), 19));
 });
 
@@ -40,16 +40,19 @@ test.each([
   ['a scan with its antenna off', [{}]],
   ['a deaf file beside a sound one', [{ highKhz: 530_000 }, { lowKhz: 530_000, occupied: [25, 28, 31] }]],
 ])('%s improves nothing until it is confirmed', (_, files) => {
-  const scan = scanOf(...files);
-  const doubted = view(advisory, {}, { scan });
-  expect([doubted.scanInDoubt, rowOf(doubted, 17).rating]).toEqual([true, 'Avoid']);
-  const confirmed = view(advisory, {}, { scan: { ...scan, confirmed: true } });
-  expect([confirmed.scanInDoubt, rowOf(confirmed, 17).rating]).toEqual([false, 'Recommended']);
+  const scans = files.map((file) => scanOf(file));
+  const doubted = view(advisory, {}, { scans });
+  expect([doubted.findings.doubtedScanIds.length > 0, rowOf(doubted, 17).rating]).toEqual([true, 'Avoid']);
+  const confirmed = view(advisory, {}, { scans: scans.map((scan) => ({ ...scan, confirmed: true })) });
+  expect([confirmed.findings.doubtedScanIds.length > 0, rowOf(confirmed, 17).rating]).toEqual([
+    false,
+    'Recommended',
+  ]);
 });
 
 test('busy from either source outweighs clear from the other', () => {
   const survey = {
-    scan: scanOf({ occupied: [19, ...ON_AIR] }),
+    scans: [scanOf({ occupied: [19, ...ON_AIR] })],
     marks: [mark(17, 'busy'), mark(19, 'clear')],
   };
   expect([17, 19].map((channel) => rowOf(view(advisory, {}, survey), channel).rating)).toEqual([

@@ -105,12 +105,15 @@ export function staleDataWarning(dataSnapshot: string, now: Date): string | unde
 }
 
 /** The limits of the data that matter at this place. */
-export function cautionsOf({ advisory, scanInDoubt, viewpoint }: Outlook, now: Date): string[] {
+export function cautionsOf({ advisory, survey, findings, viewpoint }: Outlook, now: Date): string[] {
   const { place, borders, dataSnapshot, radiusKm } = advisory;
   const radius = formatDistance(radiusKm, viewpoint.units);
   const neighbours = listOf(borders.map((country) => COUNTRY_NAMES[country]));
   return [
-    scanInDoubt &&
+    ...survey.scans.map(
+      ({ id, name }) => findings.scanProblems.has(id) && `${name}: ${findings.scanProblems.get(id)}`,
+    ),
+    findings.doubtedScanIds.length > 0 &&
       'Your scan saw none of the strong stations expected here, so it clears nothing until you confirm it.',
     place.note,
     stationsOf(advisory).length === 0 &&

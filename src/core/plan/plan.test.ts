@@ -45,10 +45,18 @@ const busy = (...channels) => ({
   marks: channels.map((channel) => ({ channel, state: 'busy', markedAt: NOW })),
 });
 const scanWith = (carriersKhz) => ({
-  scan: {
-    confirmed: true,
-    reading: { channels: [], carriers: carriersKhz.map((frequencyKhz) => ({ frequencyKhz, widthKhz: 200 })) },
-  },
+  scans: [
+    {
+      id: 'scan',
+      scannedAt: NOW,
+      levels: [],
+      mergedFrom: {
+        occupied: [],
+        files: [],
+        carriers: carriersKhz.map((frequencyKhz) => ({ frequencyKhz, widthKhz: 200 })),
+      },
+    },
+  ],
 });
 
 describe('random kits at real places', () => {

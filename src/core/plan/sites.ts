@@ -46,7 +46,7 @@ function verdictOf({ channel, grade, rating, verdict }: RankedChannel): ChannelV
   return { channel, grade, rating, verdict };
 }
 
-export function siteOf({ advisory, ranked, rankedVhf, rows, survey }: Outlook): Site {
+export function siteOf({ advisory, ranked, rankedVhf, rows, findings }: Outlook): Site {
   // VHF contours are not computed, so a strong station there counts as one.
   const vhf = rankedVhf
     .map(verdictOf)
@@ -62,7 +62,7 @@ export function siteOf({ advisory, ranked, rankedVhf, rows, survey }: Outlook): 
   return {
     name: advisory.name,
     channels: [...ranked.map(verdictOf), ...vhf, ...aboveTv],
-    carriers: (survey.scan?.reading.carriers ?? []).map(({ frequencyKhz, widthKhz }) => ({
+    carriers: findings.carriers.map(({ frequencyKhz, widthKhz }) => ({
       frequencyKhz,
       widthKhz,
     })),

@@ -60,3 +60,10 @@ export function indexFrom(points: readonly Point[], khz: number): number {
 export function pointsWithin(points: readonly Point[], lowKhz: number, highKhz: number): Point[] {
   return points.slice(indexFrom(points, lowKhz), indexFrom(points, highKhz + 1));
 }
+
+/** The highest level in each bin, from points in any order. */
+export function highestPoints(points: readonly Point[]): Point[] {
+  const bins = emptyBins();
+  for (const { khz, level } of points) holdInBin(bins, khz, level);
+  return pointsOf(bins);
+}

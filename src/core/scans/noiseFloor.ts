@@ -1,134 +1,82 @@
-// The floor starts at the quietest channel, however few are that quiet, and is followed outward through
-// quiet channels only. So it tracks a slope, and television cannot lift it.
-import type { ChannelMeasure } from './measureChannels';
-import { median, quantile } from './statistics';
+// The floor is the level of the quietest channels, however few, so that television cannot lift it.
+import { US_BAND_PLAN } from '../regions/bandPlans';
+import { chanceDb, EDGE_KHZ, type ChannelMeasure } from './measureChannels';
+import { median } from './statistics';
+import { LOUD_DB, NEVER_NOISE_DBM, OCCUPIED_DB, SAME_DB, SURELY_NOISE_DBM } from './thresholds';
 
-/** A channel's median must be within this of the floor to be clear, and past the next to be occupied. */
-const CLEAR_WITHIN_DB = 3;
-export const OCCUPIED_FROM_DB = 5;
-export const AGREE_WITHIN_DB = 2;
-const MAX_RISE_PER_CHANNEL_DB = 0.75;
-const MAX_RISE_AT_ONCE_DB = 2.5;
-/** The floor may have drifted while it was hidden under other channels. */
-const DRIFT_PER_CHANNEL_DB = 0.3;
-const MAX_DRIFT_DB = 2;
-const MAX_DRIFT_FOR_CLEAR_DB = 1;
-/** Three standard errors of a median, for one point of unit noise. */
-const MEDIAN_DOUBT = 3 * 1.25;
-/** A calibrated level this low is noise, or harmless. */
-export const SURELY_QUIET_DBM = -85;
-/** The same for one channel with no other to agree with it, which may well be the weakest station. */
-export const QUIET_ALONE_DBM = -95;
-/** This far above the floor is a signal, not an unevenness of the noise. */
-export const SURELY_SIGNAL_DB = 15;
-/** In steps this fine, a station shows its edges. */
-export const FINE_STEP_KHZ = 200;
-const WELL_APART_DB = 10;
-const RIPPLE_DB = 4;
-const WIDE_SCAN_CHANNELS = 8;
+/** So many stations seldom arrive at one level by chance, nor twice as many on one slope. */
+const MIN_AGREEING = 3;
+const MIN_TOWERING = 7;
+const MAX_TILT_DB_PER_CHANNEL = 0.75;
 
-interface FloorStart {
-  /** The channel that the floor was found in, and its level there. */
-  channel: number;
+export interface Floor {
   level: number;
-  noiseDb: number;
+  /** What to add to `level` under a channel. */
+  tiltDb(channel: number): number;
+  scatterDb: number;
+  /** The quietest channel of a scan may be only its weakest station. */
+  madeOf: 'noise' | 'television' | 'unknown';
 }
 
-export interface BandFloor extends FloorStart {
-  /** False when the level may be no floor, but the weakest of several stations. Then nothing is clear. */
-  trusted: boolean;
-}
-
-export interface ChannelLimits {
-  floor: number;
-  clearUpTo: number;
-  occupiedFrom: number;
-}
-
-function doubtDb(noiseDb: number, { levels }: ChannelMeasure): number {
-  return (MEDIAN_DOUBT * noiseDb) / Math.sqrt(Math.max(1, levels.length));
-}
-
-/** Echoes cut troughs into a station's plateau, deeper than the scatter of noise. */
-function isLevel(measure: ChannelMeasure): boolean {
-  return measure.median - quantile(measure.levels, 0.1) <= Math.max(RIPPLE_DB, 3 * measure.noiseDb);
-}
-
-/** With no absolute level to go by, noise is known by channels that agree, or that lie far below the rest. */
-function looksLikeNoise(level: number, quiet: number, all: ChannelMeasure[], calibrated: boolean): boolean {
-  const loud = all.filter((measure) => measure.median >= level + WELL_APART_DB).length;
-  // Levels that claim to be dBm and are this high are more likely television, so they need more evidence.
-  if (calibrated && (all.length < 6 || loud === 0)) return false;
-  const manyAgree = quiet >= 3 && quiet >= all.length / 4;
-  const standsApart = loud > 0 && quiet + loud === all.length;
-  return manyAgree || standsApart;
-}
-
-/** One channel is the floor only if it is very quiet, or far below a wide scan that would show its edges. */
-function standsAlone(lowest: ChannelMeasure, all: ChannelMeasure[], calibrated: boolean): boolean {
-  if (!isLevel(lowest)) return false;
-  if (calibrated && lowest.median <= QUIET_ALONE_DBM) return true;
-  return (
-    lowest.stepKhz <= FINE_STEP_KHZ &&
-    all.length >= WIDE_SCAN_CHANNELS &&
-    all.every((measure) => measure === lowest || measure.median >= lowest.median + SURELY_SIGNAL_DB)
+/** The floor is level, unless two thirds of the quieter channels lie on one gentle slope. */
+function findTilt(band: readonly ChannelMeasure[]): Floor['tiltDb'] {
+  const lowest = Math.min(...band.map((each) => each.median));
+  const quieter = band.filter((each) => each.median < lowest + LOUD_DB);
+  // Siegel's repeated median, which the stations among them can't pull.
+  const slopeFrom = (from: ChannelMeasure): number =>
+    median(
+      quieter.flatMap((to) => (to === from ? [] : (to.median - from.median) / (to.channel - from.channel))),
+    );
+  const slope = median(quieter.map(slopeFrom));
+  const base = median(quieter.map((each) => each.median - slope * each.channel));
+  const onSlope = band.filter(
+    (each) => !each.pilot && Math.abs(each.median - base - slope * each.channel) <= SAME_DB / 2,
   );
+  const needed = Math.max(2 * MIN_AGREEING, (quieter.length * 2) / 3);
+  if (onSlope.length < needed || Math.abs(slope) > MAX_TILT_DB_PER_CHANNEL) return () => 0;
+  const [first, last] = [onSlope[0].channel, onSlope[onSlope.length - 1].channel];
+  return (channel) => slope * (Math.min(last, Math.max(first, channel)) - (first + last) / 2);
 }
 
-/** On a sloping floor quiet channels agree only with their neighbours. */
-function countOnSlope(band: readonly ChannelMeasure[], start: FloorStart): number {
-  const limits = followFloor(band, start);
-  return band.filter(
-    (measure, index) =>
-      measure.median <= limits[index].clearUpTo &&
-      Math.abs(measure.median - band[index + 1]?.median) <= AGREE_WITHIN_DB / 2,
-  ).length;
+function madeOf(
+  quiet: readonly ChannelMeasure[],
+  band: readonly ChannelMeasure[],
+  calibrated: boolean,
+): Floor['madeOf'] {
+  const level = median(quiet.map((each) => each.median));
+  const mostHave = (sign: (each: ChannelMeasure) => boolean): boolean =>
+    quiet.filter(sign).length > quiet.length / 2;
+  const loud = band.filter((each) => each.median >= level + LOUD_DB).length;
+  const manyAgree = quiet.length >= Math.max(MIN_AGREEING, band.length / 4);
+  // Among so many stations, the weakest would have others near it, and in fine steps would show its edges.
+  const standsApart =
+    loud >= MIN_TOWERING && quiet.length + loud === band.length && mostHave((each) => each.stepKhz <= EDGE_KHZ / 2);
+  const shared = manyAgree || standsApart;
+  const tooHigh = calibrated && level > NEVER_NOISE_DBM;
+
+  if (tooHigh && !shared) return 'television';
+  if (quiet.length >= MIN_AGREEING && mostHave((each) => each.pilot)) return 'television';
+  if (mostHave((each) => each.pilot || each.troughs || each.notch !== undefined)) return 'unknown';
+  if (calibrated && level <= SURELY_NOISE_DBM) return 'noise';
+  return shared && (!tooHigh || loud > 0) ? 'noise' : 'unknown';
 }
 
-/** The floor of one unbroken run of channels, if any of them was measured widely enough. */
-export function findFloor(band: readonly ChannelMeasure[], calibrated: boolean): BandFloor | undefined {
-  const all = band.filter((measure) => measure.wide).sort((a, b) => a.median - b.median);
-  if (all.length === 0) return undefined;
-  const noiseDb = median(all.map((measure) => measure.noiseDb));
-  const flat = all.filter((measure) => measure.notch === undefined);
-  const quiet = flat.filter(
-    (measure) => measure.median <= flat[0].median + AGREE_WITHIN_DB + 1.5 * doubtDb(noiseDb, measure),
-  );
-  const quietLevel = median(quiet.map((measure) => measure.median));
-  const notchLevel = Math.min(...all.map((measure) => measure.notch ?? Infinity));
-  if (quiet.length === 0 || notchLevel < quietLevel - OCCUPIED_FROM_DB - 3 * noiseDb) {
-    return { channel: all[0].channel, level: notchLevel, noiseDb, trusted: false };
+/** The floor of one or more channels of a band. */
+export function findFloor(band: readonly ChannelMeasure[], calibrated: boolean): Floor {
+  const scatterDb = median(band.map((each) => each.scatterDb));
+  const tiltDb = findTilt(band);
+  const levelOf = (each: ChannelMeasure): number => each.median - tiltDb(each.channel);
+  // The lowest of many rough readings is too low, but by no more than chance.
+  const atMost = Math.min(...band.map((each) => levelOf(each) + chanceDb(each, scatterDb)));
+  const quiet = band.filter((each) => levelOf(each) <= atMost + Math.max(SAME_DB, chanceDb(each, scatterDb)));
+  const floor = { level: Math.min(atMost, median(quiet.map(levelOf))), tiltDb, scatterDb };
+  // TV 37 is kept for radio astronomy, so it shows the noise itself.
+  if (quiet.some((each) => each.channel === US_BAND_PLAN.reservedChannel && each.whole)) {
+    return { ...floor, madeOf: 'noise' };
   }
-  const start = { channel: quiet[quiet.length >> 1].channel, level: quietLevel, noiseDb };
-  const agreeing = Math.max(quiet.length, countOnSlope(band, start));
-  if (agreeing === 1) return { ...start, trusted: standsAlone(quiet[0], all, calibrated) };
-  const surelyQuiet = calibrated && quietLevel <= SURELY_QUIET_DBM && quiet.some(isLevel);
-  return { ...start, trusted: surelyQuiet || looksLikeNoise(quietLevel, agreeing, all, calibrated) };
-}
-
-/** The floor under each channel of the band, and the levels that decide its state. */
-export function followFloor(band: readonly ChannelMeasure[], start: FloorStart): ChannelLimits[] {
-  const limits: ChannelLimits[] = [];
-  const startIndex = Math.max(0, start.channel - band[0].channel);
-  for (const direction of [-1, 1]) {
-    let floor = start.level;
-    let seenAt = startIndex;
-    for (let index = startIndex; index >= 0 && index < band.length; index += direction) {
-      const measure = band[index];
-      const distance = Math.abs(index - seenAt);
-      const doubt = doubtDb(start.noiseDb, measure);
-      const driftDb = Math.min(MAX_DRIFT_DB, DRIFT_PER_CHANNEL_DB * Math.max(0, distance - 1));
-      // Doubt widens only the gap between the limits: it never makes a channel easier to call clear.
-      const clearUpTo =
-        floor + CLEAR_WITHIN_DB + Math.min(MAX_DRIFT_FOR_CLEAR_DB, Math.max(0, driftDb - doubt));
-      limits[index] = { floor, clearUpTo, occupiedFrom: floor + OCCUPIED_FROM_DB + doubt + driftDb };
-      const followedUpTo = floor + Math.min(CLEAR_WITHIN_DB + doubt + driftDb, OCCUPIED_FROM_DB);
-      if (measure.wide && measure.notch === undefined && measure.median <= followedUpTo) {
-        const riseDb = Math.min(MAX_RISE_AT_ONCE_DB, MAX_RISE_PER_CHANNEL_DB * distance);
-        floor += Math.min((measure.median - floor) / (1 + doubt * doubt), riseDb);
-        seenAt = index;
-      }
-    }
+  const notch = Math.min(...band.map((each) => each.notch ?? Infinity));
+  if (quiet.every((each) => notch < each.levels[0] - OCCUPIED_DB - 2 * scatterDb)) {
+    return { ...floor, level: notch, madeOf: 'television' };
   }
-  return limits;
+  return { ...floor, madeOf: madeOf(quiet, band, calibrated) };
 }

@@ -1,8 +1,7 @@
 // Some tools fill the frequencies that they did not sweep with one low level. Real noise is never constant.
-import { US_BAND_PLAN } from '../regions/bandPlans';
 import type { Point } from './bins';
-import { measureChannel } from './measureChannels';
-import { OCCUPIED_FROM_DB, QUIET_ALONE_DBM } from './noiseFloor';
+import { measureChannels } from './measureChannels';
+import { OCCUPIED_DB, SURELY_NOISE_DBM } from './thresholds';
 
 /** Rounded noise repeats a level by chance, but not for this long. */
 const MIN_RUN_POINTS = 12;
@@ -24,17 +23,18 @@ function constantRuns(points: readonly Point[]): Point[][] {
 export function withoutPadding(points: Point[], calibrated: boolean): Point[] {
   const runs = constantRuns(points);
   if (runs.length === 0) return points;
-  const varying = [...US_BAND_PLAN.vhfChannels, ...US_BAND_PLAN.uhfChannels]
-    .map((channel) => measureChannel(points, channel))
-    .filter((measure) => measure.wide && measure.noiseDb > 0);
+  const varying = measureChannels(points).filter((measure) => measure.scatterDb > 0);
   if (varying.length === 0) return points;
   // A constant level above the noise is a signal, clipped or idealised.
   const quietest = Math.min(...varying.map((measure) => measure.median));
-  const low = runs.filter(([{ level }]) => level < quietest + OCCUPIED_FROM_DB);
+  const low = runs.filter(([{ level }]) => level < quietest + OCCUPIED_DB);
   // One that comes back between signals is the bottom of the receiver's range, unless real noise shows too.
   const showsNoise =
-    calibrated && varying.some((measure) => measure.notch === undefined && measure.median <= QUIET_ALONE_DBM);
-  if (low.length > 1 && !showsNoise) return points;
+    calibrated &&
+    varying.some((measure) => measure.notch === undefined && measure.median <= SURELY_NOISE_DBM);
+  const isInside = (run: Point[]): boolean =>
+    run[0] !== points[0] && run[run.length - 1] !== points[points.length - 1];
+  if (low.length > 1 && low.some(isInside) && !showsNoise) return points;
   const padding = new Set(low.flat());
   return points.filter((point) => !padding.has(point));
 }

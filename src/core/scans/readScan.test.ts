@@ -2,11 +2,13 @@ import fc from 'fast-check';
 import { scanCsv, scanPoints } from '../../../tests/support/scans';
 import { InputError } from '../base/errors';
 import { finish } from '../base/steps';
-import { attachScan } from './attachScan';
 import { checkScanSize, MAX_SCAN_BYTES } from './limits';
 import { readScan } from './readScan';
-import { storedScanSchema } from './storedScan';
+import { scanFileSchema } from './scanFile';
+import { summariseScan } from './summariseScan';
+import { toScanFile } from './toScanFiles';
 
+const NOW = '2027-01-06T12:00:00.000Z';
 const read = (input) => finish(readScan(input, 'scan.csv'));
 const pairs = (trace) =>
   Array.from(trace.levels, (level: number, i) => [
@@ -316,7 +318,8 @@ test('damaged files give a storable scan or an InputError', () => {
       try {
         const trace = read(damaged);
         expect([...trace.levels, ...trace.frequenciesHz].every(Number.isFinite)).toBe(true);
-        storedScanSchema.parse(attachScan([trace]));
+        scanFileSchema.parse(toScanFile(trace, NOW));
+        expect(summariseScan([trace], NOW).floorDbm).not.toBeNaN();
       } catch (error) {
         if (!(error instanceof InputError)) throw error;
       }

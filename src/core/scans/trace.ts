@@ -4,6 +4,8 @@ export interface Trace {
   format: string;
   /** Which traces or sweeps were used. */
   note: string;
+  /** The days that a date written in the file may mean, likeliest first. */
+  writtenDays: string[];
   /** False when levels are only relative to each other. Otherwise they are in dBm. */
   calibrated: boolean;
   /** Ascending, with no repeats. */

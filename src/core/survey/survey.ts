@@ -1,30 +1,31 @@
 import * as z from 'zod';
-import { storedScanSchema } from '../scans/storedScan';
+import { InputError } from '../base/errors';
+import { scanFileSchema, type ScanFile } from '../scans/scanFile';
+import { upgradeSurvey } from './upgradeSurvey';
 
 export const MAX_NOTE_LENGTH = 4000;
+/** Room for two sweeps that were saved a channel at a time. */
+export const MAX_SCAN_FILES = 60;
 
 /** What the user found on site. It is kept beside the advisory, whose estimates it never changes. */
-export const surveySchema = z.object({
-  scan: storedScanSchema
-    .extend({
-      importedAt: z.iso.datetime(),
-      /** The user vouches for a scan that saw none of the strong stations. */
-      confirmed: z.boolean(),
-    })
-    .nullable(),
-  marks: z.array(
-    z.object({ channel: z.int(), state: z.enum(['busy', 'clear']), markedAt: z.iso.datetime() }),
-  ),
-  note: z.object({ text: z.string().max(MAX_NOTE_LENGTH), writtenAt: z.iso.datetime() }).nullable(),
-});
+export const surveySchema = z.preprocess(
+  upgradeSurvey,
+  z.object({
+    scans: z.array(scanFileSchema).max(MAX_SCAN_FILES),
+    marks: z.array(
+      z.object({ channel: z.int(), state: z.enum(['busy', 'clear']), markedAt: z.iso.datetime() }),
+    ),
+    note: z.object({ text: z.string().max(MAX_NOTE_LENGTH), writtenAt: z.iso.datetime() }).nullable(),
+  }),
+);
 export type Survey = z.infer<typeof surveySchema>;
 export type Mark = Survey['marks'][number];
 
-export const EMPTY_SURVEY: Survey = { scan: null, marks: [], note: null };
+export const EMPTY_SURVEY: Survey = { scans: [], marks: [], note: null };
 
 /** A note alone changes no rating. */
-export function hasFindings({ scan, marks }: Survey): boolean {
-  return scan !== null || marks.length > 0;
+export function hasFindings({ scans, marks }: Survey): boolean {
+  return scans.length > 0 || marks.length > 0;
 }
 
 export function isEmptySurvey(survey: Survey): boolean {
@@ -43,10 +44,36 @@ export function withMark(
   return { ...survey, marks: marks.sort((a, b) => a.channel - b.channel) };
 }
 
+/** Call this before reading files, so that too many are refused at once. */
+export function checkScanCount(count: number): void {
+  if (count <= MAX_SCAN_FILES) return;
+  throw new InputError(`A venue keeps at most ${MAX_SCAN_FILES} scan files, and this would make ${count}.`);
+}
+
+/** Adds files, in order of date. One that is already here stays as it is. */
+export function withScans(survey: Survey, added: readonly ScanFile[]): Survey {
+  const scans = [...survey.scans, ...added].filter(
+    (scan, index, all) => all.findIndex(({ id }) => id === scan.id) === index,
+  );
+  checkScanCount(scans.length);
+  return { ...survey, scans: scans.sort((a, b) => Date.parse(a.scannedAt) - Date.parse(b.scannedAt)) };
+}
+
+export function withoutScan(survey: Survey, id: string): Survey {
+  return { ...survey, scans: survey.scans.filter((scan) => scan.id !== id) };
+}
+
+export function withScanConfirmed(survey: Survey, id: string): Survey {
+  return {
+    ...survey,
+    scans: survey.scans.map((scan) => (scan.id === id ? { ...scan, confirmed: true } : scan)),
+  };
+}
+
 /** The parts of `other` for which `own` has nothing. */
 export function missingFrom(own: Survey, other: Survey): Survey {
   return {
-    scan: own.scan ? null : other.scan,
+    scans: own.scans.length > 0 ? [] : other.scans,
     marks: other.marks.filter((mark) => own.marks.every(({ channel }) => channel !== mark.channel)),
     note: own.note ? null : other.note,
   };
@@ -54,9 +81,9 @@ export function missingFrom(own: Survey, other: Survey): Survey {
 
 /** Fills what `own` lacks from `other`. Nothing of `own` is replaced. */
 export function mergeSurveys(own: Survey, other: Survey): Survey {
-  const { scan, marks, note } = missingFrom(own, other);
+  const { scans, marks, note } = missingFrom(own, other);
   return {
-    scan: scan ?? own.scan,
+    scans: [...own.scans, ...scans],
     marks: [...own.marks, ...marks].sort((a, b) => a.channel - b.channel),
     note: note ?? own.note,
   };

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
-import { unpackTrace } from '@/core/scans/packedTrace';
-import type { StoredScan } from '@/core/scans/storedScan';
+import { mergedTrace } from '@/core/scans/mergedTrace';
+import type { ScanFile } from '@/core/scans/scanFile';
 import { traceColumns } from '@/core/scans/traceColumns';
 import type { RangeKhz } from '@/core/base/ranges';
 import { useColors } from '@/ui/theme';
@@ -13,18 +13,20 @@ const ROOM_UNDER_FLOOR_DB = 6;
 const MIN_SPAN_DB = 50;
 
 interface Props {
-  scan: StoredScan;
+  scans: readonly ScanFile[];
+  doubtedIds: readonly string[];
   rangeKhz: RangeKhz;
   zoom: number;
 }
 
-/** The scan's peaks as a line that fills its parent, broken where nothing was measured. */
-export function ScanTrace({ scan, rangeKhz, zoom }: Props): ReactElement {
+/** The scans' peaks as a line that fills its parent, broken where nothing was measured. */
+export function ScanTrace({ scans, doubtedIds, rangeKhz, zoom }: Props): ReactElement {
   const { text } = useColors();
   const count = COLUMNS * zoom;
+  const trace = useMemo(() => mergedTrace(scans, doubtedIds), [scans, doubtedIds]);
   const path = useMemo(() => {
-    const columns = traceColumns(unpackTrace(scan.trace), rangeKhz, count);
-    const bottom = scan.reading.floorDbm - ROOM_UNDER_FLOOR_DB;
+    const columns = traceColumns(trace.points, rangeKhz, count);
+    const bottom = trace.floorDbm - ROOM_UNDER_FLOOR_DB;
     const spanDb = columns.reduce(
       (span, column) => Math.max(span, column ? column.max - bottom : 0),
       MIN_SPAN_DB,
@@ -34,7 +36,7 @@ export function ScanTrace({ scan, rangeKhz, zoom }: Props): ReactElement {
     return columns
       .map((column, x) => (column ? `${columns[x - 1] ? 'L' : 'M'}${x + 0.5} ${heightOf(column.max)}` : ''))
       .join('');
-  }, [scan, rangeKhz, count]);
+  }, [trace, rangeKhz, count]);
   return (
     <Svg
       testID="scan-trace"

@@ -107,7 +107,8 @@ export function SpectrumStrip({ outlook, blocks, onPick }: Props): ReactElement 
   const scroller = useRef<ScrollView>(null);
   const centre = useRef(0.5);
   const width = useRef(0);
-  const { scan } = outlook.survey;
+  const { scans } = outlook.survey;
+  const scan = scans.length > 0;
   const rows = outlook.rows.filter(({ channel }) => !isAboveTv(channel));
   const inBand = blocks.filter(
     ({ block }) => intersectRanges(block.rangesKhz, [US_BAND_PLAN.tvKhz]).length > 0,
@@ -154,11 +155,16 @@ export function SpectrumStrip({ outlook, blocks, onPick }: Props): ReactElement 
         <Column grow gap="xs">
           <Row gap="none">
             {rows.map((row) => (
-              <Bar key={row.channel} row={row} faint={scan !== null} onPress={() => onPick(row.channel)} />
+              <Bar key={row.channel} row={row} faint={scan} onPress={() => onPick(row.channel)} />
             ))}
             {scan && (
               <View style={styles.trace}>
-                <ScanTrace scan={scan} rangeKhz={US_BAND_PLAN.tvKhz} zoom={zoom} />
+                <ScanTrace
+                  scans={scans}
+                  doubtedIds={outlook.findings.doubtedScanIds}
+                  rangeKhz={US_BAND_PLAN.tvKhz}
+                  zoom={zoom}
+                />
               </View>
             )}
           </Row>

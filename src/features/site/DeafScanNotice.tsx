@@ -1,21 +1,26 @@
 import type { ReactElement } from 'react';
-import type { Outlook } from '@/core/advisory/outlook';
+import { listOf } from '@/core/base/format';
+import type { ScanFile } from '@/core/scans/scanFile';
+import { withScanConfirmed } from '@/core/survey/survey';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { useChangeJob } from '@/state/useJob';
 
-export function DeafScanNotice({ outlook }: { outlook: Outlook }): ReactElement | null {
-  const changeJob = useChangeJob(outlook.advisory.id);
-  if (!outlook.scanInDoubt) return null;
+export function DeafScanNotice({
+  advisoryId,
+  scans,
+}: {
+  advisoryId: string;
+  scans: ScanFile[];
+}): ReactElement {
+  const changeJob = useChangeJob(advisoryId);
   const confirm = (): Promise<void> =>
-    changeJob(({ survey }) => ({
-      survey: { ...survey, scan: survey.scan && { ...survey.scan, confirmed: true } },
-    }));
+    changeJob(({ survey }) => ({ survey: scans.map(({ id }) => id).reduce(withScanConfirmed, survey) }));
   return (
     <Notice
       kind="warning"
       title="Was the antenna connected?"
-      message="A scan saw none of the strong stations expected in its range. It clears no channel until you confirm it."
+      message={`${listOf(scans.map(({ name }) => name))} saw none of the strong stations here. That scan clears nothing until you confirm it.`}
     >
       <Button label="The scan is sound" onPress={confirm} />
     </Notice>

@@ -12,10 +12,10 @@ import { useStore } from '@/state/useStore';
 const SAME_VENUE_KM = 1;
 const MAX_VISITS = 5;
 
-function describe({ scan, marks, note }: Survey): string {
+function describe({ scans, marks, note }: Survey): string {
   const markDates = [...new Set(marks.map(({ markedAt }) => formatDate(markedAt)))].join(', ');
   return [
-    scan && `A scan, imported ${formatDate(scan.importedAt)}`,
+    ...new Set(scans.map(({ scannedAt }) => `A scan of ${formatDate(scannedAt)}`)),
     marks.length > 0 && `${countOf(marks.length, 'channel mark')}, made ${markDates}`,
     note && `A note of ${formatDate(note.writtenAt)}: “${note.text}”`,
   ]

@@ -18,7 +18,7 @@ export function ScanImporter({
   advisoryId: string;
   hasScan: boolean;
 }): ReactElement {
-  const { reading, problem, start, cancel } = useScanImport(advisoryId);
+  const { reading, problem, leftOut, start, cancel } = useScanImport(advisoryId);
   const dragging = useFileDrop(start);
   /** The text in the paste box, or null while it is closed. */
   const [pasted, setPasted] = useState<string | null>(null);
@@ -46,12 +46,12 @@ export function ScanImporter({
   }
   return (
     <Column>
-      <Text variant="small" color="muted">
-        {hasScan
-          ? 'More files from this site merge with it.'
-          : 'Bring a scan from Wireless Workbench, RF Explorer, tinySA, TTi, WSM or an SDR. What it shows overrules the estimate.'}
-        {CAN_DROP_FILES && ' You can drop files here too.'}
-      </Text>
+      {!hasScan && (
+        <Text variant="small" color="muted">
+          A scan from Workbench, WSM, RF Explorer, tinySA or another analyser overrules the estimate.
+          {CAN_DROP_FILES && ' You can drop files here too.'}
+        </Text>
+      )}
       <Row wrap>
         <Button
           grow
@@ -64,6 +64,7 @@ export function ScanImporter({
       </Row>
       {dragging && <Notice title="Drop to import" />}
       {problem && pasted === null && <Notice kind="warning" title="Nothing was imported" message={problem} />}
+      {leftOut && <Notice title="Left out" message={leftOut} />}
       {pasted !== null && (
         <Dialog title="Paste a scan" onClose={() => setPasted(null)}>
           <Field

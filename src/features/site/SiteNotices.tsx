@@ -8,11 +8,12 @@ import { EarlierFindings } from './EarlierFindings';
 
 /** What the top of an advisory says about the site. */
 export function SiteNotices({ outlook }: { outlook: Outlook }): ReactElement {
-  const { survey } = outlook;
+  const { advisory, survey, findings } = outlook;
+  const doubted = survey.scans.filter(({ id }) => findings.doubtedScanIds.includes(id));
   return (
     <>
       {isEmptySurvey(survey) && <EarlierFindings outlook={outlook} />}
-      <DeafScanNotice outlook={outlook} />
+      {doubted.length > 0 && <DeafScanNotice advisoryId={advisory.id} scans={doubted} />}
       {survey.note && (
         <Notice message={`Your note of ${formatDate(survey.note.writtenAt)}: ${survey.note.text}`} />
       )}

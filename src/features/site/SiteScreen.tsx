@@ -7,29 +7,31 @@ import { SpectrumStrip } from '../shared/SpectrumStrip';
 import { jobRoute, type JobProps } from '../shared/JobRoute';
 import { NoteLink } from '../shared/NoteLink';
 import { useOutlook } from '@/state/useOutlook';
-import { AttachedScan } from './AttachedScan';
 import { ChannelMarks } from './ChannelMarks';
-import { DeafScanNotice } from './DeafScanNotice';
 import { EarlierFindings } from './EarlierFindings';
+import { ScanExports } from './ScanExports';
+import { ScanFileList } from './ScanFileList';
 import { ScanImporter } from './ScanImporter';
+import { ScanResult } from './ScanResult';
 import { VenueNote } from './VenueNote';
 
 function Site({ job }: JobProps): ReactElement {
   const { advisory, survey } = job;
   const outlook = useOutlook(job);
   const [marking, setMarking] = useState<number>();
+  const hasScan = survey.scans.length > 0;
   return (
     <Screen title={`On site: ${advisory.name}`} back={`/advisory/${advisory.id}`}>
       <Column gap="md">
         <SaveProblems job={job} />
         <EarlierFindings outlook={outlook} />
-        <DeafScanNotice outlook={outlook} />
-        <Section title="Scan" gap="md">
-          <ScanImporter advisoryId={advisory.id} hasScan={survey.scan !== null} />
-          {!survey.scan && <NoteLink note="scanning" label="How to scan on site" />}
+        {hasScan && <ScanResult outlook={outlook} />}
+        {hasScan && <SpectrumStrip outlook={outlook} blocks={[]} onPick={setMarking} />}
+        <Section title="Scans" gap="md" aside={hasScan && <ScanExports outlook={outlook} />}>
+          {hasScan && <ScanFileList outlook={outlook} />}
+          <ScanImporter advisoryId={advisory.id} hasScan={hasScan} />
+          {!hasScan && <NoteLink note="scanning" label="How to scan on site" />}
         </Section>
-        {survey.scan && <SpectrumStrip outlook={outlook} blocks={[]} onPick={setMarking} />}
-        {survey.scan && <AttachedScan outlook={outlook} scan={survey.scan} />}
       </Column>
       <Section title="Channel marks">
         <Text variant="small" color="muted">

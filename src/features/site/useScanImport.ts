@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { checkScanSize } from '@/core/scans/limits';
-import type { Trace } from '@/core/scans/trace';
+import type { PickedTrace } from '@/core/scans/toScanFiles';
+import { checkScanCount, withScans } from '@/core/survey/survey';
 import type { PickedFile } from '@/services/fileTypes';
 import { messageOf, notify } from '@/ui/toast';
 import { useChangeJob } from '@/state/useJob';
@@ -11,8 +12,11 @@ export type ScanSource = Omit<PickedFile, 'bytes'> & { bytes(): Promise<Uint8Arr
 export interface ScanImport {
   /** The file being read, and the share of it done. */
   reading: { name: string; done: number } | null;
+  /** Why nothing was imported. */
   problem: string | null;
-  /** Attaches all the files or none. Resolves to whether it did. */
+  /** Names the files of another band, when the rest were imported. */
+  leftOut: string | null;
+  /** Attaches the files, or none if one can't be read. Resolves to whether it did. */
   start(files: ScanSource[]): Promise<boolean>;
   cancel(): void;
 }
@@ -22,35 +26,40 @@ export function useScanImport(advisoryId: string): ScanImport {
   const { progress, run, cancel } = useSteps();
   const [name, setName] = useState('');
   const [problem, setProblem] = useState<string | null>(null);
+  const [leftOut, setLeftOut] = useState<string | null>(null);
 
   async function attach(files: ScanSource[]): Promise<boolean> {
+    checkScanCount(files.length);
     for (const file of files) checkScanSize(file.size, file.name);
-    const { attachScan, readScan } = await import('./scanTools');
-    const traces: Trace[] = [];
+    const { readScan, toScanFiles } = await import('./scanTools');
+    const traces: PickedTrace[] = [];
     for (const file of files) {
       setName(file.name);
       const trace = await run(readScan(await file.bytes(), file.name));
       if (!trace) return false;
-      traces.push(trace);
+      traces.push({ ...trace, modifiedAt: file.modifiedAt });
     }
-    await changeJob(({ survey }) => {
-      const scan = attachScan(traces, survey.scan ?? undefined);
-      return {
-        survey: { ...survey, scan: { ...scan, importedAt: new Date().toISOString(), confirmed: false } },
-      };
+    const read = toScanFiles(traces, new Date().toISOString());
+    let isNew = false;
+    await changeJob((job) => {
+      const survey = withScans(job.survey, read.scans);
+      isNew = survey.scans.length > job.survey.scans.length;
+      return { survey };
     });
-    notify('Scan attached');
+    setLeftOut(read.leftOut);
+    notify(isNew ? 'Scan attached' : 'That scan is already here');
     return true;
   }
 
   async function start(files: ScanSource[]): Promise<boolean> {
     if (files.length === 0) return false;
     setProblem(null);
+    setLeftOut(null);
     return attach(files).catch((error: unknown) => {
       setProblem(messageOf(error));
       return false;
     });
   }
 
-  return { reading: progress === null ? null : { name, done: progress }, problem, start, cancel };
+  return { reading: progress === null ? null : { name, done: progress }, problem, leftOut, start, cancel };
 }

@@ -1,10 +1,8 @@
 // Delimited text to rows of cells, a piece at a time, with one row for each line.
 import Papa from 'papaparse';
 import { kindOf } from './numbers';
-import { notAScan } from './problems';
-import { textPieces } from './textPieces';
+import { lineBatches } from './textPieces';
 
-const MAX_LINE_LENGTH = 1_000_000;
 const SAMPLE_LENGTH = 6000;
 /** Where the comma is both the delimiter and the decimal mark: `470,025,-98,5`, less any zero fraction. */
 const POINT_WITH_COMMAS = /^(\d{1,4},\d+, ?-\d+(,\d+)?|\d+, ?-\d+,\d+) *$/gm;
@@ -12,7 +10,7 @@ const SWEEP_WITH_COMMAS = /Milliseconds,\d{4},\d{3},\d{4},|^\d+(,-\d+(,\d)?){20}
 /** `1,470000,-98` has the same shape, but its rows count up. */
 const NUMBERED_ROWS = /^1,\d+, ?-\d+ *\n2,\d+, ?-\d+ *\n3,/m;
 /** A tinySA puts a comma after the frequency, but only spaces between its traces. */
-const COMMA_THEN_SPACES = /^([\d.]+),(?= +[-+.\de]+ +[-\d])/gm;
+const COMMA_THEN_SPACES = /^([\d.]+),(?=( +|-)[-+.\de]+ +[-\d])/gm;
 /** What is left of a level such as −104 or −98 when the file ends inside it. */
 const CUT_LEVEL = /^\s*-(\d|1[0-4])?$/;
 
@@ -26,7 +24,7 @@ const DIALECTS: Dialect[] = [
   {
     delimiter: '\t',
     rewrite: (text) =>
-      text.replace(COMMA_THEN_SPACES, '$1').replace(/[ \t]+(?![ \t]|[([]|[kMG]?Hz|dB)/g, '\t'),
+      text.replace(COMMA_THEN_SPACES, '$1 ').replace(/[ \t]+(?![ \t]|[([]|[kMG]?Hz|dB)/g, '\t'),
   },
 ];
 const COMMAS_FOR_BOTH: Dialect = {
@@ -87,25 +85,14 @@ function dropCutLevel(cells: string[], before: readonly string[]): void {
 
 export function* rowBatches(input: Uint8Array | string): Generator<RowBatch, void> {
   let dialect: Dialect | undefined;
-  let rest = '';
   let previous: string[] = [];
-  for (const piece of textPieces(input)) {
-    const { progress } = piece;
-    rest += piece.text;
-    if (rest.length > MAX_LINE_LENGTH) throw notAScan('it has a line of over a million characters');
-    if (progress < 1 && !/[\r\n]/.test(piece.text)) continue;
-    // A carriage return at the end of a piece waits, in case its line feed starts the next.
-    const held = progress < 1 && rest.endsWith('\r') ? '\r' : '';
-    const text = rest.slice(0, rest.length - held.length).replace(/\r\n?/g, '\n');
-    const end = progress < 1 ? text.lastIndexOf('\n') : text.length;
-    rest = text.slice(end + 1) + held;
-    if (end < 0) continue;
-    for (const search = findDialect(text); !dialect;) {
+  for (const { text, ahead, progress } of lineBatches(input)) {
+    for (const search = findDialect(`${text}\n${ahead}`.trimEnd()); !dialect;) {
       const step = search.next();
       if (step.done) dialect = step.value;
       else yield { rows: [], progress };
     }
-    const rows = parseLines(text.slice(0, end), dialect);
+    const rows = parseLines(text, dialect);
     if (progress === 1) dropCutLevel(rows[rows.length - 1], rows[rows.length - 2] ?? previous);
     previous = rows[rows.length - 1];
     yield { rows, progress };

@@ -4,7 +4,7 @@ import { kindOf, parseDecades, parseLevel, parseNumber } from './numbers';
 import { PointList } from './pointList';
 import { badValue } from './problems';
 import { highestOf, type RowReader } from './rawScan';
-import { findTableLayout } from './tableLayout';
+import { checkColumnCount, findTableLayout } from './tableLayout';
 
 export function tableReader(sample: readonly string[][]): RowReader {
   const { firstLine, endsAtText, traces, headings, mark, dbPerDecade, ...labels } = findTableLayout(sample);
@@ -32,6 +32,7 @@ export function tableReader(sample: readonly string[][]): RowReader {
   return {
     add(cells, line) {
       if (line < firstLine) return;
+      checkColumnCount(cells);
       let read = false;
       for (let trace = 0; trace < traces.length; trace++) {
         const cell = cells[traces[trace].frequency] ?? '';

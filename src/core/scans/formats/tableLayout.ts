@@ -57,6 +57,12 @@ function isBlank(cells: readonly string[]): boolean {
   return cells.every((cell) => cell.trim() === '');
 }
 
+/** A column left unread could hold the one sweep that saw a signal. */
+export function checkColumnCount(cells: readonly string[]): void {
+  if (cells.length <= MAX_COLUMNS || isBlank(cells.slice(MAX_COLUMNS))) return;
+  throw notAScan('it has over 1,024 columns. Export fewer sweeps, or one peak-hold trace');
+}
+
 function isDataRow(cells: readonly string[]): boolean {
   const kinds = cells.slice(0, MAX_COLUMNS).map(kindOf);
   return (
@@ -182,6 +188,7 @@ function isName(cell: string): boolean {
 
 export function findTableLayout(sample: readonly string[][]): TableLayout {
   const rows = sample.filter((cells) => !isBlank(cells));
+  rows.forEach(checkColumnCount);
   const start = findStart(rows);
   if (listsFrequencies(rows[start]))
     throw notAScan('its frequencies run along a row. Export one trace instead');

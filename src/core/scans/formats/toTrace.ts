@@ -37,7 +37,7 @@ function mayLackMinusSigns(levels: Float64Array): boolean {
 }
 
 /** Sorts a reader's points, settles their units, and checks that they make a scan. */
-export function* toTrace(raw: RawScan, name: string): Generator<void, Trace> {
+export function* toTrace(raw: RawScan, name: string, writtenDays: string[]): Generator<void, Trace> {
   const { frequencies, levels } = yield* raw.points.sorted();
   const last = levels.length - 1;
   if (last < 1) throw notAScan(last < 0 ? 'it has no measured levels' : 'it has only one measured point');
@@ -74,6 +74,7 @@ export function* toTrace(raw: RawScan, name: string): Generator<void, Trace> {
     name,
     format,
     note,
+    writtenDays,
     calibrated,
     frequenciesHz: frequencies,
     levels,

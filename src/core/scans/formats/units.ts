@@ -1,4 +1,4 @@
-const HZ_PER_PREFIX: Record<string, number> = { '': 1, k: 1e3, m: 1e6, g: 1e9 };
+export const HZ_PER_PREFIX: Record<string, number> = { '': 1, k: 1e3, m: 1e6, g: 1e9 };
 const LOWEST_LIKELY_HZ = 1e6;
 const HIGHEST_LIKELY_HZ = 1e11;
 /** At 50 ohms. */
