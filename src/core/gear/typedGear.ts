@@ -2,7 +2,7 @@
 import * as z from 'zod';
 import { mergeRanges, toKhz, type RangeKhz } from '../base/ranges';
 import { blockSchema, gearItemSchema, type Block, type GearItem } from './gearItem';
-import { spacingProfileSchema, type SpacingProfile } from '../solver/spacingProfile';
+import { mapDistances, spacingProfileSchema, type SpacingProfile } from '../solver/spacingProfile';
 
 export const MAX_RANGES = 8;
 const LOWEST_MHZ = 25;
@@ -48,6 +48,8 @@ export type TypedProfile = z.input<typeof typedProfileSchema>;
 
 export const typedGearSchema = gearItemSchema.pick({ nickname: true, kind: true, usCompliant: true }).extend({
   quantity: typedNumber(/^\d+$/, 'Enter a whole number from 1 to 64').pipe(gearItemSchema.shape.quantity),
+  /** The band as chosen, before `ranges` correct it. A custom one has no ranges yet. */
+  band: z.custom<Pick<GearItem, 'catalogBlockId' | 'block'>>(),
   ranges: typedRanges,
   /** `typedProfileSchema` has checked it already. */
   profile: z.custom<GearItem['profile']>(),
@@ -60,11 +62,11 @@ export type TypedGear = z.input<typeof typedGearSchema>;
 export type GearValues = z.output<typeof typedGearSchema>;
 
 export function profileAsText(profile: SpacingProfile): TypedProfile {
-  const entries = Object.entries(profile).map(([name, khz]) => [name, String(khz)]);
-  return Object.fromEntries(entries) as TypedProfile;
+  return mapDistances((name) => String(profile[name]));
 }
 
-export function gearAsText({ block, nickname, quantity, kind, usCompliant, profile }: GearItem): TypedGear {
+export function gearAsText(item: GearItem): TypedGear {
+  const { catalogBlockId, block, nickname, quantity, kind, usCompliant, profile } = item;
   const ranges = block.rangesKhz.map(([low, high]) => ({
     low: String(low / 1000),
     high: String(high / 1000),
@@ -75,6 +77,7 @@ export function gearAsText({ block, nickname, quantity, kind, usCompliant, profi
     kind,
     usCompliant,
     profile,
+    band: { catalogBlockId, block },
     ranges: ranges.length > 0 ? ranges : [{ low: '', high: '' }],
     rangeChecked: false,
     modulation: block.modulation,
@@ -94,10 +97,10 @@ export function blockAsTyped(block: Block, ranges: TypedGear['ranges']): Block {
 }
 
 export function withValues(item: GearItem, values: GearValues): GearItem {
-  const { ranges, rangeChecked, modulation, stepKhz, ...fields } = values;
-  const block = withRanges(item.block, ranges);
+  const { band, ranges, rangeChecked, modulation, stepKhz, ...fields } = values;
+  const block = withRanges(band.block, ranges);
   const unconfirmed = block.unconfirmed && !rangeChecked;
-  return { ...item, ...fields, block: { ...block, modulation, stepKhz, unconfirmed } };
+  return { ...item, ...fields, ...band, block: { ...block, modulation, stepKhz, unconfirmed } };
 }
 
 /** The start of an item with a range of the user's own. It is not valid until it has that range. */

@@ -15,7 +15,7 @@ import { Text } from '@/ui/Text';
 import { useColors } from '@/ui/theme';
 import { useCatalogue } from '@/state/useCatalogue';
 import { BestChips } from '../shared/BestChannel';
-import { jobRoute, type JobProps } from '../shared/JobRoute';
+import { venueRoute, type VenueProps } from '../shared/VenueRoute';
 import { useGear } from '@/state/useGear';
 import { useOutlook } from '@/state/useOutlook';
 
@@ -50,8 +50,8 @@ function Band({ band, mostKhz }: { band: RankedBand; mostKhz: number }): ReactEl
   );
 }
 
-function Bands({ job }: JobProps): ReactElement {
-  const { ranked, rankedBy } = useOutlook(job);
+function Bands({ venue }: VenueProps): ReactElement {
+  const { ranked, rankedBy } = useOutlook(venue);
   const { items } = useGear();
   const [chosen, setChosen] = useState<string>();
   const { data: catalogue, error, refetch } = useCatalogue();
@@ -99,6 +99,6 @@ function Bands({ job }: JobProps): ReactElement {
   );
 }
 
-export const BandsScreen = jobRoute('Which band should I bring?', Bands);
+export const BandsScreen = venueRoute('Which band should I bring?', Bands);
 
 const styles = StyleSheet.create({ track: { flexDirection: 'row', height: 6 } });

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { outlookOf } from '@/core/outlook/outlook';
 import { Screen } from '@/ui/Screen';
 import { EmptyState, LoadingState } from '@/ui/States';
-import { JobError } from '../shared/JobError';
-import { jobQuery } from '@/state/useJob';
+import { VenueError } from '../shared/VenueError';
+import { jobQuery } from '@/state/useVenue';
 import { useViewpoint } from '@/state/useOutlook';
 import { useStore } from '@/state/useStore';
 import { Comparison } from './Comparison';
@@ -24,7 +24,7 @@ export function CompareScreen(): ReactElement {
   function content(): ReactElement {
     if (ids.length < MIN_COMPARED)
       return <EmptyState icon="columns" title="Choose places to compare in Saved" />;
-    if (failed) return <JobError error={failed.error} onRetry={failed.refetch} />;
+    if (failed) return <VenueError error={failed.error} onRetry={failed.refetch} />;
     if (jobs.length < ids.length) return <LoadingState label="Opening the advisories…" />;
     return (
       <Comparison outlooks={jobs.map(({ advisory, survey }) => outlookOf(advisory, survey, viewpoint))} />

@@ -41,7 +41,7 @@ export function MapCanvas({ basemap, size, focusId, ...shown }: Props): ReactEle
   const [listsSite, setListsSite] = useState(false);
   const selected = stations.find(({ id }) => id === selectedId);
   const atSite = site.filter((station) => stations.includes(station));
-  const { radiusKm, place } = outlook.advisory;
+  const { radiusKm, place } = outlook.venue.advisory;
   const home = useMemo(() => framing(boxAround([ORIGIN], radiusKm), size), [radiusKm, size]);
   const [openedOn] = useState(selected);
   const opening = useMemo(

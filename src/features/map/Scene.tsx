@@ -29,7 +29,7 @@ interface Props extends Shown {
 export const Scene = memo(function Scene(props: Props): ReactElement {
   const { outlook, stations, users, basemap, camera, size, selected, showsContour, onPress } = props;
   const { units } = outlook.viewpoint;
-  const { radiusKm } = outlook.advisory;
+  const { radiusKm } = outlook.venue.advisory;
   const { scale } = camera;
   const markersAt = useMemo(() => clusterStations(stations, basemap.projection), [stations, basemap]);
   const markers = useMemo(() => markersAt(scale), [markersAt, scale]);

@@ -6,19 +6,19 @@ import { Screen } from '@/ui/Screen';
 import { EmptyState, ProgressBar } from '@/ui/States';
 import { messageOf } from '@/ui/toast';
 import { SaveProblems } from '../shared/SaveProblems';
-import type { JobProps } from '../shared/JobRoute';
+import type { VenueProps } from '../shared/VenueRoute';
 import { NoGear } from '../shared/NoGear';
 import { useGear } from '@/state/useGear';
-import { useChangeJob } from '@/state/useJob';
+import { useChangeJob } from '@/state/useVenue';
 import { useOutlook } from '@/state/useOutlook';
 import { useSteps } from '@/state/useSteps';
 import { GearDialog } from './GearDialog';
 
 /** Makes the plan for all the user's gear as soon as it can, and otherwise says what is in the way. */
-export function FirstPlan({ job, startsAtOnce }: JobProps & { startsAtOnce: boolean }): ReactElement {
+export function FirstPlan({ job, startsAtOnce }: VenueProps & { startsAtOnce: boolean }): ReactElement {
   const { id } = job.advisory;
   const { items } = useGear();
-  const outlook = useOutlook(job);
+  const outlook = useOutlook(venue);
   const changeJob = useChangeJob(id);
   const { progress, run, cancel } = useSteps();
   const isDamaged = job.damaged.includes('plan');

@@ -11,7 +11,7 @@ import { Field } from '@/ui/Field';
 import { ErrorState, LoadingState } from '@/ui/States';
 import { Text } from '@/ui/Text';
 import { Toggle } from '@/ui/Toggle';
-import { jobQuery, useSavedList } from '@/state/useJob';
+import { jobQuery, useSavedList } from '@/state/useVenue';
 import { useStore } from '@/state/useStore';
 import type { Planner } from './usePlanner';
 

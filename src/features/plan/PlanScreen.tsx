@@ -2,10 +2,10 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Screen } from '@/ui/Screen';
 import { ErrorState, LoadingState } from '@/ui/States';
-import { jobRoute, type JobProps } from '../shared/JobRoute';
+import { venueRoute, type VenueProps } from '../shared/VenueRoute';
 
 /** The solver comes with the screen. `React.lazy` would hold its fallback for 300 ms, and never retry. */
-function LazyPlanning({ job }: JobProps): ReactElement {
+function LazyPlanning({ venue }: VenueProps): ReactElement {
   const { data, error, refetch } = useQuery({ queryKey: ['planning'], queryFn: () => import('./Planning') });
   if (data) return <data.Planning job={job} />;
   return (
@@ -19,4 +19,4 @@ function LazyPlanning({ job }: JobProps): ReactElement {
   );
 }
 
-export const PlanScreen = jobRoute('Plan', LazyPlanning);
+export const PlanScreen = venueRoute('Plan', LazyPlanning);

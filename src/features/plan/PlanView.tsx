@@ -15,7 +15,7 @@ import { Screen } from '@/ui/Screen';
 import { ProgressBar } from '@/ui/States';
 import { Text } from '@/ui/Text';
 import { useIsWide } from '@/ui/theme';
-import type { JobProps } from '../shared/JobRoute';
+import type { VenueProps } from '../shared/VenueRoute';
 import { Frequencies } from './Frequencies';
 import { GearDialog } from './GearDialog';
 import { Leftovers, LeftoversSummary } from './Leftovers';
@@ -24,7 +24,7 @@ import { PlanTools } from './PlanTools';
 import { PlanWarnings } from './PlanWarnings';
 import { usePlanner } from './usePlanner';
 
-export function PlanView({ job, stored }: JobProps & { stored: Plan }): ReactElement {
+export function PlanView({ job, stored }: VenueProps & { stored: Plan }): ReactElement {
   const { id, name } = job.advisory;
   const planner = usePlanner(job, stored);
   const { plan, outlook, progress } = planner;

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import type { JobProps } from '../shared/JobRoute';
+import type { VenueProps } from '../shared/VenueRoute';
 import { FirstPlan } from './FirstPlan';
 import { PlanView } from './PlanView';
 
-export function Planning({ job }: JobProps): ReactElement {
+export function Planning({ venue }: VenueProps): ReactElement {
   // A plan that was just deleted must not be made again behind the user's back.
   const [openedEmpty, setOpenedEmpty] = useState(job.plan === null);
   if (job.plan && openedEmpty) setOpenedEmpty(false);

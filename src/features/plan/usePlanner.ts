@@ -10,7 +10,7 @@ import { retunedUnits } from '@/core/plan/replan';
 import { otherSiteOf } from '@/core/plan/sites';
 import type { Steps } from '@/core/base/steps';
 import { notifyWithUndo } from '@/ui/toast';
-import { jobQuery, useChangeJob } from '@/state/useJob';
+import { jobQuery, useChangeJob } from '@/state/useVenue';
 import { useOutlook } from '@/state/useOutlook';
 import { useSteps, type StepRunner } from '@/state/useSteps';
 import { useStore } from '@/state/useStore';
@@ -54,7 +54,7 @@ const jobsOf = (results: { data?: Job }[]): (Job | undefined)[] => results.map((
 
 export function usePlanner(job: Job, stored: Plan): Planner {
   const store = useStore();
-  const outlook = useOutlook(job);
+  const outlook = useOutlook(venue);
   const changeJob = useChangeJob(job.advisory.id);
   const { progress, run, cancel } = useSteps();
   const [retunedIds, setRetunedIds] = useState<string[]>([]);

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { FlatList } from 'react-native';
-import { MAX_SAVED } from '@/storage/jobs';
+import { MAX_SAVED } from '@/storage/venues';
 import { Button } from '@/ui/Button';
 import { ListItem } from '@/ui/ListItem';
 import { CONTENT_STYLE, goBack, Screen } from '@/ui/Screen';

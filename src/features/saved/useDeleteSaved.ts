@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { addRow, deleteJob, readRow, type JobRow } from '@/storage/jobs';
+import { addRow, deleteJob, readRow, type JobRow } from '@/storage/venues';
 import { notifyWithUndo, UNDO_MS } from '@/ui/toast';
-import { jobQuery, SAVED_KEY } from '@/state/useJob';
+import { jobQuery, SAVED_KEY } from '@/state/useVenue';
 import { useStore } from '@/state/useStore';
 
 /** Deletes in quick succession share one Undo, since each new notice replaces the last. */

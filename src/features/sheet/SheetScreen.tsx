@@ -11,7 +11,7 @@ import { Segmented } from '@/ui/Segmented';
 import { ErrorState, LoadingState } from '@/ui/States';
 import { Text } from '@/ui/Text';
 import { Toggle } from '@/ui/Toggle';
-import { jobRoute, type JobProps } from '../shared/JobRoute';
+import { venueRoute, type VenueProps } from '../shared/VenueRoute';
 import { fileName, sendFile } from '@/state/sendFile';
 import { useGear } from '@/state/useGear';
 import { useOutlook } from '@/state/useOutlook';
@@ -50,9 +50,9 @@ function Preview({ page }: { page: Page }): ReactElement {
   );
 }
 
-function CheatSheet({ job }: JobProps): ReactElement {
+function CheatSheet({ venue }: VenueProps): ReactElement {
   const { advisory, plan } = job;
-  const outlook = useOutlook(job);
+  const outlook = useOutlook(venue);
   const { items: gear } = useGear();
   const { paper } = useSettings();
   const changeSettings = useChangeSettings();
@@ -130,4 +130,4 @@ function CheatSheet({ job }: JobProps): ReactElement {
   );
 }
 
-export const SheetScreen = jobRoute(TITLE, CheatSheet);
+export const SheetScreen = venueRoute(TITLE, CheatSheet);

@@ -6,16 +6,16 @@ import { distanceKm } from '@/core/base/geo';
 import { EMPTY_SURVEY, isEmptySurvey, mergeSurveys, missingFrom, type Survey } from '@/core/survey/survey';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
-import { jobQuery, useChangeJob, useSavedList } from '@/state/useJob';
+import { jobQuery, useChangeJob, useSavedList } from '@/state/useVenue';
 import { useStore } from '@/state/useStore';
 
 const SAME_VENUE_KM = 1;
 const MAX_VISITS = 5;
 
-function describe({ scan, marks, note }: Survey): string {
+function describe({ scans, marks, note }: Survey): string {
   const markDates = [...new Set(marks.map(({ markedAt }) => formatDate(markedAt)))].join(', ');
   return [
-    scan && `A scan, imported ${formatDate(scan.importedAt)}`,
+    ...new Set(scans.map(({ scannedAt }) => `A scan of ${formatDate(scannedAt)}`)),
     marks.length > 0 && `${countOf(marks.length, 'channel mark')}, made ${markDates}`,
     note && `A note of ${formatDate(note.writtenAt)}: “${note.text}”`,
   ]

@@ -5,7 +5,7 @@ import { withMark, type Mark } from '@/core/survey/survey';
 import { Column } from '@/ui/Layout';
 import { Segmented } from '@/ui/Segmented';
 import { Text } from '@/ui/Text';
-import { useChangeJob } from '@/state/useJob';
+import { useChangeJob } from '@/state/useVenue';
 
 const OPTIONS = [
   { value: null, label: 'No mark' },

@@ -3,7 +3,7 @@ import { formatDate } from '@/core/base/format';
 import { MAX_NOTE_LENGTH, type Survey } from '@/core/survey/survey';
 import { Field } from '@/ui/Field';
 import { messageOf, notifyError } from '@/ui/toast';
-import { useChangeJob } from '@/state/useJob';
+import { useChangeJob } from '@/state/useVenue';
 
 const PAUSE_MS = 500;
 

@@ -2,16 +2,16 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { stationsOf } from '@/core/advisory/advisory';
 import { estimateOf } from '@/core/outlook/outlook';
-import { stationFigures, stationTitle } from '@/core/advisory/stationText';
+import { stationTitle } from '@/core/advisory/stationText';
 import { formatCoordinates } from '@/core/base/format';
-import { describeAntenna, describeChannel, describeContour } from '@/core/map/explainStation';
+import { describeChannel, describeContour, describeStation } from '@/core/map/explainStation';
 import { Button } from '@/ui/Button';
 import { Column, Section } from '@/ui/Layout';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { EmptyState } from '@/ui/States';
 import { Text } from '@/ui/Text';
-import { jobRoute, type JobProps } from '../shared/JobRoute';
+import { venueRoute, type VenueProps } from '../shared/VenueRoute';
 import { NoteLink } from '../shared/NoteLink';
 import { useViewpoint } from '@/state/useOutlook';
 import { ContourGauge } from './ContourGauge';
@@ -20,9 +20,8 @@ import { openStationOnMap } from './links';
 import { StationPath } from './StationPath';
 
 const TITLE = 'Station';
-const SERVICE_NAMES = { TV: 'Full-power TV', LPTV: 'Low-power TV' };
 
-function StationDetail({ job: { advisory } }: JobProps): ReactElement {
+function StationDetail({ job: { advisory } }: VenueProps): ReactElement {
   const { stationId } = useLocalSearchParams<{ stationId: string }>();
   const viewpoint = useViewpoint();
   const { units } = viewpoint;
@@ -57,34 +56,35 @@ function StationDetail({ job: { advisory } }: JobProps): ReactElement {
     >
       <Column gap="xs">
         <Text variant="title">{describeChannel(station.channel)}</Text>
-        <Text>{stationFigures(station, estimate, units)}</Text>
+        <Text>{describeStation(station, units)}</Text>
         <Text variant="small" color="muted">
-          {`${SERVICE_NAMES[station.service]} · ${formatCoordinates(station)}`}
+          {formatCoordinates(station)}
         </Text>
         {station.unconfirmed && (
           <Notice message="This station is not taken from a record, and may be wrong." />
         )}
       </Column>
-      <Section title={`Signal at ${advisory.place.label}`}>
-        <EstimateFigures station={station} inUse={estimate} />
-      </Section>
-      <Section title="Path">
-        <StationPath advisory={advisory} station={station} units={units} />
-      </Section>
-      <Section title="Antenna height" gap="none">
-        <Text>{describeAntenna(station, units)}</Text>
-        <NoteLink note="estimates" label="How this app estimates" />
-      </Section>
-      <Section title="Service area">
-        <Text variant="strong">{contour.title}</Text>
+      <Column>
+        <Text variant="heading" level={2}>
+          {contour.title}
+        </Text>
         {station.contourKm !== null && (
           <ContourGauge contourKm={station.contourKm} distanceKm={station.distanceKm} units={units} />
         )}
-        <Text variant="small">{contour.detail}</Text>
-        <NoteLink note="contours" label="What the contour rule says" />
+        <Column gap="none">
+          <Text variant="small">{contour.detail}</Text>
+          <NoteLink note="contours" label="What the rule says" />
+        </Column>
+      </Column>
+      <Section title="Path">
+        <StationPath advisory={advisory} station={station} units={units} />
+      </Section>
+      <Section title={`Signal at ${advisory.place.label}`}>
+        <EstimateFigures station={station} inUse={estimate} />
+        <NoteLink note="estimates" label="How this app estimates" />
       </Section>
     </Screen>
   );
 }
 
-export const StationScreen = jobRoute(TITLE, StationDetail);
+export const StationScreen = venueRoute(TITLE, StationDetail);

@@ -7,7 +7,7 @@ import { gazetteerGeocoder } from '@/core/places/gazetteerGeocoder';
 import { EMPTY_SURVEY } from '@/core/survey/survey';
 import { bundledData } from '@/services/bundledData';
 import { writeGear } from '@/storage/gear';
-import { writeJob } from '@/storage/jobs';
+import { writeJob } from '@/storage/venues';
 import { writeSettings } from '@/storage/settings';
 import { openStore } from '@/storage/store';
 import { disk } from './sqlite';
