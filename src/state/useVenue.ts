@@ -68,7 +68,7 @@ export function useChangeVenue(): (id: string, edit: (venue: Venue) => VenueChan
   const client = useQueryClient();
   return async (id, edit) => {
     const query = venueQuery(store, id);
-    const before = client.getQueryData<OpenVenue>(query.queryKey) ?? (await client.fetchQuery(query));
+    const before: OpenVenue = client.getQueryData<OpenVenue>(query.queryKey) ?? (await client.fetchQuery(query));
     const change = edit(before);
     const venue = { ...before, ...change, editedAt: new Date().toISOString(), surveyDamaged: before.surveyDamaged && !change.survey };
     client.setQueryData(query.queryKey, venue);

@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto';
+import { venueOf } from '@/core/advisory/venue';
+import { gazetteerGeocoder } from '@/core/places/gazetteerGeocoder';
 import { outlookOf } from '@/core/outlook/outlook';
 import { runAdvisory } from '@/core/advisory/runAdvisory';
 import { gearFromSpec, loadCatalogue } from '@/core/gear/catalogue';
@@ -21,12 +24,18 @@ export const advisoryAt = ({ lat, lon }, data = realData) =>
     { id: '00000000-0000-4000-8000-000000000000', createdAt: NOW },
   );
 
-export const view = (advisory, viewpoint = {}, survey = {}) =>
-  outlookOf(
-    advisory,
-    { ...EMPTY_SURVEY, ...survey },
-    { model: 'worstCase', indoors: false, licensed: false, units: 'km', ...viewpoint },
-  );
+/** The venue that a search for the text, or a run at the point, would save. */
+export async function venueAt(where, fields = {}, data = realData) {
+  if (typeof where !== 'string') return { ...venueOf(await advisoryAt(where, data)), ...fields };
+  const [place] = await gazetteerGeocoder(realData).search(where, 'US');
+  return { ...venueOf(await runAdvisory(data, place, { id: randomUUID(), createdAt: NOW })), ...fields };
+}
+
+export const surveyed = (venue, survey) => ({ ...venue, survey: { ...EMPTY_SURVEY, ...survey } });
+export const marked = (state, ...channels) => channels.map((channel) => ({ channel, state, markedAt: NOW }));
+
+export const view = (venue, viewpoint = {}, gear = []) =>
+  outlookOf(venue, { model: 'worstCase', licensed: false, units: 'km', ...viewpoint }, gear);
 
 export const rowOf = ({ rows, vhfRows }, channel) =>
   [...rows, ...vhfRows].find((row) => row.channel === channel);

@@ -43,3 +43,8 @@ export function subtractRanges(ranges: readonly RangeKhz[], holes: readonly Rang
 export function totalWidthKhz(ranges: readonly RangeKhz[]): number {
   return ranges.reduce((sum, [low, high]) => sum + high - low, 0);
 }
+
+/** Edges included. */
+export function isWithin(rangesKhz: readonly RangeKhz[], frequencyKhz: number): boolean {
+  return rangesKhz.some(([low, high]) => frequencyKhz >= low && frequencyKhz <= high);
+}

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { readData, type DataSource } from '../base/dataSource';
 import { InputError } from '../base/errors';
 import { blockLabel } from './coverage';
-import { blockSchema, gearItemSchema, type GearItem } from './gearItem';
+import { blockSchema, GEAR_DEFAULTS, gearItemSchema, type GearItem } from './gearItem';
 import { MAX_SEARCH_LENGTH, searchCatalogue, type BandMatch } from './search';
 
 const NEAR_MATCH_COUNT = 3;
@@ -35,9 +35,9 @@ export function gearItemFrom(block: CatalogBlock, fields: ItemFields): GearItem 
     nickname: fields.nickname ?? blockLabel(block),
     quantity: fields.quantity ?? 1,
     kind: fields.kind ?? (block.kind === 'iem' ? 'iem' : 'mic'),
-    usCompliant: false,
-    profile: null,
+    ...GEAR_DEFAULTS,
     createdAt: fields.createdAt,
+    editedAt: fields.createdAt,
   };
 }
 

@@ -1,7 +1,7 @@
 // Forms hold text. These schemas turn it into the values of `gearItem.ts`, with a message for each mistake.
 import * as z from 'zod';
 import { mergeRanges, toKhz, type RangeKhz } from '../base/ranges';
-import { blockSchema, gearItemSchema, type Block, type GearItem } from './gearItem';
+import { blockSchema, GEAR_DEFAULTS, gearItemSchema, type Block, type GearItem } from './gearItem';
 import { mapDistances, spacingProfileSchema, type SpacingProfile } from '../solver/spacingProfile';
 
 export const MAX_RANGES = 8;
@@ -121,7 +121,7 @@ export function customGearDraft(fields: Pick<GearItem, 'id' | 'createdAt' | 'nic
     block,
     quantity: 1,
     kind: 'mic',
-    usCompliant: false,
-    profile: null,
+    ...GEAR_DEFAULTS,
+    editedAt: fields.createdAt,
   };
 }

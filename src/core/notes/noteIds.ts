@@ -3,6 +3,7 @@ import type { Cause } from '../advisory/advisory';
 /** The Field Notes, in reading order. Each is `data/notes/<id>.md`. */
 export const NOTE_IDS = [
   'frequencies',
+  'reach',
   'estimates',
   'scanning',
   'intermodulation',

@@ -1,18 +1,19 @@
 // The one sentence that says where to tune. It never names a channel that none of the gear tunes.
-import type { Surroundings } from '../advisory/venue';
+import { SURROUNDINGS, type Surroundings } from '../advisory/venue';
 import { listOf } from '../base/format';
+import { isWithin } from '../base/ranges';
 import { isBarredInUs } from '../gear/usStanding';
-import { isVhf } from '../regions/channels';
+import { channelRangeKhz, isVhf } from '../regions/channels';
 import { describePieces, type GearOutlook } from './gearOutlook';
-import { leadOf, tvList, tvPhrase, usableByAny, type Lead, type Tuner } from './lead';
-import { rankProspects, toneOf, type Prospect, type Tone } from './prospects';
-import { reachWords } from './reach';
+import { EDGE_GUARD_KHZ, leadOf, tvList, tvPhrase, usableByAny, type Lead, type Tuner } from './lead';
+import { prospectOf, rankProspects, toneOf, type Condition, type Prospect, type Tone } from './prospects';
+import { LEAST_SHARE, reachOf, reachShareOf, reachWords } from './reach';
 
 export interface Answer {
   sentence: string;
   /** What about the rest, or what to do next. */
   detail: string;
-  /** What a more sheltered setting would change, if anything. */
+  /** What a more sheltered setting would change, if anything. It follows the detail. */
   shelter: string | null;
   tone: Tone | null;
   /** The allowed channels that the sentence names. */
@@ -21,24 +22,17 @@ export interface Answer {
 
 const WHERE: Record<Surroundings, string> = { open: 'in the open', street: 'in the street', indoors: 'indoors' };
 
-const capitalised = (text: string): string => text[0].toUpperCase() + text.slice(1);
-
-/** Each channel's prospect in one kind of surroundings. */
-export interface Shelter {
-  surroundings: Surroundings;
-  prospects: Prospect[];
-}
-
-function shelterLine(lead: Lead, gear: Tuner[], shelters: Shelter[]): string | null {
+function shelterLine(lead: Lead, conditions: Condition[], gear: Tuner[], own: Surroundings): string | null {
   let { reach } = lead;
-  const gains = shelters.flatMap(({ surroundings, prospects }) => {
-    const there = leadOf(usableByAny(gear, rankProspects(prospects)));
+  const usable = usableByAny(gear, conditions);
+  const gains = SURROUNDINGS.slice(SURROUNDINGS.indexOf(own) + 1).flatMap((surroundings) => {
+    const there = leadOf(rankProspects(usable.map((condition) => prospectOf(condition, surroundings))));
     if (!there || there.reach === reach) return [];
     reach = there.reach;
     return `${reachWords(there)} ${WHERE[surroundings]}`;
   });
   if (gains.length === 0) return null;
-  return lead.permission === 'allowed' ? `Expect ${listOf(gains)}.` : `${capitalised(listOf(gains))}, but no more allowed.`;
+  return `${lead.permission === 'allowed' ? 'Expect' : 'That rises to'} ${listOf(gains)}.`;
 }
 
 function aboutTheRest({ channels, moreCount }: Lead, usable: Prospect[]): string {
@@ -86,19 +80,34 @@ function withNothingAllowed(
   };
 }
 
-/** `shelters` are the surroundings more sheltered than the venue's own, least first. */
-export function answerOf(prospects: Prospect[], gear: GearOutlook[], shelters: Shelter[]): Answer {
+/** A channel is judged near both its edges, so beside one strong station its far side can be much better. */
+function betterPart(lead: Lead, conditions: Condition[], gear: Tuner[], surroundings: Surroundings): string | false {
+  const shares = conditions
+    .filter(({ channel }) => lead.channels.includes(channel))
+    .flatMap(({ channel, television }) => {
+      const [low, high] = channelRangeKhz(channel);
+      return [low + EDGE_GUARD_KHZ, (low + high) / 2, high - EDGE_GUARD_KHZ]
+        .filter((khz) => gear.length === 0 || gear.some(({ block }) => isWithin(block.rangesKhz, khz)))
+        .map((khz) => reachShareOf(television, surroundings, khz - low, high - khz));
+    });
+  const reach = reachOf(Math.max(...shares));
+  return LEAST_SHARE[reach] > LEAST_SHARE[lead.reach] && `Parts away from the next station have ${reachWords({ reach })}, and Plan finds them.`;
+}
+
+/** `conditions` are those of channels 7 to 36. */
+export function answerOf(conditions: Condition[], gear: GearOutlook[], surroundings: Surroundings): Answer {
+  const prospects = conditions.map((condition) => prospectOf(condition, surroundings));
   if (gear.length > 0 && gear.every(({ barred, rows }) => barred || rows.length === 0)) {
     return { ...withNoTvGear(gear), shelter: null, channels: [] };
   }
   const items = gear.map(({ item }) => item);
   const usable = usableByAny(items, prospects);
   const lead = leadOf(rankProspects(usable));
-  const shelter = lead && shelterLine(lead, items, shelters);
+  const shelter = lead && shelterLine(lead, conditions, items, surroundings);
   if (lead?.permission !== 'allowed') return { ...withNothingAllowed(lead, prospects, gear), shelter, channels: [] };
   return {
     sentence: `${tvPhrase(lead.channels)}: ${lead.reach === 'none' ? 'allowed, but ' : ''}${reachWords(lead)}`,
-    detail: aboutTheRest(lead, usable),
+    detail: [betterPart(lead, conditions, items, surroundings), aboutTheRest(lead, usable)].filter(Boolean).join(' '),
     shelter,
     tone: toneOf(lead),
     channels: lead.channels,

@@ -1,5 +1,5 @@
 import { ESTIMATE_NAMES, RATINGS, type Estimate, type Rating } from '../advisory/advisory';
-import { SURROUNDINGS, type Venue } from '../advisory/venue';
+import type { Venue } from '../advisory/venue';
 import type { GearItem } from '../gear/gearItem';
 import { isAboveTv, isUhfTv, isVhf } from '../regions/channels';
 import { powerLimitText } from '../regions/usableSpectrum';
@@ -7,7 +7,7 @@ import type { Findings } from '../survey/findings';
 import { answerOf, type Answer } from './answer';
 import { gearOutlookOf, type GearOutlook } from './gearOutlook';
 import { usableByAny } from './lead';
-import { conditionsOf, findingsAt, prospectOf, rankProspects } from './prospects';
+import { conditionsOf, findingsAt, rankProspects } from './prospects';
 import { estimateOf, rowsOf, type ChannelRow } from './rows';
 import type { Viewpoint } from './settings';
 
@@ -38,19 +38,14 @@ export function outlookOf(venue: Venue, viewpoint: Viewpoint, items: readonly Ge
   const rows = rowsOf(venue, viewpoint, conditions, findings);
   const ranked = rankProspects(rows);
   const gear = items.map((item) => gearOutlookOf(item, { rows, ranked, licensed: viewpoint.licensed }));
-  const shelters = SURROUNDINGS.slice(SURROUNDINGS.indexOf(venue.surroundings) + 1).map((surroundings) => ({
-    surroundings,
-    prospects: conditions.map((condition) => prospectOf(condition, surroundings)),
-  }));
   const estimate = estimateOf(viewpoint, venue);
-  const tvRows = rows.filter(({ channel }) => !isAboveTv(channel));
   return {
     ...{ venue, viewpoint, estimate, findings, gear },
     basis: `${ESTIMATE_NAMES[estimate]}${findings.channels.size > 0 ? ' + site findings' : ''}`,
     rows: rows.filter(({ channel }) => !isVhf(channel)),
     vhfRows: rows.filter(({ channel }) => isVhf(channel)),
     best: usableByAny(items, ranked).filter(({ channel }) => !isVhf(channel)),
-    answer: answerOf(tvRows, gear, shelters),
+    answer: answerOf(conditions.filter(({ channel }) => !isAboveTv(channel)), gear, venue.surroundings),
     powerLimit: powerLimitText(viewpoint.licensed),
   };
 }

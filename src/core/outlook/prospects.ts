@@ -5,7 +5,7 @@ import type { Surroundings, Venue } from '../advisory/venue';
 import { toMilliwatts } from '../base/decibels';
 import { adjacentChannels, isAboveTv, isVhf } from '../regions/channels';
 import { findingsOf, type Finding, type Findings } from '../survey/findings';
-import { isWorkable, LEAST_SHARE, REACHES, reachOf, reachShareOf, type Television } from './reach';
+import { isWorkable, LEAST_SHARE, REACH_NAMES, REACHES, reachOf, reachShareOf, type Television } from './reach';
 
 /** From best to worst. `inside` is within a TV station's service area. */
 export const PERMISSIONS = ['allowed', 'inside', 'barred'] as const;

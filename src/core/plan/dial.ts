@@ -1,5 +1,5 @@
 // The frequencies that a gear item can be set to.
-import type { RangeKhz } from '../base/ranges';
+import { isWithin, type RangeKhz } from '../base/ranges';
 import type { Block, GearItem } from '../gear/gearItem';
 import { presetIn, presetTableOf, type PresetTable } from '../gear/presets';
 import { needsWholeChannel } from '../gear/profiles';
@@ -35,10 +35,6 @@ export function dialOf(item: GearItem): Dial {
   const table = presetTableOf(item);
   if (table) return { kind: 'presets', table };
   return block.stepKhz === null ? { kind: 'channels', fillsChannel: false } : stepsOf(block, block.stepKhz);
-}
-
-export function isWithin(rangesKhz: readonly RangeKhz[], frequencyKhz: number): boolean {
-  return rangesKhz.some(([low, high]) => frequencyKhz >= low && frequencyKhz <= high);
 }
 
 /** Whether a plan could give the item any frequency in the ranges. */

@@ -14,10 +14,10 @@ export function Answer({ outlook, onPick }: { outlook: Outlook; onPick: (channel
         <Text variant="title" level={2}>
           {sentence}
         </Text>
-        {shelter && <Text variant="strong">{shelter}</Text>}
         <Text variant="small" color="muted">
           {detail}
         </Text>
+        {shelter && <Text variant="label">{shelter}</Text>}
       </Column>
       <ReachStrip hasKey prospects={outlook.rows} named={channels} gear={gear} onPick={onPick} />
     </Column>

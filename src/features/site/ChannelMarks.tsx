@@ -44,7 +44,7 @@ export function ChannelMarks({ outlook, chosen, onChoose }: Props): ReactElement
             <RatingChip rating={open.rating} />
           </Row>
           <Text>{open.reason}</Text>
-          {!open.offLimits && <MarkControl advisoryId={outlook.venue.id} row={open} />}
+          {!open.offLimits && <MarkControl venueId={outlook.venue.id} row={open} />}
         </Dialog>
       )}
     </Row>

@@ -4,18 +4,18 @@ import type { ScanFile } from '@/core/scans/scanFile';
 import { withScanConfirmed } from '@/core/survey/survey';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
-import { useChangeJob } from '@/state/useVenue';
+import { useChangeVenue } from '@/state/useVenue';
 
 export function DeafScanNotice({
-  advisoryId,
+  venueId,
   scans,
 }: {
-  advisoryId: string;
+  venueId: string;
   scans: ScanFile[];
 }): ReactElement {
-  const changeJob = useChangeJob(advisoryId);
+  const changeVenue = useChangeVenue();
   const confirm = (): Promise<void> =>
-    changeJob(({ survey }) => ({ survey: scans.map(({ id }) => id).reduce(withScanConfirmed, survey) }));
+    changeVenue(venueId, ({ survey }) => ({ survey: scans.map(({ id }) => id).reduce(withScanConfirmed, survey) }));
   return (
     <Notice
       kind="warning"

@@ -6,7 +6,7 @@ import { distanceKm } from '@/core/base/geo';
 import { EMPTY_SURVEY, isEmptySurvey, mergeSurveys, missingFrom, type Survey } from '@/core/survey/survey';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
-import { jobQuery, useChangeJob, useSavedList } from '@/state/useVenue';
+import { venueQuery, useChangeVenue, useSavedList } from '@/state/useVenue';
 import { useStore } from '@/state/useStore';
 
 const SAME_VENUE_KM = 1;
@@ -30,14 +30,14 @@ export function EarlierFindings({
   outlook: Outlook;
 }): ReactElement | null {
   const store = useStore();
-  const changeJob = useChangeJob(advisory.id);
+  const changeVenue = useChangeVenue();
   const visits = (useSavedList().data ?? []).filter(
     ({ createdAt, summary }) =>
       createdAt < advisory.createdAt &&
       summary?.hasSurvey &&
       distanceKm(summary.place, advisory.place) <= SAME_VENUE_KM,
   );
-  const earlier = useQueries({ queries: visits.slice(0, MAX_VISITS).map(({ id }) => jobQuery(store, id)) })
+  const earlier = useQueries({ queries: visits.slice(0, MAX_VISITS).map(({ id }) => venueQuery(store, id)) })
     .map(({ data }) => data?.survey ?? EMPTY_SURVEY)
     .reduce(mergeSurveys, EMPTY_SURVEY);
   const offered = missingFrom(survey, earlier);
@@ -46,7 +46,7 @@ export function EarlierFindings({
     <Notice title="You have been here before" message={describe(offered)}>
       <Button
         label="Use these findings"
-        onPress={() => changeJob((job) => ({ survey: mergeSurveys(job.survey, offered) }))}
+        onPress={() => changeVenue(venueId, (venue) => ({ survey: mergeSurveys(venue.survey, offered) }))}
       />
     </Notice>
   );

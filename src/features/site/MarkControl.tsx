@@ -5,7 +5,7 @@ import { withMark, type Mark } from '@/core/survey/survey';
 import { Column } from '@/ui/Layout';
 import { Segmented } from '@/ui/Segmented';
 import { Text } from '@/ui/Text';
-import { useChangeJob } from '@/state/useVenue';
+import { useChangeVenue } from '@/state/useVenue';
 
 const OPTIONS = [
   { value: null, label: 'No mark' },
@@ -15,15 +15,15 @@ const OPTIONS = [
 
 /** Records what the user heard or saw on a channel. */
 export function MarkControl({
-  advisoryId,
+  venueId,
   row: { channel, mark },
 }: {
-  advisoryId: string;
+  venueId: string;
   row: ChannelRow;
 }): ReactElement {
-  const changeJob = useChangeJob(advisoryId);
+  const changeVenue = useChangeVenue();
   const change = (state: Mark['state'] | null): Promise<void> =>
-    changeJob(({ survey }) => ({ survey: withMark(survey, channel, state, new Date().toISOString()) }));
+    changeVenue(venueId, ({ survey }) => ({ survey: withMark(survey, channel, state, new Date().toISOString()) }));
   return (
     <Column gap="xs">
       <Text variant="label" color="muted">

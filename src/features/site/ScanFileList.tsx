@@ -10,7 +10,7 @@ import { Column } from '@/ui/Layout';
 import { ListItem } from '@/ui/ListItem';
 import { Notice } from '@/ui/Notice';
 import { notifyWithUndo } from '@/ui/toast';
-import { useChangeJob } from '@/state/useVenue';
+import { useChangeVenue } from '@/state/useVenue';
 import { DeafScanNotice } from './DeafScanNotice';
 
 function describe(scan: ScanFile): string {
@@ -24,12 +24,12 @@ export function ScanFileList({
 }: {
   outlook: Outlook;
 }): ReactElement {
-  const changeJob = useChangeJob(advisory.id);
+  const changeVenue = useChangeVenue();
 
   async function remove(scan: ScanFile): Promise<void> {
-    await changeJob((job) => ({ survey: withoutScan(job.survey, scan.id) }));
+    await changeVenue(venueId, (venue) => ({ survey: withoutScan(venue.survey, scan.id) }));
     notifyWithUndo(`${scan.name} removed`, () =>
-      changeJob((job) => ({ survey: withScans(job.survey, [scan]) })),
+      changeVenue(venueId, (venue) => ({ survey: withScans(venue.survey, [scan]) })),
     );
   }
 
@@ -50,7 +50,7 @@ export function ScanFileList({
             }
           />
           {findings.doubtedScanIds.includes(scan.id) && (
-            <DeafScanNotice advisoryId={advisory.id} scans={[scan]} />
+            <DeafScanNotice venueId={advisory.id} scans={[scan]} />
           )}
           {findings.scanProblems.has(scan.id) && <Notice message={findings.scanProblems.get(scan.id)} />}
         </Column>

@@ -12,13 +12,13 @@ import { Text } from '@/ui/Text';
 import { useScanImport } from './useScanImport';
 
 export function ScanImporter({
-  advisoryId,
+  venueId,
   hasScan,
 }: {
-  advisoryId: string;
+  venueId: string;
   hasScan: boolean;
 }): ReactElement {
-  const { reading, problem, leftOut, start, cancel } = useScanImport(advisoryId);
+  const { reading, problem, leftOut, start, cancel } = useScanImport(venueId);
   const dragging = useFileDrop(start);
   /** The text in the paste box, or null while it is closed. */
   const [pasted, setPasted] = useState<string | null>(null);

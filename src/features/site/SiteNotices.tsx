@@ -13,7 +13,7 @@ export function SiteNotices({ outlook }: { outlook: Outlook }): ReactElement {
   return (
     <>
       {isEmptySurvey(survey) && <EarlierFindings outlook={outlook} />}
-      {doubted.length > 0 && <DeafScanNotice advisoryId={advisory.id} scans={doubted} />}
+      {doubted.length > 0 && <DeafScanNotice venueId={advisory.id} scans={doubted} />}
       {survey.note && (
         <Notice message={`Your note of ${formatDate(survey.note.writtenAt)}: ${survey.note.text}`} />
       )}

@@ -16,20 +16,20 @@ import { ScanResult } from './ScanResult';
 import { VenueNote } from './VenueNote';
 
 function Site({ venue }: VenueProps): ReactElement {
-  const { advisory, survey } = job;
+  const { advisory, survey } = venue;
   const outlook = useOutlook(venue);
   const [marking, setMarking] = useState<number>();
   const hasScan = survey.scans.length > 0;
   return (
     <Screen title={`On site: ${advisory.name}`} back={`/advisory/${advisory.id}`}>
       <Column gap="md">
-        <SaveProblems job={job} />
+        <SaveProblems venue={venue} />
         <EarlierFindings outlook={outlook} />
         {hasScan && <ScanResult outlook={outlook} />}
         {hasScan && <SpectrumStrip outlook={outlook} blocks={[]} onPick={setMarking} />}
         <Section title="Scans" gap="md" aside={hasScan && <ScanExports outlook={outlook} />}>
           {hasScan && <ScanFileList outlook={outlook} />}
-          <ScanImporter advisoryId={advisory.id} hasScan={hasScan} />
+          <ScanImporter venueId={advisory.id} hasScan={hasScan} />
           {!hasScan && <NoteLink note="scanning" label="How to scan on site" />}
         </Section>
       </Column>
@@ -39,7 +39,7 @@ function Site({ venue }: VenueProps): ReactElement {
         </Text>
         <ChannelMarks outlook={outlook} chosen={marking} onChoose={setMarking} />
       </Section>
-      <VenueNote advisoryId={advisory.id} note={survey.note} />
+      <VenueNote venueId={advisory.id} note={survey.note} />
     </Screen>
   );
 }

@@ -3,13 +3,13 @@ import { formatDate } from '@/core/base/format';
 import { MAX_NOTE_LENGTH, type Survey } from '@/core/survey/survey';
 import { Field } from '@/ui/Field';
 import { messageOf, notifyError } from '@/ui/toast';
-import { useChangeJob } from '@/state/useVenue';
+import { useChangeVenue } from '@/state/useVenue';
 
 const PAUSE_MS = 500;
 
 /** Saves itself as the user types, and on leaving. */
-export function VenueNote({ advisoryId, note }: { advisoryId: string; note: Survey['note'] }): ReactElement {
-  const changeJob = useChangeJob(advisoryId);
+export function VenueNote({ venueId, note }: { venueId: string; note: Survey['note'] }): ReactElement {
+  const changeVenue = useChangeVenue();
   const [draft, setDraft] = useState<string>();
   const [error, setError] = useState<string>();
   const isSaved = draft === undefined || draft.trim() === (note?.text ?? '');
@@ -24,7 +24,7 @@ export function VenueNote({ advisoryId, note }: { advisoryId: string; note: Surv
     if (isSaved) return;
     const text = draft.trim();
     const next = text ? { text, writtenAt: new Date().toISOString() } : null;
-    changeJob(({ survey }) => ({ survey: { ...survey, note: next } })).then(
+    changeVenue(venueId, ({ survey }) => ({ survey: { ...survey, note: next } })).then(
       () => setError(undefined),
       onFailure,
     );

@@ -4,7 +4,7 @@ import type { PickedTrace } from '@/core/scans/toScanFiles';
 import { checkScanCount, withScans } from '@/core/survey/survey';
 import type { PickedFile } from '@/services/fileTypes';
 import { messageOf, notify } from '@/ui/toast';
-import { useChangeJob } from '@/state/useVenue';
+import { useChangeVenue } from '@/state/useVenue';
 import { useSteps } from '@/state/useSteps';
 
 export type ScanSource = Omit<PickedFile, 'bytes'> & { bytes(): Promise<Uint8Array | string> };
@@ -21,8 +21,8 @@ export interface ScanImport {
   cancel(): void;
 }
 
-export function useScanImport(advisoryId: string): ScanImport {
-  const changeJob = useChangeJob(advisoryId);
+export function useScanImport(venueId: string): ScanImport {
+  const changeVenue = useChangeVenue();
   const { progress, run, cancel } = useSteps();
   const [name, setName] = useState('');
   const [problem, setProblem] = useState<string | null>(null);
@@ -41,9 +41,9 @@ export function useScanImport(advisoryId: string): ScanImport {
     }
     const read = toScanFiles(traces, new Date().toISOString());
     let isNew = false;
-    await changeJob((job) => {
-      const survey = withScans(job.survey, read.scans);
-      isNew = survey.scans.length > job.survey.scans.length;
+    await changeVenue(venueId, (venue) => {
+      const survey = withScans(venue.survey, read.scans);
+      isNew = survey.scans.length > venue.survey.scans.length;
       return { survey };
     });
     setLeftOut(read.leftOut);

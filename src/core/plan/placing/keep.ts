@@ -3,7 +3,7 @@ import { sortedBy } from '../../base/lists';
 import type { Steps } from '../../base/steps';
 import { isInside, type Spot } from '../airwaves';
 import { clashesOf, compatibleOf, factoryKeyOf, presetsOf } from '../clashes';
-import { isWithin } from '../dial';
+import { isWithin } from '../../base/ranges';
 import { problemAt } from '../problems';
 import type { Placement, Scene } from '../scene';
 import type { Frequencies } from '../show';

@@ -4,7 +4,7 @@ import type { Steps } from '../../base/steps';
 import type { Preset } from '../../gear/gearItem';
 import { groupsHolding, type PresetTable } from '../../gear/presets';
 import { clashesOf, factoryKeyOf } from '../clashes';
-import { isWithin } from '../dial';
+import { isWithin } from '../../base/ranges';
 import type { Placement, Scene } from '../scene';
 import { better, type Demand } from './demands';
 
