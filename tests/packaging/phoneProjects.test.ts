@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { dependencies } from '../../package.json';
+import { dependencies, scripts } from '../../package.json';
 import { ROOT } from '../support/data';
 
 // Prebuild rewrites package.json, so it runs on a copy.
@@ -10,7 +10,7 @@ const project = mkdtempSync(join(tmpdir(), 'micplan-prebuild-'));
 const read = (path) => readFileSync(path, 'utf8');
 
 beforeAll(() => {
-  for (const name of ['app.json', 'package.json', 'assets'])
+  for (const name of ['app.json', 'package.json', 'assets', 'plugins'])
     cpSync(join(ROOT, name), join(project, name), { recursive: true });
   symlinkSync(join(ROOT, 'node_modules'), join(project, 'node_modules'));
   const env = { ...process.env, NODE_ENV: 'production' };
@@ -44,4 +44,49 @@ test('iOS asks for no permission or entitlement', () => {
   expect(plist).toContain('<string>Mic Planner</string>');
   expect(plist).not.toMatch(/UsageDescription|UIBackgroundModes/);
   expect(read(join(project, 'ios/MicPlanner/MicPlanner.entitlements'))).not.toContain('<key>');
+});
+
+test('iOS starts from a scene, without which a build with the iOS 27 SDK quits at launch', () => {
+  expect(read(join(project, 'ios/MicPlanner/Info.plist'))).toMatch(
+    /UIApplicationSceneManifest.*UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate/s,
+  );
+  const appDelegate = read(join(project, 'ios/MicPlanner/AppDelegate.swift'));
+  expect(appDelegate).toContain('ExpoReactNativeFactoryProvider');
+  expect(appDelegate).not.toContain('UIWindow(frame:');
+});
+
+test('Android copies nothing to the cloud or to a new phone', () => {
+  const [application] = read(join(project, 'android/app/src/main/AndroidManifest.xml')).match(
+    /<application[^>]*>/,
+  );
+  expect(application).toContain('android:allowBackup="false"');
+  const [, name] = application.match(/android:dataExtractionRules="@(xml\/\w+)"/);
+  const rules = read(join(project, `android/app/src/main/res/${name}.xml`));
+  for (const way of ['cloud-backup', 'device-transfer']) {
+    const [section] = rules.match(new RegExp(`<${way}>.*</${way}>`, 's'));
+    // expo-sqlite keeps its databases under `file`, not `database`.
+    expect(section.match(/(?<=<exclude domain=")\w+(?=" path="\.")/g)).toEqual([
+      'root',
+      'file',
+      'database',
+      'sharedpref',
+      'external',
+    ]);
+  }
+});
+
+test('only the start script for phones lets the Expo CLI sign in, and neither sends telemetry', () => {
+  const report =
+    'process.on("exit", () => console.log([process.env.EXPO_OFFLINE, process.env.EXPO_NO_TELEMETRY].map(Boolean).join()))';
+  const env = { ...process.env, EXPO_OFFLINE: undefined, EXPO_NO_TELEMETRY: undefined };
+  const settingsOf = (script) =>
+    execFileSync(
+      process.execPath,
+      ['--import', `data:text/javascript,${report}`, ...script.split(' ').slice(1), '--help'],
+      { cwd: ROOT, env, encoding: 'utf8' },
+    )
+      .trim()
+      .split('\n')
+      .pop();
+  expect([scripts.start, scripts['start:phone']].map(settingsOf)).toEqual(['true,true', 'false,true']);
 });
