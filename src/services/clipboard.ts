@@ -1,10 +1,9 @@
 import { getStringAsync, setStringAsync } from 'expo-clipboard';
+import { failWith } from './failWith';
 
 /** Empty when the clipboard holds no text, and on iOS when the user declines, which it doesn't tell apart. */
 export async function readClipboard(): Promise<string> {
-  return getStringAsync().catch((cause: unknown) => {
-    throw new Error('Couldn’t read the clipboard. Paste into the box instead.', { cause });
-  });
+  return getStringAsync().catch(failWith('Couldn’t read the clipboard. Paste into the box instead.'));
 }
 
 export async function copyText(text: string): Promise<void> {

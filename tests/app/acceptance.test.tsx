@@ -1,5 +1,4 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
-import { printToFileAsync } from 'expo-print';
 import { geocoder } from '@/services/geocoder';
 import { channelsBetween } from '@/core/regions/bandPlans';
 import { stationAt } from '../support/advisories';
@@ -7,7 +6,6 @@ import { dataWithTransmitters } from '../support/stations';
 import { channel, openApp, savedNames, scout, seedGear, seedJob, tap, type, wait } from './support/app';
 import { device } from './support/device';
 
-jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 afterEach(() => jest.restoreAllMocks());
 
 const ratingOf = async (number) =>
@@ -114,11 +112,6 @@ test('7. Offline search', async () => {
 });
 
 test('8. Cheat sheet', async () => {
-  // The phone's renderer cannot run here, so the "PDF" is the HTML that it was given: one SVG for each page.
-  jest.mocked(printToFileAsync).mockImplementation(async ({ html }) => {
-    device.files.set('file:///cache/made.pdf', html);
-    return { uri: 'file:///cache/made.pdf', numberOfPages: 1 };
-  });
   await openApp(`/advisory/${(await seedJob('Atlanta')).id}`);
   await tap('Cheat sheet');
   await tap('Share/Save');

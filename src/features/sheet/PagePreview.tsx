@@ -1,11 +1,18 @@
 import { memo, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { PixelRatio, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import Svg, { G, Path, Text as SvgText } from 'react-native-svg';
 import { FONT_FAMILY, pathOf, type Page, type Step } from '@/core/sheet/page';
 import { PALETTES, useColors } from '@/ui/theme';
 
-/** Zoomed in, the small print is about 13 pt. Android draws an SVG as one bitmap, so it must not be much wider. */
+/** Zoomed in, the small print is about 13 pt. */
 const ZOOMED_WIDTH = 1100;
+/** Android draws an SVG as one bitmap, and crashes on one over 100 MB. A page this tall takes at most 52. */
+const MAX_BITMAP_PIXELS = 4096;
+
+/** How much to enlarge a smaller drawing to reach this size: 1, unless its bitmap would be too large. */
+function stretchFor(longSide: number): number {
+  return Platform.OS === 'android' ? Math.max(1, (longSide * PixelRatio.get()) / MAX_BITMAP_PIXELS) : 1;
+}
 
 const Drawing = memo(function Drawing({ steps }: { steps: Step[] }): ReactElement {
   return (
@@ -34,6 +41,8 @@ const Drawing = memo(function Drawing({ steps }: { steps: Step[] }): ReactElemen
 export function PagePreview({ page, zoomed }: { page: Page; zoomed: boolean }): ReactElement {
   const [fittedWidth, setFittedWidth] = useState(0);
   const width = zoomed ? ZOOMED_WIDTH : fittedWidth;
+  const height = (width * page.height) / page.width;
+  const stretch = stretchFor(Math.max(width, height));
   return (
     <View style={[styles.paper, { borderColor: useColors().outline }]}>
       <ScrollView
@@ -41,19 +50,29 @@ export function PagePreview({ page, zoomed }: { page: Page; zoomed: boolean }): 
         tabIndex={zoomed ? 0 : -1}
         onLayout={({ nativeEvent }) => setFittedWidth(Math.floor(nativeEvent.layout.width))}
       >
-        <View accessible role="img" aria-label={`Preview of ${page.title}. “Read as text” gives its words.`}>
-          <Svg
-            aria-hidden
-            width={width}
-            height={(width * page.height) / page.width}
-            viewBox={`0 0 ${page.width} ${page.height}`}
-          >
-            <Drawing steps={page.steps} />
-          </Svg>
+        <View
+          accessible
+          role="img"
+          aria-label={`Preview of ${page.title}. “Read as text” gives its words.`}
+          style={[styles.centred, { width, height }]}
+        >
+          <View style={{ transform: [{ scale: stretch }] }}>
+            <Svg
+              aria-hidden
+              width={width / stretch}
+              height={height / stretch}
+              viewBox={`0 0 ${page.width} ${page.height}`}
+            >
+              <Drawing steps={page.steps} />
+            </Svg>
+          </View>
         </View>
       </ScrollView>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ paper: { borderWidth: 1, backgroundColor: PALETTES.light.ground } });
+const styles = StyleSheet.create({
+  paper: { borderWidth: 1, backgroundColor: PALETTES.light.ground },
+  centred: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,12 +1,10 @@
 import 'react-native-gesture-handler/jestSetup';
 import { resetDevice } from './device';
+import { NATIVE_MODULES } from './nativeModules';
 import { disk } from './sqlite';
 
 jest.mock('expo-sqlite', () => jest.requireActual('./sqlite'));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
-jest.mock('expo-file-system', () => jest.requireActual('./device').fileSystem);
-jest.mock('expo-sharing', () => jest.requireActual('./device').sharing);
-jest.mock('expo-document-picker', () => jest.requireActual('./device').documentPicker);
 jest.mock('expo-network', () => ({
   useNetworkState: () => ({ isConnected: jest.requireActual('./device').device.online }),
 }));
@@ -16,6 +14,11 @@ jest.mock('@/services/bundledData', () => ({
       name,
     ),
 }));
+
+// These modules run their own JavaScript, over a stand-in for their native side.
+const core = jest.requireMock('expo-modules-core');
+const { requireNativeModule } = core;
+core.requireNativeModule = (name) => NATIVE_MODULES[name] ?? requireNativeModule(name);
 
 // A phone has no Buffer. With one, this library would take Expo's UTF-8-only TextDecoder for Node's.
 const { Buffer } = globalThis;
