@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { serveWeb } from '../tools/webServer';
 import { byId, control, download, fill, scout, tap, text, upload } from './support/actions';
 import { backupOf, seed } from './support/seed';
-import { expect, test } from './support/test';
+import { expect, photograph, test } from './support/test';
 
 /** These tests have a server of their own, so that they can really take it away. */
 const hosted = test.extend({
@@ -67,7 +67,9 @@ test('the first screen asks for persistent storage, and loads no data or lazy co
   await page.goto('/', { waitUntil: 'networkidle' });
   await expect(text(page, 'Where is the job?')).toBeVisible();
   expect(await page.evaluate(() => window.askedToPersist)).toBe(true);
-  expect(paths.filter((path) => /^\/data\/|drawing|renderPdf|layOutSheet|scanTools/.test(path))).toEqual([]);
+  expect(
+    paths.filter((path) => /^\/data\/|drawing|renderPdf|layOutSheet|scanTools|sql-wasm/.test(path)),
+  ).toEqual([]);
 });
 
 test('a kill in the middle of a restore leaves all of it or none, and what was there before', async ({
@@ -112,6 +114,25 @@ test('a swipe deletes a saved advisory, and Undo brings it back', async ({ page 
   await tap(page, 'Undo');
   await expect(byId(page, 'saved-Boise, ID')).toBeVisible();
   await expect(page).toHaveURL('/saved');
+});
+
+test('notices appear in a live region that was already there, beside a pending Undo', async ({
+  page,
+  hasTouch,
+}) => {
+  test.skip(!hasTouch, 'The same at every size');
+  await seed(page, { places: ['Boise', 'Denver'] });
+  await page.goto('/saved');
+  const region = await page.locator('[data-testid=toasts][aria-live=polite]:empty').elementHandle();
+  await tap(page, 'Delete Boise, ID');
+  await tap(page, /^This browser may erase/);
+  await download(page, 'Back up now');
+  await tap(page, 'Close');
+  await expect.poll(() => region.textContent()).toMatch(/^Downloaded.*Deleted “Boise, ID”Undo$/);
+  await expect(control(page, 'Undo')).toBeInViewport();
+  await photograph(page, 'notices');
+  await tap(page, 'Undo');
+  await expect(byId(page, 'saved-Boise, ID')).toBeVisible();
 });
 
 test('the main job works by keyboard alone', async ({ page }) => {

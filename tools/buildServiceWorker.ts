@@ -6,7 +6,8 @@ async function main(): Promise<void> {
     globDirectory: 'dist',
     globPatterns: ['**/*'],
     // The default skips `node_modules`, under which Expo exports SQLite and the fonts.
-    globIgnores: ['metadata.json'],
+    // The database in memory serves only private windows, which keep no offline copy.
+    globIgnores: ['metadata.json', '**/sql.js/**', '**/memoryDatabase-*.js'],
     maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
     swDest: 'dist/sw.js',
     navigateFallback: '/index.html',

@@ -50,8 +50,9 @@ async function migrate(db: Database): Promise<void> {
   await inTransaction(db, () => db.execAsync(script));
 }
 
-export async function openStore(): Promise<Store> {
-  const db = await openDatabaseAsync('micplan.db');
+/** Opens the device's database, unless given one in memory. */
+export async function openStore(inMemory?: Database): Promise<Store> {
+  const db = inMemory ?? (await openDatabaseAsync('micplan.db'));
   await migrate(db);
   let last: Promise<unknown> = Promise.resolve();
   function enqueue<T>(work: () => Promise<T>): Promise<T> {

@@ -5,7 +5,7 @@ import { Button } from './Button';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { RADIUS, SPACE, useColors, useIsWide } from './theme';
-import { ModalToastHost } from './toast';
+import { ToastHost } from './ToastHost';
 
 interface Props {
   title: string;
@@ -50,7 +50,7 @@ export function Dialog({ title, onClose, closeLabel = 'Cancel', children }: Prop
         </View>
       </KeyboardAvoidingView>
 
-      <ModalToastHost />
+      <ToastHost />
     </Modal>
   );
 }

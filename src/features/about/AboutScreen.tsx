@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { DISCLAIMER, staleDataWarning } from '@/core/advisory/wording';
 import { formatDate } from '@/core/base/format';
 import { useOfflineStatus } from '@/services/offlineCopy';
@@ -16,6 +16,7 @@ import { ProgressBar } from '@/ui/States';
 import { Text } from '@/ui/Text';
 import { Toggle } from '@/ui/Toggle';
 import { useBackup } from '../backup/useBackup';
+import { EvictionNotice } from '../shared/EvictionNotice';
 import { NoteLink } from '../shared/NoteLink';
 import { useChangeSettings, useSettings } from '@/state/useSettings';
 import { useSnapshotDate } from '@/state/useSnapshotDate';
@@ -26,6 +27,12 @@ const UNITS = [
   { value: 'km', label: 'Kilometres' },
   { value: 'mi', label: 'Miles' },
 ] as const;
+
+/** iOS puts an app's documents, and so the database, in the device's own backups. */
+const WHERE_KEPT = Platform.select({
+  ios: 'There is no account, so your work is only on this device, and in its iCloud or computer backups if you make them.',
+  default: 'There is no account, so this device holds the only copy.',
+});
 
 function SettingsSection(): ReactElement {
   const { units, licensed } = useSettings();
@@ -50,14 +57,14 @@ function BackupSection(): ReactElement {
   return (
     <Section title="Your data">
       <Text>
-        There is no account, so this device holds the only copy. A backup is one file with everything.
-        Restoring adds what is missing and replaces nothing.
+        {`${WHERE_KEPT} Back up writes everything to one file. Restore adds what is missing and replaces nothing.`}
       </Text>
       <Row wrap>
         <Button grow icon="share" label="Back up" onPress={backUp} />
         <Button grow icon="import" label="Restore" onPress={importFile} />
       </Row>
       {progress !== null && <ProgressBar label="Working through the advisories" done={progress} />}
+      <EvictionNotice onBackUp={backUp} />
       {offlineStatus && <Notice message={offlineStatus} />}
     </Section>
   );

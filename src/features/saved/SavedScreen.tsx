@@ -17,6 +17,7 @@ import { SPACE } from '@/ui/theme';
 import { Toggle } from '@/ui/Toggle';
 import { useBackup } from '../backup/useBackup';
 import { MAX_COMPARED, MIN_COMPARED } from '../compare/limits';
+import { EvictionNotice } from '../shared/EvictionNotice';
 import { RenameDialog } from '../shared/RenameDialog';
 import { useSavedList } from '@/state/useJob';
 import { useRunAdvisory } from '@/state/useRunAdvisory';
@@ -29,7 +30,7 @@ export function SavedScreen(): ReactElement {
   const estimate = estimateOf(useSettings());
   const snapshot = useSnapshotDate();
   const run = useRunAdvisory();
-  const { progress, importFile } = useBackup();
+  const { progress, backUp, importFile } = useBackup();
   const [filter, setFilter] = useState('');
   const [renaming, setRenaming] = useState<SavedEntry | null>(null);
   /** The ids ticked for Compare, or null when not choosing. */
@@ -94,6 +95,7 @@ export function SavedScreen(): ReactElement {
       {run.isError && <Notice kind="warning" message={run.error.message} />}
       {count > 0 && (
         <>
+          <EvictionNotice onBackUp={backUp} />
           <Field
             label="Filter"
             icon="search"

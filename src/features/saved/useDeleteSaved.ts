@@ -4,7 +4,7 @@ import { notifyWithUndo, UNDO_MS } from '@/ui/toast';
 import { jobQuery, SAVED_KEY } from '@/state/useJob';
 import { useStore } from '@/state/useStore';
 
-/** Deletes in quick succession share one Undo, since each new notice replaces the last. */
+/** Deletes in quick succession share one Undo. */
 let recent = { rows: [] as JobRow[], at: 0 };
 
 /** Deletes an advisory with its plan and site findings, and offers to put it back. */
@@ -34,8 +34,10 @@ export function useDeleteSaved(): (id: string) => Promise<void> {
     if (!row) return;
     const rows = [...(Date.now() - recent.at < UNDO_MS ? recent.rows : []), row];
     recent = { rows, at: Date.now() };
-    notifyWithUndo(rows.length > 1 ? `Deleted ${rows.length} advisories` : `Deleted “${row.name}”`, () =>
-      restore(rows),
+    notifyWithUndo(
+      rows.length > 1 ? `Deleted ${rows.length} advisories` : `Deleted “${row.name}”`,
+      () => restore(rows),
+      'deleted advisories',
     );
     await refresh([row]);
   };

@@ -4,13 +4,13 @@ import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
 import { useColorScheme, View } from 'react-native';
-import { claimDatabase } from '@/services/databaseAccess';
+import { claimDatabase, retryOpening } from '@/services/databaseAccess';
 import { keepOfflineCopy } from '@/services/offlineCopy';
 import { openStore } from '@/storage/store';
 import { Screen } from '@/ui/Screen';
 import { EmptyState, ErrorState, LoadingState } from '@/ui/States';
 import { FONTS, PaletteContext, paletteOf, useColors } from '@/ui/theme';
-import { ToastHost } from '@/ui/toast';
+import { ToastHost } from '@/ui/ToastHost';
 import { createQueryClient } from '@/state/query';
 import { gearQuery } from '@/state/useGear';
 import { settingsQuery } from '@/state/useSettings';
@@ -18,6 +18,7 @@ import { StoreContext } from '@/state/useStore';
 import { withDeadline } from '@/state/withDeadline';
 import { APP_NAME } from './appName';
 import { CrashScreen } from './Fallbacks';
+import { NotKeptBanner } from './NotKeptBanner';
 
 /** On the web the database is a worker, which says nothing when its script fails to load. */
 const OPEN_LIMIT_MS = 30_000;
@@ -37,23 +38,24 @@ function OpenedApp(): ReactElement | null {
     queryKey: ['store'],
     gcTime: Infinity,
     queryFn: async () => {
-      await claimDatabase(() => setWaiting(true));
+      const inMemory = await claimDatabase(() => setWaiting(true));
       setWaiting(false);
       const store = await withDeadline(
-        openStore(),
+        openStore(inMemory),
         OPEN_LIMIT_MS,
         'The database gave no answer. Close the app and open it again.',
       );
       await Promise.all([client.fetchQuery(settingsQuery(store)), client.fetchQuery(gearQuery(store))]);
-      keepOfflineCopy();
-      return store;
+      if (!inMemory) keepOfflineCopy();
+      return { store, isKept: !inMemory };
     },
   });
 
   if (!fontsLoaded && !fontError) return null;
   if (opening.data) {
     return (
-      <StoreContext value={opening.data}>
+      <StoreContext value={opening.data.store}>
+        {!opening.data.isKept && <NotKeptBanner />}
         <Stack
           unstable_screenErrorBoundary={CrashScreen}
           screenOptions={{ headerShown: false, title: APP_NAME, contentStyle: { backgroundColor: ground } }}
@@ -65,7 +67,11 @@ function OpenedApp(): ReactElement | null {
   return (
     <Screen title={APP_NAME}>
       {opening.error ? (
-        <ErrorState title="Your saved data didn’t open" error={opening.error} onRetry={opening.refetch} />
+        <ErrorState
+          title="Your saved data didn’t open"
+          error={opening.error}
+          onRetry={() => retryOpening(opening.refetch)}
+        />
       ) : (
         <EmptyState
           icon="columns"

@@ -1,0 +1,5 @@
+/** On the web, Metro gives an asset's address. */
+declare module '*.wasm' {
+  const url: string;
+  export default url;
+}
