@@ -1,8 +1,13 @@
 // Our calls go through each Expo module's real JavaScript, down to a stand-in for its native side.
+import { Platform } from 'react-native';
 import { copyText, readClipboard } from '@/services/clipboard';
 import { pickFiles, shareFile } from '@/services/files';
 import { makePdf, printPages } from '@/services/print';
 import { device } from './support/device';
+
+const pages = [{ title: 'Café', width: 612, height: 792, steps: [], transcript: [] }];
+
+afterEach(() => jest.restoreAllMocks());
 
 test('the share sheet gets text and bytes under their names, and a refusal is put plainly', async () => {
   const csv = { name: 'plan.csv', mimeType: 'text/csv', content: 'José,470.125' };
@@ -21,7 +26,7 @@ test('the share sheet gets text and bytes under their names, and a refusal is pu
   expect(device.shared).toEqual(files);
 });
 
-test('picked files can be read, even in Expo Go; cancelling gives none, and a refusal is put plainly', async () => {
+test('picked files can be read; cancelling gives none, and a refusal is put plainly', async () => {
   device.toPick = [
     { name: 'Stage 4 – 100%.csv', content: '470,-90', lastModified: Date.UTC(2026, 10, 3, 12) },
     { name: 'undated.sdb3', content: Uint8Array.of(0, 255), lastModified: 0 },
@@ -48,8 +53,7 @@ test('the clipboard keeps text as it is, reads empty when declined, and a refusa
   await expect(copyText('lost')).rejects.toThrow(/^Couldn’t copy/);
 });
 
-test('a PDF can be read and printed, even in Expo Go; closing the dialog is no error, and a failure is', async () => {
-  const pages = [{ title: 'Café', width: 612, height: 792, steps: [], transcript: [] }];
+test('a PDF can be read and printed; closing the dialog is no error, and a failure is', async () => {
   const pdf = Buffer.from(await makePdf(pages)).toString();
   expect(device.rendered).toMatchObject([{ html: pdf, width: 612, height: 792, textZoom: 100 }]);
 
@@ -60,4 +64,13 @@ test('a PDF can be read and printed, even in Expo Go; closing the dialog is no e
   device.refusals = {};
   await printPages(pages);
   expect(device.printed).toEqual([pdf]);
+});
+
+test('in Expo Go on Android, nothing is read from the folders that it bars', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  device.toPick = [{ name: 'Stage 4 – 100%.csv', content: '470,-90' }];
+  const [scan] = await pickFiles(false);
+  expect(Buffer.from(await scan.bytes()).toString()).toBe('470,-90');
+  expect(Buffer.from(await makePdf(pages)).toString()).toBe(device.rendered[0].html);
+  expect([...device.files.keys()]).toEqual([expect.stringMatching(/^content:/), 'file:///cache/Print/1.pdf']);
 });

@@ -10,7 +10,7 @@ import { device, type Content } from './device';
 
 const CACHE = 'file:///cache/project/';
 /** In Expo Go on Android, the picker and the printer write outside the folder that a project may read. */
-const MODULES_CACHE = Platform.OS === 'android' ? 'file:///cache/' : CACHE;
+const modulesCache = () => (Platform.OS === 'android' ? 'file:///cache/' : CACHE);
 
 const nativeError = (code: string) =>
   Object.assign(new Error('Call to function has been rejected.'), { code });
@@ -70,7 +70,7 @@ const ExpoDocumentPicker: Pick<typeof Picker, 'getDocumentAsync'> = {
     mayRefuse('getDocumentAsync');
     const original =
       Platform.OS === 'android' ? 'content://documents/document/primary%3ADownload%2F' : 'file:///tmp/Inbox/';
-    const folder = copyToCacheDirectory ? `${MODULES_CACHE}DocumentPicker/` : original;
+    const folder = copyToCacheDirectory ? `${modulesCache()}DocumentPicker/` : original;
     const picked = device.toPick.splice(0).slice(0, multiple ? undefined : 1);
     const assets = picked.map(({ name, content, lastModified = Date.now() }) => {
       const uri = folder + encodeURIComponent(name);
@@ -85,7 +85,7 @@ const ExpoPrint: Pick<typeof Print, 'printToFileAsync'> & { print: typeof Print.
   async printToFileAsync(options = {}) {
     mayRefuse('printToFileAsync');
     const { html = '', base64 } = options;
-    const uri = `${MODULES_CACHE}Print/${device.rendered.push(options)}.pdf`;
+    const uri = `${modulesCache()}Print/${device.rendered.push(options)}.pdf`;
     device.files.set(uri, html);
     const numberOfPages = html.split('<svg ').length - 1;
     return { uri, numberOfPages, base64: base64 ? Buffer.from(html).toString('base64') : undefined };
