@@ -1,7 +1,11 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { loadNotes, type FieldNote } from '@/core/notes/fieldNotes';
+import { useCallback } from 'react';
+import { loadNotes, noteInUnits, type FieldNote } from '@/core/notes/fieldNotes';
 import { bundledData } from '@/services/bundledData';
+import { useSettings } from './useSettings';
 
 export function useNotes(): UseQueryResult<FieldNote[]> {
-  return useQuery({ queryKey: ['notes'], queryFn: () => loadNotes(bundledData) });
+  const { units } = useSettings();
+  const select = useCallback((notes: FieldNote[]) => notes.map((note) => noteInUnits(note, units)), [units]);
+  return useQuery({ queryKey: ['notes'], queryFn: () => loadNotes(bundledData), select });
 }

@@ -12,10 +12,19 @@ test('a US kit going to London gets a plain answer for each item', async () => {
   expect(screen.queryByText(/Recommended|Caution|Avoid/)).toBeNull();
 });
 
-test('the US table gives both power limits, and a row opens to its rule', async () => {
-  await openApp('/rules/US');
-  await tap('50 mW EIRP, or 250 mW conducted with a Part 74 licence');
+test('the US table and the gear follow the licence and units settings', async () => {
+  await seedGear('shure-psm1000-x1');
+  await openApp('/about');
+  await tap('Miles', 'radio');
+  await tap('US band rules');
+  await screen.findByText('Needs a licence');
+  await tap('UHF TV, channels 14–36');
+  expect(screen.getByText('Power: 50 mW EIRP')).toBeTruthy();
+  expect(screen.getByText(/^Stay 2.5 mi outside/)).toBeTruthy();
   expect(screen.getByText(/47 CFR 15\.236\(d\)\(1\)/)).toBeTruthy();
+  await tap('I hold a Part 74 licence', 'switch');
+  expect(await screen.findByText('Permitted with your licence')).toBeTruthy();
+  expect(screen.getByText('Power: 250 mW conducted')).toBeTruthy();
   expect(screen.getByText('FCC rules, compiled 6 Jan 2027')).toBeTruthy();
 });
 

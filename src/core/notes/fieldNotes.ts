@@ -1,5 +1,7 @@
 import * as z from 'zod';
 import { readData, type DataSource } from '../base/dataSource';
+import { withDistancesIn } from '../base/distancesInText';
+import type { Units } from '../base/format';
 import { NOTE_IDS } from './noteIds';
 
 const WORDS_PER_MINUTE = 200;
@@ -32,30 +34,52 @@ export function loadNotes(data: DataSource): Promise<FieldNote[]> {
   return readData(data, 'notes/articles', z.array(fieldNoteSchema));
 }
 
-/** Folds what a keyboard types differently from the articles: dashes, apostrophes and US spellings. */
+/** The note with every distance in the user's units. */
+export function noteInUnits(note: FieldNote, units: Units): FieldNote {
+  // Every text of a note, however deep in its blocks, is a JSON string.
+  return JSON.parse(withDistancesIn(JSON.stringify(note), units)) as FieldNote;
+}
+
+/** Folds what people type differently from the articles: spaces, dashes, abbreviations and US spellings. */
 function fold(text: string): string {
   return text
     .toLowerCase()
-    .replace(/[-–−]/g, ' ')
+    .replace(/\b(tv|ch|chan|channels)[.\s-]*(?=\d)|\bch(an)?\./g, 'channel')
+    .replace(/\bpt(?![a-z])\.?/g, 'part')
+    .replace(/[-–−\s]/g, '')
     .replace(/’/g, "'")
     .replace(/licence/g, 'license')
     .replace(/analogue/g, 'analog')
     .replace(/travell/g, 'travel');
 }
 
-/** The notes that hold every word: those with the words in the title first, then in the summary. */
-export function filterNotes(notes: readonly FieldNote[], text: string): FieldNote[] {
-  const words = fold(text).split(/\s+/);
+const foldedNotes = new WeakMap<FieldNote, string[]>();
+
+/** The title, then with the summary, then with the body. */
+function foldedPartsOf(note: FieldNote): string[] {
+  const lead = `${note.title}.${note.summary}`;
+  const parts = foldedNotes.get(note) ?? [note.title, lead, `${lead}.${note.body}`].map(fold);
+  foldedNotes.set(note, parts);
+  return parts;
+}
+
+function notesHolding(notes: readonly FieldNote[], words: string[]): FieldNote[] {
   const ranked: FieldNote[][] = [[], [], []];
   for (const note of notes) {
-    const lead = `${note.title} ${note.summary}`;
-    const rank = [note.title, lead, `${lead} ${note.body}`].findIndex((part) => {
-      const folded = fold(part);
-      return words.every((word) => folded.includes(word));
-    });
+    const rank = foldedPartsOf(note).findIndex((part) => words.every((word) => part.includes(word)));
     if (rank >= 0) ranked[rank].push(note);
   }
   return ranked.flat();
+}
+
+/**
+ * The notes that hold every word: those with the words in the title first, then in the summary.
+ * After them come those where a word and its number stand apart, as `ch20` does in "channels 14 to 20".
+ */
+export function filterNotes(notes: readonly FieldNote[], text: string): FieldNote[] {
+  const words = text.split(/\s+/).map(fold);
+  const pieces = words.flatMap((word) => word.split(/(\d{2,})/));
+  return [...new Set([...notesHolding(notes, words), ...notesHolding(notes, pieces)])];
 }
 
 export function readingMinutes({ body }: FieldNote): number {

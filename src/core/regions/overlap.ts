@@ -53,30 +53,21 @@ export function otherServiceOf(rangesKhz: readonly RangeKhz[], country: Country)
   );
 }
 
-function describeUsable(rangesKhz: RangeKhz[], rule: RuleRange, where: string): string {
-  const licence = rule.needsCoordination ? 'a licence and prior coordination' : 'a licence';
-  const terms = rule.status === 'permitted' ? 'needs no licence' : `needs ${licence}`;
-  const doubt = rule.unconfirmed ? 'Unconfirmed: ' : '';
-  return `${doubt}${formatRanges(rangesKhz)} ${terms} ${where}. Power: ${rule.power}.`;
+function termsOf({ status, needsCoordination }: RuleRange): string {
+  if (status === 'permitted') return 'needs no licence';
+  return needsCoordination ? 'needs a licence and prior coordination' : 'needs a licence';
 }
 
-/** Where a block may be used in a country and on what terms, for gear that the channel list says nothing of. */
-export function describeLegalStatus(block: { rangesKhz: RangeKhz[] }, country: Country): string {
-  const service = otherServiceOf(block.rangesKhz, country);
+/** One line on where a block may be used in a country, for gear that the channel list says nothing of. */
+export function describeLegalStatus({ rangesKhz }: { rangesKhz: RangeKhz[] }, country: Country): string {
+  const service = otherServiceOf(rangesKhz, country);
   if (service) return service.line;
-  const where = IN_COUNTRY[country];
-  const bands = overlapByBand(block.rangesKhz, country);
-  const usable = bands.flatMap(({ rangesKhz, rule }) =>
-    rule && rule.status !== 'restricted' ? [describeUsable(rangesKhz, rule, where)] : [],
+  const bands = overlapByBand(rangesKhz, country);
+  const doubt = bands.some(({ rule }) => rule?.unconfirmed) ? ' (unconfirmed)' : '';
+  const open = bands.flatMap(({ rangesKhz: piecesKhz, rule }) =>
+    rule && rule.status !== 'restricted' ? `${formatRanges(piecesKhz)} ${termsOf(rule)}` : [],
   );
-  if (usable.length > 0) {
-    return usable.join(' ') + (usable.length < bands.length ? ' Keep off the rest of its range.' : '');
-  }
-  const ranges = formatRanges(block.rangesKhz);
-  if (bands.every(({ rule }) => rule)) {
-    const doubt = bands.some(({ rule }) => rule?.unconfirmed) ? ' (unconfirmed)' : '';
-    return `${ranges} is closed to wireless microphones ${where}${doubt}. Don’t transmit there.`;
-  }
-  const { regulator } = REGION_RULES[country];
-  return `${ranges} is not a wireless microphone band ${where}. Don’t use it unless another ${regulator} rule covers this gear.`;
+  if (open.length === 0)
+    return `${formatRanges(rangesKhz)} is closed to wireless mics ${IN_COUNTRY[country]}${doubt}.`;
+  return `${open.join('; ')}${doubt}${open.length < bands.length ? '; keep off the rest' : ''}.`;
 }

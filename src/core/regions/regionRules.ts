@@ -12,6 +12,11 @@ interface RuleTerms {
   power: string | null;
   /** Where a US Part 74 licence raises the limit. */
   licensedPower?: string;
+  /** The one thing to know before using it: whose certification, or which licence. Left out when restricted. */
+  condition?: string;
+  licensedCondition?: string;
+  /** A US Part 74 licence is the one that it needs. */
+  openToPart74?: boolean;
   note: string;
   citation: string;
   unconfirmed: boolean;
@@ -68,6 +73,17 @@ export const REGION_RULES: Record<Country, RegionRule> = {
   UK: regionRule('UK'),
   MX: regionRule('MX'),
 };
+
+/** A band's terms for someone with or without a US Part 74 licence. */
+export function termsFor<Terms extends RuleTerms>(terms: Terms, licensed: boolean): Terms {
+  if (!licensed) return terms;
+  return {
+    ...terms,
+    status: terms.openToPart74 ? 'permitted' : terms.status,
+    power: terms.licensedPower ?? terms.power,
+    condition: terms.licensedCondition ?? terms.condition,
+  };
+}
 
 export function rangesKhzOf({ rangesMHz }: RuleBand | OtherService): RangeKhz[] {
   return rangesMHz.map(([low, high]) => [toKhz(low), toKhz(high)]);

@@ -3,13 +3,16 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { formatRanges } from '@/core/base/format';
 import { blockLabel, coverage } from '@/core/gear/coverage';
 import type { GearItem } from '@/core/gear/gearItem';
+import { isBarredInUs } from '@/core/gear/usStanding';
 import type { Country } from '@/core/regions/countries';
 import { uhfGridOf } from '@/core/regions/channels';
 import { overlapWithRules } from '@/core/regions/overlap';
+import { termsFor } from '@/core/regions/regionRules';
 import { intersectRanges, type RangeKhz } from '@/core/base/ranges';
 import { Column, Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import { SPACE, useColors, useIsWide } from '@/ui/theme';
+import { useSettings } from '@/state/useSettings';
 import { STATUS_NAMES, STATUSES, Swatch, useStatusPaints } from './statuses';
 
 const UHF_KHZ: RangeKhz = [470_000, 710_000];
@@ -43,11 +46,19 @@ function Axis({ marks }: { marks: { label: number; atKhz: number }[] }): ReactEl
   );
 }
 
-function Pieces({ rangesKhz, country }: { rangesKhz: RangeKhz[]; country: Country }): ReactElement[] {
+interface PiecesProps {
+  rangesKhz: RangeKhz[];
+  country: Country;
+  isBarred?: boolean;
+}
+
+function Pieces({ rangesKhz, country, isBarred }: PiecesProps): ReactElement[] {
   const paints = useStatusPaints();
-  return overlapWithRules(intersectRanges(rangesKhz, [UHF_KHZ]), country).map(({ rangeKhz, rule }) => (
-    <View key={rangeKhz[0]} style={[placed(rangeKhz), paints[rule?.status ?? 'restricted']]} />
-  ));
+  const { licensed } = useSettings();
+  return overlapWithRules(intersectRanges(rangesKhz, [UHF_KHZ]), country).map(({ rangeKhz, rule }) => {
+    const status = rule && !isBarred ? termsFor(rule, licensed).status : 'restricted';
+    return <View key={rangeKhz[0]} style={[placed(rangeKhz), paints[status]]} />;
+  });
 }
 
 /** The UHF band by status, with the country's channel numbers above it and the user's blocks beneath. */
@@ -59,8 +70,12 @@ export function BandChart({ country, items }: { country: Country; items: GearIte
   const numbers = grid
     .filter(({ channel }) => (channel - NUMBERED.from) % every === 0)
     .map(({ channel, rangeKhz: [low, high] }) => ({ label: channel, atKhz: (low + high) / 2 }));
-  const blocks = items.map((item) => item.block).filter((block) => coverage(block, [UHF_KHZ]) !== 'none');
-  const lanes = new Map(blocks.map((block) => [`${blockLabel(block)} ${block.rangesKhz}`, block]));
+  const lanes = new Map(
+    items
+      .filter(({ block }) => coverage(block, [UHF_KHZ]) !== 'none')
+      .map((item) => ({ block: item.block, isBarred: country === 'US' && isBarredInUs(item) }))
+      .map((lane) => [`${blockLabel(lane.block)} ${lane.block.rangesKhz} ${lane.isBarred}`, lane]),
+  );
   return (
     <Column gap="md">
       <Column
@@ -79,11 +94,11 @@ export function BandChart({ country, items }: { country: Country; items: GearIte
           <Pieces rangesKhz={[UHF_KHZ]} country={country} />
         </View>
         <Axis marks={TICKS_MHZ.map((mhz) => ({ label: mhz, atKhz: mhz * 1000 }))} />
-        {[...lanes].map(([key, block]) => (
+        {[...lanes].map(([key, { block, isBarred }]) => (
           <View key={key} style={styles.lane}>
             <Text variant="label">{blockLabel(block)}</Text>
             <View style={[styles.block, { borderColor: rule }]}>
-              <Pieces rangesKhz={block.rangesKhz} country={country} />
+              <Pieces rangesKhz={block.rangesKhz} country={country} isBarred={isBarred} />
             </View>
           </View>
         ))}

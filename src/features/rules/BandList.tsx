@@ -1,11 +1,13 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { withDistancesIn } from '@/core/base/distancesInText';
 import { formatRanges } from '@/core/base/format';
-import type { RuleBand, RuleStatus } from '@/core/regions/regionRules';
-import { toKhz } from '@/core/base/ranges';
+import { rangesKhzOf, type RuleBand, type RuleStatus } from '@/core/regions/regionRules';
 import { Chip } from '@/ui/Chip';
 import { Row, Section } from '@/ui/Layout';
 import { ListItem } from '@/ui/ListItem';
 import { Text } from '@/ui/Text';
+import { useSettings } from '@/state/useSettings';
 import { Swatch } from './statuses';
 
 const TITLES: Record<RuleStatus, string> = {
@@ -16,23 +18,21 @@ const TITLES: Record<RuleStatus, string> = {
 
 function BandRow({ band }: { band: RuleBand }): ReactElement {
   const [isOpen, setOpen] = useState(false);
-  const ranges = formatRanges(band.rangesMHz.map(([low, high]) => [toKhz(low), toKhz(high)]));
+  const { units } = useSettings();
   return (
-    <ListItem title={ranges} detail={band.name} expanded={isOpen} onPress={() => setOpen(!isOpen)}>
-      {band.power && (
-        <Text variant="small">
-          {band.licensedPower ? `${band.power}, or ${band.licensedPower} with a Part 74 licence` : band.power}
+    <ListItem expanded={isOpen} onPress={() => setOpen(!isOpen)}>
+      <Row wrap style={styles.heading}>
+        <Text variant="strong">{formatRanges(rangesKhzOf(band))}</Text>
+        <Text variant="small" color="muted">
+          {band.name}
         </Text>
-      )}
-      {(band.needsCoordination || band.unconfirmed) && (
-        <Row wrap gap="xs">
-          {band.needsCoordination && <Chip label="Arrange beforehand" />}
-          {band.unconfirmed && <Chip kind="dashed" label="Unconfirmed" />}
-        </Row>
-      )}
+        {band.unconfirmed && <Chip kind="dashed" label="Unconfirmed" />}
+      </Row>
+      {band.condition && <Text variant="small">{band.condition}</Text>}
       {isOpen && (
         <>
-          <Text variant="small">{band.note}</Text>
+          {band.power && <Text variant="small">{`Power: ${band.power}`}</Text>}
+          <Text variant="small">{withDistancesIn(band.note, units)}</Text>
           <Text variant="label" color="muted">
             {band.citation}
           </Text>
@@ -53,3 +53,5 @@ export function BandList({ status, bands }: { status: RuleStatus; bands: RuleBan
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ heading: { rowGap: 0 } });

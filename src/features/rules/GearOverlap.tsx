@@ -4,11 +4,13 @@ import type { GearItem } from '@/core/gear/gearItem';
 import type { Country } from '@/core/regions/countries';
 import { describeChannels } from '@/core/regions/channels';
 import { overlapByBand, type BandOverlap } from '@/core/regions/overlap';
+import { termsFor } from '@/core/regions/regionRules';
 import { verdictOn } from '@/core/gear/verdict';
 import { Column, Row } from '@/ui/Layout';
 import { ListItem } from '@/ui/ListItem';
 import { Text } from '@/ui/Text';
 import { SPACE } from '@/ui/theme';
+import { useSettings } from '@/state/useSettings';
 import { STATUS_NAMES, Swatch } from './statuses';
 
 function Piece({
@@ -35,29 +37,38 @@ function Piece({
 /** One item's answer in a country, which opens to show each band that it crosses. */
 export function GearOverlap({ item, country }: { item: GearItem; country: Country }): ReactElement {
   const [isOpen, setOpen] = useState(false);
-  const { status, headline, caveat } = verdictOn(item, country);
+  const { licensed } = useSettings();
+  const { status, headline, conditions } = verdictOn(item, country, licensed);
   const { block } = item;
-  const remarks = [
-    `Tunes ${block.extent === 'envelope' ? 'parts of ' : ''}${formatRanges(block.rangesKhz)}${block.unconfirmed ? ' (unconfirmed)' : ''}.`,
-    caveat,
-  ];
+  // Barred gear may cross open bands, which must not read as permission.
+  const canOpen = status === 'permitted' || status === 'licensed';
+  const tunes = `${block.extent === 'envelope' ? 'Parts of ' : ''}${formatRanges(block.rangesKhz)}`;
   return (
     <ListItem
       title={item.nickname}
-      expanded={isOpen}
+      detail={block.unconfirmed ? `${tunes} (unconfirmed)` : tunes}
+      expanded={canOpen ? isOpen : undefined}
       testID={`overlap-${item.nickname}`}
-      onPress={() => setOpen(!isOpen)}
+      onPress={canOpen ? () => setOpen(!isOpen) : undefined}
     >
       <Row>
-        <Swatch status={status} />
-        <Text variant="strong">{headline}</Text>
+        {status && <Swatch status={status} />}
+        <Text grow variant="strong">
+          {headline}
+        </Text>
       </Row>
-      <Text variant="small" color="muted">
-        {remarks.join(' ').trim()}
-      </Text>
+      {conditions.map((condition) => (
+        <Text key={condition} variant="small">
+          {condition}
+        </Text>
+      ))}
       {isOpen &&
         overlapByBand(block.rangesKhz, country).map((piece) => (
-          <Piece key={piece.rangesKhz[0][0]} piece={piece} country={country} />
+          <Piece
+            key={piece.rangesKhz[0][0]}
+            piece={{ ...piece, rule: piece.rule && termsFor(piece.rule, licensed) }}
+            country={country}
+          />
         ))}
     </ListItem>
   );

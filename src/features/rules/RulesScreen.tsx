@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { formatDate } from '@/core/base/format';
 import { COUNTRIES, COUNTRY_NAMES, countrySchema, type Country } from '@/core/regions/countries';
-import { REGION_RULES } from '@/core/regions/regionRules';
+import { REGION_RULES, termsFor } from '@/core/regions/regionRules';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
 import { Panel, Row, Section } from '@/ui/Layout';
@@ -10,8 +10,10 @@ import { Screen } from '@/ui/Screen';
 import { Segmented } from '@/ui/Segmented';
 import { EmptyState } from '@/ui/States';
 import { Text } from '@/ui/Text';
+import { Toggle } from '@/ui/Toggle';
 import { NoteLink } from '../shared/NoteLink';
 import { useGear } from '@/state/useGear';
+import { useChangeSettings, useSettings } from '@/state/useSettings';
 import { BandChart } from './BandChart';
 import { BandList } from './BandList';
 import { GearOverlap } from './GearOverlap';
@@ -21,6 +23,8 @@ const COUNTRY_OPTIONS = COUNTRIES.map((value) => ({ value, label: value }));
 
 function CountryRules({ country }: { country: Country }): ReactElement {
   const { items } = useGear();
+  const { licensed } = useSettings();
+  const change = useChangeSettings();
   const { regulator, date, source, summary, licenceNotes, unconfirmed, bands } = REGION_RULES[country];
   return (
     <>
@@ -33,6 +37,13 @@ function CountryRules({ country }: { country: Country }): ReactElement {
         </Row>
         <Text>{summary}</Text>
         <Text variant="label" color="muted">{`${regulator} rules, compiled ${formatDate(date)}`}</Text>
+        {country === 'US' && (
+          <Toggle
+            label="I hold a Part 74 licence"
+            value={licensed}
+            onChange={(value) => change({ licensed: value })}
+          />
+        )}
       </Panel>
       <Section
         title="UHF band"
@@ -54,7 +65,7 @@ function CountryRules({ country }: { country: Country }): ReactElement {
         )}
       </Section>
       {STATUSES.map((status) => (
-        <BandList key={status} status={status} bands={bands} />
+        <BandList key={status} status={status} bands={bands.map((band) => termsFor(band, licensed))} />
       ))}
       <Section title="Licence notes" gap="md">
         {licenceNotes.map((note) => (
