@@ -1,4 +1,4 @@
-import { ABROAD, formatEntry, type Entry } from '@/core/places/entry';
+import { ABROAD, formatEntry, MID_NAME_MARK, type Entry } from '@/core/places/entry';
 import { foldWords, keyOf } from '@/core/places/fold';
 import { SITE_WORDS } from '@/core/places/genericWords';
 import { REGION_BY_CODE } from '@/core/places/regions';
@@ -6,14 +6,13 @@ import { nameShardOf, zipShardOf } from '@/core/places/shards';
 import type { DataFiles } from '../dataFiles';
 import { allCities, countryNames, nameKey, SMALLEST_POPULATION, TERRITORIES, type City } from './cities';
 import { NICKNAMES, OTHER_COUNTRY_NAMES } from './nicknames';
-import { allAirports, allVenues, type Site } from './sites';
+import { allAirports, type Site } from './sites';
+import { allVenues } from './venues';
 import { allZips, type Zip } from './zips';
 
 const BEST_KNOWN_WEIGHT = 40_000;
 /** A match in the middle of a name ranks below one at its start. */
 const MID_NAME_HANDICAP = 5;
-/** Ends a key made from the middle of a name, so that it never counts as a whole name. */
-const MID_NAME_MARK = '~';
 
 function cityEntries({ name, region, lat, lon, population }: City): Entry[] {
   const ownName = region === ABROAD ? name.split(',')[0] : name;

@@ -1,5 +1,6 @@
 /** What people call a city, by its GeoNames name and its region. Model-compiled. */
 export const NICKNAMES: Record<string, string[]> = {
+  'Air Force Academy CO': ['USAF Academy'],
   'Albuquerque NM': ['ABQ'],
   'Atlanta GA': ['ATL'],
   'Austin TX': ['ATX'],

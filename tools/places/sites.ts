@@ -1,16 +1,14 @@
-// Airports and venues.
-import * as z from 'zod';
 import type { LatLon } from '@/core/base/geo';
 import { REGION_BY_CODE, regionsNamed } from '@/core/places/regions';
 import { TERRITORIES } from './cities';
-import { loadPackage, readTable } from './packageFiles';
+import { loadPackage } from './packageFiles';
 
-/** The populations that they rank alongside. */
-const VENUE_WEIGHT = 50_000;
+/** The populations that airports rank alongside. */
 const LARGE_AIRPORT_WEIGHT = 60_000;
 const SCHEDULED_AIRPORT_WEIGHT = 5000;
 const AIRFIELD_WEIGHT = 1000;
 
+/** An airport or a venue. */
 export interface Site extends LatLon {
   kind: 'airport' | 'venue';
   name: string;
@@ -33,15 +31,6 @@ type Airport = Record<
   | 'iata_code',
   string
 >;
-
-const venueSchema = z.object({
-  name: z.string().min(1),
-  city: z.string().min(1),
-  state: z.string().refine((code) => REGION_BY_CODE.has(code)),
-  lat: z.coerce.number().min(-90).max(90),
-  lon: z.coerce.number().min(-180).max(180),
-  other_names: z.string(),
-});
 
 function regionOf({ iso_country, iso_region }: Airport): string | undefined {
   if (TERRITORIES.includes(iso_country)) return iso_country;
@@ -72,14 +61,5 @@ export function allAirports(): Site[] {
         weight: airport.type === 'large_airport' ? LARGE_AIRPORT_WEIGHT : smallWeight,
       },
     ];
-  });
-}
-
-/** The list is model-compiled. Positions are approximate, and a test checks each against its city. */
-export function allVenues(): Site[] {
-  return readTable<unknown>('data/venues.csv', { header: true }).map((row) => {
-    const { state, other_names, ...venue } = venueSchema.parse(row);
-    const otherNames = other_names.split(';').filter(Boolean);
-    return { ...venue, kind: 'venue', region: state, otherNames, weight: VENUE_WEIGHT };
   });
 }

@@ -1,91 +1,63 @@
-// There are no streets in the gazetteer. An address resolves to a venue named in it, or to its ZIP or city.
-import { distanceKm } from '../base/geo';
+// There are no streets in the gazetteer. An address resolves to a venue named with it, or to its ZIP or town.
 import { ABROAD, type Entry } from './entry';
-import { keyOf } from './fold';
-import { areGeneric } from './genericWords';
-import { matchKey, matchSlip, matchStart, ranked, type Match, type Search } from './nameSearch';
-import { dropLastWords, endingsOf, isZip, type Parts, type Reading } from './query';
-import { zipsStarting } from './shards';
-
-const MAX_CITY_WORDS = 5;
-/** How far a venue, a district or a ZIP may lie from the city that it is written with. */
-const SAME_AREA_KM = 60;
-/** Loop, Lane and Boulevard are villages. With no comma or state to mark it, a city must be this big. */
-const MIN_UNMARKED_POPULATION = 25_000;
-const MIN_VENUE_LETTERS = 3;
-const MAX_VENUES_COMPARED = 40;
+import { followsStreet, KNOWN_TOWN_POPULATION, type Locality } from './localities';
+import { bestOfEachFirst, FAR_BIGGER, type Match, type Search } from './nameSearch';
+import { sitesIn } from './sitesIn';
+import type { Word } from './words';
 
 const ZIP_NOTE = 'Address placed at the center of its ZIP code';
 const CITY_NOTE = 'Address placed at the center of its city';
 const NO_STATE_NOTE = 'It names no state or country, so check that this is the right one';
+const CONFLICT_NOTE = 'The town and the ZIP code are far apart, so check which is right';
+export const UNLISTED_NOTE = 'That exact place isn’t listed, so this is the center of its town';
 
-interface Cities {
-  matches: Match[];
-  /** The words before the city. */
-  lead: Parts;
-}
+const noted = (entry: Entry, ...notes: (string | false | undefined)[]): Match => ({
+  entry,
+  score: entry.weight,
+  note: notes.filter(Boolean).join('. ') || undefined,
+});
 
-export const isNumber = (word: string): boolean => /^\d+$/.test(word);
-const isNear = (a: Entry, b: Entry): boolean => distanceKm(a, b) <= SAME_AREA_KM;
-
-/** The cities that the words may end with. */
-async function closingCities(search: Search, { parts, regions, zip }: Reading): Promise<Cities | undefined> {
-  const endings = endingsOf(parts, MAX_CITY_WORDS);
-  for (const ending of endings) {
-    const lead = dropLastWords(parts, ending.length);
-    const isWholePart = lead.length < parts.length;
-    // In "100 Washington Ct" the name is a street's. A Mexican postcode stands in the same place.
-    const before = isWholePart ? [] : lead[lead.length - 1];
-    if (before.length === 1 && isNumber(before[0]) && parts.length === 1 && !isZip(before[0])) continue;
-    const minWeight = isWholePart || regions ? 0 : MIN_UNMARKED_POPULATION;
-    const matches = (await matchKey(search, keyOf(ending), regions)).filter(
-      ({ entry }) => entry.kind === 'city' && entry.weight >= minWeight,
-    );
-    if (matches.length > 0) return { matches: ranked(matches), lead };
+function centresOf({ towns, zip, rivalZip }: Locality, lead: Word[], hasStreet: boolean): Match[] {
+  if (zip) return [noted(zip, lead.length > 0 && ZIP_NOTE)];
+  // "100 Main St, Paris" is written the American way, and "10 Rue de Rivoli, Paris" is not.
+  if (towns[0].entry.region === ABROAD && !lead.some(({ inStreet }) => inStreet)) return [towns[0]];
+  if (rivalZip) {
+    // A village's name beside a far ZIP is more often a district that isn't listed.
+    const [{ entry: town }] = towns;
+    const rivals = town.weight >= KNOWN_TOWN_POPULATION ? [town, rivalZip] : [rivalZip, town];
+    return rivals.map((entry) => noted(entry, CONFLICT_NOTE));
   }
-  if (!regions || zip || parts.length < 2) return undefined;
-  const matches = await matchSlip(search, parts[parts.length - 1], regions);
-  return matches.length > 0 ? { matches, lead: parts.slice(0, -1) } : undefined;
+  const placed = lead.length > 0 && (hasStreet ? CITY_NOTE : UNLISTED_NOTE);
+  const isRival = ({ entry, score }: Match): boolean =>
+    entry.region !== towns[0].entry.region && score * FAR_BIGGER > towns[0].score;
+  const doubt = towns.some(isRival) && NO_STATE_NOTE;
+  return towns.map(({ entry, note }) => noted(entry, note, placed, doubt));
 }
 
-/** The venue, airport, district or ZIP that the text opens with, if it lies in one of the areas. */
-async function openingPlaces(search: Search, lead: Parts, areas: Match[]): Promise<Match[]> {
-  const first = lead[0] ?? [];
-  const houseNumberAt = first.findIndex((word, at) => at > 0 && isNumber(word));
-  const candidates: Match[] = [];
-  if (first.length === 1 && isZip(first[0])) {
-    const zips = lead.length === 1 ? await zipsStarting(search.data, first[0], 1) : [];
-    candidates.push(...zips.map((entry) => ({ entry, score: entry.weight })));
-  }
-  const names = [lead.flat(), first, first.slice(0, Math.max(0, houseNumberAt))];
-  for (const words of new Map(names.map((name) => [keyOf(name), name])).values()) {
-    if (keyOf(words).length < MIN_VENUE_LETTERS || words.every(isNumber)) continue;
-    const started = areGeneric(words) ? [] : await matchStart(search, words, undefined, MAX_VENUES_COMPARED);
-    candidates.push(...(await matchKey(search, keyOf(words))));
-    candidates.push(...started.filter(({ entry }) => entry.kind !== 'city'));
-  }
-  return ranked(candidates).filter(({ entry }) => areas.some((area) => isNear(entry, area.entry)));
-}
-
-async function zipOf({ data }: Search, { zip, regions }: Reading): Promise<Entry | undefined> {
-  const [entry] = zip ? await zipsStarting(data, zip, 1) : [];
-  return entry && (regions?.some(({ code }) => code === entry.region) ?? true) ? entry : undefined;
-}
-
-export async function matchAddress(search: Search, reading: Reading): Promise<Match[]> {
-  const [zip, cities] = await Promise.all([zipOf(search, reading), closingCities(search, reading)]);
-  const lead = cities?.lead ?? reading.parts;
-  // Other countries have five-digit postcodes too, and digits get mistyped: a ZIP must agree with its city.
-  const zipAgrees =
-    zip && (!cities || cities.matches.some(({ entry }) => isNear(entry, zip) || entry.name === zip.name));
-  const areas = zipAgrees ? [{ entry: zip, score: zip.weight }] : (cities?.matches ?? []);
-  if (areas.length === 0) return [];
-
-  const named = await openingPlaces(search, lead, areas);
-  const venues = named.filter(({ entry }) => entry.kind !== 'city' || !zipAgrees);
-  if (venues.length > 0) return venues;
-  if (areas[0].entry.region === ABROAD) return [areas[0]];
-  if (zipAgrees) return [{ ...areas[0], note: lead.length > 0 ? ZIP_NOTE : undefined }];
-  const doubt = !reading.regions && areas.length > 1 && NO_STATE_NOTE;
-  return areas.map((area) => ({ ...area, note: [area.note, CITY_NOTE, doubt].filter(Boolean).join('. ') }));
+/** The places at these localities, in the order written. */
+export async function matchAddresses(
+  search: Search,
+  words: Word[],
+  localities: Locality[],
+): Promise<Match[]> {
+  const addresses = await Promise.all(
+    localities.map(async (locality, index) => {
+      const previous = localities
+        .slice(0, index)
+        .filter((each) => !each.isDoubtful || locality.isDoubtful)
+        .pop();
+      const lead = words.slice(previous?.end ?? 0, locality.start);
+      const hasStreet = followsStreet(words, locality.start) || lead.some(({ inStreet }) => inStreet);
+      // An itinerary may put the town first. After a street or a ZIP, what follows is only a remark.
+      const isTownFirst = localities.length === 1 && !hasStreet && !locality.zip;
+      const before = await sitesIn(search, lead, locality);
+      const sites =
+        isTownFirst && before.length === 0
+          ? await sitesIn(search, words.slice(locality.end), locality)
+          : before;
+      return sites.length > 0 ? sites : centresOf(locality, lead, hasStreet);
+    }),
+  );
+  const doubtful = addresses.filter((_, index) => localities[index].isDoubtful);
+  return bestOfEachFirst([...addresses.filter((each) => !doubtful.includes(each)), ...doubtful]);
 }

@@ -11,6 +11,8 @@ const KINDS: Place['kind'][] = ['city', 'zip', 'airport', 'venue'];
 
 /** The region of a large city in a country that isn't covered. It is listed only to be recognised. */
 export const ABROAD = '--';
+/** Ends a key made from the middle of a name, so that it never counts as a whole name. */
+export const MID_NAME_MARK = '~';
 
 export interface Entry extends LatLon {
   key: string;

@@ -102,8 +102,8 @@ test.each([
   ['Malibu Beach', 'Malibu, CA'],
   ['Malibu Beach, CA', 'Malibu, CA'],
   ['Malibu Pier', 'Malibu, CA'],
-  ['Burbank Ranch', 'Burbank, CA'],
-  ['Nashville Xqz Hall', 'Nashville, TN'],
+  ['Downtown Dallas', 'Dallas, TX'],
+  ['Xqz Hall, Nashville', 'Nashville, TN'],
   ['Central Park Zoo', 'Central Park, New York, NY'],
 ])('%j is not listed, so it offers %s with a note', async (text, label) => {
   expect((await search(text))[0]).toMatchObject({ label, note: expect.stringContaining('isn’t listed') });

@@ -7,6 +7,8 @@ import { entriesStarting, nameShardOf, readLines, type RegionFilter } from './sh
 import { keysOneSlipFrom } from './slips';
 
 export const MAX_SUGGESTIONS = 5;
+/** A place this many times bigger than its namesake is the one that the name brings to mind. */
+export const FAR_BIGGER = 10;
 
 /** A whole name beats the start of a bigger one, up to a point: "nash" is Nashville before Nash, Texas. */
 const WHOLE_NAME_BOOST = 30;
@@ -47,6 +49,11 @@ export function ranked(matches: Match[]): Match[] {
   return [...matches]
     .sort((a, b) => b.score - a.score)
     .filter(({ entry }) => !seen.has(idOf(entry)) && seen.add(idOf(entry)));
+}
+
+/** With two addresses in one text, the namesakes of the first must not crowd out the second. */
+export function bestOfEachFirst<T>(lists: T[][]): T[] {
+  return [...lists.flatMap((list) => list.slice(0, 1)), ...lists.flatMap((list) => list.slice(1))];
 }
 
 /** Every place filed under exactly this key. */

@@ -8,6 +8,7 @@ export const placeSchema = z.object({
   lon: z.number().min(-180).max(180),
   country: countrySchema,
   source: z.literal('geocoder'),
+  /** `city` and `zip` are centres: the text named nothing more exact that the gazetteer holds. */
   kind: z.enum(['city', 'zip', 'airport', 'venue', 'coordinates']),
   /** How the text was read, when that is not obvious: an address resolved to its ZIP, or a mended typo. */
   note: z.string().optional(),

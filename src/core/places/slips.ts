@@ -1,4 +1,5 @@
 import type { DataSource } from '../base/dataSource';
+import { MID_NAME_MARK } from './entry';
 import { nameShardOf, readLines } from './shards';
 
 /** Shorter text is one letter away from too many names. */
@@ -22,7 +23,7 @@ function slipsContaining(lines: string, needle: string, typed: string): string[]
     const end = lines.indexOf('|', start);
     if (Math.abs(end - start - typed.length) > 1) continue;
     const key = lines.slice(start, end);
-    if (isOneSlip(typed, key)) keys.push(key);
+    if (isOneSlip(typed, key) && !key.endsWith(MID_NAME_MARK)) keys.push(key);
   }
   return keys;
 }
@@ -32,7 +33,7 @@ function slipsContaining(lines: string, needle: string, typed: string): string[]
  * are compared. A wrong first letter could lead to any shard, and is mended only for the best-known places.
  */
 export async function keysOneSlipFrom(data: DataSource, typed: string): Promise<string[]> {
-  if (typed.length < MIN_LENGTH) return [];
+  if (typed.length < MIN_LENGTH || /\d/.test(typed)) return [];
   const [shard, bestKnown] = await Promise.all([
     readLines(data, nameShardOf(typed)),
     readLines(data, 'best-known'),

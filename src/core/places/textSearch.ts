@@ -1,7 +1,15 @@
-import { isNumber, matchAddress } from './addressSearch';
+import { matchAddresses, UNLISTED_NOTE } from './addressSearch';
 import { keyOf } from './fold';
-import { areGeneric } from './genericWords';
+import { areGeneric, areTownFeatures } from './genericWords';
 import {
+  followsStreet,
+  fullAddresses,
+  KNOWN_TOWN_POPULATION,
+  loneLocalities,
+  METROPOLIS_POPULATION,
+} from './localities';
+import {
+  FAR_BIGGER,
   matchKey,
   matchSlip,
   matchStart,
@@ -10,149 +18,155 @@ import {
   type Match,
   type Search,
 } from './nameSearch';
-import { dropLastWords, endingsOf, readingsOf, type Reading } from './query';
-import { regionsStarting } from './regions';
+import { qualifiersEndingAt } from './qualifiers';
+import { regionsStarting, type Region } from './regions';
 import { OutsideCoverageError } from './searchErrors';
 import { readLines, zipsStarting } from './shards';
+import { namesIn, sitesIn } from './sitesIn';
+import { runsEndingAt, runsOf, textsOf, wordsOf, type Word } from './words';
 
 const MAX_COUNTRY_WORDS = 4;
 const MAX_HALF_TYPED_WORDS = 2;
-const MAX_LEADING_CITY_WORDS = 3;
+const MAX_EDGE_TOWN_WORDS = 3;
 /** Shorter text that names a region, such as "al", is more often the start of a name. */
 const MIN_REGION_LETTERS = 4;
 const REGION_NOTE = 'A state or a country is too big to rate — these are places with that name';
-/** Texas, Ontario and Scotland are also US towns, which an address that ends with them does not mean. */
-const MIN_NAMESAKE_POPULATION = 500_000;
-const MIN_STREET_CITY_POPULATION = 50_000;
-const TOWN_NOTE = 'That exact place isn’t listed, so this is the one that its name begins with';
 
-type Matcher = (search: Search, reading: Reading) => Promise<Match[]>;
+type Matcher = (search: Search, words: Word[]) => Promise<Match[]>;
 
-const hasName = ({ parts, zip }: Reading): boolean => parts.length > 0 && !zip;
-
-async function matchName(search: Search, { parts, regions }: Reading): Promise<Match[]> {
-  const words = parts.flat();
-  const whole = await matchKey(search, keyOf(words), regions);
-  // A comma ends a name, so "Orange, CA" is not the start of "Orange Cay".
-  return parts.length > 1 ? whole : [...whole, ...(await matchStart(search, words, regions))];
+/** A name, and the regions that it must lie in. */
+interface Reading {
+  name: Word[];
+  regions?: Region[];
 }
 
-/** "Portland, Ma" and "Portland Ma", on the way to Maine. */
-async function matchHalfTypedRegion(search: Search, { parts }: Reading): Promise<Match[]> {
-  for (const ending of endingsOf(parts, MAX_HALF_TYPED_WORDS)) {
-    const name = dropLastWords(parts, ending.length).flat();
-    const regions = regionsStarting(ending.join(''));
-    const matches = name.length > 0 && regions.length > 0 ? await matchKey(search, keyOf(name), regions) : [];
-    if (matches.length > 0) return matches;
-  }
-  return [];
+/** The text without its closing state or country, and lastly as it stands. */
+function readingsOf(words: Word[]): Reading[] {
+  const qualified = qualifiersEndingAt(words, words.length)
+    .filter(({ start, zip }) => start > 0 && !zip)
+    .map(({ start, regions }) => ({ name: words.slice(0, start), regions }));
+  return [...qualified, { name: words }];
 }
 
-async function matchZipStart({ data }: Search, { parts }: Reading): Promise<Match[]> {
-  const digits = parts.flat().join(' ');
-  const entries = /^\d{2,5}$/.test(digits) ? await zipsStarting(data, digits, MAX_SUGGESTIONS) : [];
-  return entries.map((entry) => ({ entry, score: entry.weight }));
-}
+const isOnePart = (words: Word[]): boolean => runsOf(words).length === 1;
 
-/** Stops "Lima, Peru" before it is read as an address in Peru, Indiana. */
-async function refuseOtherCountries({ data }: Search, readings: Reading[]): Promise<void> {
-  const countries = await readLines(data, 'other-countries');
-  const { parts, regions } = readings[readings.length - 1];
-  const named = (words: string[]): boolean => countries.includes(`\n${keyOf(words)}\n`);
-  const [longest] = endingsOf(readings[0].parts, MAX_COUNTRY_WORDS).filter(named);
-  // "New Jersey" is not Jersey, but "British Virgin Islands" is not the US Virgin Islands.
-  const isAbroad = regions ? longest?.length > 2 : endingsOf(parts, MAX_COUNTRY_WORDS).some(named);
-  if (isAbroad) throw new OutsideCoverageError();
-}
-
-async function firstMatches(search: Search, readings: Reading[], matcher: Matcher): Promise<Match[]> {
-  for (const reading of readings) {
-    const matches = await matcher(search, reading);
+async function firstMatches<T>(items: T[], match: (item: T) => Promise<Match[]> | Match[]): Promise<Match[]> {
+  for (const item of items) {
+    const matches = await match(item);
     if (matches.length > 0) return matches;
   }
   return [];
 }
 
 /** "California" finds California, Maryland, which needs saying. "New York" doesn't. */
-function notedIfRegion(matches: Match[], [asTyped, next]: Reading[]): Match[] {
+function notedIfRegion(matches: Match[], words: Word[]): Match[] {
+  const [closing] = qualifiersEndingAt(words, words.length).slice(-1);
   const isRegion =
-    next?.parts.length === 0 && !next.zip && asTyped.parts.flat().join('').length >= MIN_REGION_LETTERS;
-  return isRegion && matches[0].entry.weight < MIN_NAMESAKE_POPULATION
+    closing?.start === 0 && !closing.zip && textsOf(words).join('').length >= MIN_REGION_LETTERS;
+  return isRegion && matches[0]?.entry.weight < METROPOLIS_POPULATION
     ? matches.map((match) => ({ ...match, note: REGION_NOTE }))
     : matches;
 }
 
-/** Each way to split the words into a town and what follows it, the longest town first. */
-function leadingTowns({ parts }: Reading): { town: string[]; rest: string[] }[] {
-  const words = parts.flat();
-  return words
-    .slice(1, MAX_LEADING_CITY_WORDS + 1)
-    .map((_, index) => ({ town: words.slice(0, index + 1), rest: words.slice(index + 1) }))
-    .reverse();
-}
-
-/** "Nashville Ryman". */
-async function matchCityThenVenue(search: Search, reading: Reading): Promise<Match[]> {
-  const turned = leadingTowns(reading).map(({ town, rest }) => ({
-    parts: [rest, town],
-    regions: reading.regions,
-  }));
-  return firstMatches(search, turned, async (_, each) =>
-    (await matchAddress(search, each)).filter(({ entry }) => entry.kind === 'venue'),
-  );
-}
-
-/** "Malibu Beach", "Central Park Zoo". Before less generic words, as in "Hoover Dam", only a big city will do. */
-async function matchLeadingTown(search: Search, reading: Reading): Promise<Match[]> {
-  const bigCity = reading.regions ? MIN_STREET_CITY_POPULATION : MIN_NAMESAKE_POPULATION;
-  for (const { town, rest } of leadingTowns(reading)) {
-    const minWeight = areGeneric(rest) ? 0 : bigCity;
-    const towns = (await matchKey(search, keyOf(town), reading.regions)).filter(
-      ({ entry }) => entry.kind !== 'airport' && entry.weight >= minWeight,
-    );
-    if (towns.length > 0 && !areGeneric(town))
-      return ranked(towns).map((match) => ({ ...match, note: TOWN_NOTE }));
+/** The whole text is a name or a ZIP, or the start of one. */
+const matchName: Matcher = async (search, words) => {
+  const digits = textsOf(words).join(' ');
+  const zips = /^\d{2,5}$/.test(digits) ? await zipsStarting(search.data, digits, MAX_SUGGESTIONS) : [];
+  const matches: Match[] = zips.map((entry) => ({ entry, score: entry.weight }));
+  for (const { name, regions } of readingsOf(words)) {
+    matches.push(...(await matchKey(search, keyOf(textsOf(name)), regions)));
+    // A comma ends a name, so "Orange, CA" is not the start of "Orange Cay".
+    if (isOnePart(name)) matches.push(...(await matchStart(search, textsOf(name), regions)));
   }
-  return [];
-}
+  return notedIfRegion(ranked(matches), words);
+};
 
-/** Best first. Each way of reading the text is tried only when the surer ones found nothing. */
-export async function matchText(search: Search, text: string): Promise<Match[]> {
-  const readings = readingsOf(text);
-  const names = readings.filter(hasName);
-  const [asTyped] = readings;
-  const direct = await Promise.all([
-    matchZipStart(search, asTyped),
-    ...names.map((reading) => matchName(search, reading)),
-  ]);
-  if (direct.flat().length > 0) return notedIfRegion(ranked(direct.flat()), readings);
+export const matchFullAddresses: Matcher = async (search, words) =>
+  matchAddresses(search, words, await fullAddresses(search, words));
 
-  await refuseOtherCountries(search, readings);
-  const halfTyped = asTyped.regions ? [] : await matchHalfTypedRegion(search, asTyped);
-  if (halfTyped.length > 0) return ranked(halfTyped);
-
-  // Once a ZIP or a region is given, no reading may ignore it. "Madison, New York" has two that respect it.
-  const qualified = readings.filter(({ regions }) => regions).reverse();
-  const mended = await firstMatches(search, names, (_, { parts, regions }) =>
-    parts.length > 1 ? Promise.resolve([]) : matchSlip(search, parts[0], regions),
+/** Stops "Lima, Peru" before it is read as an address in Peru, Indiana. "100 Main St, Peru" is one. */
+const refuseOtherCountries: Matcher = async ({ data }, words) => {
+  const countries = await readLines(data, 'other-countries');
+  const country = runsEndingAt(words, words.length, MAX_COUNTRY_WORDS).find((run) =>
+    countries.includes(`\n${keyOf(textsOf(run))}\n`),
   );
-  if (mended.length > 0) return mended;
-  const addresses = qualified.length > 0 ? qualified : readings.slice(-1);
-  const address = await firstMatches(search, addresses, matchAddress);
-  if (address.length > 0) return address;
-  const stateAsCity = qualified.length > 0 ? await matchStateAsCity(search, readings) : [];
-  if (stateAsCity.length > 0) return stateAsCity;
-  const venues = await firstMatches(search, addresses, matchCityThenVenue);
-  return venues.length > 0 ? venues : firstMatches(search, addresses, matchLeadingTown);
-}
+  if (!country) return [];
+  const start = words.length - country.length;
+  // "New Jersey" is not Jersey, and "ask for Jordan" after an address is not a country.
+  const isEndOfState = qualifiersEndingAt(words, words.length).some((region) => region.start <= start);
+  const afterStreet = runsOf(words.slice(words.map(({ inStreet }) => inStreet).lastIndexOf(true) + 1));
+  const isRemark = !country[0].startsPart && words.some(({ inStreet }) => inStreet) && afterStreet.length > 1;
+  if (isEndOfState || isRemark || followsStreet(words, start)) return [];
+  throw new OutsideCoverageError();
+};
 
-/** "350 5th Ave, New York" and "Kennedy Center, Washington" end with a city that is also a state. */
-async function matchStateAsCity(search: Search, readings: Reading[]): Promise<Match[]> {
-  const unqualified = readings.filter(({ regions }) => !regions).slice(-1);
-  const matches = await firstMatches(search, unqualified, matchAddress);
-  // After nothing but a street, as in "100 Main St, Norfolk", there is no other city that it could be.
-  const [{ parts }] = readings;
-  const followsStreet = parts.length === 2 && parts[1].length === 1 && isNumber(parts[0][0]);
-  const minWeight = followsStreet ? MIN_STREET_CITY_POPULATION : MIN_NAMESAKE_POPULATION;
-  return matches.filter(({ entry }) => entry.kind !== 'city' || entry.weight >= minWeight).slice(0, 1);
+/** "Portland, Ma" and "Portland Ma", on the way to Maine. */
+const matchHalfTypedRegion: Matcher = (search, words) =>
+  firstMatches(runsEndingAt(words, words.length, MAX_HALF_TYPED_WORDS), async (ending) => {
+    const name = textsOf(words.slice(0, -ending.length));
+    const regions = regionsStarting(textsOf(ending).join(''));
+    // A state's code in capitals is finished: "Reno, NE" is not in Nevada.
+    const isFinished = ending[0].isCapitals && qualifiersEndingAt(words, words.length).length > 0;
+    if (name.length === 0 || regions.length === 0 || isFinished) return [];
+    return ranked(await matchKey(search, keyOf(name), regions));
+  });
+
+const matchMisspeltName: Matcher = (search, words) =>
+  firstMatches(readingsOf(words), ({ name, regions }) =>
+    isOnePart(name) ? matchSlip(search, textsOf(name), regions) : [],
+  );
+
+/** "Nashville Ryman" and "Ryman Nashville", or "Malibu Pier" and "Downtown Dallas". */
+const matchTownAtEdge: Matcher = (search, words) => {
+  const [{ name, regions }] = readingsOf(words);
+  const sizes = name.slice(1, MAX_EDGE_TOWN_WORDS + 1).map((_, index) => index + 1);
+  const splits = sizes.reverse().flatMap((size) => [
+    [name.slice(0, size), name.slice(size)],
+    [name.slice(-size), name.slice(0, -size)],
+  ]);
+  return firstMatches(isOnePart(name) ? splits : [], async ([town, rest]) => {
+    const named = ranked(await matchKey(search, keyOf(textsOf(town)), regions));
+    if (named.length === 0 || town[0].inStreet || areGeneric(textsOf(town))) return [];
+    const towns = named.filter(({ entry }) => entry.kind === 'city');
+    const sites = (await sitesIn(search, rest, { towns })).filter(({ entry }) => entry.kind !== 'city');
+    if (sites.length > 0) return sites;
+    const isTheOnlyOne = named[0].score > FAR_BIGGER * (named[1]?.score ?? 0);
+    const isKnown = regions || named[0].entry.weight >= KNOWN_TOWN_POPULATION;
+    return isTheOnlyOne && isKnown && areTownFeatures(textsOf(rest))
+      ? [{ ...named[0], note: UNLISTED_NOTE }]
+      : [];
+  });
+};
+
+const matchLoneAddresses: Matcher = async (search, words) =>
+  matchAddresses(search, words, await loneLocalities(search, words));
+
+/** "Load-in at Ryman Auditorium, 7am": a venue's whole name, and no town that could contradict it. */
+const matchVenueAmongWords: Matcher = async (search, words) => {
+  const namesRegion = words.some(
+    ({ endsPart }, at) => endsPart && qualifiersEndingAt(words, at + 1).length > 0,
+  );
+  const names = namesIn(words).filter((name) => name.length > 1 && !areGeneric(name));
+  return firstMatches(namesRegion ? [] : names, async (name) => {
+    const named = ranked(await matchKey(search, keyOf(name)));
+    return named.length === 1 && named[0].entry.kind !== 'city' ? named : [];
+  });
+};
+
+/** From the surest way of reading a text to the least sure. */
+const MATCHERS = [
+  matchName,
+  matchFullAddresses,
+  refuseOtherCountries,
+  matchHalfTypedRegion,
+  matchMisspeltName,
+  matchTownAtEdge,
+  matchLoneAddresses,
+  matchVenueAmongWords,
+];
+
+/** Best first. Empty when nothing really matches. */
+export function matchText(search: Search, text: string): Promise<Match[]> {
+  const words = wordsOf(text);
+  return firstMatches(words.length > 0 ? MATCHERS : [], (matcher) => matcher(search, words));
 }

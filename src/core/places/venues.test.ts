@@ -31,3 +31,15 @@ test('each venue is suggested for its name, its other names and its label', asyn
   }
   expect(missed).toEqual([]);
 });
+
+test('public venues are found with their towns, and rank below our own', async () => {
+  const sample = readCsv(join(ROOT, 'data/public-venues.csv')).filter((_, index) => index % 10 === 0);
+  const missed = [];
+  for (const { name, town, state, lat, lon } of sample) {
+    const [place] = await search(`${name}, ${town}, ${state}`).catch(() => []);
+    if (place?.kind !== 'venue' || distanceKm(place, { lat: +lat, lon: +lon }) > MAX_KM_FROM_CITY)
+      missed.push(name);
+  }
+  expect(missed).toEqual([]);
+  expect((await search('Paramount Theatre'))[0].label).toBe('Paramount Theatre, Seattle, WA');
+});
