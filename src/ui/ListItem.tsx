@@ -16,6 +16,7 @@ interface Props {
   /** Goes under the title and detail. */
   children?: ReactNode;
   onPress?: Action;
+  disabled?: boolean;
   /** Set for a row that opens in place. */
   expanded?: boolean;
   testID?: string;
@@ -23,7 +24,7 @@ interface Props {
 
 /** A ruled row of a list. */
 export function ListItem(props: Props): ReactElement {
-  const { title, detail, icon, leading, trailing, children, onPress, expanded, testID } = props;
+  const { title, detail, icon, leading, trailing, children, onPress, disabled, expanded, testID } = props;
   const style = [styles.row, { borderTopColor: useColors().rule }];
   const chevron = expanded === undefined ? 'next' : expanded ? 'up' : 'down';
   const content = (
@@ -42,7 +43,7 @@ export function ListItem(props: Props): ReactElement {
     </>
   );
   return onPress ? (
-    <Touchable onPress={onPress} aria-expanded={expanded} style={style} testID={testID}>
+    <Touchable onPress={onPress} disabled={disabled} aria-expanded={expanded} style={style} testID={testID}>
       {content}
     </Touchable>
   ) : (

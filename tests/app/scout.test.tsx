@@ -4,6 +4,8 @@ import { bundledFiles } from '@generated/bundledFiles';
 import { openApp, savedNames, scout, tap, type, wait } from './support/app';
 import { device } from './support/device';
 
+const pressSearch = () => fireEvent(screen.getByLabelText('Where is the job?'), 'submitEditing');
+
 afterEach(() => jest.restoreAllMocks());
 
 test('suggestions wait for three characters and a pause of 300 ms', async () => {
@@ -34,6 +36,30 @@ test('a double tap on a suggestion saves one advisory', async () => {
   await act(async () => [1, 2].forEach(() => fireEvent.press(suggestion)));
   await screen.findByText('My gear only');
   expect(savedNames()).toEqual(['Boise, ID']);
+});
+
+test('a paste disables the earlier suggestions, and Search runs it on the first press', async () => {
+  await openApp();
+  await type('Where is the job?', 'Boise');
+  await screen.findByText('Boise, ID');
+  await type('Where is the job?', '3600 Denali St, Anchorage, AK 99503');
+  expect(screen.getByRole('button', { name: /^Boise, ID/ })).toBeDisabled();
+  fireEvent.press(screen.getByText('Boise, ID'));
+  pressSearch();
+  await screen.findByText('My gear only');
+  expect(savedNames()).toEqual(['99503, Anchorage, AK']);
+});
+
+test('Search runs nothing when the text changes before its answer, or matches nothing', async () => {
+  await openApp();
+  await type('Where is the job?', 'Boise');
+  pressSearch();
+  fireEvent.changeText(screen.getByLabelText('Where is the job?'), 'Madison Square Park');
+  pressSearch();
+  expect(await screen.findByText(/Couldn't find that place/)).toBeTruthy();
+  await wait(1000);
+  expect(screen).toHavePathname('/');
+  expect(savedNames()).toEqual([]);
 });
 
 test('a foreign place prompts to switch country and gets no ratings', async () => {

@@ -15,16 +15,18 @@ const KIND_NAMES: Record<Place['kind'], string> = {
 interface Props {
   places: Place[];
   icon: IconName;
+  disabled?: boolean;
   onPick: (place: Place) => void;
 }
 
-export function PlaceList({ places, icon, onPick }: Props): ReactElement[] {
+export function PlaceList({ places, icon, disabled, onPick }: Props): ReactElement[] {
   return places.map((place) => (
     <ListItem
       key={place.id}
       icon={icon}
       title={place.label}
       detail={place.note ?? `${KIND_NAMES[place.kind]} · ${formatCoordinates(place)}`}
+      disabled={disabled}
       onPress={() => onPick(place)}
     />
   ));

@@ -84,7 +84,7 @@ export function ScoutScreen(): ReactElement {
     if (suggestions.places) {
       return (
         <Section title="Suggestions" gap="none">
-          <PlaceList places={suggestions.places} icon="pin" onPick={pick} />
+          <PlaceList places={suggestions.places} icon="pin" disabled={!suggestions.isCurrent} onPick={pick} />
         </Section>
       );
     }
@@ -110,9 +110,7 @@ export function ScoutScreen(): ReactElement {
           placeholder="US city, venue, ZIP or address"
           value={text}
           onChangeText={type}
-          onSubmitEditing={() =>
-            likeliest && suggestions.isCurrent ? pick(likeliest) : suggestions.searchNow()
-          }
+          onSubmitEditing={() => void suggestions.searchNow().then((best) => best && pick(best))}
           blurOnSubmit={false}
           readOnly={!canSearch}
           enterKeyHint="search"

@@ -1,5 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useRef, useState } from 'react';
 import { DataError } from '@/core/base/dataSource';
 import { InputError } from '@/core/base/errors';
 import type { Place } from '@/core/places/place';
@@ -14,8 +14,8 @@ interface Suggestions {
   /** They answer the text as it now stands. */
   isCurrent: boolean;
   problem: string | undefined;
-  /** Searches at once, for the Search key and for Retry. */
-  searchNow(): void;
+  /** Searches at once, for the Search key and for Retry. Gives the best place, unless the text changed meanwhile. */
+  searchNow(): Promise<Place | undefined>;
 }
 
 function describe(error: Error): string {
@@ -23,25 +23,41 @@ function describe(error: Error): string {
   return error instanceof DataError ? `${PLACE_NOT_FOUND}\n${error.message}.` : PLACE_NOT_FOUND;
 }
 
+function searchFor(text: string): { queryKey: string[]; queryFn: () => Promise<Place[]> } {
+  return { queryKey: ['places', text], queryFn: () => geocoder.search(text, 'US') };
+}
+
 export function useSuggestions(typed: string, allowed: boolean): Suggestions {
+  const client = useQueryClient();
   const text = typed.trim();
+  const latestText = useRef(text);
   const [asked, setAsked] = useState('');
   useEffect(() => {
-    const timer = setTimeout(() => setAsked(text.length >= MIN_LENGTH ? text : ''), PAUSE_MS);
+    latestText.current = text;
+    const ask = (earlier: string): string => (text.length >= MIN_LENGTH || earlier === text ? text : '');
+    const timer = setTimeout(() => setAsked(ask), PAUSE_MS);
     return () => clearTimeout(timer);
   }, [text]);
 
   const enabled = allowed && asked !== '' && text !== '';
-  const { data, error, refetch, isPlaceholderData } = useQuery({
-    queryKey: ['places', asked],
-    queryFn: () => geocoder.search(asked, 'US'),
+  const { data, error, isPlaceholderData } = useQuery({
+    ...searchFor(asked),
     enabled,
     placeholderData: (previous) => previous,
   });
+
+  async function searchNow(): Promise<Place | undefined> {
+    if (!allowed || text === '') return undefined;
+    setAsked(text);
+    // A failure is shown as `problem`.
+    const places = await client.fetchQuery(searchFor(text)).catch(() => []);
+    return latestText.current === text ? places[0] : undefined;
+  }
+
   return {
     places: enabled && !error ? data : undefined,
     isCurrent: asked === text && !isPlaceholderData,
     problem: enabled && error ? describe(error) : undefined,
-    searchNow: () => (asked === text && enabled ? void refetch() : setAsked(text)),
+    searchNow,
   };
 }
