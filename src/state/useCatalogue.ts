@@ -1,7 +1,8 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { loadCatalogue, type CatalogBlock } from '@/core/gear/catalogue';
-import { bundledData } from '@/services/bundledData';
+import { useData } from './useData';
 
 export function useCatalogue(): UseQueryResult<CatalogBlock[]> {
-  return useQuery({ queryKey: ['catalogue'], queryFn: () => loadCatalogue(bundledData) });
+  const data = useData();
+  return useQuery({ queryKey: ['catalogue'], queryFn: () => loadCatalogue(data) });
 }

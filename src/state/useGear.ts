@@ -34,7 +34,9 @@ export function useGearActions(): GearActions {
       await client.invalidateQueries(gearQuery(store));
     },
     async remove(id) {
-      const leaving = client.getQueryData<GearList>(gearQuery(store).queryKey)?.items.filter((item) => item.id === id) ?? [];
+      const leaving =
+        client.getQueryData<GearList>(gearQuery(store).queryKey)?.items.filter((item) => item.id === id) ??
+        [];
       await store.write(async (db) => {
         for (const show of await readShowsUsing(db, id)) await writeShow(db, withOwnGear(show, leaving));
         await deleteGear(db, id);

@@ -3,11 +3,12 @@ import { router } from 'expo-router';
 import { useCallback, useRef } from 'react';
 import type { Advisory } from '@/core/advisory/advisory';
 import { venueOf } from '@/core/advisory/venue';
+import type { DataSource } from '@/core/base/dataSource';
 import type { Place } from '@/core/places/place';
-import { bundledData } from '@/services/bundledData';
 import { findUntouchedAt } from '@/storage/summaries';
 import { messageOf } from '@/ui/toast';
 import { newIdentity } from './identity';
+import { useData } from './useData';
 import { useStore } from './useStore';
 import { useAddVenue, useChangeVenue } from './useVenue';
 import { withDeadline } from './withDeadline';
@@ -27,13 +28,14 @@ type Runner = UseMutationResult<void, Error, RunRequest> & {
   prepare(place: Place): void;
 };
 
-async function rate(place: Place): Promise<Advisory> {
+async function rate(data: DataSource, place: Place): Promise<Advisory> {
   const { runAdvisory } = await import('@/core/advisory/runAdvisory');
   // A source remembers its reads. With its own, a Retry never waits on a read that hung.
-  return runAdvisory((name) => bundledData(name), place, newIdentity());
+  return runAdvisory((name) => data(name), place, newIdentity());
 }
 
 export function useRunAdvisory(onSuccess?: (request: RunRequest) => void): Runner {
+  const data = useData();
   const store = useStore();
   const addVenue = useAddVenue();
   const changeVenue = useChangeVenue();
@@ -41,7 +43,7 @@ export function useRunAdvisory(onSuccess?: (request: RunRequest) => void): Runne
   const prepared = useRef<{ place: Place; advisory: Promise<Advisory> }>(null);
 
   async function run({ place, venueId }: RunRequest): Promise<void> {
-    const rating = prepared.current?.place === place ? prepared.current.advisory : rate(place);
+    const rating = prepared.current?.place === place ? prepared.current.advisory : rate(data, place);
     prepared.current = null;
     const rated = await withDeadline(rating, TIMEOUT_MS, 'The transmitter data gave no answer in 15 s').catch(
       (error: unknown) => {
@@ -71,10 +73,13 @@ export function useRunAdvisory(onSuccess?: (request: RunRequest) => void): Runne
     },
     [mutate],
   );
-  const prepare = useCallback((place: Place): void => {
-    prepared.current = { place, advisory: rate(place) };
-    // A failure matters only if the user picks this place, and is shown then.
-    prepared.current.advisory.catch(() => undefined);
-  }, []);
+  const prepare = useCallback(
+    (place: Place): void => {
+      prepared.current = { place, advisory: rate(data, place) };
+      // A failure matters only if the user picks this place, and is shown then.
+      prepared.current.advisory.catch(() => undefined);
+    },
+    [data],
+  );
   return { ...mutation, start, prepare };
 }

@@ -28,7 +28,10 @@ export function useShowList(): UseQueryResult<ShowEntry[]> {
 }
 
 /** The shows that stop at a venue. The first is the one that Plan opens: the latest revised. */
-export function showsAt(entries: readonly ShowEntry[], venueId: string): { entry: ShowEntry; stopId: string }[] {
+export function showsAt(
+  entries: readonly ShowEntry[],
+  venueId: string,
+): { entry: ShowEntry; stopId: string }[] {
   return entries.flatMap((entry) => {
     const stop = entry.stops.find((each) => each.venueId === venueId);
     return stop ? { entry, stopId: stop.id } : [];
@@ -69,7 +72,8 @@ export function useShowActions(): ShowActions {
     return store.read(async (db) => {
       const last: Frequencies = {};
       for (const item of gear) {
-        for (const show of await readShowsUsing(db, item.id, 1)) Object.assign(last, leavesOn(show, item.id, new Date().toISOString()));
+        for (const show of await readShowsUsing(db, item.id, 1))
+          Object.assign(last, leavesOn(show, item.id, new Date().toISOString()));
       }
       return last;
     });
@@ -85,10 +89,17 @@ export interface OpenShow {
 }
 
 /** A venue that is gone or damaged is left out, and the review says so. Any other failure to read one is the show's. */
-function combineVenues(results: UseQueryResult<OpenVenue>[]): { venues: OpenVenue[] | undefined; error: Error | null } {
-  const error = results.find((result) => result.error && !(result.error instanceof StorageError))?.error ?? null;
+function combineVenues(results: UseQueryResult<OpenVenue>[]): {
+  venues: OpenVenue[] | undefined;
+  error: Error | null;
+} {
+  const error =
+    results.find((result) => result.error && !(result.error instanceof StorageError))?.error ?? null;
   const isReady = !error && results.every(({ isPending }) => !isPending);
-  return { error, venues: isReady ? results.flatMap((result) => (result.isSuccess ? result.data : [])) : undefined };
+  return {
+    error,
+    venues: isReady ? results.flatMap((result) => (result.isSuccess ? result.data : [])) : undefined,
+  };
 }
 
 /** A show with today's venues, gear and settings, and its review. With no id it stays empty. */
@@ -96,7 +107,10 @@ export function useOpenShow(id: string | undefined): { open: OpenShow | undefine
   const store = useStore();
   const { data: stored, error } = useQuery({ ...showQuery(store, id ?? ''), enabled: id !== undefined });
   const venueIds = unique(stored?.stops.flatMap(({ venueId }) => venueId ?? []) ?? []);
-  const { venues, error: venueError } = useQueries({ queries: venueIds.map((each) => venueQuery(store, each)), combine: combineVenues });
+  const { venues, error: venueError } = useQueries({
+    queries: venueIds.map((each) => venueQuery(store, each)),
+    combine: combineVenues,
+  });
   const { items: gear } = useGear();
   const { licensed } = useSettings();
   const show = useMemo(() => stored && withGearEdits(stored, gear), [stored, gear]);

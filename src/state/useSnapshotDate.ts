@@ -1,8 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { readSnapshotDate } from '@/core/stations/lookup';
-import { bundledData } from '@/services/bundledData';
+import { useData } from './useData';
 
 /** The date of the FCC data in this build. */
 export function useSnapshotDate(): string | undefined {
-  return useQuery({ queryKey: ['snapshot'], queryFn: () => readSnapshotDate(bundledData) }).data;
+  const data = useData();
+  return useQuery({ queryKey: ['snapshot'], queryFn: () => readSnapshotDate(data) }).data;
 }

@@ -2,7 +2,14 @@ import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-q
 import type { Venue } from '@/core/advisory/venue';
 import type { Store } from '@/storage/store';
 import { listSaved, type SavedEntry } from '@/storage/summaries';
-import { addVenueRow, readVenue, rowFromVenue, SavedFullError, updateVenue, type StoredVenue } from '@/storage/venues';
+import {
+  addVenueRow,
+  readVenue,
+  rowFromVenue,
+  SavedFullError,
+  updateVenue,
+  type StoredVenue,
+} from '@/storage/venues';
 import { messageOf, notify } from '@/ui/toast';
 import type { Query } from './query';
 import { useStore } from './useStore';
@@ -41,7 +48,9 @@ export function useAddVenue(): (venue: Venue) => Promise<OpenVenue['unsaved']> {
         () => undefined,
         (error: unknown) => ({ message: messageOf(error), isFull: error instanceof SavedFullError }),
       );
-    client.setQueryData<OpenVenue>(queryKey, (open) => (open && open.unsaved !== unsaved ? { ...open, unsaved } : open));
+    client.setQueryData<OpenVenue>(queryKey, (open) =>
+      open && open.unsaved !== unsaved ? { ...open, unsaved } : open,
+    );
     void client.invalidateQueries({ queryKey: SAVED_KEY });
     return unsaved;
   };
@@ -68,9 +77,15 @@ export function useChangeVenue(): (id: string, edit: (venue: Venue) => VenueChan
   const client = useQueryClient();
   return async (id, edit) => {
     const query = venueQuery(store, id);
-    const before: OpenVenue = client.getQueryData<OpenVenue>(query.queryKey) ?? (await client.fetchQuery(query));
+    const before: OpenVenue =
+      client.getQueryData<OpenVenue>(query.queryKey) ?? (await client.fetchQuery(query));
     const change = edit(before);
-    const venue = { ...before, ...change, editedAt: new Date().toISOString(), surveyDamaged: before.surveyDamaged && !change.survey };
+    const venue = {
+      ...before,
+      ...change,
+      editedAt: new Date().toISOString(),
+      surveyDamaged: before.surveyDamaged && !change.survey,
+    };
     client.setQueryData(query.queryKey, venue);
     if (before.unsaved) return;
     try {

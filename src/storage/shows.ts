@@ -25,7 +25,9 @@ export function entryOf(show: Show): ShowEntry {
 
 /** The latest revised first. */
 export async function listShows(db: Database): Promise<ShowEntry[]> {
-  const rows = await db.getAllAsync<Omit<ShowRow, 'show'>>('SELECT id, revised_at, summary FROM shows ORDER BY revised_at DESC, rowid DESC');
+  const rows = await db.getAllAsync<Omit<ShowRow, 'show'>>(
+    'SELECT id, revised_at, summary FROM shows ORDER BY revised_at DESC, rowid DESC',
+  );
   return rows.flatMap((row) => {
     const summary = parseColumn(summarySchema, row.summary);
     return summary ? { ...summary, id: row.id, revisedAt: row.revised_at } : [];
@@ -45,13 +47,23 @@ export async function readShow(db: Database, id: string): Promise<Show> {
 }
 
 export async function writeShowRow(db: Database, row: ShowRow): Promise<void> {
-  await db.runAsync('INSERT OR REPLACE INTO shows (id, revised_at, summary, show) VALUES (?, ?, ?, ?)', [row.id, row.revised_at, row.summary, row.show]);
+  await db.runAsync('INSERT OR REPLACE INTO shows (id, revised_at, summary, show) VALUES (?, ?, ?, ?)', [
+    row.id,
+    row.revised_at,
+    row.summary,
+    row.show,
+  ]);
 }
 
 /** Adds the show or replaces the one with its id, after checking that it will read back. */
 export function writeShow(db: Database, show: Show): Promise<void> {
   const { id, revisedAt, ...summary } = entryOf(show);
-  return writeShowRow(db, { id, revised_at: revisedAt, summary: JSON.stringify(summary), show: JSON.stringify(showSchema.parse(show)) });
+  return writeShowRow(db, {
+    id,
+    revised_at: revisedAt,
+    summary: JSON.stringify(summary),
+    show: JSON.stringify(showSchema.parse(show)),
+  });
 }
 
 export async function deleteShow(db: Database, id: string): Promise<void> {
@@ -61,7 +73,9 @@ export async function deleteShow(db: Database, id: string): Promise<void> {
 /** The readable shows that use a gear item, the latest revised first. */
 export async function readShowsUsing(db: Database, gearId: string, limit = Infinity): Promise<Show[]> {
   const shows: Show[] = [];
-  for (const { id } of (await listShows(db)).filter(({ gearIds }) => gearIds.includes(gearId)).slice(0, limit)) {
+  for (const { id } of (await listShows(db))
+    .filter(({ gearIds }) => gearIds.includes(gearId))
+    .slice(0, limit)) {
     const show = parseColumn(showSchema, (await readShowRow(db, id))?.show ?? '');
     if (show) shows.push(show);
   }

@@ -29,7 +29,9 @@ export interface SavedEntry {
 }
 
 export function summarise(venue: Venue): Summary {
-  const [worstCase, terrain] = MODELS.map((model) => countRatings(outlookOf(venue, { model, licensed: false, units: 'km' }, []).rows));
+  const [worstCase, terrain] = MODELS.map((model) =>
+    countRatings(outlookOf(venue, { model, licensed: false, units: 'km' }, []).rows),
+  );
   return {
     place: venue.advisory.place,
     dataSnapshot: venue.advisory.dataSnapshot,
@@ -49,7 +51,10 @@ export async function listSaved(db: Database): Promise<SavedEntry[]> {
 }
 
 /** A venue at this very place to which the user has added nothing, and which no show uses. */
-export async function findUntouchedAt(db: Database, { lat, lon, label }: Summary['place']): Promise<string | undefined> {
+export async function findUntouchedAt(
+  db: Database,
+  { lat, lon, label }: Summary['place'],
+): Promise<string | undefined> {
   const row = await db.getFirstAsync<{ id: string }>(
     `SELECT id FROM venues
      WHERE name = ? AND json_valid(summary) AND summary ->> 'untouched'

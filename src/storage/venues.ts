@@ -7,7 +7,10 @@ import { summarise } from './summaries';
 export const MAX_SAVED = 200;
 
 /** A venue as stored, which undo can put back even when it is damaged. */
-export type VenueRow = Record<'id' | 'name' | 'surroundings' | 'run_at' | 'edited_at' | 'summary' | 'survey' | 'advisory', string>;
+export type VenueRow = Record<
+  'id' | 'name' | 'surroundings' | 'run_at' | 'edited_at' | 'summary' | 'survey' | 'advisory',
+  string
+>;
 
 export interface StoredVenue extends Venue {
   /** Its survey could not be read, and stands empty here. */
@@ -85,13 +88,18 @@ export class SavedFullError extends StorageError {}
 export async function addVenueRow(db: Database, row: VenueRow): Promise<void> {
   await writeVenueRow(db, row);
   if ((await countSaved(db)) > MAX_SAVED) {
-    throw new SavedFullError(`You have ${MAX_SAVED} saved advisories, the limit. Delete an old one to keep this.`);
+    throw new SavedFullError(
+      `You have ${MAX_SAVED} saved advisories, the limit. Delete an old one to keep this.`,
+    );
   }
 }
 
 /** Writes what differs from `before`. A survey that could not be read stays as it is until the user makes a new one. */
 export async function updateVenue(db: Database, before: StoredVenue, venue: Venue): Promise<void> {
-  const stored = await db.getFirstAsync<Pick<VenueRow, 'survey'>>('SELECT survey FROM venues WHERE id = ?', venue.id);
+  const stored = await db.getFirstAsync<Pick<VenueRow, 'survey'>>(
+    'SELECT survey FROM venues WHERE id = ?',
+    venue.id,
+  );
   if (!stored) throw new StorageError('Save this advisory first.');
   const row = { ...ownPartOf(venue), ...(venue.survey === before.survey && stored) };
   if (venue.advisory === before.advisory) await writeOwnPart(db, row);

@@ -1,13 +1,11 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
-import { printToFileAsync } from 'expo-print';
 import { geocoder } from '@/services/geocoder';
 import { channelsBetween } from '@/core/regions/bandPlans';
 import { stationAt } from '../support/advisories';
 import { dataWithTransmitters } from '../support/stations';
-import { channel, openApp, savedNames, scout, seedGear, seedJob, tap, type, wait } from './support/app';
+import { channel, openApp, savedNames, scout, seedGear, seedVenue, tap, type, wait } from './support/app';
 import { device } from './support/device';
 
-jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 afterEach(() => jest.restoreAllMocks());
 
 const ratingOf = async (number) =>
@@ -114,12 +112,7 @@ test('7. Offline search', async () => {
 });
 
 test('8. Cheat sheet', async () => {
-  // The phone's renderer cannot run here, so the "PDF" is the HTML that it was given: one SVG for each page.
-  jest.mocked(printToFileAsync).mockImplementation(async ({ html }) => {
-    device.files.set('file:///cache/made.pdf', html);
-    return { uri: 'file:///cache/made.pdf', numberOfPages: 1 };
-  });
-  await openApp(`/advisory/${(await seedJob('Atlanta')).id}`);
+  await openApp(`/advisory/${(await seedVenue('Atlanta')).id}`);
   await tap('Cheat sheet');
   await tap('Share/Save');
   await waitFor(() => expect(device.shared).toHaveLength(1));
@@ -136,7 +129,7 @@ test('9. Region rules', async () => {
 });
 
 test('10. Map marker', async () => {
-  await openApp(`/advisory/${(await seedJob('Los Angeles')).id}`);
+  await openApp(`/advisory/${(await seedVenue('Los Angeles')).id}`);
   await tap('Go to channel 23, Avoid');
   const inRow = within(await screen.findByRole('button', { name: /^KSMV-LD/ })).getByText(/ERP/).props
     .children;
@@ -148,7 +141,7 @@ test('10. Map marker', async () => {
 
 test('11. Delete gear', async () => {
   await seedGear('shure-ulx-d-g50', { nickname: 'Vocals' });
-  await seedJob('Atlanta');
+  await seedVenue('Atlanta');
   await openApp('/saved');
   await tap(/^Atlanta, GA/);
   expect((await channel(14)).getByText('ULX-D G50')).toBeTruthy();

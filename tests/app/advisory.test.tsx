@@ -1,14 +1,14 @@
 import { screen, within } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Linking, Platform } from 'react-native';
-import { channel, openApp, savedNames, seedGear, seedJob, tap, type, wait } from './support/app';
+import { channel, openApp, savedNames, seedGear, seedVenue, tap, type, wait } from './support/app';
 
 jest.mock('expo-constants', () => ({ expoConfig: { ...jest.requireActual('../../app.json').expo } }));
 
 afterEach(() => jest.restoreAllMocks());
 
 async function openAdvisory(place, fields = {}) {
-  const { id } = await seedJob(place, fields);
+  const { id } = await seedVenue(place, fields);
   await openApp(`/advisory/${id}`);
   await channel(14);
   return id;

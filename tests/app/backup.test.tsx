@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { openApp, savedNames, seedGear, seedJob, seedSettings, tap, wait } from './support/app';
+import { openApp, savedNames, seedGear, seedVenue, seedSettings, tap, wait } from './support/app';
 import { device } from './support/device';
 import { disk } from './support/sqlite';
 
@@ -24,8 +24,8 @@ async function restore(content, expected) {
 
 test('a backup restores everything on a new device, and restoring it again adds nothing', async () => {
   await seedGear('shure-ulx-d-g50');
-  await seedJob('Boise', { survey: noted('Load in at 6 🎤') });
-  await seedJob('Denver');
+  await seedVenue('Boise', { survey: noted('Load in at 6 🎤') });
+  await seedVenue('Denver');
   await seedSettings({ units: 'mi', licensed: true });
   const before = everything().map((rows) => rows.map((row) => Object.values(row).map(parsedIfJson)));
   const backup = await share('/about', 'Back up');
@@ -41,12 +41,12 @@ const parsedIfJson = (value) => (String(value).startsWith('{') ? JSON.parse(valu
 
 test('restoring keeps this device’s settings, skips re-entered gear, and keeps both of two differing versions', async () => {
   await seedGear('shure-ulx-d-g50');
-  const advisory = await seedJob('Boise', { survey: noted('Theirs') });
+  const advisory = await seedVenue('Boise', { survey: noted('Theirs') });
   await seedSettings({ units: 'mi' });
   const backup = await share('/about', 'Back up');
   await disk.reset();
   await seedGear('shure-ulx-d-g50');
-  await seedJob('Boise', { ...advisory, survey: noted('Mine') });
+  await seedVenue('Boise', { ...advisory, survey: noted('Mine') });
   await seedSettings({ units: 'km' });
   await restore(backup, '1 advisory kept beside your differing version');
   await restore(backup, 'Everything in that file is already here');
@@ -55,7 +55,7 @@ test('restoring keeps this device’s settings, skips re-entered gear, and keeps
 });
 
 test.each(['advisory', 'summary', 'survey'])('a backup mends a damaged %s', async (column) => {
-  const { id } = await seedJob('Boise', { survey: noted('Keep me') });
+  const { id } = await seedVenue('Boise', { survey: noted('Keep me') });
   const backup = await share('/about', 'Back up');
   disk.db.run(`UPDATE advisories SET ${column} = ''`);
   await restore(backup, /Keep me/);
@@ -66,7 +66,7 @@ test.each(['advisory', 'summary', 'survey'])('a backup mends a damaged %s', asyn
 test('an advisory sent to a colleague opens there, with none of the sender’s gear list or settings', async () => {
   await seedGear('shure-ulx-d-g50');
   await seedSettings({ licensed: true });
-  const { id } = await seedJob('Boise', { survey: noted('Stage left') });
+  const { id } = await seedVenue('Boise', { survey: noted('Stage left') });
   const content = await share(`/advisory/${id}`, 'Send to a colleague’s app');
   await disk.reset();
   device.toPick = [{ name: 'boise.json', content }];
@@ -78,11 +78,11 @@ test('an advisory sent to a colleague opens there, with none of the sender’s g
 
 test('a bad file, or a failure part-way, changes nothing', async () => {
   await seedGear('shure-ulx-d-g50');
-  await seedJob('Boise');
-  await seedJob('Denver');
+  await seedVenue('Boise');
+  await seedVenue('Denver');
   const backup = await share('/about', 'Back up');
   await disk.reset();
-  await seedJob('Marfa');
+  await seedVenue('Marfa');
   const before = everything();
   const lastRating = backup.lastIndexOf('"Avoid"');
   await restore(backup.slice(0, -100), /cut short/);

@@ -4,7 +4,7 @@ import { stationsOf } from '@/core/advisory/advisory';
 import { stationFigures, stationTitle } from '@/core/advisory/stationText';
 import * as labels from '@/core/map/labels';
 import { bundledFiles } from '@generated/bundledFiles';
-import { openApp, seedJob, seedSettings, tap, type, wait } from './support/app';
+import { openApp, seedVenue, seedSettings, tap, type, wait } from './support/app';
 import { device } from './support/device';
 
 const HIDDEN = { includeHiddenElements: true };
@@ -18,13 +18,13 @@ const failing = (folder, how) => (name) =>
 const refuse = () => Promise.reject(new Error('unreadable'));
 
 async function openMap(place = 'Los Angeles', fields = {}) {
-  const advisory = await seedJob(place, fields);
+  const advisory = await seedVenue(place, fields);
   await openApp(`/advisory/${advisory.id}/map`);
   return advisory;
 }
 
 async function openStation(callsign) {
-  const advisory = await seedJob('Los Angeles');
+  const advisory = await seedVenue('Los Angeles');
   const station = named(advisory, callsign);
   await openApp(`/advisory/${advisory.id}/station/${encodeURIComponent(station.id)}`);
   return station;
@@ -93,7 +93,7 @@ describe('the map', () => {
 
   test('a call sign leads to its marker and its details, in miles, and one Back leaves them both', async () => {
     await seedSettings({ units: 'mi' });
-    const advisory = await seedJob('Los Angeles');
+    const advisory = await seedVenue('Los Angeles');
     await openApp(`/advisory/${advisory.id}`);
     await tap('Map');
     await tap('All channels');
@@ -116,7 +116,7 @@ describe('the map', () => {
   });
 
   test('a link to a station that is not there opens the plain map', async () => {
-    const advisory = await seedJob('Boise');
+    const advisory = await seedVenue('Boise');
     await openApp(`/advisory/${advisory.id}/map?station=nobody`);
     await screen.findByTestId('map');
     expect(screen.queryByTestId('marker-card')).toBeNull();
@@ -136,14 +136,14 @@ describe('the list', () => {
   }
 
   test('stands in when the outlines cannot be read', async () => {
-    const advisory = await seedJob('Boise');
+    const advisory = await seedVenue('Boise');
     device.data = failing('outlines/', refuse);
     await openApp(`/advisory/${advisory.id}/map`);
     await expectFallbackThenRetry(advisory, () => (device.data = undefined));
   });
 
   test('stands in after 10 s without a map, and not before', async () => {
-    const advisory = await seedJob('Boise');
+    const advisory = await seedVenue('Boise');
     device.data = failing('outlines/', () => new Promise(() => {}));
     await openApp(`/advisory/${advisory.id}/map`);
     await screen.findByText('Drawing the map…');
@@ -212,7 +212,7 @@ describe('a station', () => {
   });
 
   test('that the advisory lacks is named as missing', async () => {
-    const advisory = await seedJob('Boise');
+    const advisory = await seedVenue('Boise');
     await openApp(`/advisory/${advisory.id}/station/nobody`);
     expect(await screen.findByText('This advisory has no such station')).toBeTruthy();
   });

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { formatFrequency } from '@/core/base/format';
 import { deleteGear } from '@/storage/gear';
 import { openStore } from '@/storage/store';
-import { openApp, seedGear, seedJob, seedSettings, tap, type } from './support/app';
+import { openApp, seedGear, seedVenue, seedSettings, tap, type } from './support/app';
 import { device } from './support/device';
 import { disk } from './support/sqlite';
 
@@ -21,7 +21,7 @@ const write = async (work) => (await openStore()).write(work);
 
 async function openPlan(city = 'Casper', quantity = 3) {
   const item = await seedGear(LAVS, { nickname: 'Lav', quantity });
-  const { id } = await seedJob(city);
+  const { id } = await seedVenue(city);
   const url = `/advisory/${id}/plan`;
   await openApp(url);
   await row('Lav 1');
@@ -29,14 +29,14 @@ async function openPlan(city = 'Casper', quantity = 3) {
 }
 
 test('with no gear it asks for some, and stores nothing', async () => {
-  await openApp(`/advisory/${(await seedJob('Casper')).id}/plan`);
+  await openApp(`/advisory/${(await seedVenue('Casper')).id}/plan`);
   expect(await screen.findByText('Add your transmitters to see results in your blocks.')).toBeTruthy();
   expect(stored()).toBeNull();
 });
 
 test('one tap makes a plan, which outlives its gear and holds no id of the advisory', async () => {
   const item = await seedGear(BLOCK_21, { nickname: 'Boom', quantity: 2 });
-  const { id } = await seedJob('Casper');
+  const { id } = await seedVenue('Casper');
   await openApp(`/advisory/${id}`);
   await tap('Plan');
   expect(await row('Boom 2')).toHaveTextContent(/\d{3}\.\d00 MHz.*TV \d\d.*Block 21 [0-9A-F]{2}/);
@@ -175,7 +175,7 @@ test('gear is chosen for the job, and its profile says whose the figures are', a
 });
 
 test('a plan is made to hold at another saved place', async () => {
-  await seedJob('Los Angeles');
+  await seedVenue('Los Angeles');
   await openPlan();
   await tap(/^Other locations/);
   await tap(/^Los Angeles/, 'checkbox');

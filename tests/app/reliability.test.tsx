@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import * as gearAdvice from '@/core/outlook/gearOutlook';
-import { channel, openApp, savedNames, scout, seedGear, seedJob, tap, type, wait } from './support/app';
+import { channel, openApp, savedNames, scout, seedGear, seedVenue, tap, type, wait } from './support/app';
 import { disk } from './support/sqlite';
 
 afterEach(() => jest.restoreAllMocks());
 
 test('a full disk shows the result unsaved, loses nothing, and saves once there is room', async () => {
-  await seedJob('Marfa');
+  await seedVenue('Marfa');
   const [{ page_count: pages }] = disk.rows('PRAGMA page_count');
   disk.db.exec(`PRAGMA max_page_count = ${pages}`);
   await openApp();
@@ -20,7 +20,7 @@ test('a full disk shows the result unsaved, loses nothing, and saves once there 
 });
 
 test('a failed write is shown, and keeps both the typed text and the old value', async () => {
-  await seedJob('Marfa');
+  await seedVenue('Marfa');
   await openApp('/saved');
   await tap('Rename Marfa, TX');
   await type('Name', 'Ranch');
@@ -34,7 +34,7 @@ test('a failed write is shown, and keeps both the typed text and the old value',
 });
 
 test('a kill between the statements of one save leaves the row as it was', async () => {
-  const { id } = await seedJob('Boise');
+  const { id } = await seedVenue('Boise');
   const before = disk.rows('SELECT * FROM advisories');
   await openApp(`/advisory/${id}/site`);
   await tap(/Mark channel 17/);
@@ -50,7 +50,11 @@ test('a kill between the statements of one save leaves the row as it was', async
 });
 
 test('damaged rows and parts do not take the others with them', async () => {
-  const [body, summary, plan] = [await seedJob('Boise'), await seedJob('Denver'), await seedJob('Marfa')];
+  const [body, summary, plan] = [
+    await seedVenue('Boise'),
+    await seedVenue('Denver'),
+    await seedVenue('Marfa'),
+  ];
   await seedGear('shure-ulx-d-g50');
   disk.db.run(`UPDATE advisories SET advisory = '{"id":' WHERE id = ?`, [body.id]);
   disk.db.run(`UPDATE advisories SET summary = '[]' WHERE id = ?`, [summary.id]);
@@ -72,7 +76,7 @@ test('damaged rows and parts do not take the others with them', async () => {
 });
 
 test('a database from a newer version is refused and left untouched', async () => {
-  await seedJob('Marfa');
+  await seedVenue('Marfa');
   disk.db.exec('PRAGMA user_version = 99');
   disk.statements = [];
   await openApp();
@@ -81,7 +85,7 @@ test('a database from a newer version is refused and left untouched', async () =
 });
 
 test('a screen that crashes shows a message, and Retry brings it back', async () => {
-  const { id } = await seedJob('Marfa');
+  const { id } = await seedVenue('Marfa');
   jest.spyOn(console, 'error').mockImplementation(() => {});
   const broken = jest.spyOn(gearAdvice, 'tunesVhf').mockImplementation(() => {
     throw new Error('Out of cheese');

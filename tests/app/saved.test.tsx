@@ -1,14 +1,24 @@
 import { randomUUID } from 'node:crypto';
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { openApp, savedNames, scout, seedGear, seedJob, seedSettings, tap, type, wait } from './support/app';
+import {
+  openApp,
+  savedNames,
+  scout,
+  seedGear,
+  seedVenue,
+  seedSettings,
+  tap,
+  type,
+  wait,
+} from './support/app';
 import { disk } from './support/sqlite';
 
 const listed = async () =>
   (await screen.findAllByTestId(/^saved-/)).map((item) => item.props.testID.slice(6));
 
 test('lists newest first with counts for the named estimate, without loading any advisory', async () => {
-  await seedJob('Boise', { createdAt: '2027-01-01T12:00:00.000Z' });
-  await seedJob('Denver', { createdAt: '2027-01-02T12:00:00.000Z' });
+  await seedVenue('Boise', { createdAt: '2027-01-01T12:00:00.000Z' });
+  await seedVenue('Denver', { createdAt: '2027-01-02T12:00:00.000Z' });
   await seedSettings({ model: 'terrain' });
   disk.statements = [];
   await openApp('/saved');
@@ -20,8 +30,8 @@ test('lists newest first with counts for the named estimate, without loading any
 });
 
 test('renames, keeps any text as text, and filters without regard to accents', async () => {
-  await seedJob('Boise');
-  await seedJob('Denver');
+  await seedVenue('Boise');
+  await seedVenue('Denver');
   await openApp('/saved');
   await tap('Rename Boise, ID');
   await type('Name', '   ');
@@ -38,7 +48,7 @@ test('renames, keeps any text as text, and filters without regard to accents', a
 });
 
 test('a delete can be undone, whole', async () => {
-  await seedJob('Boise');
+  await seedVenue('Boise');
   const before = disk.rows('SELECT * FROM advisories');
   await openApp('/saved');
   await tap('Delete Boise, ID');
@@ -49,8 +59,8 @@ test('a delete can be undone, whole', async () => {
 });
 
 test('"Run again" shows only on older data, and keeps the name and the earlier run', async () => {
-  await seedJob('Boise', { dataSnapshot: '2026-01-01', name: 'Arena' });
-  await seedJob('Denver');
+  await seedVenue('Boise', { dataSnapshot: '2026-01-01', name: 'Arena' });
+  await seedVenue('Denver');
   await openApp('/saved');
   await screen.findByLabelText('Run again Arena');
   expect(screen.queryByLabelText('Run again Denver, CO')).toBeNull();
@@ -60,7 +70,7 @@ test('"Run again" shows only on older data, and keeps the name and the earlier r
 });
 
 test('at 200 the result still shows, and the user chooses what to delete', async () => {
-  await seedJob('Marfa', { name: 'Oldest', createdAt: '2026-01-01T12:00:00.000Z' });
+  await seedVenue('Marfa', { name: 'Oldest', createdAt: '2026-01-01T12:00:00.000Z' });
   for (let n = 1; n < 200; n++) {
     disk.db.run(
       `INSERT INTO advisories SELECT ?, ?, '2026-06-01', summary, plan, survey, advisory FROM advisories WHERE name = 'Oldest'`,
@@ -85,7 +95,7 @@ test('at 200 the result still shows, and the user chooses what to delete', async
 
 test('compares two to four places, channel by channel and for the gear', async () => {
   await seedGear('shure-ulx-d-g50', { nickname: 'Vocals' });
-  for (const place of ['Los Angeles', 'Denver', 'Boise', 'Marfa', 'Nashville']) await seedJob(place);
+  for (const place of ['Los Angeles', 'Denver', 'Boise', 'Marfa', 'Nashville']) await seedVenue(place);
   await seedSettings({ model: 'terrain' });
   await openApp('/saved');
   await tap('Compare');

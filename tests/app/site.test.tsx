@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
 import { scanCsv } from '../support/scans';
-import { channel, openApp, seedJob, tap, type, wait } from './support/app';
+import { channel, openApp, seedVenue, tap, type, wait } from './support/app';
 import { device } from './support/device';
 import { disk } from './support/sqlite';
 
@@ -17,7 +17,7 @@ async function importScans(id, ...contents) {
 }
 
 test('a scan shows beside the estimate and overrules it, and removing it brings the estimate back', async () => {
-  const { id } = await seedJob('Los Angeles');
+  const { id } = await seedVenue('Los Angeles');
   const stored = disk.rows('SELECT advisory FROM advisories');
   await importScans(id, SOUND);
   await screen.findByText('Scan attached');
@@ -44,19 +44,19 @@ test.each([
   ['no scan', 'Dear crew,\nlunch is at one.\n', /scan2\.csv/],
   ['ambiguous', '500.000.000,-100\n500.250.000,-99\n500.500.000,-98\n', /scan2\.csv.*[Ll]ine 1/],
 ])('when one file is %s, it is named and nothing is attached', async (_, content, message) => {
-  await importScans((await seedJob('Boise')).id, SOUND, content);
+  await importScans((await seedVenue('Boise')).id, SOUND, content);
   expect(await screen.findByText(message)).toBeTruthy();
   await screen.findByText('Nothing was imported');
   expect(disk.rows(`SELECT survey ->> 'scans' AS scans FROM advisories`)).toEqual([{ scans: '[]' }]);
 });
 
 test('a scan of another band says why it cannot be attached', async () => {
-  await importScans((await seedJob('Boise')).id, scanCsv({ lowKhz: 900_000, highKhz: 905_000 }));
+  await importScans((await seedVenue('Boise')).id, scanCsv({ lowKhz: 900_000, highKhz: 905_000 }));
   expect(await screen.findByText(/covers 900–905 MHz, which measures none of the channels/)).toBeTruthy();
 });
 
 test('a pasted scan that may be deaf clears nothing until it is confirmed', async () => {
-  const { id } = await seedJob('Los Angeles');
+  const { id } = await seedVenue('Los Angeles');
   jest.mocked(getStringAsync).mockResolvedValue(scanCsv({ stepKhz: 100 }));
   await openApp(`/advisory/${id}/site`);
   await tap('Paste');
@@ -67,7 +67,7 @@ test('a pasted scan that may be deaf clears nothing until it is confirmed', asyn
 });
 
 test('a mark and a note are kept, the note even when the user leaves at once', async () => {
-  const { id } = await seedJob('Los Angeles');
+  const { id } = await seedVenue('Los Angeles');
   await openApp(`/advisory/${id}`);
   await tap('On site');
   await tap(/Mark channel 17/);
@@ -85,8 +85,8 @@ test('a mark and a note are kept, the note even when the user leaves at once', a
 
 test('a later advisory within 1 km offers the earlier findings with their date', async () => {
   const marks = [{ channel: 17, state: 'busy', markedAt: EARLIER }];
-  await seedJob('34.050, -118.24', { createdAt: EARLIER, survey: { scans: [], marks, note: null } });
-  const [far, near] = [await seedJob('34.060, -118.24'), await seedJob('34.058, -118.24')];
+  await seedVenue('34.050, -118.24', { createdAt: EARLIER, survey: { scans: [], marks, note: null } });
+  const [far, near] = [await seedVenue('34.060, -118.24'), await seedVenue('34.058, -118.24')];
   await openApp(`/advisory/${far.id}`);
   await channel(17);
   await wait();
@@ -100,8 +100,8 @@ test('a later advisory within 1 km offers the earlier findings with their date',
 
 test('an accepted earlier note is not wiped by a box that the user had emptied', async () => {
   const note = { text: 'Ask for Sam', writtenAt: EARLIER };
-  await seedJob('Boise', { createdAt: EARLIER, survey: { scans: [], marks: [], note } });
-  await openApp(`/advisory/${(await seedJob('Boise')).id}/site`);
+  await seedVenue('Boise', { createdAt: EARLIER, survey: { scans: [], marks: [], note } });
+  await openApp(`/advisory/${(await seedVenue('Boise')).id}/site`);
   await type('Note on the venue', 'x');
   await type('Note on the venue', '');
   await tap('Use these findings');

@@ -63,7 +63,9 @@ export function listOf(items: readonly (string | number)[]): string {
 
 /** `Lav 1, Lav 2, Boom and 9 more`. */
 export function shortListOf(items: readonly string[], most = 4): string {
-  return listOf(items.length > most ? [...items.slice(0, most - 1), `${items.length - most + 1} more`] : items);
+  return listOf(
+    items.length > most ? [...items.slice(0, most - 1), `${items.length - most + 1} more`] : items,
+  );
 }
 
 /** `9 Jan 2027 14:05`, in local time. */

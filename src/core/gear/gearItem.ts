@@ -31,7 +31,11 @@ const gearUnitSchema = z.object({
 export type GearUnit = z.infer<typeof gearUnitSchema>;
 
 const presetLabel = z.string().trim().min(1).max(8);
-export const presetSchema = z.object({ group: presetLabel, channel: presetLabel, frequencyKhz: z.int().positive() });
+export const presetSchema = z.object({
+  group: presetLabel,
+  channel: presetLabel,
+  frequencyKhz: z.int().positive(),
+});
 /** One of a unit's factory settings, named as its display shows it. */
 export type Preset = z.infer<typeof presetSchema>;
 export const MAX_PRESETS = 1000;

@@ -14,12 +14,16 @@ export interface PresetTable {
 /** The user's own table, or else the bundled one. */
 export function presetTableOf({ block, presets }: Pick<GearItem, 'block' | 'presets'>): PresetTable | null {
   const { maker, series, blockName, rangesKhz } = block;
-  const bundled = tables.find((table) => table.maker === maker && table.series === series && table.band === blockName);
+  const bundled = tables.find(
+    (table) => table.maker === maker && table.series === series && table.band === blockName,
+  );
   const all =
     presets.length > 0
       ? presets
       : bundled?.groups.flatMap(({ group, channels, frequenciesKhz }) =>
-          channels.split(' ').map((channel, index) => ({ group, channel, frequencyKhz: frequenciesKhz[index] })),
+          channels
+            .split(' ')
+            .map((channel, index) => ({ group, channel, frequencyKhz: frequenciesKhz[index] })),
         );
   if (!all) return null;
   return {

@@ -22,7 +22,11 @@ export function unitName(
 }
 
 /** Who goes at a lower quantity: the last of those that have no name, star or lock, and only then the others. */
-export function unitsDropped(item: Item, quantity: number, lockedNumbers: readonly number[] = []): GearUnit[] {
+export function unitsDropped(
+  item: Item,
+  quantity: number,
+  lockedNumbers: readonly number[] = [],
+): GearUnit[] {
   const worth = ({ name, starred, number }: GearUnit): number =>
     Number(name !== null) + 2 * Number(lockedNumbers.includes(number)) + 4 * Number(starred);
   return unitsOf(item)
@@ -40,7 +44,10 @@ export function withQuantity<Gear extends Item>(
 }
 
 function withUnit<Gear extends Item>(item: Gear, number: number, changes: Partial<GearUnit>): Gear {
-  return { ...item, units: unitsOf(item).map((unit) => (unit.number === number ? { ...unit, ...changes } : unit)) };
+  return {
+    ...item,
+    units: unitsOf(item).map((unit) => (unit.number === number ? { ...unit, ...changes } : unit)),
+  };
 }
 
 export function withStar<Gear extends Item>(item: Gear, number: number, starred: boolean): Gear {

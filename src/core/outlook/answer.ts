@@ -20,7 +20,11 @@ export interface Answer {
   channels: number[];
 }
 
-const WHERE: Record<Surroundings, string> = { open: 'in the open', street: 'in the street', indoors: 'indoors' };
+const WHERE: Record<Surroundings, string> = {
+  open: 'in the open',
+  street: 'in the street',
+  indoors: 'indoors',
+};
 
 function shelterLine(lead: Lead, conditions: Condition[], gear: Tuner[], own: Surroundings): string | null {
   let { reach } = lead;
@@ -36,7 +40,8 @@ function shelterLine(lead: Lead, conditions: Condition[], gear: Tuner[], own: Su
 }
 
 function aboutTheRest({ channels, moreCount }: Lead, usable: Prospect[]): string {
-  if (moreCount > 0) return `${moreCount} more ${moreCount === 1 ? 'is' : 'are'} allowed, with the same reach.`;
+  if (moreCount > 0)
+    return `${moreCount} more ${moreCount === 1 ? 'is' : 'are'} allowed, with the same reach.`;
   const rest = usable.filter(({ channel }) => !channels.includes(channel));
   const weaker = rest.filter(({ permission, busy }) => permission === 'allowed' && !busy).length;
   if (weaker > 0) return `${weaker} more ${weaker === 1 ? 'is' : 'are'} allowed, with less reach.`;
@@ -51,12 +56,20 @@ function whyClosed(prospects: Prospect[]): string {
 function withNoTvGear(gear: GearOutlook[]): Pick<Answer, 'sentence' | 'detail' | 'tone'> {
   const barred = gear.filter((each) => each.barred);
   if (barred.length === 0) {
-    return { sentence: 'Your gear works outside the TV channels', detail: 'TV stations don’t affect it.', tone: null };
+    return {
+      sentence: 'Your gear works outside the TV channels',
+      detail: 'TV stations don’t affect it.',
+      tone: null,
+    };
   }
   const whose = barred.length === gear.length ? 'Your gear' : 'Some of your gear';
   return barred.every(({ standing }) => standing === 'barred')
     ? { sentence: `${whose} is barred in the US`, detail: 'Bring another band.', tone: 'poor' }
-    : { sentence: `${whose} may be barred in the US`, detail: 'If it is a compliant version, say so in Gear.', tone: 'poor' };
+    : {
+        sentence: `${whose} may be barred in the US`,
+        detail: 'If it is a compliant version, say so in Gear.',
+        tone: 'poor',
+      };
 }
 
 function withNothingAllowed(
@@ -68,7 +81,10 @@ function withNothingAllowed(
   const pieces = gear.find((each) => each.pieces)?.pieces;
   const otherBandHasRoom = elsewhere?.permission === 'allowed' && !isVhf(elsewhere.channel);
   const nothing = otherBandHasRoom ? 'Nothing allowed in your bands' : 'No TV channel is allowed here';
-  const usable = usableByAny(gear.map(({ item }) => item), prospects);
+  const usable = usableByAny(
+    gear.map(({ item }) => item),
+    prospects,
+  );
   const details = [
     `${pieces || otherBandHasRoom ? 'Your TV channels are all' : 'Each is'} ${whyClosed(usable)}.`,
     lead && `The quietest, ${tvPhrase(lead.channels)}, would have ${reachWords(lead)}.`,
@@ -81,7 +97,12 @@ function withNothingAllowed(
 }
 
 /** A channel is judged near both its edges, so beside one strong station its far side can be much better. */
-function betterPart(lead: Lead, conditions: Condition[], gear: Tuner[], surroundings: Surroundings): string | false {
+function betterPart(
+  lead: Lead,
+  conditions: Condition[],
+  gear: Tuner[],
+  surroundings: Surroundings,
+): string | false {
   const shares = conditions
     .filter(({ channel }) => lead.channels.includes(channel))
     .flatMap(({ channel, television }) => {
@@ -91,7 +112,10 @@ function betterPart(lead: Lead, conditions: Condition[], gear: Tuner[], surround
         .map((khz) => reachShareOf(television, surroundings, khz - low, high - khz));
     });
   const reach = reachOf(Math.max(...shares));
-  return LEAST_SHARE[reach] > LEAST_SHARE[lead.reach] && `Parts away from the next station have ${reachWords({ reach })}, and Plan finds them.`;
+  return (
+    LEAST_SHARE[reach] > LEAST_SHARE[lead.reach] &&
+    `Parts away from the next station have ${reachWords({ reach })}, and Plan finds them.`
+  );
 }
 
 /** `conditions` are those of channels 7 to 36. */
@@ -104,10 +128,13 @@ export function answerOf(conditions: Condition[], gear: GearOutlook[], surroundi
   const usable = usableByAny(items, prospects);
   const lead = leadOf(rankProspects(usable));
   const shelter = lead && shelterLine(lead, conditions, items, surroundings);
-  if (lead?.permission !== 'allowed') return { ...withNothingAllowed(lead, prospects, gear), shelter, channels: [] };
+  if (lead?.permission !== 'allowed')
+    return { ...withNothingAllowed(lead, prospects, gear), shelter, channels: [] };
   return {
     sentence: `${tvPhrase(lead.channels)}: ${lead.reach === 'none' ? 'allowed, but ' : ''}${reachWords(lead)}`,
-    detail: [betterPart(lead, conditions, items, surroundings), aboutTheRest(lead, usable)].filter(Boolean).join(' '),
+    detail: [betterPart(lead, conditions, items, surroundings), aboutTheRest(lead, usable)]
+      .filter(Boolean)
+      .join(' '),
     shelter,
     tone: toneOf(lead),
     channels: lead.channels,
@@ -115,7 +142,10 @@ export function answerOf(conditions: Condition[], gear: GearOutlook[], surroundi
 }
 
 /** The sentence in a few words, for a row of a list: `TV 17, 19 full reach`. */
-export function briefAnswer(prospects: readonly Prospect[], gear: readonly Tuner[]): { text: string; tone: Tone } {
+export function briefAnswer(
+  prospects: readonly Prospect[],
+  gear: readonly Tuner[],
+): { text: string; tone: Tone } {
   if (gear.length > 0 && gear.every(isBarredInUs)) return { text: 'Gear barred', tone: 'poor' };
   const usable = usableByAny(gear, prospects);
   if (usable.length === 0) return { text: 'No gear on TV channels', tone: 'fair' };

@@ -20,11 +20,16 @@ export interface RankedBand {
 
 function sameBands(catalogue: readonly CatalogBlock[]): CatalogBlock[][] {
   const current = catalogue.filter(({ currentInUs }) => currentInUs);
-  return groupsOf(current, ({ maker, blockName, rangesKhz, kind }) => [maker, blockName, rangesKhz, kind === 'iem'].join());
+  return groupsOf(current, ({ maker, blockName, rangesKhz, kind }) =>
+    [maker, blockName, rangesKhz, kind === 'iem'].join(),
+  );
 }
 
 /** Current US bands that tune TV channels, by their allowed reach here. Where none is allowed, by their quietest channel. */
-export function rankBands(catalogue: readonly CatalogBlock[], { rows, vhfRows, viewpoint, venue }: Outlook): RankedBand[] {
+export function rankBands(
+  catalogue: readonly CatalogBlock[],
+  { rows, vhfRows, viewpoint, venue }: Outlook,
+): RankedBand[] {
   const all = [...vhfRows, ...rows];
   const spectrum = { rows: all, ranked: rankProspects(all), licensed: viewpoint.licensed };
   const bands = sameBands(catalogue).flatMap((blocks): RankedBand[] => {

@@ -71,19 +71,28 @@ export function describeFallback({ rangesKhz, power, needsLicence, needsCoordina
 }
 
 function openPieces({ rows, licensed }: Spectrum, item?: GearItem): Pieces | null {
-  const pieces = rows.flatMap(({ pieces, busy }) => (busy ? [] : pieces)).filter((piece) => licensed || !piece.needsLicence);
+  const pieces = rows
+    .flatMap(({ pieces, busy }) => (busy ? [] : pieces))
+    .filter((piece) => licensed || !piece.needsLicence);
   const openKhz = mergeRanges(pieces.map(({ rangeKhz }) => rangeKhz));
   const rangesKhz = item ? usableParts(item, item.block.extent === 'tuning' ? openKhz : []) : openKhz;
   return rangesKhz.length > 0 ? { rangesKhz, power: pieces[0].power } : null;
 }
 
 function fallbacksOf(item: GearItem, { rows, licensed }: Spectrum): Fallback[] {
-  const closedKhz = rows.flatMap(({ busy, permission, usableKhz }) => (busy || permission !== 'allowed' ? usableKhz : []));
+  const closedKhz = rows.flatMap(({ busy, permission, usableKhz }) =>
+    busy || permission !== 'allowed' ? usableKhz : [],
+  );
   const outsideKhz = subtractRanges(item.block.rangesKhz, [US_BAND_PLAN.tvKhz, ...closedKhz]);
   return overlapByBand(outsideKhz, 'US').flatMap(({ rule, ...band }) => {
     const rangesKhz = usableParts(item, band.rangesKhz);
     if (!rule?.power || rangesKhz.length === 0 || (rule.status === 'licensed' && !licensed)) return [];
-    return { rangesKhz, power: rule.power, needsLicence: rule.status === 'licensed', needsCoordination: rule.needsCoordination };
+    return {
+      rangesKhz,
+      power: rule.power,
+      needsLicence: rule.status === 'licensed',
+      needsCoordination: rule.needsCoordination,
+    };
   });
 }
 
@@ -101,7 +110,13 @@ function lineOf(lead: Lead | null, pieces: Pieces | null, spectrum: Spectrum): G
     const note = pieces && !isWorkable(lead.reach) ? `Or ${describePieces(pieces)}.` : null;
     return { where: tvList(lead.channels), verdict: REACH_NAMES[lead.reach], tone: toneOf(lead), note };
   }
-  if (pieces) return { where: `Only ${formatRanges(pieces.rangesKhz)}`, verdict: 'Low power', tone: 'fair', note: null };
+  if (pieces)
+    return {
+      where: `Only ${formatRanges(pieces.rangesKhz)}`,
+      verdict: 'Low power',
+      tone: 'fair',
+      note: null,
+    };
   return { where: 'Nothing allowed here', verdict: null, tone: 'poor', note: whatWouldBeAllowed(spectrum) };
 }
 
@@ -122,7 +137,12 @@ export function gearOutlookOf(item: GearItem, spectrum: Spectrum): GearOutlook {
   const line: GearLine =
     rows.length > 0
       ? lineOf(leadOf(ranked), pieces, spectrum)
-      : { where: 'Outside the TV channels', verdict: null, tone: null, note: describeLegalStatus(item.block, 'US') };
+      : {
+          where: 'Outside the TV channels',
+          verdict: null,
+          tone: null,
+          note: describeLegalStatus(item.block, 'US'),
+        };
   const notes = [line.note, standing === 'outerLimit' && US_STANDING_TEXT.outerLimit.line];
   return {
     ...{ item, standing, barred: false, rows, pieces },

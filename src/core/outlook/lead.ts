@@ -23,7 +23,10 @@ export function usableParts(item: Tuner, rangesKhz: readonly RangeKhz[]): RangeK
 }
 
 /** The TV channels in which the item can work. An envelope is trusted in UHF only: beyond it, the model decides. */
-export function usableBy<Channel extends { channel: number }>(item: Tuner, channels: readonly Channel[]): Channel[] {
+export function usableBy<Channel extends { channel: number }>(
+  item: Tuner,
+  channels: readonly Channel[],
+): Channel[] {
   if (isBarredInUs(item)) return [];
   return channels.filter(({ channel }) => {
     if (item.block.extent === 'envelope' && isVhf(channel)) return false;
@@ -54,10 +57,17 @@ export function leadOf(ranked: readonly Prospect[]): Lead | null {
   if (ranked.length === 0) return null;
   const [{ reach, permission, busy, channel }] = ranked;
   const alike = ranked.filter(
-    (each) => each.reach === reach && each.permission === permission && isVhf(each.channel) === isVhf(channel),
+    (each) =>
+      each.reach === reach && each.permission === permission && isVhf(each.channel) === isVhf(channel),
   );
   const channels = alike.slice(0, BEST_COUNT).map((each) => each.channel);
-  return { reach, permission, busy, channels: channels.sort((a, b) => a - b), moreCount: alike.length - channels.length };
+  return {
+    reach,
+    permission,
+    busy,
+    channels: channels.sort((a, b) => a - b),
+    moreCount: alike.length - channels.length,
+  };
 }
 
 /** `TV 17 and 19`, for a sentence. A receiver's "channel 17" is something else, so the TV is never left off. */

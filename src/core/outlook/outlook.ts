@@ -45,7 +45,11 @@ export function outlookOf(venue: Venue, viewpoint: Viewpoint, items: readonly Ge
     rows: rows.filter(({ channel }) => !isVhf(channel)),
     vhfRows: rows.filter(({ channel }) => isVhf(channel)),
     best: usableByAny(items, ranked).filter(({ channel }) => !isVhf(channel)),
-    answer: answerOf(conditions.filter(({ channel }) => !isAboveTv(channel)), gear, venue.surroundings),
+    answer: answerOf(
+      conditions.filter(({ channel }) => !isAboveTv(channel)),
+      gear,
+      venue.surroundings,
+    ),
     powerLimit: powerLimitText(viewpoint.licensed),
   };
 }

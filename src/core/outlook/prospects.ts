@@ -1,11 +1,25 @@
 // The two questions about a channel, kept apart: will it work, and may I?
 import * as z from 'zod';
-import { publicSafetyUsersOf, resultsOf, type Advisory, type Cause, type ChannelResult } from '../advisory/advisory';
+import {
+  publicSafetyUsersOf,
+  resultsOf,
+  type Advisory,
+  type Cause,
+  type ChannelResult,
+} from '../advisory/advisory';
 import type { Surroundings, Venue } from '../advisory/venue';
 import { toMilliwatts } from '../base/decibels';
 import { adjacentChannels, isAboveTv, isVhf } from '../regions/channels';
 import { findingsOf, type Finding, type Findings } from '../survey/findings';
-import { isWorkable, LEAST_SHARE, REACH_NAMES, REACHES, reachOf, reachShareOf, type Television } from './reach';
+import {
+  isWorkable,
+  LEAST_SHARE,
+  REACH_NAMES,
+  REACHES,
+  reachOf,
+  reachShareOf,
+  type Television,
+} from './reach';
 
 /** From best to worst. `inside` is within a TV station's service area. */
 export const PERMISSIONS = ['allowed', 'inside', 'barred'] as const;
@@ -18,7 +32,8 @@ export const PERMISSION_NAMES: Record<Permission, string> = {
 };
 
 /** 47 CFR 15.236(e) and 74.802(b), in a line. */
-export const INSIDE_RULE = 'FCC rules bar mics inside a TV station’s area, with narrow exceptions for licensees.';
+export const INSIDE_RULE =
+  'FCC rules bar mics inside a TV station’s area, with narrow exceptions for licensees.';
 
 export const prospectSchema = z.object({
   channel: z.int(),
@@ -47,14 +62,19 @@ function isStrong({ rating, cause }: ChannelResult): boolean {
 
 export function findingsAt({ advisory, survey }: Pick<Venue, 'advisory' | 'survey'>): Findings {
   const strong = resultsOf(advisory, 'terrain').filter(isStrong);
-  return findingsOf(survey, strong.map(({ channel }) => channel));
+  return findingsOf(
+    survey,
+    strong.map(({ channel }) => channel),
+  );
 }
 
 /** Channels 7 to 51, in order. */
 export function conditionsOf(advisory: Advisory, findings: Findings): Condition[] {
   const results = resultsOf(advisory, 'terrain');
   const publicSafety = publicSafetyUsersOf(advisory);
-  const levelsMw = new Map(results.map(({ channel, levelDbm }) => [channel, toMilliwatts(levelDbm ?? -Infinity)]));
+  const levelsMw = new Map(
+    results.map(({ channel, levelDbm }) => [channel, toMilliwatts(levelDbm ?? -Infinity)]),
+  );
   return results.map((result) => {
     const { channel, cause } = result;
     const neighbours = adjacentChannels(channel);
@@ -63,7 +83,9 @@ export function conditionsOf(advisory: Advisory, findings: Findings): Condition[
     );
     const fringe = publicSafety.find((user) => user.channel === channel);
     const isClosed = CLOSED.includes(cause.kind);
-    const barredBy: Cause | undefined = isClosed ? cause : fringe && { kind: 'publicSafetyFringe', area: fringe.area };
+    const barredBy: Cause | undefined = isClosed
+      ? cause
+      : fringe && { kind: 'publicSafetyFringe', area: fringe.area };
     // Service areas are not computed on VHF, so a strong station there counts as one.
     const isInside = isVhf(channel) ? isStrong(result) : result.insideContourOf !== null;
     return {
@@ -82,7 +104,10 @@ export function shareAsFound(estimatedShare: number, finding: Finding | null): n
   return finding.state === 'clear' ? 1 : Math.min(estimatedShare, LEAST_SHARE.half);
 }
 
-export function prospectOf({ channel, television, permission, finding }: Condition, surroundings: Surroundings): Prospect {
+export function prospectOf(
+  { channel, television, permission, finding }: Condition,
+  surroundings: Surroundings,
+): Prospect {
   const reachShare = shareAsFound(reachShareOf(television, surroundings), finding);
   return { channel, reach: reachOf(reachShare), reachShare, permission, busy: finding?.state === 'busy' };
 }

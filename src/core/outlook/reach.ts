@@ -49,7 +49,9 @@ export function reachShareOf(
   fromHighKhz = TYPICAL_OFFSET_KHZ,
 ): number {
   const interferenceMw =
-    ownMw * toMilliwatts(-IN_RECEIVER_DB) + belowMw * leakShare(fromLowKhz) + aboveMw * leakShare(fromHighKhz);
+    ownMw * toMilliwatts(-IN_RECEIVER_DB) +
+    belowMw * leakShare(fromLowKhz) +
+    aboveMw * leakShare(fromHighKhz);
   const overNoise = interferenceMw / toMilliwatts(NOISE_FLOOR_DBM + SHELTER_DB[surroundings]);
   return (1 + overNoise) ** (-1 / DISTANCE_EXPONENT);
 }

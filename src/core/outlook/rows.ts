@@ -24,7 +24,10 @@ export interface ChannelRow extends ChannelResult, Prospect {
 }
 
 /** Worst case knows no walls. Terrain allows a cautious few dB for them, and only indoors. */
-export function estimateOf({ model }: Pick<Viewpoint, 'model'>, { surroundings }: Pick<Venue, 'surroundings'>): Estimate {
+export function estimateOf(
+  { model }: Pick<Viewpoint, 'model'>,
+  { surroundings }: Pick<Venue, 'surroundings'>,
+): Estimate {
   return model === 'terrain' && surroundings === 'indoors' ? 'indoors' : model;
 }
 
@@ -34,11 +37,17 @@ export function describeFinding({ state, source }: Finding): string {
 }
 
 /** What holds a channel at Caution although it was found clear. */
-function capOf(result: ChannelResult, condition: Condition, describe: (cause: Cause) => string): string | null {
+function capOf(
+  result: ChannelResult,
+  condition: Condition,
+  describe: (cause: Cause) => string,
+): string | null {
   if (condition.barredBy) return describe(condition.barredBy);
   if (isAboveTv(result.channel)) return describe(result.cause);
   if (result.insideContourOf) return describe({ kind: 'contour', callsign: result.insideContourOf });
-  return condition.permission === 'inside' ? 'A strong station is expected, so it counts as inside its area' : null;
+  return condition.permission === 'inside'
+    ? 'A strong station is expected, so it counts as inside its area'
+    : null;
 }
 
 function ratingOf(
@@ -55,7 +64,12 @@ function ratingOf(
 }
 
 /** Channels 7 to 51, in order. */
-export function rowsOf(venue: Venue, viewpoint: Viewpoint, conditions: Condition[], findings: Findings): ChannelRow[] {
+export function rowsOf(
+  venue: Venue,
+  viewpoint: Viewpoint,
+  conditions: Condition[],
+  findings: Findings,
+): ChannelRow[] {
   const estimate = estimateOf(viewpoint, venue);
   const describe = (cause: Cause): string => describeCause(cause, estimate, viewpoint.units);
   return resultsOf(venue.advisory, estimate).map((result, index) => {

@@ -46,7 +46,10 @@ export function barsOf(prospects: readonly Prospect[]): Bar[] {
 
 function bracketOf(items: GearItem[], widthOf: (label: string) => number): Bracket[] {
   const { rangesKhz, blockName } = items[0].block;
-  const spans = intersectRanges(rangesKhz, [US_BAND_PLAN.tvKhz]).map(([low, high]): [number, number] => [positionOf(low), positionOf(high)]);
+  const spans = intersectRanges(rangesKhz, [US_BAND_PLAN.tvKhz]).map(([low, high]): [number, number] => [
+    positionOf(low),
+    positionOf(high),
+  ]);
   if (spans.length === 0) return [];
   const names = unique(items.map(({ nickname }) => nickname)).join(', ');
   const label = names.includes(blockName) ? names : `${names} ${blockName}`;
@@ -58,11 +61,16 @@ function bracketOf(items: GearItem[], widthOf: (label: string) => number): Brack
 
 /** The gear's bands, side by side where they don't overlap. Barred gear has no place in the picture. */
 export function bracketLanes(gear: readonly GearItem[], widthOf: (label: string) => number): Bracket[][] {
-  const bands = groupsOf(gear.filter((item) => !isBarredInUs(item)), ({ block }) => `${block.blockName} ${block.rangesKhz}`);
+  const bands = groupsOf(
+    gear.filter((item) => !isBarredInUs(item)),
+    ({ block }) => `${block.blockName} ${block.rangesKhz}`,
+  );
   const lanes: Bracket[][] = [];
   for (const bracket of bands.flatMap((items) => bracketOf(items, widthOf))) {
     const [from, to] = bracket.labelSpan;
-    const lane = lanes.find((others) => others.every(({ labelSpan }) => labelSpan[1] <= from || labelSpan[0] >= to));
+    const lane = lanes.find((others) =>
+      others.every(({ labelSpan }) => labelSpan[1] <= from || labelSpan[0] >= to),
+    );
     if (!lane?.push(bracket)) lanes.push([bracket]);
   }
   return lanes;

@@ -17,7 +17,18 @@ import type { Finding, Findings } from '../survey/findings';
 /** Half of what a microphone occupies. */
 const HALF_WIDTH_KHZ = 100;
 /** Finer steps than the four words, each about 7 dB of television, so that a plan keeps to the quietest part of a class. */
-const GRADE_SHARES = [0.9, LEAST_SHARE.full, 0.5, LEAST_SHARE.half, 0.2, LEAST_SHARE.short, 0.07, 0.04, 0.02, 0.01];
+const GRADE_SHARES = [
+  0.9,
+  LEAST_SHARE.full,
+  0.5,
+  LEAST_SHARE.half,
+  0.2,
+  LEAST_SHARE.short,
+  0.07,
+  0.04,
+  0.02,
+  0.01,
+];
 /** Reach changes slowly, so between two frequencies this close that share a grade, all do. */
 const STRIDE_KHZ = 250;
 
@@ -62,7 +73,11 @@ export interface Airwaves {
 
 export const isInside = ({ rank }: Pick<Quality, 'rank'>): boolean => rank >= FIRST_INSIDE_RANK;
 
-function qualityAt(frequencyKhz: number, condition: Condition, { surroundings }: Venue): Quality & { reachShare: number } {
+function qualityAt(
+  frequencyKhz: number,
+  condition: Condition,
+  { surroundings }: Venue,
+): Quality & { reachShare: number } {
   const { channel, television, finding, permission } = condition;
   const [low, high] = channelRangeKhz(channel);
   // A channel found clear has full reach throughout, but a neighbour's shoulder is still its worst part.
@@ -103,34 +118,52 @@ function termsOf(occupiedKhz: RangeKhz, licensed: boolean): Pick<Spot, 'bar' | '
   const power = (licensed && rules[0]?.licensedPower) || (rules[0]?.power ?? '');
   if (rules.some((rule) => !rule || rule.status === 'restricted')) {
     const centreKhz = occupiedKhz[0] + HALF_WIDTH_KHZ;
-    return { power, bar: otherServiceOf([[centreKhz, centreKhz + 1]], 'US') ? null : 'Closed to wireless mics in the US' };
+    return {
+      power,
+      bar: otherServiceOf([[centreKhz, centreKhz + 1]], 'US') ? null : 'Closed to wireless mics in the US',
+    };
   }
   const needsLicence = rules.some((rule) => rule?.status === 'licensed');
   return { power, bar: needsLicence && !licensed ? 'It needs a licence' : null };
 }
 
 function spotAt(frequencyKhz: number, conditions: Condition[], venue: Venue, licensed: boolean): Spot {
-  const conditionAt = (khz: number): Condition | undefined => conditions.find(({ channel }) => channel === channelAt(khz));
+  const conditionAt = (khz: number): Condition | undefined =>
+    conditions.find(({ channel }) => channel === channelAt(khz));
   const occupiedKhz: RangeKhz = [frequencyKhz - HALF_WIDTH_KHZ, frequencyKhz + HALF_WIDTH_KHZ];
   // A carrier on an edge is in both channels.
   const touched = [occupiedKhz[0], occupiedKhz[1] - 1].flatMap((khz) => conditionAt(khz) ?? []);
   const terms = termsOf(occupiedKhz, licensed);
   const barredBy = touched.find((each) => each.barredBy)?.barredBy;
   const bar = barredBy ? describeCause(barredBy, 'terrain', 'km') : terms.bar;
-  const permission = bar ? 'barred' : PERMISSIONS[Math.max(0, ...touched.map((each) => PERMISSIONS.indexOf(each.permission)))];
+  const permission = bar
+    ? 'barred'
+    : PERMISSIONS[Math.max(0, ...touched.map((each) => PERMISSIONS.indexOf(each.permission)))];
   const own = conditionAt(frequencyKhz);
   const finding = (touched.find((each) => each.finding?.state === 'busy') ?? own)?.finding ?? null;
   const quality = own
     ? qualityAt(frequencyKhz, { ...own, permission, finding }, venue)
     : { rank: FALLBACK_RANK, grade: 0, reach: reachOf(1), reachShare: 1 };
-  return { ...quality, channel: own?.channel ?? null, permission, finding, busy: finding?.state === 'busy', bar, power: terms.power };
+  return {
+    ...quality,
+    channel: own?.channel ?? null,
+    permission,
+    finding,
+    busy: finding?.state === 'busy',
+    bar,
+    power: terms.power,
+  };
 }
 
 function workOut(venue: Venue, licensed: boolean): Airwaves {
   const findings = findingsAt(venue);
   const conditions = conditionsOf(venue.advisory, findings);
-  const open = conditions.filter(({ permission, finding }) => permission !== 'barred' && finding?.state !== 'busy');
-  const quietestFirst = sortedBy(open, (condition) => [-prospectOf(condition, venue.surroundings).reachShare]);
+  const open = conditions.filter(
+    ({ permission, finding }) => permission !== 'barred' && finding?.state !== 'busy',
+  );
+  const quietestFirst = sortedBy(open, (condition) => [
+    -prospectOf(condition, venue.surroundings).reachShare,
+  ]);
   const foundClear = new Set(open.flatMap(({ channel, finding }) => (finding ? channel : [])));
   const spots = new Map<number, Spot>();
   return {

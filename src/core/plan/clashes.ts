@@ -28,7 +28,10 @@ export function presetsOf(placements: readonly Placement[]): Map<Placement, Pres
     const { dial } = sharing[0].group;
     if (dial.kind !== 'presets') continue;
     const { table } = dial;
-    const [shared] = groupsHolding(table, sharing.map(({ frequencyKhz }) => frequencyKhz));
+    const [shared] = groupsHolding(
+      table,
+      sharing.map(({ frequencyKhz }) => frequencyKhz),
+    );
     for (const placement of sharing) {
       const preset = presetIn([...shared, ...table.groups.flat()], placement.frequencyKhz);
       if (preset) presets.set(placement, { ...preset, band: table.band });
@@ -39,7 +42,9 @@ export function presetsOf(placements: readonly Placement[]): Map<Placement, Pres
 
 /** The same for units that must share a factory group: those of one band that are on air together. */
 export function factoryKeyOf({ dial, zone, actId }: Placement['group']): string | null {
-  return dial.kind === 'presets' ? JSON.stringify([dial.table.band, dial.table.unconfirmed, zone, actId]) : null;
+  return dial.kind === 'presets'
+    ? JSON.stringify([dial.table.band, dial.table.unconfirmed, zone, actId])
+    : null;
 }
 
 /** Every conflict in which one of `ours` takes part. Different channels of one factory group suit each other by design. */
@@ -48,13 +53,20 @@ export function clashesOf(scene: Scene, ours: readonly Placement[]): Clash[] {
   const all = [...ours, ...scene.others];
   const names = all.map((each) => ('holder' in each ? each.holder.name : (each.other.name ?? undefined)));
   const presets = presetsOf(ours);
-  const factoryGroups = ours.map((each) => presets.get(each)).map((preset) => preset && `${preset.band} ${preset.group}`);
-  const { conflicts } = findConflicts([...ours.map(carrierOf), ...scene.others], { limit: Infinity, apart: zonesApart(scene) });
+  const factoryGroups = ours
+    .map((each) => presets.get(each))
+    .map((preset) => preset && `${preset.band} ${preset.group}`);
+  const { conflicts } = findConflicts([...ours.map(carrierOf), ...scene.others], {
+    limit: Infinity,
+    apart: zonesApart(scene),
+  });
   return conflicts.flatMap((found) => {
     const indexes = [found.victimIndex, ...found.sourceIndexes];
     const factoryGroup = factoryGroups[found.victimIndex];
     const isByDesign =
-      factoryGroup && indexes.every((index) => factoryGroups[index] === factoryGroup) && !found.sourcesKhz.includes(found.victimKhz);
+      factoryGroup &&
+      indexes.every((index) => factoryGroups[index] === factoryGroup) &&
+      !found.sourcesKhz.includes(found.victimKhz);
     if (isByDesign || Math.min(...indexes) >= ours.length) return [];
     return {
       kind: found.kind,

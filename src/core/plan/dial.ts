@@ -38,13 +38,22 @@ export function dialOf(item: GearItem): Dial {
 }
 
 /** Whether a plan could give the item any frequency in the ranges. */
-export function tunesAnyOf(dial: Dial, { rangesKhz: ownKhz }: Block, rangesKhz: readonly RangeKhz[]): boolean {
+export function tunesAnyOf(
+  dial: Dial,
+  { rangesKhz: ownKhz }: Block,
+  rangesKhz: readonly RangeKhz[],
+): boolean {
   if (dial.kind === 'presets') {
-    return dial.table.groups.some((group) => group.some(({ frequencyKhz }) => isWithin(rangesKhz, frequencyKhz)));
+    return dial.table.groups.some((group) =>
+      group.some(({ frequencyKhz }) => isWithin(rangesKhz, frequencyKhz)),
+    );
   }
   const { tuningKhz, stepKhz } = dial.kind === 'steps' ? dial : { tuningKhz: ownKhz, stepKhz: 1 };
   return tuningKhz.some(([first, last]) =>
-    rangesKhz.some(([low, high]) => first + Math.max(0, Math.ceil((low - first) / stepKhz)) * stepKhz <= Math.min(high, last)),
+    rangesKhz.some(
+      ([low, high]) =>
+        first + Math.max(0, Math.ceil((low - first) / stepKhz)) * stepKhz <= Math.min(high, last),
+    ),
   );
 }
 
@@ -52,7 +61,8 @@ export function tunesAnyOf(dial: Dial, { rangesKhz: ownKhz }: Block, rangesKhz: 
 export function whyUntunable(dial: Dial, { rangesKhz, stepKhz }: Block, frequencyKhz: number): string | null {
   const range = rangesKhz.find((each) => isWithin([each], frequencyKhz));
   if (!range) return 'Outside the gear’s band';
-  if (dial.kind === 'presets' && dial.table.groups.some((group) => presetIn(group, frequencyKhz))) return null;
+  if (dial.kind === 'presets' && dial.table.groups.some((group) => presetIn(group, frequencyKhz)))
+    return null;
   if (stepKhz === null) return dial.kind === 'presets' ? 'Not one of the gear’s presets' : null;
   return (frequencyKhz - range[0]) % stepKhz === 0 ? null : `Not on the gear’s ${stepKhz} kHz steps`;
 }

@@ -57,7 +57,8 @@ export function castOf(at: At): Cast {
   const members = show.units.flatMap((member) => {
     const { gearId, number, zone, actId } = member;
     const owner = gearItemOf(gearId, show, today);
-    const own = owner && remembered(unitsByItem, owner, () => unitsOf(owner)).find((each) => each.number === number);
+    const own =
+      owner && remembered(unitsByItem, owner, () => unitsOf(owner)).find((each) => each.number === number);
     if (!owner || !own) {
       gone.push({ ...member, name: unitName(owner ?? { nickname: 'Unit' }, { name: null, number }) });
       return [];

@@ -38,19 +38,28 @@ export interface Replacement {
 }
 
 function demandsOf(scene: Scene, movers: readonly Placement[]): Demand[] {
-  return narrowed(demandsBeside(scene, []), { holder: (holder) => movers.some((mover) => mover.holder === holder) });
+  return narrowed(demandsBeside(scene, []), {
+    holder: (holder) => movers.some((mover) => mover.holder === holder),
+  });
 }
 
-const apartFrom = ({ tuned }: Scene, movers: readonly Placement[]): Placement[] => tuned.filter((unit) => !movers.includes(unit));
+const apartFrom = ({ tuned }: Scene, movers: readonly Placement[]): Placement[] =>
+  tuned.filter((unit) => !movers.includes(unit));
 
 /** The best frequency that moves nobody else. Among equals a spare comes first, and one held for another unit last. */
 function* alone(scene: Scene, unit: Placement): Steps<Placement[]> {
   const held = apartFrom(scene, [unit]);
   const spares = soundSpares(scene, held);
-  const own = spares.filter(({ group, holder, spare }) => group === unit.group && (!holder.starred || spare.unitId === unit.holder.id));
+  const own = spares.filter(
+    ({ group, holder, spare }) =>
+      group === unit.group && (!holder.starred || spare.unitId === unit.holder.id),
+  );
   const demands = demandsOf(scene, [unit]);
   const choices = [
-    ...sortedBy(own, ({ holder }) => [Number(!holder.starred)]).map(({ frequencyKhz }) => ({ ...unit, frequencyKhz })),
+    ...sortedBy(own, ({ holder }) => [Number(!holder.starred)]).map(({ frequencyKhz }) => ({
+      ...unit,
+      frequencyKhz,
+    })),
     ...(yield* placeUnits(scene, [...held, ...spares], demands, 'glance')),
     ...(yield* placeUnits(scene, held, demands, 'glance')),
   ];
@@ -76,13 +85,22 @@ function* reshuffled(scene: Scene, movers: Placement[]): Steps<Placement[]> {
   const fresh = yield* placeUnits(scene, held, demands, 'thorough');
   if (fresh.length < movers.length) return [];
   const tunedKhz = frequenciesOf(movers);
-  return yield* keepWhatFits(scene, { held, demands, fresh, tunedKhz, seatOf: (khz) => seatAt(scene, khz), effort: 'quick' });
+  return yield* keepWhatFits(scene, {
+    held,
+    demands,
+    fresh,
+    tunedKhz,
+    seatOf: (khz) => seatAt(scene, khz),
+    effort: 'quick',
+  });
 }
 
 /** The new placements that are in a worse class than their units were. */
 function worsened({ airwaves, stop }: Scene, placed: readonly Placement[]): Placement[] {
   const rankAt = (khz: number): number => airwaves.spotAt(khz).rank;
-  return placed.filter(({ holder, frequencyKhz }) => rankAt(frequencyKhz) > rankAt(stop.frequenciesKhz[holder.id]));
+  return placed.filter(
+    ({ holder, frequencyKhz }) => rankAt(frequencyKhz) > rankAt(stop.frequenciesKhz[holder.id]),
+  );
 }
 
 function* smallestMove(scene: Scene, unit: Placement): Steps<Placement[]> {
@@ -109,8 +127,10 @@ function drawbackOf({ airwaves, stop }: Scene, placed: readonly Placement[]): st
     const [was, now] = [airwaves.spotAt(stop.frequenciesKhz[holder.id]), airwaves.spotAt(frequencyKhz)];
     const lessReach = REACHES.indexOf(now.reach) > REACHES.indexOf(was.reach);
     if (was.busy ? now.rank === 0 : !lessReach && stageOf(now) <= stageOf(was)) return [];
-    if (isInside(now) && !isInside(was)) return `${holder.name} would go inside a TV station’s area, with ${reachWords(now)}.`;
-    if (now.reach !== was.reach) return `${holder.name} would have ${reachWords(now)}, not ${reachWords(was)}.`;
+    if (isInside(now) && !isInside(was))
+      return `${holder.name} would go inside a TV station’s area, with ${reachWords(now)}.`;
+    if (now.reach !== was.reach)
+      return `${holder.name} would have ${reachWords(now)}, not ${reachWords(was)}.`;
     return `${holder.name} would ${now.power === was.power ? 'be on a noisier channel' : `be limited to ${now.power}`}.`;
   });
   return drawbacks.join(' ') || null;
@@ -120,13 +140,20 @@ function drawbackOf({ airwaves, stop }: Scene, placed: readonly Placement[]): st
 export function* markBad(at: At, badKhz: number, holderId: string): Steps<Replacement> {
   const scene = sceneOf({ ...at, show: withStop(at, { badKhz: unique([...stopOf(at).badKhz, badKhz]) }) });
   const unit = scene.tuned.find(({ holder }) => holder.id === holderId);
-  if (!unit) return { show: yield* withPlan(scene, scene.tuned), moves: [], drawback: null, needsAsking: false };
+  if (!unit)
+    return { show: yield* withPlan(scene, scene.tuned), moves: [], drawback: null, needsAsking: false };
   const placed = yield* smallestMove(scene, unit);
   const newKhz = frequenciesOf(placed);
   const others = apartFrom(scene, [unit]);
-  const moves = [unit, ...others.filter(({ holder, frequencyKhz }) => (newKhz[holder.id] ?? frequencyKhz) !== frequencyKhz)].map(
-    ({ holder: { id, name }, frequencyKhz }): Move => ({ unitId: id, name, fromKhz: frequencyKhz, toKhz: newKhz[id] ?? null }),
-  );
+  const moves = [
+    unit,
+    ...others.filter(({ holder, frequencyKhz }) => (newKhz[holder.id] ?? frequencyKhz) !== frequencyKhz),
+  ].map(({ holder: { id, name }, frequencyKhz }): Move => ({
+    unitId: id,
+    name,
+    fromKhz: frequencyKhz,
+    toKhz: newKhz[id] ?? null,
+  }));
   const drawback = drawbackOf(scene, placed);
   return {
     show: yield* withPlan(scene, [...others.filter(({ holder }) => !(holder.id in newKhz)), ...placed]),

@@ -63,41 +63,75 @@ function* tighter(scene: Scene, attempt: Try): Steps<Found | null> {
     kind: 'tighter',
     title: (modes.length === 1 && modes[0]) || 'Tight spacing',
     detail: unique(able.map(({ cost }) => cost)).join(' '),
-    show: yield* attempt({ choices: { ...choices, tightGearIds: unique([...choices.tightGearIds, ...able.map(({ id }) => id)]) } }),
+    show: yield* attempt({
+      choices: { ...choices, tightGearIds: unique([...choices.tightGearIds, ...able.map(({ id }) => id)]) },
+    }),
   };
 }
 
 /** Swaps only the units that are left out, group after group, each for the band that then fits the most. */
 function* otherBand(scene: Scene, attempt: Try, catalogue: readonly CatalogBlock[]): Steps<Found | null> {
-  let best = { change: { choices: scene.stop.choices } as Change, show: scene.show, missing: countLeftOut(scene), swaps: [] as string[] };
-  for (const { group, unitIds } of sortedBy(leftOut(scene), ({ unitIds }) => [-unitIds.length]).slice(0, MAX_GROUPS_SWAPPED)) {
-    const { change: { choices, rentals = [] }, missing, swaps } = best;
+  let best = {
+    change: { choices: scene.stop.choices } as Change,
+    show: scene.show,
+    missing: countLeftOut(scene),
+    swaps: [] as string[],
+  };
+  for (const { group, unitIds } of sortedBy(leftOut(scene), ({ unitIds }) => [-unitIds.length]).slice(
+    0,
+    MAX_GROUPS_SWAPPED,
+  )) {
+    const {
+      change: { choices, rentals = [] },
+      missing,
+      swaps,
+    } = best;
     const own = group.item.block;
-    for (const block of otherBandsFor(group, scene, catalogue).flatMap((bands, kin) => bands.slice(0, BANDS_TRIED[kin]))) {
+    for (const block of otherBandsFor(group, scene, catalogue).flatMap((bands, kin) =>
+      bands.slice(0, BANDS_TRIED[kin]),
+    )) {
       if (best.missing <= missing - unitIds.length) break;
       const rental = rentalOf(block, group, unitIds.length);
       const standIns = { ...choices.standIns, ...Object.fromEntries(unitIds.map((id) => [id, rental.id])) };
       const change = { choices: { ...choices, standIns }, rentals: [...rentals, rental] };
       const show = yield* attempt(change);
-      const [from, to] = [own, block].map((each) => (block.series === own.series ? each.blockName : blockLabel(each)));
-      const trial = { change, show, missing: countLeftOut(sceneOf({ ...scene, show })), swaps: [...swaps, `${unitIds.length} ${from} for ${to}`] };
+      const [from, to] = [own, block].map((each) =>
+        block.series === own.series ? each.blockName : blockLabel(each),
+      );
+      const trial = {
+        change,
+        show,
+        missing: countLeftOut(sceneOf({ ...scene, show })),
+        swaps: [...swaps, `${unitIds.length} ${from} for ${to}`],
+      };
       if (trial.missing < best.missing) best = trial;
     }
   }
   if (best.swaps.length === 0) return null;
-  return { kind: 'otherBand', title: `Swap ${listOf(best.swaps)}`, detail: 'Rent or borrow them. Your Gear stays as it is.', show: best.show };
+  return {
+    kind: 'otherBand',
+    title: `Swap ${listOf(best.swaps)}`,
+    detail: 'Rent or borrow them. Your Gear stays as it is.',
+    show: best.show,
+  };
 }
 
 function* insideContours(scene: Scene, attempt: Try): Steps<Found | null> {
   const { choices } = scene.stop;
-  if (choices.insideContours || !leftOut(scene).some(({ group }) => group.tunable.some(isInside))) return null;
+  if (choices.insideContours || !leftOut(scene).some(({ group }) => group.tunable.some(isInside)))
+    return null;
   const show = yield* attempt({ choices: { ...choices, insideContours: true } });
   return { kind: 'insideContours', title: 'Inside TV areas', detail: INSIDE_RULE, show };
 }
 
 function* retune(scene: Scene): Steps<Found | null> {
   if (leftOut(scene).every(({ group }) => group.room.length === 0)) return null;
-  return { kind: 'retune', title: 'Plan again', detail: 'It keeps every frequency that it can.', show: yield* planStop(scene) };
+  return {
+    kind: 'retune',
+    title: 'Plan again',
+    detail: 'It keeps every frequency that it can.',
+    show: yield* planStop(scene),
+  };
 }
 
 function optionOf(before: Scene, { kind, title, detail, show }: Found): PlanOption | null {
@@ -109,8 +143,15 @@ function optionOf(before: Scene, { kind, title, detail, show }: Found): PlanOpti
     ...{ kind, detail, show },
     label: `${title}: ${total - countLeftOut(after)} of ${total}`,
     placed: after.tuned.length,
-    reach: REACHES[Math.max(...added.map(({ frequencyKhz }) => REACHES.indexOf(after.airwaves.spotAt(frequencyKhz).reach)))] ?? null,
-    retuned: before.tuned.filter(({ holder, frequencyKhz }) => after.stop.frequenciesKhz[holder.id] !== frequencyKhz).length,
+    reach:
+      REACHES[
+        Math.max(
+          ...added.map(({ frequencyKhz }) => REACHES.indexOf(after.airwaves.spotAt(frequencyKhz).reach)),
+        )
+      ] ?? null,
+    retuned: before.tuned.filter(
+      ({ holder, frequencyKhz }) => after.stop.frequenciesKhz[holder.id] !== frequencyKhz,
+    ).length,
   };
 }
 

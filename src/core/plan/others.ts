@@ -37,10 +37,17 @@ export interface Impact {
 const keyOf = ({ frequencyKhz, zone, actId }: Other): string => JSON.stringify([frequencyKhz, zone, actId]);
 
 function withOthers(at: At, added: readonly Other[]): Show {
-  const others = [...new Map([...stopOf(at).others, ...added].map((other) => [keyOf(other), other])).values()];
-  if (others.length > MAX_OTHERS) throw new InputError(`That makes ${others.length} frequencies, and the limit is ${MAX_OTHERS}.`);
-  const mixing = others.filter(({ zone, backup }) => !backup && at.show.units.some((unit) => unit.zone === zone));
-  const crowd = groupsOf(mixing, ({ zone, actId }) => `${actId} ${zone}`).find(({ length }) => length > MAX_OTHERS_IN_OUR_ZONE);
+  const others = [
+    ...new Map([...stopOf(at).others, ...added].map((other) => [keyOf(other), other])).values(),
+  ];
+  if (others.length > MAX_OTHERS)
+    throw new InputError(`That makes ${others.length} frequencies, and the limit is ${MAX_OTHERS}.`);
+  const mixing = others.filter(
+    ({ zone, backup }) => !backup && at.show.units.some((unit) => unit.zone === zone),
+  );
+  const crowd = groupsOf(mixing, ({ zone, actId }) => `${actId} ${zone}`).find(
+    ({ length }) => length > MAX_OTHERS_IN_OUR_ZONE,
+  );
   if (crowd) {
     throw new InputError(
       `That makes ${crowd.length} frequencies beside your units in ${crowd[0].zone}, and the limit is ${MAX_OTHERS_IN_OUR_ZONE}. Put the rest in another zone.`,
@@ -60,22 +67,33 @@ function noteOn({ frequencyKhz }: Other, { airwaves, stop }: Scene): string | nu
 /** A stranger on one of our frequencies is the worst clash of all, so an entry is ours only by its name or its company. */
 export function previewOthers(at: At, listed: readonly Other[]): OtherPreview[] {
   const scene = sceneOf(at);
-  const ownOn = (other: Other): Placement[] => [...scene.tuned, ...scene.spares].filter((own) => own.frequencyKhz === other.frequencyKhz);
+  const ownOn = (other: Other): Placement[] =>
+    [...scene.tuned, ...scene.spares].filter((own) => own.frequencyKhz === other.frequencyKhz);
   const matchCount = listed.filter((other) => ownOn(other).length > 0).length;
   const isOurList = matchCount > Math.max(1, scene.tuned.length / 2);
   return listed.map((other) => {
-    const own = ownOn(other).find(({ holder }) => isOurList || foldText(holder.name) === foldText(other.name ?? ''));
-    return { other, isOurs: own !== undefined, note: own ? `${own.holder.name}, in this plan` : noteOn(other, scene) };
+    const own = ownOn(other).find(
+      ({ holder }) => isOurList || foldText(holder.name) === foldText(other.name ?? ''),
+    );
+    return {
+      other,
+      isOurs: own !== undefined,
+      note: own ? `${own.holder.name}, in this plan` : noteOn(other, scene),
+    };
   });
 }
 
 export function impactOf(at: At, added: readonly Other[]): Impact {
   const scene = sceneOf({ ...at, show: withOthers(at, added) });
   const [sound, spares] = [soundUnits(scene), soundSpares(scene, scene.tuned)];
-  const clashes = clashesOf(scene, scene.tuned).filter(({ theirs }) => theirs.some(({ other }) => added.includes(other)));
+  const clashes = clashesOf(scene, scene.tuned).filter(({ theirs }) =>
+    theirs.some(({ other }) => added.includes(other)),
+  );
   return {
     clashes: groupClashes(scene, clashes),
-    moving: scene.tuned.flatMap((unit) => (!sound.includes(unit) && clashes.some(({ ours }) => ours.includes(unit)) ? unit.holder.name : [])),
+    moving: scene.tuned.flatMap((unit) =>
+      !sound.includes(unit) && clashes.some(({ ours }) => ours.includes(unit)) ? unit.holder.name : [],
+    ),
     sparesLost: scene.spares.flatMap((spare) => (spares.includes(spare) ? [] : spare.holder.name)),
   };
 }

@@ -23,23 +23,41 @@ export function* withPlan(scene: Scene, units: readonly Placement[]): Steps<Show
   const spares = yield* asPart(sparesFor(scene, units), 1, 1);
   const show = withStop(scene, { frequenciesKhz: frequenciesOf(units), ...spares });
   const goneIds = scene.gone.map(unitIdOf);
-  return goneIds.length === 0 ? show : withUnits(show, show.units.filter((unit) => !goneIds.includes(unitIdOf(unit))));
+  return goneIds.length === 0
+    ? show
+    : withUnits(
+        show,
+        show.units.filter((unit) => !goneIds.includes(unitIdOf(unit))),
+      );
 }
 
 /** In a tight spot the units can leave a star no spare, though another arrangement as good would. */
-function* withRoomForStars(scene: Scene, held: readonly Placement[], placed: Placement[]): Steps<Placement[]> {
+function* withRoomForStars(
+  scene: Scene,
+  held: readonly Placement[],
+  placed: Placement[],
+): Steps<Placement[]> {
   const seated = seatedAs(scene, demandsBeside(scene, held), placed);
-  const spares = seated.flatMap((each) => (each.holder.starred ? { ...each, holder: wantedSpare(each.demand.group, each.holder.id) } : []));
+  const spares = seated.flatMap((each) =>
+    each.holder.starred ? { ...each, holder: wantedSpare(each.demand.group, each.holder.id) } : [],
+  );
   if (spares.length === 0) return placed;
-  if ((yield* solveFor(scene, [...held, ...placed], demandsFor(spares), 'glance')).length === spares.length) return placed;
+  if ((yield* solveFor(scene, [...held, ...placed], demandsFor(spares), 'glance')).length === spares.length)
+    return placed;
   const demands = demandsFor(sortedBy([...seated, ...spares], ({ holder }) => [Number(!holder.starred)]));
   const all = yield* solveFor(scene, held, demands, 'usual');
   if (all.length < countAsked(demands)) return placed;
-  return (yield* withRoleGap(scene, held, demands, all, 'usual')).filter(({ holder }) => spares.every((spare) => spare.holder !== holder));
+  return (yield* withRoleGap(scene, held, demands, all, 'usual')).filter(({ holder }) =>
+    spares.every((spare) => spare.holder !== holder),
+  );
 }
 
 /** A plan for every unit but `held`, with no regard to what is tuned. */
-export function* freshPlan(scene: Scene, held: readonly Placement[], effort: Effort = 'usual'): Steps<Placement[]> {
+export function* freshPlan(
+  scene: Scene,
+  held: readonly Placement[],
+  effort: Effort = 'usual',
+): Steps<Placement[]> {
   const placed = yield* asPart(placeUnits(scene, held, demandsBeside(scene, held), effort), 0, 0.9);
   return yield* asPart(withRoomForStars(scene, held, placed), 0.9, 1);
 }
@@ -67,8 +85,12 @@ export function* planStop(at: At): Steps<Show> {
 export function* repaired(scene: Scene): Steps<Placement[]> {
   const units = soundUnits(scene);
   for (const hadOne of [true, false]) {
-    const demands = narrowed(demandsBeside(scene, units), { holder: ({ id }) => id in scene.stop.frequenciesKhz === hadOne });
-    units.push(...(yield* asPart(placeUnits(scene, units, demands, 'usual'), hadOne ? 0 : 0.5, hadOne ? 0.5 : 1)));
+    const demands = narrowed(demandsBeside(scene, units), {
+      holder: ({ id }) => id in scene.stop.frequenciesKhz === hadOne,
+    });
+    units.push(
+      ...(yield* asPart(placeUnits(scene, units, demands, 'usual'), hadOne ? 0 : 0.5, hadOne ? 0.5 : 1)),
+    );
   }
   return units;
 }

@@ -12,11 +12,19 @@ export interface Problem {
 }
 
 /** The gravest thing wrong with this frequency for this gear, here and now. */
-export function problemAt({ airwaves, stop }: Scene, { item, dial, profile }: Group, frequencyKhz: number): Problem | null {
+export function problemAt(
+  { airwaves, stop }: Scene,
+  { item, dial, profile }: Group,
+  frequencyKhz: number,
+): Problem | null {
   const standing = usStandingOf(item);
   if (standing === 'barred' || standing === 'mayBeBarred') {
     const { mark } = US_STANDING_TEXT[standing];
-    return { kind: 'gearBarred', mark, text: `The gear ${standing === 'barred' ? 'is' : 'may be'} barred in the US` };
+    return {
+      kind: 'gearBarred',
+      mark,
+      text: `The gear ${standing === 'barred' ? 'is' : 'may be'} barred in the US`,
+    };
   }
   const { bar, finding, permission } = airwaves.spotAt(frequencyKhz);
   if (bar) return { kind: 'barred', mark: 'Barred', text: bar };
@@ -28,8 +36,10 @@ export function problemAt({ airwaves, stop }: Scene, { item, dial, profile }: Gr
     return frequencyKhz > low && frequencyKhz < high;
   };
 
-  if (airwaves.signals.some(isNear)) return { kind: 'signal', mark: 'Signal', text: 'Too near a signal in the scan' };
-  if (stop.badKhz.some((khz) => isNear({ frequencyKhz: khz }))) return { kind: 'bad', mark: 'Bad', text: 'On or near a frequency marked bad' };
+  if (airwaves.signals.some(isNear))
+    return { kind: 'signal', mark: 'Signal', text: 'Too near a signal in the scan' };
+  if (stop.badKhz.some((khz) => isNear({ frequencyKhz: khz })))
+    return { kind: 'bad', mark: 'Bad', text: 'On or near a frequency marked bad' };
   const isUnasked = permission === 'inside' && !stop.choices.insideContours;
   return isUnasked ? { kind: 'inside', mark: 'Inside TV area', text: 'Inside a TV station’s area' } : null;
 }

@@ -67,7 +67,10 @@ export function without(stretches: readonly Stretch[], holesKhz: readonly RangeK
     ranges.every(([low, high]) => high <= from || low >= to)
       ? ranges
       : ranges
-          .flatMap(([low, high]): RangeKhz[] => [[low, Math.min(high, from)], [Math.max(low, to), high]])
+          .flatMap(([low, high]): RangeKhz[] => [
+            [low, Math.min(high, from)],
+            [Math.max(low, to), high],
+          ])
           .filter(([low, high]) => low <= high);
   return stretches
     .map((stretch) => ({ ...stretch, rangesKhz: holesKhz.reduce(cut, stretch.rangesKhz) }))
@@ -79,9 +82,15 @@ function tunableBy({ item, dial }: UnitGroup, { stretches, conditions }: Airwave
   const usable = new Set(usableBy(item, conditions).map(({ channel }) => channel));
   const mayUse = (channel: number): boolean =>
     isAboveTv(channel)
-      ? item.block.extent === 'tuning' && usableParts(item, usablePieces(channel).map(({ rangeKhz }) => rangeKhz)).length > 0
+      ? item.block.extent === 'tuning' &&
+        usableParts(
+          item,
+          usablePieces(channel).map(({ rangeKhz }) => rangeKhz),
+        ).length > 0
       : usable.has(channel);
-  return stretches.filter(({ channel, rangesKhz }) => tunesAnyOf(dial, item.block, rangesKhz) && mayUse(channel));
+  return stretches.filter(
+    ({ channel, rangesKhz }) => tunesAnyOf(dial, item.block, rangesKhz) && mayUse(channel),
+  );
 }
 
 function groupAt(group: UnitGroup, airwaves: Airwaves, { choices, badKhz }: Stop): Group {
@@ -95,7 +104,9 @@ function groupAt(group: UnitGroup, airwaves: Airwaves, { choices, badKhz }: Stop
 /** For gear that gets channels and no frequencies: as many of `stretches` as it needs, never mixing in the inside ones. */
 export function channelsFor({ dial, units }: Group, stretches: readonly Stretch[]): number[] {
   if (dial.kind !== 'channels') return [];
-  const needed = dial.fillsChannel ? units.length : Math.min(BEST_COUNT, Math.ceil(units.length / PRESET_UNITS_PER_CHANNEL));
+  const needed = dial.fillsChannel
+    ? units.length
+    : Math.min(BEST_COUNT, Math.ceil(units.length / PRESET_UNITS_PER_CHANNEL));
   const alike = stretches.filter((stretch) => isInside(stretch) === isInside(stretches[0]));
   return unique(alike.map(({ channel }) => channel)).slice(0, needed);
 }
@@ -121,7 +132,11 @@ const backupsOf = (zone: string): string => `${zone} `;
 
 /** The show's pairs of distant zones, with their backups. */
 export function zonesApart({ show }: At): [string, string][] {
-  return show.apart.flatMap(([a, b]): [string, string][] => [[a, b], [a, backupsOf(b)], [backupsOf(a), b]]);
+  return show.apart.flatMap(([a, b]): [string, string][] => [
+    [a, b],
+    [a, backupsOf(b)],
+    [backupsOf(a), b],
+  ]);
 }
 
 export function spareHolder(spare: Omit<Spare, 'frequencyKhz'>, group: UnitGroup): Holder {
@@ -141,7 +156,13 @@ export function sceneOf(at: At): Scene {
   const groups = unordered.map((group) =>
     group.dial.kind === 'channels'
       ? group
-      : { ...group, room: sortedBy(group.room, ({ rank, channel }) => [rank, Number(reservedChannels.includes(channel))]) },
+      : {
+          ...group,
+          room: sortedBy(group.room, ({ rank, channel }) => [
+            rank,
+            Number(reservedChannels.includes(channel)),
+          ]),
+        },
   );
   const tuned = groups.flatMap((group) =>
     group.units.flatMap((holder) => {

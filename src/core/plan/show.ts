@@ -68,7 +68,11 @@ const choicesSchema = z.object({
 export type Choices = z.infer<typeof choicesSchema>;
 export const NO_CHOICES: Choices = { insideContours: false, tightGearIds: [], standIns: {} };
 
-const trialSchema = z.object({ choices: choicesSchema, frequenciesKhz: byUnitId, spares: z.array(spareSchema) });
+const trialSchema = z.object({
+  choices: choicesSchema,
+  frequenciesKhz: byUnitId,
+  spares: z.array(spareSchema),
+});
 
 const stopSchema = trialSchema.extend({
   id: z.string(),

@@ -3,7 +3,16 @@ import type { Venue } from '../advisory/venue';
 import { InputError } from '../base/errors';
 import type { GearItem } from '../gear/gearItem';
 import { unitsOf } from '../gear/units';
-import { MAIN_ZONE, NO_CHOICES, unitIdOf, type Frequencies, type Post, type Show, type ShowUnit, type Stop } from './show';
+import {
+  MAIN_ZONE,
+  NO_CHOICES,
+  unitIdOf,
+  type Frequencies,
+  type Post,
+  type Show,
+  type ShowUnit,
+  type Stop,
+} from './show';
 import { stopOf, withStop, type At } from './today';
 
 const MAX_UNITS = 1000;
@@ -35,7 +44,10 @@ export function unitsFor(gear: readonly GearItem[], post: Post, arrivals: Freque
 /** The items that the show's units and stand-ins point at. */
 export function gearIdsOf({ units, stops }: Show): Set<string> {
   const choices = stops.flatMap((stop) => [stop, ...stop.trials]).map((each) => each.choices);
-  return new Set([...units.map(({ gearId }) => gearId), ...choices.flatMap(({ standIns }) => Object.values(standIns))]);
+  return new Set([
+    ...units.map(({ gearId }) => gearId),
+    ...choices.flatMap(({ standIns }) => Object.values(standIns)),
+  ]);
 }
 
 /** Takes copies of those of the items that it uses: for sending it on, or as they leave the user's Gear. */
@@ -48,7 +60,9 @@ export function withOwnGear(show: Show, items: readonly GearItem[]): Show {
 /** Sets which units are in the show. Those that stay keep their frequencies, and new ones have none yet. */
 export function withUnits(show: Show, units: ShowUnit[]): Show {
   if (units.length > MAX_UNITS) {
-    throw new InputError(`That makes ${units.length} units, and a plan holds ${MAX_UNITS}. Choose less gear.`);
+    throw new InputError(
+      `That makes ${units.length} units, and a plan holds ${MAX_UNITS}. Choose less gear.`,
+    );
   }
   const ids = new Set(units.map(unitIdOf));
   const staying = <Value>(byUnit: Record<string, Value>): Record<string, Value> =>
@@ -72,7 +86,17 @@ interface NewShow extends Pick<Show, 'id' | 'createdAt' | 'stops'> {
 /** A show with no frequencies yet. */
 export function newShow({ id, createdAt, stops, gear, arrivals }: NewShow): Show {
   const empty: Show = {
-    ...{ id, name: null, createdAt, revision: 1, revisedAt: createdAt, seed: 1, ownGear: [], units: [], stops },
+    ...{
+      id,
+      name: null,
+      createdAt,
+      revision: 1,
+      revisedAt: createdAt,
+      seed: 1,
+      ownGear: [],
+      units: [],
+      stops,
+    },
     ...{ zones: [MAIN_ZONE], apart: [], acts: [], changeoverMinutes: CHANGEOVER_MINUTES },
   };
   return withUnits(empty, unitsFor(gear, { zone: MAIN_ZONE, actId: null }, arrivals));
@@ -83,14 +107,21 @@ export function revised(before: Show, after: Show, now: string): Show {
   const stamp = { revision: before.revision, revisedAt: before.revisedAt };
   const content = (show: Show): string =>
     JSON.stringify({ ...show, ...stamp, stops: show.stops.map((stop) => ({ ...stop, dialledKhz: {} })) });
-  return { ...after, ...(content(before) === content(after) ? stamp : { revision: before.revision + 1, revisedAt: now }) };
+  return {
+    ...after,
+    ...(content(before) === content(after) ? stamp : { revision: before.revision + 1, revisedAt: now }),
+  };
 }
 
 /** Its units' names and bands are on every sheet, so an edit to its gear is a revision too. */
 export function withGearEdits(show: Show, gear: readonly GearItem[]): Show {
   const usedIds = gearIdsOf(show);
-  const edits = gear.flatMap(({ id, editedAt }) => (usedIds.has(id) && editedAt > show.revisedAt ? editedAt : []));
-  return edits.length === 0 ? show : { ...show, revision: show.revision + 1, revisedAt: edits.sort()[edits.length - 1] };
+  const edits = gear.flatMap(({ id, editedAt }) =>
+    usedIds.has(id) && editedAt > show.revisedAt ? editedAt : [],
+  );
+  return edits.length === 0
+    ? show
+    : { ...show, revision: show.revision + 1, revisedAt: edits.sort()[edits.length - 1] };
 }
 
 export function setLocked(at: At, unitId: string, locked: boolean): Show {
@@ -103,7 +134,9 @@ export function setDialled(at: At, unitId: string, dialled: boolean): Show {
   const stop = stopOf(at);
   const { [unitId]: _, ...others } = stop.dialledKhz;
   const frequencyKhz = stop.frequenciesKhz[unitId];
-  return withStop(at, { dialledKhz: dialled && frequencyKhz ? { ...others, [unitId]: frequencyKhz } : others });
+  return withStop(at, {
+    dialledKhz: dialled && frequencyKhz ? { ...others, [unitId]: frequencyKhz } : others,
+  });
 }
 
 /** The frequency may be planned again. No unit moves. */
@@ -116,6 +149,8 @@ export function leavesOn({ units, stops }: Show, gearId: string, now: string): F
   const ids = units.filter((unit) => unit.gearId === gearId).map(unitIdOf);
   const played = stops.filter(({ date }, index) => index === 0 || !date || date <= now);
   return Object.fromEntries(
-    played.flatMap(({ frequenciesKhz, choices }) => Object.entries(frequenciesKhz).filter(([id]) => ids.includes(id) && !choices.standIns[id])),
+    played.flatMap(({ frequenciesKhz, choices }) =>
+      Object.entries(frequenciesKhz).filter(([id]) => ids.includes(id) && !choices.standIns[id]),
+    ),
   );
 }

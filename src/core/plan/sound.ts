@@ -12,8 +12,17 @@ export function lockedIn({ tuned, stop }: Scene): Placement[] {
 /** The units that need not move: the locked ones, and as many as can stay of those that nothing is wrong with. */
 export function soundUnits(scene: Scene): Placement[] {
   const locked = lockedIn(scene);
-  const safe = scene.tuned.filter((unit) => !locked.includes(unit) && !problemAt(scene, unit.group, unit.frequencyKhz));
-  return [...locked, ...compatibleOf(scene, locked, sortedBy(safe, ({ holder }) => [Number(!holder.starred)]))];
+  const safe = scene.tuned.filter(
+    (unit) => !locked.includes(unit) && !problemAt(scene, unit.group, unit.frequencyKhz),
+  );
+  return [
+    ...locked,
+    ...compatibleOf(
+      scene,
+      locked,
+      sortedBy(safe, ({ holder }) => [Number(!holder.starred)]),
+    ),
+  ];
 }
 
 /** Inside a service area, a spare is of use only to units that are there already. */
@@ -24,7 +33,8 @@ export function mayGoInside({ airwaves }: Scene, units: readonly Placement[], gr
 export function soundSpares(scene: Scene, units: readonly Placement[]): Scene['spares'] {
   const safe = scene.spares.filter(
     ({ group, frequencyKhz }) =>
-      !problemAt(scene, group, frequencyKhz) && (!isInside(scene.airwaves.spotAt(frequencyKhz)) || mayGoInside(scene, units, group)),
+      !problemAt(scene, group, frequencyKhz) &&
+      (!isInside(scene.airwaves.spotAt(frequencyKhz)) || mayGoInside(scene, units, group)),
   );
   return compatibleOf(scene, units, safe);
 }

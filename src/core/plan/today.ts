@@ -38,6 +38,9 @@ export function gearItemOf(gearId: string, show: Show, today: Pick<Today, 'gear'
 /** What each unit is tuned to as it arrives: its frequency at the last stop that gave it one. */
 export function arrivalsAt({ show, stopId }: Pick<At, 'show' | 'stopId'>): Frequencies {
   const first = show.units.flatMap((unit) => (unit.arrivesKhz ? [[unitIdOf(unit), unit.arrivesKhz]] : []));
-  const earlier = show.stops.slice(0, show.stops.findIndex(({ id }) => id === stopId));
+  const earlier = show.stops.slice(
+    0,
+    show.stops.findIndex(({ id }) => id === stopId),
+  );
   return Object.assign(Object.fromEntries(first), ...earlier.map(({ frequenciesKhz }) => frequenciesKhz));
 }

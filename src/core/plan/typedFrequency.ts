@@ -50,9 +50,13 @@ function inRings(room: Stretch[], centreKhz: number): Stretch[] {
   const all = { ...room[0], rangesKhz: room.flatMap(({ rangesKhz }) => rangesKhz) };
   const farthestKhz = Math.max(...all.rangesKhz.flat().map((khz) => Math.abs(khz - centreKhz)));
   const rings: Stretch[] = [];
-  for (let inner = 0; inner <= farthestKhz; ) {
+  for (let inner = 0; inner <= farthestKhz;) {
     const outer = Math.max(inner + FIRST_RING_KHZ, Math.round(inner * RING_GROWTH));
-    const holesKhz: RangeKhz[] = [[-Infinity, centreKhz - outer + 1], [centreKhz - inner, centreKhz + inner], [centreKhz + outer - 1, Infinity]];
+    const holesKhz: RangeKhz[] = [
+      [-Infinity, centreKhz - outer + 1],
+      [centreKhz - inner, centreKhz + inner],
+      [centreKhz + outer - 1, Infinity],
+    ];
     rings.push(...without([all], holesKhz));
     inner = outer;
   }
@@ -60,14 +64,26 @@ function inRings(room: Stretch[], centreKhz: number): Stretch[] {
 }
 
 /** The nearest free frequency of the best class that has one, unless the typed one is sound and as good. */
-function nearestGood(scene: Scene, { group, holder, frequencyKhz }: Placement, held: Placement[], isSound: boolean): number | null {
+function nearestGood(
+  scene: Scene,
+  { group, holder, frequencyKhz }: Placement,
+  held: Placement[],
+  isSound: boolean,
+): number | null {
   const freeIn = (room: Stretch[]): number | undefined =>
     finish(solveFor(scene, held, [{ group, holders: [holder], room }], 'glance'))[0]?.frequencyKhz;
   const bestKhz = freeIn(group.room);
   if (!bestKhz) return null;
   const [best, own] = [bestKhz, frequencyKhz].map((khz) => stageOf(scene.airwaves.spotAt(khz)));
   if (isSound && own <= best) return null;
-  return freeIn(inRings(group.room.filter((stretch) => stageOf(stretch) <= best), frequencyKhz)) ?? bestKhz;
+  return (
+    freeIn(
+      inRings(
+        group.room.filter((stretch) => stageOf(stretch) <= best),
+        frequencyKhz,
+      ),
+    ) ?? bestKhz
+  );
 }
 
 /** Quick enough to run on every key. */
@@ -76,7 +92,9 @@ export function checkFrequency(at: At, unitId: string, frequencyKhz: number): Fr
   const { typed, held } = tuning(scene, unitId, frequencyKhz);
   const problem = problemAt(scene, typed.group, frequencyKhz);
   const refused = problem !== null && REFUSED.includes(problem.kind);
-  const clashes = refused ? [] : clashesOf(scene, [...held, typed]).filter(({ ours }) => ours.includes(typed));
+  const clashes = refused
+    ? []
+    : clashesOf(scene, [...held, typed]).filter(({ ours }) => ours.includes(typed));
   return {
     spot: scene.airwaves.spotAt(frequencyKhz),
     problem,
@@ -91,6 +109,7 @@ export function* setFrequency(at: At, unitId: string, frequencyKhz: number): Ste
   const scene = sceneOf({ ...at, show: setLocked(at, unitId, true) });
   const { typed, held } = tuning(scene, unitId, frequencyKhz);
   const problem = problemAt(scene, typed.group, frequencyKhz);
-  if (problem && REFUSED.includes(problem.kind)) throw new InputError(`${formatFrequency(frequencyKhz)} MHz: ${problem.text}.`);
+  if (problem && REFUSED.includes(problem.kind))
+    throw new InputError(`${formatFrequency(frequencyKhz)} MHz: ${problem.text}.`);
   return yield* withPlan(scene, [...held, typed]);
 }

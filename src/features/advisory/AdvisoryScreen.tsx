@@ -70,7 +70,11 @@ function Advisory({ venue }: VenueProps): ReactElement {
                 {`${venue.name === place.label ? '' : `${place.label} · `}${formatLatLon(place)}\n`}
                 {`Run ${formatRecentDate(createdAt, now)} · FCC data ${formatRecentDate(dataSnapshot, now)}`}
               </Text>
-              <Toggle label="My gear only" value={myGearOnly} onChange={(value) => changeSettings({ myGearOnly: value })} />
+              <Toggle
+                label="My gear only"
+                value={myGearOnly}
+                onChange={(value) => changeSettings({ myGearOnly: value })}
+              />
             </Row>
             <SurroundingsControl venue={venue} />
           </Column>
@@ -78,7 +82,7 @@ function Advisory({ venue }: VenueProps): ReactElement {
           <Answer outlook={outlook} onPick={setPicked} />
           {!myGearOnly && <GearLines outlook={outlook} onPick={setPicked} />}
           {cautions.length > 0 && <Notice message={cautions.join('\n')} />}
-<SiteNotices outlook={outlook} />
+          <SiteNotices outlook={outlook} />
           {myGearOnly && <StillGroups outlook={later ?? outlook} />}
           <NextSteps outlook={outlook} />
           <RatingBasis outlook={outlook} />

@@ -5,7 +5,13 @@ import { Text } from '@/ui/Text';
 import { ReachStrip } from '../shared/ReachStrip';
 
 /** The first thing a mixer needs: one sentence, and the picture. */
-export function Answer({ outlook, onPick }: { outlook: Outlook; onPick: (channel: number) => void }): ReactElement {
+export function Answer({
+  outlook,
+  onPick,
+}: {
+  outlook: Outlook;
+  onPick: (channel: number) => void;
+}): ReactElement {
   const { sentence, detail, shelter, channels } = outlook.answer;
   const gear = useMemo(() => outlook.gear.map(({ item }) => item), [outlook]);
   return (

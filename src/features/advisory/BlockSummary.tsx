@@ -32,11 +32,23 @@ export function BlockSummary({ outlook }: { outlook: Outlook }): ReactElement {
   const { ground } = useColors();
   if (outlook.gear.length === 0) return <NoGear />;
   return (
-    <ScrollView tabIndex={0} stickyHeaderIndices={[0]} contentContainerStyle={styles.grid} testID="block-summary">
+    <ScrollView
+      tabIndex={0}
+      stickyHeaderIndices={[0]}
+      contentContainerStyle={styles.grid}
+      testID="block-summary"
+    >
       <View style={{ backgroundColor: ground, paddingTop: SPACE.md }}>
         <Row gap="none" aria-hidden>
           {US_BAND_PLAN.tvChannels.map((channel) => (
-            <Text key={channel} grow variant="label" color="muted" maxFontSizeMultiplier={1} style={styles.number}>
+            <Text
+              key={channel}
+              grow
+              variant="label"
+              color="muted"
+              maxFontSizeMultiplier={1}
+              style={styles.number}
+            >
               {channel}
             </Text>
           ))}

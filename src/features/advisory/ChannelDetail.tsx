@@ -45,9 +45,9 @@ export function ChannelDetail({ row, outlook, onLeave }: Props): ReactElement {
           title={stationTitle(station)}
           detail={stationFigures(station, estimate, viewpoint.units)}
           onPress={() => {
- onLeave?.();
- openStation(venue.id, station.id);
-}}
+            onLeave?.();
+            openStation(venue.id, station.id);
+          }}
         />
       ))}
       {stations.length === 0 && (

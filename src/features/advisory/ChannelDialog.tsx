@@ -24,8 +24,12 @@ export function ChannelDialog({ channel, outlook, blocks, onPick }: Props): Reac
     <Dialog title={outlook.venue.name} closeLabel="Close" onClose={close}>
       <ChannelFacts showAll row={rows[index]} blocks={blocks} />
       <Row>
-        {index > 0 && <Button grow repeats icon="back" label={`TV ${channel - 1}`} onPress={() => onPick(channel - 1)} />}
-        {index < rows.length - 1 && <Button grow repeats icon="next" label={`TV ${channel + 1}`} onPress={() => onPick(channel + 1)} />}
+        {index > 0 && (
+          <Button grow repeats icon="back" label={`TV ${channel - 1}`} onPress={() => onPick(channel - 1)} />
+        )}
+        {index < rows.length - 1 && (
+          <Button grow repeats icon="next" label={`TV ${channel + 1}`} onPress={() => onPick(channel + 1)} />
+        )}
       </Row>
       <ChannelDetail row={rows[index]} outlook={outlook} onLeave={close} />
     </Dialog>

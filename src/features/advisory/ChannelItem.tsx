@@ -22,18 +22,30 @@ interface Props {
 }
 
 function blockChips({ usableKhz }: ChannelRow, blocks: NamedBlock[], showAll: boolean): ReactElement[] {
-  const covering = blocks.map((named) => ({ ...named, covers: coverage(named.block, usableKhz) })).filter(({ covers }) => covers !== 'none');
+  const covering = blocks
+    .map((named) => ({ ...named, covers: coverage(named.block, usableKhz) }))
+    .filter(({ covers }) => covers !== 'none');
   const shown = showAll || covering.length <= MAX_CHIPS + 1 ? covering : covering.slice(0, MAX_CHIPS);
   const chips = shown.map(({ key, label, covers, barred }) => {
     const marks = [covers === 'partial' && 'partial', barred && 'barred'].filter(Boolean);
-    return <Chip key={key} label={[label, ...marks].join(' · ')} kind={marks.length > 0 ? 'dashed' : 'accent'} />;
+    return (
+      <Chip key={key} label={[label, ...marks].join(' · ')} kind={marks.length > 0 ? 'dashed' : 'accent'} />
+    );
   });
-  return shown.length < covering.length ? [...chips, <Chip key="more" label={`+${covering.length - shown.length} more`} />] : chips;
+  return shown.length < covering.length
+    ? [...chips, <Chip key="more" label={`+${covering.length - shown.length} more`} />]
+    : chips;
 }
 
 /** A channel's reach and permission, and under them the spec's rating with its reason and the user's blocks. */
-export function ChannelFacts({ row, blocks, showAll }: Omit<Props, 'outlook'> & { showAll: boolean }): ReactElement {
-  const pieces = row.pieces.map(({ rangeKhz, ...terms }) => describeFallback({ ...terms, rangesKhz: [rangeKhz], needsCoordination: false }));
+export function ChannelFacts({
+  row,
+  blocks,
+  showAll,
+}: Omit<Props, 'outlook'> & { showAll: boolean }): ReactElement {
+  const pieces = row.pieces.map(({ rangeKhz, ...terms }) =>
+    describeFallback({ ...terms, rangesKhz: [rangeKhz], needsCoordination: false }),
+  );
   const notes = [...pieces, row.measurement && `Scan: ${row.measurement}`].filter(Boolean);
   return (
     <Column gap="xs">

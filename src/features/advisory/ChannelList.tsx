@@ -35,13 +35,23 @@ function FoldedRun({ run, children }: { run: ChannelRow[]; children: ReactElemen
         </Text>
         <RatingChip rating={first.rating} />
       </Row>
-      <Text variant="small" color="muted">{first.reason}</Text>
+      <Text variant="small" color="muted">
+        {first.reason}
+      </Text>
     </ListItem>
   );
 }
 
-export const ChannelList = memo(function ChannelList({ outlook, blocks }: { outlook: Outlook; blocks: NamedBlock[] }): ReactElement {
-  const item = (row: ChannelRow): ReactElement => <ChannelItem key={row.channel} row={row} outlook={outlook} blocks={blocks} />;
+export const ChannelList = memo(function ChannelList({
+  outlook,
+  blocks,
+}: {
+  outlook: Outlook;
+  blocks: NamedBlock[];
+}): ReactElement {
+  const item = (row: ChannelRow): ReactElement => (
+    <ChannelItem key={row.channel} row={row} outlook={outlook} blocks={blocks} />
+  );
   return (
     <>
       <View>{outlook.rows.filter(({ channel }) => !isAboveTv(channel)).map(item)}</View>

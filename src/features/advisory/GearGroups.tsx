@@ -13,7 +13,15 @@ const MAX_OPEN_GROUPS = 3;
 /** Those that show on the first screen paint at once. */
 const FIRST_ROWS = 3;
 
-function Group({ gear, outlook, startsOpen }: { gear: GearOutlook; outlook: Outlook; startsOpen: boolean }): ReactElement {
+function Group({
+  gear,
+  outlook,
+  startsOpen,
+}: {
+  gear: GearOutlook;
+  outlook: Outlook;
+  startsOpen: boolean;
+}): ReactElement {
   const { item, rows } = gear;
   const [open, setOpen] = useState(startsOpen);
   const blocks = useMemo(() => distinctBlocks([item]), [item]);
@@ -39,7 +47,12 @@ export function GearGroups({ outlook }: { outlook: Outlook }): ReactElement {
   return (
     <View>
       {outlook.gear.map((gear, index) => (
-        <Group key={gear.item.id} gear={gear} outlook={outlook} startsOpen={index === 0 || outlook.gear.length <= MAX_OPEN_GROUPS} />
+        <Group
+          key={gear.item.id}
+          gear={gear}
+          outlook={outlook}
+          startsOpen={index === 0 || outlook.gear.length <= MAX_OPEN_GROUPS}
+        />
       ))}
     </View>
   );

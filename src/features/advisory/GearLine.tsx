@@ -20,7 +20,12 @@ interface Props {
 }
 
 /** Where one gear item can tune, and how well. */
-export function GearLine({ gear: { item, line, needsOptions }, saysNote = true, expanded, onPress }: Props): ReactElement {
+export function GearLine({
+  gear: { item, line, needsOptions },
+  saysNote = true,
+  expanded,
+  onPress,
+}: Props): ReactElement {
   const chevron: IconName = expanded === undefined ? 'next' : expanded ? 'up' : 'down';
   return (
     <Touchable
@@ -55,7 +60,13 @@ export function GearLine({ gear: { item, line, needsOptions }, saysNote = true, 
   );
 }
 
-export function GearLines({ outlook, onPick }: { outlook: Outlook; onPick: (channel: number) => void }): ReactElement {
+export function GearLines({
+  outlook,
+  onPick,
+}: {
+  outlook: Outlook;
+  onPick: (channel: number) => void;
+}): ReactElement {
   function open({ item, best, pieces, needsOptions }: GearOutlook): void {
     if (best[0]?.permission === 'allowed') onPick(best[0].channel);
     else router.navigate(needsOptions || pieces ? `/advisory/${outlook.venue.id}/plan` : `/gear/${item.id}`);

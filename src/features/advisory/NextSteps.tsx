@@ -9,7 +9,11 @@ import { useSendVenue } from '../backup/useSend';
 import { NoteLink } from '../shared/NoteLink';
 
 /** The power limit, where to read more, and where to go from here. */
-export function NextSteps({ outlook: { venue, gear, answer, powerLimit } }: { outlook: Outlook }): ReactElement {
+export function NextSteps({
+  outlook: { venue, gear, answer, powerLimit },
+}: {
+  outlook: Outlook;
+}): ReactElement {
   const sendVenue = useSendVenue();
   return (
     <View>
@@ -17,10 +21,20 @@ export function NextSteps({ outlook: { venue, gear, answer, powerLimit } }: { ou
         <Text variant="label" color="muted">
           {powerLimit}
         </Text>
-        {answer.channels.length > 0 ? <NoteLink note="reach" label="About reach" /> : <NoteLink note="contours" label="The rule" />}
+        {answer.channels.length > 0 ? (
+          <NoteLink note="reach" label="About reach" />
+        ) : (
+          <NoteLink note="contours" label="The rule" />
+        )}
       </Row>
-      {gear.length === 0 && <ListItem icon="plus" title="Add your gear" onPress={() => router.navigate('/gear/new')} />}
-      <ListItem icon="gear" title="Which band should I bring?" onPress={() => router.navigate(`/advisory/${venue.id}/bands`)} />
+      {gear.length === 0 && (
+        <ListItem icon="plus" title="Add your gear" onPress={() => router.navigate('/gear/new')} />
+      )}
+      <ListItem
+        icon="gear"
+        title="Which band should I bring?"
+        onPress={() => router.navigate(`/advisory/${venue.id}/bands`)}
+      />
       <ListItem icon="share" title="Send to a colleague’s app" onPress={() => sendVenue(venue)} />
     </View>
   );

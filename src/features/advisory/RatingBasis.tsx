@@ -16,7 +16,11 @@ export function RatingBasis({ outlook: { basis, rows, viewpoint } }: { outlook: 
           {describeCounts(countRatings(rows))}
         </Text>
       </Column>
-      <Toggle label="Terrain" value={viewpoint.model === 'terrain'} onChange={(on) => changeSettings({ model: on ? 'terrain' : 'worstCase' })} />
+      <Toggle
+        label="Terrain"
+        value={viewpoint.model === 'terrain'}
+        onChange={(on) => changeSettings({ model: on ? 'terrain' : 'worstCase' })}
+      />
     </Row>
   );
 }

@@ -25,7 +25,8 @@ interface Props {
 
 /** The transmitters around a place, as a map or as a list. It fills its parent. */
 export function MapPane({ outlook, focusId }: Props): ReactElement {
-  const { advisory, estimate, viewpoint } = outlook;
+  const { estimate, viewpoint } = outlook;
+  const { advisory } = outlook.venue;
   const { rule } = useColors();
   const isOffline = useIsOffline();
   const [chosenView, setChosenView] = useState<'map' | 'list' | undefined>(focusId ? 'map' : undefined);

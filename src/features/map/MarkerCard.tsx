@@ -56,11 +56,7 @@ export function MarkerCard(props: Props): ReactElement {
         )}
         <Row wrap>
           {siteCount > 1 && <Button grow label={`${siteCount - 1} more here`} onPress={onSite} />}
-          <Button
-            grow
-            label="Path and details"
-            onPress={() => openStation(outlook.venue.id, station.id)}
-          />
+          <Button grow label="Path and details" onPress={() => openStation(outlook.venue.id, station.id)} />
         </Row>
       </ScrollView>
     </View>

@@ -18,9 +18,9 @@ export function NoteLink({ note, label, onLeave }: Props): ReactElement {
       icon="book"
       label={label}
       onPress={() => {
- onLeave?.();
- router.navigate(`/note/${note}`);
-}}
+        onLeave?.();
+        router.navigate(`/note/${note}`);
+      }}
     />
   );
 }

@@ -50,9 +50,25 @@ export const ReachBars = memo(function ReachBars({ bars, height, carriers = [] }
           </G>
         );
       case 'inside':
-        return <Rect key={channel} {...standing} fill={`url(#${hatchId})`} stroke={colors.outline} strokeWidth={0.75} />;
+        return (
+          <Rect
+            key={channel}
+            {...standing}
+            fill={`url(#${hatchId})`}
+            stroke={colors.outline}
+            strokeWidth={0.75}
+          />
+        );
       case 'busy':
-        return <Circle key={channel} cx={across(0.5)} cy={(top + bottom) / 2} r={SIGN_HEIGHT / 2} fill={colors.AvoidFill} />;
+        return (
+          <Circle
+            key={channel}
+            cx={across(0.5)}
+            cy={(top + bottom) / 2}
+            r={SIGN_HEIGHT / 2}
+            fill={colors.AvoidFill}
+          />
+        );
       case 'barred':
         return (
           <G key={channel} stroke={colors.muted} strokeWidth={1.5} strokeLinecap="round">
@@ -67,7 +83,14 @@ export const ReachBars = memo(function ReachBars({ bars, height, carriers = [] }
     <Svg width="100%" height={height} aria-hidden>
       <Defs>
         <Pattern id={hatchId} patternUnits="userSpaceOnUse" width={HATCH_PITCH} height={HATCH_PITCH}>
-          <Line x1={0} y1={HATCH_PITCH} x2={HATCH_PITCH} y2={0} stroke={colors.outline} strokeLinecap="square" />
+          <Line
+            x1={0}
+            y1={HATCH_PITCH}
+            x2={HATCH_PITCH}
+            y2={0}
+            stroke={colors.outline}
+            strokeLinecap="square"
+          />
         </Pattern>
       </Defs>
       {bars.map(draw)}

@@ -34,11 +34,18 @@ function Lane({ brackets }: { brackets: Bracket[] }): ReactElement {
         {'\u00a0'}
       </Text>
       {brackets.flatMap(({ spans }) =>
-        spans.map((span) => <View key={span[0]} style={[styles.bracket, across(span), { borderColor: accent }]} />),
+        spans.map((span) => (
+          <View key={span[0]} style={[styles.bracket, across(span), { borderColor: accent }]} />
+        )),
       )}
       {brackets.map(({ label, labelSpan }) => (
         <View key={labelSpan[0]} style={[styles.bracketLabel, across(labelSpan)]}>
-          <Text variant="label" color="accent" numberOfLines={1} style={{ backgroundColor: ground, paddingHorizontal: 3 }}>
+          <Text
+            variant="label"
+            color="accent"
+            numberOfLines={1}
+            style={{ backgroundColor: ground, paddingHorizontal: 3 }}
+          >
             {label}
           </Text>
         </View>
@@ -61,13 +68,27 @@ interface Props {
 }
 
 /** The picture of TV 14 to 36, with their numbers and the gear's bands beneath. */
-export function ReachStrip({ prospects, height = 104, named = [], gear = [], carriers, overlay, hasKey, onPick }: Props): ReactElement {
+export function ReachStrip({
+  prospects,
+  height = 104,
+  named = [],
+  gear = [],
+  carriers,
+  overlay,
+  hasKey,
+  onPick,
+}: Props): ReactElement {
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
   const bars = useMemo(() => barsOf(prospects), [prospects]);
-  const lanes = bracketLanes(gear, (label) => ((label.length + 1) * LETTER_WIDTH * fontScale) / NARROWEST_STRIP);
+  const lanes = bracketLanes(
+    gear,
+    (label) => ((label.length + 1) * LETTER_WIDTH * fontScale) / NARROWEST_STRIP,
+  );
   const hiddenCount = lanes.slice(MAX_LANES).flat().length;
-  const key = Object.entries(KEY).flatMap(([look, words]) => (look === 'allowed' || bars.some((bar) => bar.look === look) ? words : []));
+  const key = Object.entries(KEY).flatMap(([look, words]) =>
+    look === 'allowed' || bars.some((bar) => bar.look === look) ? words : [],
+  );
   return (
     <Column gap="xs" testID="spectrum-strip">
       <View style={styles.plot}>
@@ -84,7 +105,10 @@ export function ReachStrip({ prospects, height = 104, named = [], gear = [], car
                 onPress={onPick && (() => onPick(channel))}
                 // The rows themselves are the keyboard's way in.
                 tabIndex={-1}
-                style={({ pressed }) => [styles.column, pressed && onPick && { backgroundColor: `${colors.accent}33` }]}
+                style={({ pressed }) => [
+                  styles.column,
+                  pressed && onPick && { backgroundColor: `${colors.accent}33` },
+                ]}
               >
                 <Text
                   variant="label"

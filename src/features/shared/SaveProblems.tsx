@@ -27,5 +27,10 @@ export function SaveProblems({ venue }: VenueProps): ReactElement | null {
     );
   }
   if (!surveyDamaged) return null;
-  return <Notice kind="warning" message="The site findings of this venue couldn’t be read. Restore a backup, or enter them again." />;
+  return (
+    <Notice
+      kind="warning"
+      message="The site findings of this venue couldn’t be read. Restore a backup, or enter them again."
+    />
+  );
 }

@@ -6,16 +6,12 @@ import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { useChangeVenue } from '@/state/useVenue';
 
-export function DeafScanNotice({
-  venueId,
-  scans,
-}: {
-  venueId: string;
-  scans: ScanFile[];
-}): ReactElement {
+export function DeafScanNotice({ venueId, scans }: { venueId: string; scans: ScanFile[] }): ReactElement {
   const changeVenue = useChangeVenue();
   const confirm = (): Promise<void> =>
-    changeVenue(venueId, ({ survey }) => ({ survey: scans.map(({ id }) => id).reduce(withScanConfirmed, survey) }));
+    changeVenue(venueId, ({ survey }) => ({
+      survey: scans.map(({ id }) => id).reduce(withScanConfirmed, survey),
+    }));
   return (
     <Notice
       kind="warning"

@@ -23,7 +23,9 @@ export function MarkControl({
 }): ReactElement {
   const changeVenue = useChangeVenue();
   const change = (state: Mark['state'] | null): Promise<void> =>
-    changeVenue(venueId, ({ survey }) => ({ survey: withMark(survey, channel, state, new Date().toISOString()) }));
+    changeVenue(venueId, ({ survey }) => ({
+      survey: withMark(survey, channel, state, new Date().toISOString()),
+    }));
   return (
     <Column gap="xs">
       <Text variant="label" color="muted">

@@ -11,13 +11,7 @@ import { ProgressBar } from '@/ui/States';
 import { Text } from '@/ui/Text';
 import { useScanImport } from './useScanImport';
 
-export function ScanImporter({
-  venueId,
-  hasScan,
-}: {
-  venueId: string;
-  hasScan: boolean;
-}): ReactElement {
+export function ScanImporter({ venueId, hasScan }: { venueId: string; hasScan: boolean }): ReactElement {
   const { reading, problem, leftOut, start, cancel } = useScanImport(venueId);
   const dragging = useFileDrop(start);
   /** The text in the paste box, or null while it is closed. */

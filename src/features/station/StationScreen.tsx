@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { stationsOf } from '@/core/advisory/advisory';
-import { estimateOf } from '@/core/outlook/outlook';
+import { estimateOf } from '@/core/outlook/rows';
 import { stationTitle } from '@/core/advisory/stationText';
 import { formatCoordinates } from '@/core/base/format';
 import { describeChannel, describeContour, describeStation } from '@/core/map/explainStation';
@@ -21,13 +21,14 @@ import { StationPath } from './StationPath';
 
 const TITLE = 'Station';
 
-function StationDetail({ job: { advisory } }: VenueProps): ReactElement {
+function StationDetail({ venue }: VenueProps): ReactElement {
+  const { advisory } = venue;
   const { stationId } = useLocalSearchParams<{ stationId: string }>();
   const viewpoint = useViewpoint();
   const { units } = viewpoint;
-  const estimate = estimateOf(viewpoint);
+  const estimate = estimateOf(viewpoint, venue);
   const station = stationsOf(advisory).find(({ id }) => id === stationId);
-  const back = `/advisory/${advisory.id}`;
+  const back = `/advisory/${venue.id}`;
   if (!station) {
     return (
       <Screen title={TITLE} back={back}>
@@ -50,7 +51,7 @@ function StationDetail({ job: { advisory } }: VenueProps): ReactElement {
           kind="primary"
           icon="map"
           label="Show on map"
-          onPress={() => openStationOnMap(advisory.id, station.id)}
+          onPress={() => openStationOnMap(venue.id, station.id)}
         />
       }
     >

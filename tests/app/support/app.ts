@@ -2,12 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { act, configure, fireEvent, screen, within } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { runAdvisory } from '@/core/advisory/runAdvisory';
+import { venueOf } from '@/core/advisory/venue';
 import { gearItemFrom, loadCatalogue } from '@/core/gear/catalogue';
 import { gazetteerGeocoder } from '@/core/places/gazetteerGeocoder';
-import { EMPTY_SURVEY } from '@/core/survey/survey';
 import { bundledData } from '@/services/bundledData';
 import { writeGear } from '@/storage/gear';
-import { writeJob } from '@/storage/venues';
+import { writeShow } from '@/storage/shows';
+import { writeVenue } from '@/storage/venues';
 import { writeSettings } from '@/storage/settings';
 import { openStore } from '@/storage/store';
 import { disk } from './sqlite';
@@ -48,19 +49,24 @@ export async function seedGear(catalogId: string, fields = {}) {
   return item;
 }
 
-export async function seedJob(text: string, { survey = EMPTY_SURVEY, plan = null, ...fields } = {}) {
+/** `advisory` overrides fields of the run, such as its date. */
+export async function seedVenue(text: string, { advisory = {}, ...fields } = {}) {
   const [place] = await gazetteerGeocoder(bundledData).search(text, 'US');
-  const advisory = { ...(await runAdvisory(bundledData, place, identity())), ...fields };
-  await write((db) => writeJob(db, { advisory, survey, plan }));
-  return advisory;
+  const venue = {
+    ...venueOf({ ...(await runAdvisory(bundledData, place, identity())), ...advisory }),
+    ...fields,
+  };
+  await write((db) => writeVenue(db, venue));
+  return venue;
 }
+
+export const seedShow = (show) => write((db) => writeShow(db, show));
 
 export const seedSettings = (changes) => write((db) => writeSettings(db, changes));
 
 /** Lets timers and the work that waits on them run. */
 export const wait = (ms = 50) => act(() => jest.advanceTimersByTimeAsync(ms));
 
-export const savedNames = () =>
-  disk.rows('SELECT name FROM advisories ORDER BY name').map(({ name }) => name);
+export const savedNames = () => disk.rows('SELECT name FROM venues ORDER BY name').map(({ name }) => name);
 
 export const channel = async (number: number) => within(await screen.findByTestId(`channel-${number}`));

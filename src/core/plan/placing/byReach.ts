@@ -21,7 +21,13 @@ function stagesIn(demands: readonly Demand[], staging: Staging): number[] {
   return ascending(unique(demands.flatMap(({ room }) => room.map(staging))));
 }
 
-function* inStages(scene: Scene, held: readonly Placement[], demands: Demand[], staging: Staging, effort: Effort): Steps<Placement[]> {
+function* inStages(
+  scene: Scene,
+  held: readonly Placement[],
+  demands: Demand[],
+  staging: Staging,
+  effort: Effort,
+): Steps<Placement[]> {
   const stages = stagesIn(demands, staging);
   const placed: Placement[] = [];
   for (const [index, stage] of stages.entries()) {
@@ -33,7 +39,12 @@ function* inStages(scene: Scene, held: readonly Placement[], demands: Demand[], 
 }
 
 /** As many of the demands as fit, with the best reach that can be had. */
-export function* placeByReach(scene: Scene, held: readonly Placement[], demands: readonly Demand[], effort: Effort): Steps<Placement[]> {
+export function* placeByReach(
+  scene: Scene,
+  held: readonly Placement[],
+  demands: readonly Demand[],
+  effort: Effort,
+): Steps<Placement[]> {
   const presets = yield* placePresets(scene, held, demands);
   const free = demands.filter(({ group }) => group.dial.kind === 'steps');
   let best: Placement[] = [];
@@ -42,7 +53,11 @@ export function* placeByReach(scene: Scene, held: readonly Placement[], demands:
     if (best.length === countAsked(free) || stagesIn(free, staging).length === stageCount) continue;
     stageCount = stagesIn(free, staging).length;
     const placing = inStages(scene, [...held, ...presets], free, staging, effort);
-    best = better(scene, best, yield* asPart(placing, index / STAGINGS.length, (index + 1) / STAGINGS.length));
+    best = better(
+      scene,
+      best,
+      yield* asPart(placing, index / STAGINGS.length, (index + 1) / STAGINGS.length),
+    );
   }
   return [...presets, ...best];
 }

@@ -17,7 +17,10 @@ export function demandsBeside({ groups }: Scene, held: readonly Placement[]): De
   const demands = groups
     .filter(({ dial }) => dial.kind !== 'channels')
     .map((group) => {
-      const holders = [...group.units.filter(({ starred }) => starred), ...group.units.filter(({ starred }) => !starred)];
+      const holders = [
+        ...group.units.filter(({ starred }) => starred),
+        ...group.units.filter(({ starred }) => !starred),
+      ];
       return { group, holders, room: group.room };
     });
   return unmet(demands, held);
@@ -30,7 +33,11 @@ export function narrowed(
 ): Demand[] {
   const { holder = () => true, stretch = () => true } = narrow;
   return demands
-    .map(({ group, holders, room }) => ({ group, holders: holders.filter(holder), room: room.filter(stretch) }))
+    .map(({ group, holders, room }) => ({
+      group,
+      holders: holders.filter(holder),
+      room: room.filter(stretch),
+    }))
     .filter(({ holders, room }) => holders.length > 0 && room.length > 0);
 }
 
@@ -44,11 +51,23 @@ export function countAsked(demands: readonly Demand[]): number {
 }
 
 /** Hands frequencies to the first of the holders: the best to the stars, and the rest in ascending order. */
-export function dealt({ airwaves }: Scene, { group, holders }: Demand, frequenciesKhz: readonly number[]): Placement[] {
-  const figuresOf = (khz: number): number[] => [airwaves.spotAt(khz).rank, -airwaves.spotAt(khz).reachShare, khz];
+export function dealt(
+  { airwaves }: Scene,
+  { group, holders }: Demand,
+  frequenciesKhz: readonly number[],
+): Placement[] {
+  const figuresOf = (khz: number): number[] => [
+    airwaves.spotAt(khz).rank,
+    -airwaves.spotAt(khz).reachShare,
+    khz,
+  ];
   const bestFirst = [...frequenciesKhz].sort((a, b) => compareFigures(figuresOf(a), figuresOf(b)));
   const rest = bestFirst.splice(holders.filter(({ starred }) => starred).length).sort((a, b) => a - b);
-  return [...bestFirst, ...rest].map((frequencyKhz, index) => ({ group, holder: holders[index], frequencyKhz }));
+  return [...bestFirst, ...rest].map((frequencyKhz, index) => ({
+    group,
+    holder: holders[index],
+    frequencyKhz,
+  }));
 }
 
 function meritOf({ airwaves }: Scene, placed: readonly Placement[]): number[] {

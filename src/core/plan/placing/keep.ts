@@ -33,11 +33,17 @@ export interface Keeping {
 const spotOf = ({ airwaves }: Scene, { frequencyKhz }: Placement): Spot => airwaves.spotAt(frequencyKhz);
 
 /** Gives those who would stay the strictest seats that they can fill, and the seats left over to the others. */
-function seat(scene: Scene, { demands, fresh, seatOf }: Keeping, staying: readonly Placement[]): { kept: Placement[]; open: Seated[] } {
+function seat(
+  scene: Scene,
+  { demands, fresh, seatOf }: Keeping,
+  staying: readonly Placement[],
+): { kept: Placement[]; open: Seated[] } {
   const [kept, open]: [Placement[], Seated[]] = [[], []];
   for (const demand of demands) {
     const ofGroup = ({ group }: Placement): boolean => group === demand.group;
-    const seats = sortedBy(fresh.filter(ofGroup), (each) => [spotOf(scene, each).rank]).map((each) => seatOf(each.frequencyKhz));
+    const seats = sortedBy(fresh.filter(ofGroup), (each) => [spotOf(scene, each).rank]).map((each) =>
+      seatOf(each.frequencyKhz),
+    );
     // The best seats are the stars' own.
     for (const starred of [true, false]) {
       const holders = demand.holders.filter((holder) => holder.starred === starred);
@@ -64,30 +70,46 @@ function candidatesOf(scene: Scene, { held, demands, tunedKhz }: Keeping): Place
       return frequencyKhz && !problemAt(scene, group, frequencyKhz) ? { group, holder, frequencyKhz } : [];
     }),
   );
-  return compatibleOf(scene, held, sortedBy(sound, ({ holder }) => [Number(!holder.starred)]));
+  return compatibleOf(
+    scene,
+    held,
+    sortedBy(sound, ({ holder }) => [Number(!holder.starred)]),
+  );
 }
 
 /** As good as the fresh plan in what seats do not promise: the roles' gap, and one factory group for each band. */
 function isAsTidy({ held, fresh }: Keeping, placed: readonly Placement[]): boolean {
   const factoryGroups = (plan: readonly Placement[]): number =>
-    new Set([...presetsOf([...held, ...plan])].map(([{ group }, preset]) => `${factoryKeyOf(group)} ${preset.group}`)).size;
+    new Set(
+      [...presetsOf([...held, ...plan])].map(
+        ([{ group }, preset]) => `${factoryKeyOf(group)} ${preset.group}`,
+      ),
+    ).size;
   const keepsGap = tooNear(fresh, held).length > 0 || tooNear(placed, held).length === 0;
   return keepsGap && factoryGroups(placed) <= factoryGroups(fresh);
 }
 
 /** Sends home, one by one, the units that were let go and turn out to fit where they were. */
-function* takeBack(scene: Scene, keeping: Keeping, candidates: Placement[], start: readonly Placement[]): Steps<Placement[]> {
+function* takeBack(
+  scene: Scene,
+  keeping: Keeping,
+  candidates: Placement[],
+  start: readonly Placement[],
+): Steps<Placement[]> {
   let placed = [...start];
   for (const home of candidates) {
     const own = placed.find(({ holder }) => holder === home.holder);
     if (own?.frequencyKhz === home.frequencyKhz) continue;
-    const squatter = placed.find(({ group, frequencyKhz }) => group === home.group && frequencyKhz === home.frequencyKhz);
+    const squatter = placed.find(
+      ({ group, frequencyKhz }) => group === home.group && frequencyKhz === home.frequencyKhz,
+    );
     const displaced = own && squatter ? [{ ...squatter, frequencyKhz: own.frequencyKhz }] : [];
     const trial = [...placed.filter((each) => each !== own && each !== squatter), ...displaced, home];
     const { kept, open } = seat(scene, keeping, trial);
     if (open.length > 0 || kept.length < trial.length || !isAsTidy(keeping, trial)) continue;
     yield 1;
-    if (!clashesOf(scene, [...keeping.held, ...trial]).some(({ ours }) => ours.includes(home))) placed = trial;
+    if (!clashesOf(scene, [...keeping.held, ...trial]).some(({ ours }) => ours.includes(home)))
+      placed = trial;
   }
   return placed;
 }
@@ -102,12 +124,18 @@ export function* keepWhatFits(scene: Scene, keeping: Keeping): Steps<Placement[]
     if (kept.length === 0) return yield* takeBack(scene, keeping, candidates, keeping.fresh);
     const [fixed, seats] = [[...held, ...kept], demandsFor(open)];
     const filled = yield* solveFor(scene, fixed, seats, effort);
-    const moved = filled.length === open.length ? yield* withRoleGap(scene, fixed, seats, filled, effort) : filled;
+    const moved =
+      filled.length === open.length ? yield* withRoleGap(scene, fixed, seats, filled, effort) : filled;
     const placed = [...kept, ...moved];
-    if (moved.length === open.length && isAsTidy(keeping, placed)) return yield* takeBack(scene, keeping, candidates, placed);
+    if (moved.length === open.length && isAsTidy(keeping, placed))
+      return yield* takeBack(scene, keeping, candidates, placed);
     const wantedKhz = unmet(seats, moved).flatMap(({ room }) => room.flatMap(({ rangesKhz }) => rangesKhz));
     const crowding = tooNear(placed, held);
-    const isInTheWay = (each: Placement): boolean => isWithin(wantedKhz, each.frequencyKhz) || crowding.includes(each);
-    staying = sortedBy(kept, (each) => [Number(isInTheWay(each)), Number(!each.holder.starred)]).slice(0, -Math.floor(releaseCount));
+    const isInTheWay = (each: Placement): boolean =>
+      isWithin(wantedKhz, each.frequencyKhz) || crowding.includes(each);
+    staying = sortedBy(kept, (each) => [Number(isInTheWay(each)), Number(!each.holder.starred)]).slice(
+      0,
+      -Math.floor(releaseCount),
+    );
   }
 }

@@ -13,7 +13,11 @@ const GAPS_KHZ = [ROLE_GAP_KHZ, ROLE_GAP_KHZ / 2];
 
 const isBeside = ({ group }: { group: Group }): boolean => transmitsBesideReceivers(group.item);
 
-export function clearOf(demands: readonly Demand[], held: readonly Placement[], gapKhz = ROLE_GAP_KHZ): Demand[] {
+export function clearOf(
+  demands: readonly Demand[],
+  held: readonly Placement[],
+  gapKhz = ROLE_GAP_KHZ,
+): Demand[] {
   return demands.map((demand) => {
     const holesKhz = held
       .filter(({ group }) => needGap(group, demand.group))
@@ -57,9 +61,19 @@ export function* withRoleGap(
         const first =
           direction === 0
             ? placed.filter(isFirst)
-            : yield* solveFor(scene, held, leaders.map((demand) => fromEnd(demand, direction)), brief);
-        const followers = clearOf(seats.filter((seat) => !isFirst(seat)), [...held, ...first], gapKhz);
-        const isHopeless = followers.some(({ room }) => room.length === 0) || tooNear(first, held, gapKhz).length > 0;
+            : yield* solveFor(
+                scene,
+                held,
+                leaders.map((demand) => fromEnd(demand, direction)),
+                brief,
+              );
+        const followers = clearOf(
+          seats.filter((seat) => !isFirst(seat)),
+          [...held, ...first],
+          gapKhz,
+        );
+        const isHopeless =
+          followers.some(({ room }) => room.length === 0) || tooNear(first, held, gapKhz).length > 0;
         if (isHopeless || first.length < countAsked(leaders)) continue;
         const second = yield* solveFor(scene, [...held, ...first], followers, brief);
         if (second.length === countAsked(followers)) return [...first, ...second];

@@ -14,7 +14,12 @@ export interface Seated {
   seat: Seat;
 }
 
-const SEATS_BY_RANK = Array.from({ length: RANK_COUNT }, (_, worst): Seat => ({ rank }) => rank <= worst);
+const SEATS_BY_RANK = Array.from(
+  { length: RANK_COUNT },
+  (_, worst): Seat =>
+    ({ rank }) =>
+      rank <= worst,
+);
 
 /** No worse in permission or class of reach than this frequency. */
 export function seatAt({ airwaves }: Scene, frequencyKhz: number): Seat {
@@ -36,6 +41,10 @@ export function demandsFor(seated: readonly Seated[]): Demand[] {
     .flatMap((ofGroup) => groupsOf(ofGroup, ({ seat }) => seat))
     .map((alike) => {
       const [{ demand, seat }] = alike;
-      return { group: demand.group, holders: alike.map(({ holder }) => holder), room: demand.room.filter(seat) };
+      return {
+        group: demand.group,
+        holders: alike.map(({ holder }) => holder),
+        room: demand.room.filter(seat),
+      };
     });
 }

@@ -30,7 +30,12 @@ function solverGroupOf({ group, holders, room }: Demand): SolverGroup | [] {
   };
 }
 
-function* search(scene: Scene, held: readonly Placement[], demands: Demand[], budget: Pick<Problem, 'steps' | 'widen'>): Steps<Placement[]> {
+function* search(
+  scene: Scene,
+  held: readonly Placement[],
+  demands: Demand[],
+  budget: Pick<Problem, 'steps' | 'widen'>,
+): Steps<Placement[]> {
   const solving = solveInSteps({
     groups: demands.flatMap(solverGroupOf),
     fixed: [...held.map(carrierOf), ...scene.others],
@@ -43,7 +48,11 @@ function* search(scene: Scene, held: readonly Placement[], demands: Demand[], bu
   for (; !step.done; step = solving.next()) yield step.value.fraction;
   const { assignments } = step.value;
   return demands.flatMap((demand, index) =>
-    dealt(scene, demand, assignments.flatMap(({ groupIndex, frequencyKhz }) => (groupIndex === index ? frequencyKhz : []))),
+    dealt(
+      scene,
+      demand,
+      assignments.flatMap(({ groupIndex, frequencyKhz }) => (groupIndex === index ? frequencyKhz : [])),
+    ),
   );
 }
 
@@ -54,14 +63,26 @@ function stepsEarned(placed: number, missing: number, effort: Effort): number {
 }
 
 /** As many of the demands as fit around `held` and the other crews. It returns only the new placements. */
-export function* solveFor(scene: Scene, held: readonly Placement[], demands: readonly Demand[], effort: Effort): Steps<Placement[]> {
+export function* solveFor(
+  scene: Scene,
+  held: readonly Placement[],
+  demands: readonly Demand[],
+  effort: Effort,
+): Steps<Placement[]> {
   const presets = yield* placePresets(scene, held, demands);
   const free = demands.filter(({ group }) => group.dial.kind === 'steps');
   if (free.length === 0) return presets;
   const fixed = [...held, ...presets];
   // A whole new plan spreads out where there is room to.
   const widen = held.length === 0 && !isBrief(effort);
-  const quick = yield* asPart(search(scene, fixed, free, { steps: effort === 'glance' ? 0 : QUICK_STEPS, widen }), 0, 0.1);
+  const quick = yield* asPart(
+    search(scene, fixed, free, { steps: effort === 'glance' ? 0 : QUICK_STEPS, widen }),
+    0,
+    0.1,
+  );
   const steps = stepsEarned(quick.length, countAsked(free) - quick.length, effort);
-  return [...presets, ...(steps > QUICK_STEPS ? yield* asPart(search(scene, fixed, free, { steps }), 0.1, 1) : quick)];
+  return [
+    ...presets,
+    ...(steps > QUICK_STEPS ? yield* asPart(search(scene, fixed, free, { steps }), 0.1, 1) : quick),
+  ];
 }

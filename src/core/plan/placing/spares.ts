@@ -24,7 +24,10 @@ export function wantedSpare({ id }: Group, key: string | number): WantedSpare {
 function demandOf(scene: Scene, group: Group, units: readonly Placement[], kept: Scene['spares']): Demand[] {
   const own = units.filter((unit) => unit.group === group).map(({ holder }) => holder);
   const had = kept.filter((spare) => spare.group === group);
-  const sharedCount = Math.min(MAX_SHARED_SPARES, Math.ceil(own.filter(({ starred }) => !starred).length / UNITS_PER_SPARE));
+  const sharedCount = Math.min(
+    MAX_SHARED_SPARES,
+    Math.ceil(own.filter(({ starred }) => !starred).length / UNITS_PER_SPARE),
+  );
   const keys = [
     ...own.flatMap(({ id, starred }) => (starred && had.every(({ spare }) => spare.unitId !== id) ? id : [])),
     ...Array(Math.max(0, sharedCount - had.filter(({ holder }) => !holder.starred).length)).keys(),
@@ -34,9 +37,14 @@ function demandOf(scene: Scene, group: Group, units: readonly Placement[], kept:
 }
 
 /** The stop's spares beside these units. */
-export function* sparesFor(scene: Scene, units: readonly Placement[]): Steps<Pick<Stop, 'spares' | 'spareCounts'>> {
+export function* sparesFor(
+  scene: Scene,
+  units: readonly Placement[],
+): Steps<Pick<Stop, 'spares' | 'spareCounts'>> {
   const kept = soundSpares(scene, units);
-  const demands = scene.groups.flatMap((group) => (group.dial.kind === 'channels' ? [] : demandOf(scene, group, units, kept)));
+  const demands = scene.groups.flatMap((group) =>
+    group.dial.kind === 'channels' ? [] : demandOf(scene, group, units, kept),
+  );
   const added = yield* placeUnits(scene, [...units, ...kept], demands, 'glance');
   const spareCounts = { ...scene.stop.spareCounts };
   const spares = [
@@ -50,7 +58,8 @@ export function* sparesFor(scene: Scene, units: readonly Placement[]): Steps<Pic
   const groups = [...kept, ...added].map(({ group }) => group);
   for (const { holder, group } of units) {
     const shared = spares.find(({ unitId }, index) => unitId === null && groups[index] === group);
-    if (shared && holder.starred && spares.every(({ unitId }) => unitId !== holder.id)) shared.unitId = holder.id;
+    if (shared && holder.starred && spares.every(({ unitId }) => unitId !== holder.id))
+      shared.unitId = holder.id;
   }
   return { spares, spareCounts };
 }

@@ -26,7 +26,8 @@ const partiesOf = ({ ours, theirs }: Clash): Party[] => [...ours, ...theirs];
 const gravityOf = ({ kind }: Clash): number => CLASH_ORDER.indexOf(kind);
 
 function summaryOf(culprit: Party, clashes: Clash[]): string {
-  const names = (parties: Party[]): string => shortListOf(unique(parties.filter((party) => party !== culprit)).map(nameOf));
+  const names = (parties: Party[]): string =>
+    shortListOf(unique(parties.filter((party) => party !== culprit)).map(nameOf));
   const products = clashes.filter(({ kind }) => kind !== 'spacing');
   const neighbours = names(clashes.filter(({ kind }) => kind === 'spacing').flatMap(partiesOf));
   const victims = names(products.map(({ victim }) => victim));
@@ -34,7 +35,12 @@ function summaryOf(culprit: Party, clashes: Clash[]): string {
   return [
     neighbours && `Too close to ${neighbours}.`,
     victims && `Mixes onto ${victims}.`,
-    isOnlyHit && `Hit by a mix of ${listOf(partiesOf(products[0]).filter((party) => party !== culprit).map(nameOf))}.`,
+    isOnlyHit &&
+      `Hit by a mix of ${listOf(
+        partiesOf(products[0])
+          .filter((party) => party !== culprit)
+          .map(nameOf),
+      )}.`,
   ]
     .filter(Boolean)
     .join(' ');
@@ -46,7 +52,11 @@ export function groupClashes({ others, tuned, stop }: Scene, clashes: readonly C
   const ours = sortedBy(tuned, ({ holder }) => [Number(stop.lockedIds.includes(holder.id))]);
   const blamed = [
     ...blame<Party>(clashes, others, partiesOf),
-    ...blame<Party>(clashes.filter(({ theirs }) => theirs.length === 0), ours, partiesOf),
+    ...blame<Party>(
+      clashes.filter(({ theirs }) => theirs.length === 0),
+      ours,
+      partiesOf,
+    ),
   ].map(([culprit, own]) => ({ culprit, own: sortedBy(own, (clash) => [gravityOf(clash)]) }));
   return sortedBy(blamed, ({ own }) => [gravityOf(own[0]), -own.length]).map(({ culprit, own }) => ({
     name: nameOf(culprit),

@@ -22,7 +22,10 @@ export interface Mark {
   tone: Tone;
 }
 
-export interface Tuning extends Pick<Spot, 'channel' | 'reach' | 'reachShare' | 'permission' | 'busy' | 'power'> {
+export interface Tuning extends Pick<
+  Spot,
+  'channel' | 'reach' | 'reachShare' | 'permission' | 'busy' | 'power'
+> {
   frequencyKhz: number;
   /** What the unit itself shows beside MHz: its switches, or its group and channel. */
   display: string | null;
@@ -61,10 +64,20 @@ export interface GroupReview extends Pick<Group, 'id' | 'zone' | 'profile' | 'ti
   shortfall: Shortfall | null;
 }
 
-function tuningOf(scene: Scene, { group, frequencyKhz }: Placement, preset: Preset | undefined, clashes: boolean): Tuning {
+function tuningOf(
+  scene: Scene,
+  { group, frequencyKhz }: Placement,
+  preset: Preset | undefined,
+  clashes: boolean,
+): Tuning {
   const problem = problemAt(scene, group, frequencyKhz) ?? (clashes ? CLASH : null);
   const { channel, reach, reachShare, busy, power, ...spot } = scene.airwaves.spotAt(frequencyKhz);
-  const prospect = { channel, reach, busy, permission: problem?.kind === 'gearBarred' ? 'barred' : spot.permission };
+  const prospect = {
+    channel,
+    reach,
+    busy,
+    permission: problem?.kind === 'gearBarred' ? 'barred' : spot.permission,
+  };
   const code = switchCode(group.item.block, frequencyKhz);
   return {
     ...{ ...prospect, frequencyKhz, reachShare, power, problem },
@@ -92,7 +105,9 @@ function sharedBy(tunings: Tuning[]): Mark | null {
 
 function titleOf({ item, units }: Group): string {
   const owners = unique(units.map(({ owner }) => owner));
-  return owners.includes(item) ? gearTitle(item) : `${blockLabel(item.block)}, in place of ${owners.map(({ nickname }) => nickname).join(', ')}`;
+  return owners.includes(item)
+    ? gearTitle(item)
+    : `${blockLabel(item.block)}, in place of ${owners.map(({ nickname }) => nickname).join(', ')}`;
 }
 
 /** A spare that has gone bad is left out: nobody should read it off a sheet. */
@@ -101,7 +116,12 @@ export function reviewGroups(scene: Scene, clashes: readonly Clash[]): GroupRevi
   const spares = soundSpares(scene, tuned);
   const presets = presetsOf([...tuned, ...spares]);
   const clashing = new Set(clashes.flatMap(({ ours }) => ours));
-  const tunings = new Map([...tuned, ...spares].map((each) => [each.holder.id, tuningOf(scene, each, presets.get(each), clashing.has(each))]));
+  const tunings = new Map(
+    [...tuned, ...spares].map((each) => [
+      each.holder.id,
+      tuningOf(scene, each, presets.get(each), clashing.has(each)),
+    ]),
+  );
   const arrivals = arrivalsAt(scene);
   return scene.groups.map((group) => {
     const { id, item, zone, profile, tight, units } = group;
@@ -112,7 +132,18 @@ export function reviewGroups(scene: Scene, clashes: readonly Clash[]): GroupRevi
       const lastKhz: number | undefined = dialled ? arrivals[id] : (stop.dialledKhz[id] ?? arrivals[id]);
       const kept = tuning !== null && lastKhz === tuning.frequencyKhz;
       const fromKhz = tuning && !kept ? (lastKhz ?? null) : null;
-      return { id, name, starred, unit, tuning, mark: markOf(tuning, shared), locked: stop.lockedIds.includes(id), fromKhz, kept, dialled };
+      return {
+        id,
+        name,
+        starred,
+        unit,
+        tuning,
+        mark: markOf(tuning, shared),
+        locked: stop.lockedIds.includes(id),
+        fromKhz,
+        kept,
+        dialled,
+      };
     };
     return {
       ...{ id, item, zone, profile, tight, shared },

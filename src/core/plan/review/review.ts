@@ -49,7 +49,16 @@ type Findings = Omit<StopReview, 'stop' | 'venue' | 'title' | 'revision'>;
 function withoutVenue({ venueId, country, label }: Stop): Findings {
   const state = venueId ? 'Venue deleted' : country ? 'Outside the US' : 'Place not found';
   const warnings = venueId ? [`${label} was deleted, so nothing is checked there.`] : [];
-  return { state, warnings, tally: tallyOf([]), groups: [], clashes: [], retunes: null, notes: [], repair: { moving: [], heldByLock: [] } };
+  return {
+    state,
+    warnings,
+    tally: tallyOf([]),
+    groups: [],
+    clashes: [],
+    retunes: null,
+    notes: [],
+    repair: { moving: [], heldByLock: [] },
+  };
 }
 
 function atVenue(show: Show, today: Today, stop: Stop, whose: Whose): Findings {
@@ -59,9 +68,14 @@ function atVenue(show: Show, today: Today, stop: Stop, whose: Whose): Findings {
   const lines = groups.flatMap((group) => group.lines);
   const tally = tallyOf(groups);
   const sound = tally.unsafe > 0 ? soundUnits(scene) : scene.tuned;
-  const stuck = clashes.filter(({ ours }) => ours.every((unit) => sound.includes(unit))).flatMap(({ ours }) => ours);
+  const stuck = clashes
+    .filter(({ ours }) => ours.every((unit) => sound.includes(unit)))
+    .flatMap(({ ours }) => ours);
   const isHeld = ({ id, locked, tuning }: (typeof lines)[number]): boolean =>
-    locked && (tuning?.problem?.kind === 'clash' ? stuck.some(({ holder }) => holder.id === id) : Boolean(tuning?.problem));
+    locked &&
+    (tuning?.problem?.kind === 'clash'
+      ? stuck.some(({ holder }) => holder.id === id)
+      : Boolean(tuning?.problem));
   return {
     ...{ tally, groups },
     state: stateOf(tally),
@@ -85,14 +99,30 @@ export function reviewOf(show: Show, today: Today, whose: Whose = () => true): R
   const titleOf = (stop: Stop): string => venueAt(stop, today)?.name ?? stop.label;
   const stops = show.stops.map((stop): StopReview => {
     const venue = venueAt(stop, today) ?? null;
-    return { stop, venue, revision, title: titleOf(stop), ...(venue ? atVenue(show, today, stop, whose) : withoutVenue(stop)) };
+    return {
+      stop,
+      venue,
+      revision,
+      title: titleOf(stop),
+      ...(venue ? atVenue(show, today, stop, whose) : withoutVenue(stop)),
+    };
   });
   const elsewhere = (here: StopReview): string[] => {
     const troubled = stops.filter((other) => other !== here && other.warnings.length > 0);
-    if (troubled.length > MAX_STOPS_WARNED_OF) return [`${troubled.length} other stops have warnings of their own.`];
+    if (troubled.length > MAX_STOPS_WARNED_OF)
+      return [`${troubled.length} other stops have warnings of their own.`];
     return troubled.flatMap(({ title, venue, tally, warnings }) =>
-      venue ? (tally.unsafe > 0 ? `At ${title}, ${countOf(tally.unsafe, 'unit is', 'units are')} not safe.` : []) : warnings,
+      venue
+        ? tally.unsafe > 0
+          ? `At ${title}, ${countOf(tally.unsafe, 'unit is', 'units are')} not safe.`
+          : []
+        : warnings,
     );
   };
-  return { show, revision, title: showTitle(show, titleOf), stops: stops.map((here) => ({ ...here, warnings: [...here.warnings, ...elsewhere(here)] })) };
+  return {
+    show,
+    revision,
+    title: showTitle(show, titleOf),
+    stops: stops.map((here) => ({ ...here, warnings: [...here.warnings, ...elsewhere(here)] })),
+  };
 }

@@ -21,9 +21,15 @@ export interface Shortfall {
 
 function whyNoRoom({ airwaves, stop }: Scene, { item, dial, tunable, room }: Group): string {
   const inTv = ascending(unique(room.map(({ channel }) => channel).filter((channel) => !isAboveTv(channel))));
-  const places = [inTv.length > 0 && `TV ${channelRuns(inTv)}`, room.some(({ channel }) => isAboveTv(channel)) && 'the 20 mW spectrum'];
+  const places = [
+    inTv.length > 0 && `TV ${channelRuns(inTv)}`,
+    room.some(({ channel }) => isAboveTv(channel)) && 'the 20 mW spectrum',
+  ];
   const where = listOf(places.filter((place) => typeof place === 'string'));
-  if (where) return dial.kind === 'presets' ? `No factory group has more free channels in ${where}.` : `There was no more room in ${where}.`;
+  if (where)
+    return dial.kind === 'presets'
+      ? `No factory group has more free channels in ${where}.`
+      : `There was no more room in ${where}.`;
   if (tunable.some((stretch) => stop.choices.insideContours || !isInside(stretch))) {
     return 'Signals in the scan, or frequencies marked bad, cover all that it may use.';
   }
@@ -33,7 +39,9 @@ function whyNoRoom({ airwaves, stop }: Scene, { item, dial, tunable, room }: Gro
     conditions.some(({ finding }) => finding?.state === 'busy') && 'busy',
     conditions.some(({ permission }) => permission === 'barred') && 'barred',
   ].filter(Boolean);
-  const isAnyOpen = conditions.some(({ permission, finding }) => permission === 'allowed' && finding?.state !== 'busy');
+  const isAnyOpen = conditions.some(
+    ({ permission, finding }) => permission === 'allowed' && finding?.state !== 'busy',
+  );
   return isAnyOpen || causes.length === 0
     ? 'None of its frequencies lies well inside an allowed channel, on the US 25 kHz grid.'
     : `Nothing is allowed in this band here: each channel is ${causes.join(', or ')}.`;
@@ -41,9 +49,18 @@ function whyNoRoom({ airwaves, stop }: Scene, { item, dial, tunable, room }: Gro
 
 /** Its best channels, and among equals those that the plan leaves empty. */
 function suggestedChannels({ airwaves, tuned }: Scene, group: Group, fillsChannel: boolean): number[] {
-  const taken = tuned.flatMap((unit) => (unit.group === group ? [] : [airwaves.spotAt(unit.frequencyKhz).channel]));
-  const open = group.room.filter(({ channel }) => !isAboveTv(channel) && !(fillsChannel && taken.includes(channel)));
-  return ascending(channelsFor(group, sortedBy(open, ({ rank, channel }) => [rank, Number(taken.includes(channel))])));
+  const taken = tuned.flatMap((unit) =>
+    unit.group === group ? [] : [airwaves.spotAt(unit.frequencyKhz).channel],
+  );
+  const open = group.room.filter(
+    ({ channel }) => !isAboveTv(channel) && !(fillsChannel && taken.includes(channel)),
+  );
+  return ascending(
+    channelsFor(
+      group,
+      sortedBy(open, ({ rank, channel }) => [rank, Number(taken.includes(channel))]),
+    ),
+  );
 }
 
 function channelAdvice({ airwaves }: Scene, channels: number[], fillsChannel: boolean): string {
@@ -66,13 +83,23 @@ export function shortfallOf(scene: Scene, group: Group): Shortfall | null {
   if (standing === 'barred' || standing === 'mayBeBarred') {
     return { unitIds, needsChoice: true, text: US_STANDING_TEXT[standing].line, channels: [] };
   }
-  if (scene.airwaves.conditions.every(({ channel }) => coverage(item.block, [channelRangeKhz(channel)]) === 'none')) {
-    return { unitIds, needsChoice: false, text: `Tune it by hand. ${describeLegalStatus(item.block, 'US')}`, channels: [] };
+  if (
+    scene.airwaves.conditions.every(
+      ({ channel }) => coverage(item.block, [channelRangeKhz(channel)]) === 'none',
+    )
+  ) {
+    return {
+      unitIds,
+      needsChoice: false,
+      text: `Tune it by hand. ${describeLegalStatus(item.block, 'US')}`,
+      channels: [],
+    };
   }
   if (dial.kind === 'channels') {
     const channels = suggestedChannels(scene, group, dial.fillsChannel);
     const needsChoice = dial.fillsChannel && channels.length < unitIds.length;
-    if (channels.length > 0) return { unitIds, needsChoice, text: channelAdvice(scene, channels, dial.fillsChannel), channels };
+    if (channels.length > 0)
+      return { unitIds, needsChoice, text: channelAdvice(scene, channels, dial.fillsChannel), channels };
   }
   return { unitIds, needsChoice: true, text: whyNoRoom(scene, group), channels: [] };
 }

@@ -1,1 +1,0 @@
-export { BandsScreen as default } from '@/features/bands/BandsScreen';

@@ -1,1 +1,0 @@
-export { PlanScreen as default } from '@/features/plan/PlanScreen';

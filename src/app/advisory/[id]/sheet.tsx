@@ -1,1 +1,0 @@
-export { SheetScreen as default } from '@/features/sheet/SheetScreen';
