@@ -1,47 +1,31 @@
 import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
-import { adviseOn } from '@/core/outlook/gearOutlook';
-import { outlookOf, type Outlook } from '@/core/outlook/outlook';
 import { runAdvisory } from '@/core/advisory/runAdvisory';
+import { venueOf } from '@/core/advisory/venue';
 import type { DataSource } from '@/core/base/dataSource';
 import { InputError } from '@/core/base/errors';
-import { gearFromSpec, loadCatalogue } from '@/core/gear/catalogue';
-import type { GearItem } from '@/core/gear/gearItem';
+import { loadCatalogue } from '@/core/gear/catalogue';
+import { outlookOf } from '@/core/outlook/outlook';
 import { gazetteerGeocoder } from '@/core/places/gazetteerGeocoder';
-import type { Plan } from '@/core/plan/plan';
 import type { SheetInput } from '@/core/sheet/content';
-import type { Paper } from '@/core/sheet/page';
-import { finish } from '@/core/base/steps';
 import { EMPTY_SURVEY, withScans, type Survey } from '@/core/survey/survey';
-import { print, type OutputOptions } from '../output';
+import { print } from '../output';
+import type { PlanningFlags } from '../planning/flags';
+import { gearFrom, surroundingsFrom } from '../planning/fromFlags';
 import { scoutJson, scoutText } from './scoutOutput';
 
-export interface ScoutOptions extends OutputOptions {
-  gear?: string[];
+export interface ScoutOptions extends PlanningFlags {
   model?: 'worst-case' | 'terrain';
-  indoors?: boolean;
-  licensed?: boolean;
-  compliant?: boolean;
   scan?: string[];
   trustScan?: boolean;
   plan?: boolean;
-  insideContours?: boolean;
-  pdf?: string;
-  paper: Paper;
 }
 
-function checkOptions({ gear, model, indoors, plan, insideContours }: ScoutOptions): void {
+function checkOptions({ gear, model, indoors, plan, insideContours, spacing }: ScoutOptions): void {
   if (indoors && model === 'worst-case') throw new InputError('--indoors needs --model terrain.');
   if (plan && !gear) throw new InputError('--plan needs --gear. Run "micplan gear <text>" to find an id.');
   if (insideContours && !plan) throw new InputError('--inside-contours needs --plan.');
-}
-
-async function gearOf(data: DataSource, { gear, compliant = false }: ScoutOptions): Promise<GearItem[]> {
-  if (!gear) return [];
-  return gearFromSpec(await loadCatalogue(data), gear.join(',')).map((item) => ({
-    ...item,
-    usCompliant: compliant,
-  }));
+  if (spacing && !plan) throw new InputError('--spacing needs --plan.');
 }
 
 async function surveyOf({ scan, trustScan = false }: ScoutOptions, now: string): Promise<Survey> {
@@ -52,18 +36,6 @@ async function surveyOf({ scan, trustScan = false }: ScoutOptions, now: string):
   return withScans(
     EMPTY_SURVEY,
     scans.map((file) => ({ ...file, confirmed: trustScan })),
-  );
-}
-
-async function planOf(
-  outlook: Outlook,
-  gear: GearItem[],
-  { plan, insideContours = false }: ScoutOptions,
-): Promise<Plan | null> {
-  if (!plan) return null;
-  const { makePlan } = await import('@/core/plan/makePlan');
-  return finish(
-    makePlan({ outlooks: [outlook], gear, insideContours, createdAt: outlook.advisory.createdAt }),
   );
 }
 
@@ -82,19 +54,24 @@ async function writeSheet(path: string, input: SheetInput): Promise<void> {
 
 export async function runScout(data: DataSource, text: string, options: ScoutOptions): Promise<void> {
   checkOptions(options);
+  const surroundings = surroundingsFrom(options);
   const now = new Date();
   const createdAt = now.toISOString();
-  const [[place], gear, survey] = await Promise.all([
+  const [[place], catalogue, survey] = await Promise.all([
     gazetteerGeocoder(data).search(text, 'US'),
-    gearOf(data, options),
+    options.gear === undefined ? [] : loadCatalogue(data),
     surveyOf(options, createdAt),
   ]);
-  const { indoors = false, licensed = false } = options;
+  const { indoors, licensed = false, paper } = options;
   const model = indoors || options.model === 'terrain' ? 'terrain' : 'worstCase';
-  const advisory = await runAdvisory(data, place, { id: randomUUID(), createdAt });
-  const outlook = outlookOf(advisory, survey, { model, indoors, licensed, units: 'km' });
-  const plan = await planOf(outlook, gear, options);
-  if (options.pdf) await writeSheet(options.pdf, { outlook, gear, plan, paper: options.paper, now });
-  const result = { outlook, advice: gear.map((item) => adviseOn(item, outlook)), plan, now };
+  const venue = {
+    ...venueOf(await runAdvisory(data, place, { id: randomUUID(), createdAt })),
+    surroundings,
+    survey,
+  };
+  const outlook = outlookOf(venue, { model, licensed, units: 'km' }, gearFrom(options, catalogue));
+  const plan = options.plan ? (await import('./scoutPlan')).scoutPlan(options, venue, catalogue) : null;
+  if (options.pdf) await writeSheet(options.pdf, { outlook, plan: plan?.review ?? null, paper, now });
+  const result = { outlook, plan, now };
   print(options, scoutJson(result), () => scoutText(result));
 }

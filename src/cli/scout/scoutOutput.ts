@@ -1,142 +1,120 @@
-import {
-  BEST_COUNT,
-  bestFor,
-  rankedForAny,
-  tunesVhf,
-  whyNoBest,
-  type GearAdvice,
-} from '@/core/outlook/gearOutlook';
-import { basisOf, type Outlook } from '@/core/outlook/outlook';
-import type { RankedChannel } from '@/core/advisory/ranking';
-import type { ChannelRow } from '@/core/outlook/rows';
-import { powerLimitText, usablePieces } from '@/core/regions/usableSpectrum';
-import * as wording from '@/core/outlook/cautions';
-import { formatCoordinates, formatDate, formatFrequency, formatRanges } from '@/core/base/format';
+import { SURROUNDINGS_NAMES } from '@/core/advisory/venue';
+import { formatCoordinates, formatDate } from '@/core/base/format';
+import { unique } from '@/core/base/lists';
 import { coverage } from '@/core/gear/coverage';
 import { distinctBlocks } from '@/core/gear/distinctBlocks';
-import type { Plan } from '@/core/plan/plan';
-import { planLeftovers, planNotes, planRows } from '@/core/plan/planRows';
-import { channelRangeKhz, isAboveTv } from '@/core/regions/channels';
+import { cautionsOf, DISCLAIMER, VHF_CAVEAT } from '@/core/outlook/cautions';
+import { describePiece, type GearOutlook } from '@/core/outlook/gearOutlook';
+import { tunesVhf, type Outlook } from '@/core/outlook/outlook';
+import { verdictOf } from '@/core/outlook/prospects';
+import { foldedRuns, type ChannelRow } from '@/core/outlook/rows';
 import { table } from '../output';
+import { planJson, planText } from '../planning/planOutput';
+import type { ScoutPlan } from './scoutPlan';
 
 interface ScoutResult {
   outlook: Outlook;
-  advice: GearAdvice[];
-  plan: Plan | null;
+  plan: ScoutPlan | null;
   now: Date;
 }
 
-function planJson(plan: Plan): object {
-  const idOf = (nickname: string): string =>
-    plan.gear.find((item) => item.nickname === nickname)?.catalogBlockId ?? nickname;
-  const rows = planRows(plan).map((row) => ({ ...row, group: idOf(row.group) }));
+function gearJson({ item, best, line, fallbacks }: GearOutlook): object {
   return {
-    assignments: rows.filter(({ spare }) => !spare),
-    unplaced: planLeftovers(plan).map(({ name, group, text }) => ({
-      name,
-      group: idOf(group),
-      reason: text,
-    })),
-    spares: rows.filter(({ spare }) => spare),
-    notes: planNotes(plan),
+    id: item.catalogBlockId,
+    best: best.map(({ channel }) => channel),
+    note: [!line.verdict && `${line.where}.`, line.note].filter(Boolean).join(' ') || null,
+    fallbacks,
   };
 }
 
-export function scoutJson({ outlook, advice, plan, now }: ScoutResult): object {
-  const { id, name, place, createdAt, dataSnapshot, radiusKm, transmitters, borders } = outlook.advisory;
-  const ranked = rankedForAny(advice, outlook);
+export function scoutJson({ outlook, plan, now }: ScoutResult): object {
+  const { name, surroundings, advisory } = outlook.venue;
+  const { id, place, createdAt, dataSnapshot, radiusKm, transmitters, borders } = advisory;
+  const { sentence, detail, shelter } = outlook.answer;
   return {
-    ...{ id, name, place, createdAt, dataSnapshot, radiusKm, borders },
+    ...{ id, name, place, createdAt, dataSnapshot, radiusKm, borders, surroundings },
     estimate: outlook.estimate,
+    answer: { sentence, detail, shelter },
     channels: outlook.rows,
     vhfChannels: outlook.vhfRows,
     transmitters,
-    best: ranked.map(({ channel }) => channel),
-    verdicts: ranked,
-    gear: advice.map((each) => ({
-      id: each.item.catalogBlockId,
-      best: bestFor(each).map(({ channel }) => channel),
-      note: bestFor(each).length === 0 ? whyNoBest(each) : each.legalStatus,
-      fallbacks: each.fallbacks,
+    best: outlook.best.map(({ channel }) => channel),
+    verdicts: outlook.best.map((row) => ({
+      channel: row.channel,
+      verdict: verdictOf(row),
+      reach: row.reach,
+      permission: row.permission,
     })),
-    cautions: wording.cautionsOf(outlook, now),
-    ...(plan && { plan: planJson(plan) }),
+    gear: outlook.gear.map(gearJson),
+    cautions: cautionsOf(outlook, now),
+    ...(plan && { plan: { ...planJson(plan.review), options: plan.options } }),
   };
 }
 
-function bestTable(best: RankedChannel[]): string {
-  const rows = best.map(({ channel, terrainRating, worstCaseRating, verdict }) => [
-    channel,
-    formatRanges([channelRangeKhz(channel)]),
-    terrainRating,
-    worstCaseRating,
-    verdict,
+function gearText({ gear }: Outlook): string {
+  const lines = gear.map(({ item, line }) => [
+    `${item.nickname} × ${item.quantity}`,
+    line.where,
+    line.verdict ?? '',
   ]);
-  return table(['Channel', 'Range', 'Terrain', 'Worst case', 'Verdict'], rows);
+  return [table([], lines), ...unique(gear.flatMap(({ line }) => line.note ?? []))].join('\n');
 }
 
-function gearText(advice: GearAdvice): string {
-  const best = bestFor(advice);
-  return [
-    `${advice.item.nickname} × ${advice.item.quantity}`,
-    best.length > 0 ? bestTable(best) : whyNoBest(advice),
-    ...wording.alternativesOf(advice).map((line) => `Also legal: ${line}`),
-  ].join('\n');
-}
-
-function channelTable(rows: ChannelRow[], advice: GearAdvice[]): string {
-  const blocks = distinctBlocks(advice.map(({ item }) => item));
-  const lines = rows.map(({ channel, freqLowMHz, freqHighMHz, rating, reason, usableKhz, measurement }) => {
-    const chips = blocks.flatMap(({ label, block }) => {
-      const covers = coverage(block, usableKhz);
-      return covers === 'none' ? [] : `${label}${covers === 'partial' ? ' (partial)' : ''}`;
+function channelTable(rows: ChannelRow[], { gear, basis }: Outlook): string {
+  const blocks = distinctBlocks(gear.map(({ item }) => item));
+  const lines = foldedRuns(rows).map((run) => {
+    const [row, last] = [run[0], run[run.length - 1]];
+    const chips = blocks.flatMap(({ label, block, barred }) => {
+      const covers = coverage(block, row.usableKhz);
+      return covers === 'none'
+        ? []
+        : `${label}${barred ? ' (barred)' : covers === 'partial' ? ' (partial)' : ''}`;
     });
-    const pieces = isAboveTv(channel) ? usablePieces(channel).map(wording.describePiece) : [];
-    const why = [reason, ...pieces, ...(measurement ? [`Scan: ${measurement}`] : [])].join('. ');
     return [
-      channel,
-      `${freqLowMHz}–${freqHighMHz}`,
-      rating,
+      unique([row.channel, last.channel]).join('–'),
+      `${row.freqLowMHz}–${last.freqHighMHz}`,
+      verdictOf(row),
+      row.rating,
       ...(blocks.length > 0 ? [chips.join(', ')] : []),
-      why,
+      [
+        row.reason,
+        ...row.pieces.map(describePiece),
+        ...(row.measurement ? [`Scan: ${row.measurement}`] : []),
+      ].join('. '),
     ];
   });
-  return table(['Channel', 'MHz', 'Rating', ...(blocks.length > 0 ? ['Gear'] : []), 'Reason'], lines);
+  return table(['TV', 'MHz', 'Reach', basis, ...(blocks.length > 0 ? ['Gear'] : []), 'Reason'], lines);
 }
 
-function planText(plan: Plan): string {
-  const rows = planRows(plan).map(({ name, frequencyKhz, switchCode, channel, verdict }) => [
-    name,
-    formatFrequency(frequencyKhz),
-    switchCode ?? '',
-    channel ?? '',
-    verdict,
-  ]);
-  return [
-    'Plan',
-    ...(rows.length > 0 ? [table(['Unit', 'MHz', 'Switches', 'Channel', 'Verdict'], rows)] : []),
-    ...planLeftovers(plan).map(({ name, text }) => `${name}: ${text}`),
-    ...planNotes(plan),
-  ].join('\n');
+function optionsText({ options }: ScoutPlan): string {
+  return table(
+    ['Options', 'Add'],
+    options.map(({ label, args }) => [label, args.join(' ')]),
+  );
 }
 
-export function scoutText({ outlook, advice, plan, now }: ScoutResult): string {
-  const { place, dataSnapshot } = outlook.advisory;
-  const { title, detail, isFull } = wording.headlineFor(outlook, advice);
+export function scoutText({ outlook, plan, now }: ScoutResult): string {
+  const {
+    advisory: { place, dataSnapshot },
+    surroundings,
+  } = outlook.venue;
+  const { sentence, detail, shelter } = outlook.answer;
+  const heading = [
+    ...unique([place.label, formatCoordinates(place)]),
+    SURROUNDINGS_NAMES[surroundings],
+    `FCC data ${formatDate(dataSnapshot)}`,
+  ];
   return [
-    `${[...new Set([place.label, formatCoordinates(place)])].join(' · ')}\nRated by ${basisOf(outlook)}, from FCC data of ${formatDate(dataSnapshot)}`,
-    `${title}. ${detail}`,
-    ...(advice.length > 0 ? advice.map(gearText) : [bestTable(outlook.ranked.slice(0, BEST_COUNT))]),
-    isFull && wording.CONTOUR_EXCEPTIONS,
-    plan && planText(plan),
-    channelTable(outlook.rows, advice),
-    tunesVhf(advice) && `${wording.VHF_CAVEAT}\n${channelTable(outlook.vhfRows, advice)}`,
-    [
-      ...wording.cautionsOf(outlook, now),
-      wording.WHY_ESTIMATES_DIFFER,
-      powerLimitText(outlook.viewpoint.licensed),
-      wording.DISCLAIMER,
-    ].join('\n'),
+    [heading.join(' · '), ...cautionsOf(outlook, now)].join('\n'),
+    [sentence, detail, shelter].filter(Boolean).join('\n'),
+    outlook.gear.length > 0 && gearText(outlook),
+    plan ? planText(plan.review) : outlook.powerLimit,
+    plan &&
+      plan.options.length > 0 &&
+      [optionsText(plan), ...plan.options.map((option) => option.detail)].join('\n'),
+    channelTable(outlook.rows, outlook),
+    tunesVhf(outlook) && `${VHF_CAVEAT}\n${channelTable(outlook.vhfRows, outlook)}`,
+    DISCLAIMER,
   ]
     .filter(Boolean)
     .join('\n\n');

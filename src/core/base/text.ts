@@ -13,3 +13,7 @@ export function plainWords(text: string): string[] {
     .split(/[\s,.]+/)
     .filter(Boolean);
 }
+
+export function oneLine(text: string): string {
+  return text.replace(/[\s\0-\x1f\x7f-\x9f]+/g, ' ').trim();
+}

@@ -6,6 +6,7 @@ import { US_STANDING_TEXT, usStandingOf, type UsStanding } from '../gear/usStand
 import { US_BAND_PLAN } from '../regions/bandPlans';
 import { isVhf } from '../regions/channels';
 import { describeLegalStatus, overlapByBand } from '../regions/overlap';
+import type { UsablePiece } from '../regions/usableSpectrum';
 import { BEST_COUNT, leadOf, tvList, tvPhrase, usableBy, usableParts, type Lead } from './lead';
 import { toneOf, type Tone } from './prospects';
 import { isWorkable, REACH_NAMES } from './reach';
@@ -65,9 +66,8 @@ export function describePieces({ rangesKhz, power }: Pieces): string {
   return `${formatRanges(rangesKhz)} at ${power.replace(' EIRP', '')}`;
 }
 
-export function describeFallback({ rangesKhz, power, needsLicence, needsCoordination }: Fallback): string {
-  const licence = needsCoordination ? 'licence and prior coordination' : 'licence needed';
-  return `${formatRanges(rangesKhz)}: ${power}, ${needsLicence ? licence : 'no licence needed'}`;
+export function describePiece({ rangeKhz, power, needsLicence }: UsablePiece): string {
+  return `${formatRanges([rangeKhz])}: ${power}, ${needsLicence ? '' : 'no '}licence needed`;
 }
 
 function openPieces({ rows, licensed }: Spectrum, item?: GearItem): Pieces | null {

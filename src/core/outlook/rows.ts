@@ -91,3 +91,14 @@ export function rowsOf(
     };
   });
 }
+
+/** Consecutive mobile-network channels make one run; every other row stands alone. */
+export function foldedRuns(rows: ChannelRow[]): ChannelRow[][] {
+  const runs: ChannelRow[][] = [];
+  for (const row of rows) {
+    const last = runs[runs.length - 1];
+    if (row.cause.kind === 'mobile' && last?.[0].cause.kind === 'mobile') last.push(row);
+    else runs.push([row]);
+  }
+  return runs;
+}

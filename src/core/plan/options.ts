@@ -111,7 +111,7 @@ function* otherBand(scene: Scene, attempt: Try, catalogue: readonly CatalogBlock
   return {
     kind: 'otherBand',
     title: `Swap ${listOf(best.swaps)}`,
-    detail: 'Rent or borrow them. Your Gear stays as it is.',
+    detail: 'The swapped units must be rented or borrowed.',
     show: best.show,
   };
 }

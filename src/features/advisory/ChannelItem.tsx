@@ -2,7 +2,7 @@ import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { coverage } from '@/core/gear/coverage';
 import type { NamedBlock } from '@/core/gear/distinctBlocks';
-import { describeFallback } from '@/core/outlook/gearOutlook';
+import { describePiece } from '@/core/outlook/gearOutlook';
 import type { Outlook } from '@/core/outlook/outlook';
 import { toneOf, verdictOf } from '@/core/outlook/prospects';
 import type { ChannelRow } from '@/core/outlook/rows';
@@ -43,10 +43,9 @@ export function ChannelFacts({
   blocks,
   showAll,
 }: Omit<Props, 'outlook'> & { showAll: boolean }): ReactElement {
-  const pieces = row.pieces.map(({ rangeKhz, ...terms }) =>
-    describeFallback({ ...terms, rangesKhz: [rangeKhz], needsCoordination: false }),
+  const notes = [...row.pieces.map(describePiece), row.measurement && `Scan: ${row.measurement}`].filter(
+    Boolean,
   );
-  const notes = [...pieces, row.measurement && `Scan: ${row.measurement}`].filter(Boolean);
   return (
     <Column gap="xs">
       <Row wrap style={styles.heading}>

@@ -3,24 +3,13 @@ import { View } from 'react-native';
 import type { NamedBlock } from '@/core/gear/distinctBlocks';
 import { VHF_CAVEAT } from '@/core/outlook/cautions';
 import { tunesVhf, type Outlook } from '@/core/outlook/outlook';
-import type { ChannelRow } from '@/core/outlook/rows';
+import { foldedRuns, type ChannelRow } from '@/core/outlook/rows';
 import { isAboveTv } from '@/core/regions/channels';
 import { RatingChip } from '@/ui/Chip';
 import { Row, Section } from '@/ui/Layout';
 import { ListItem } from '@/ui/ListItem';
 import { Text } from '@/ui/Text';
 import { ChannelItem } from './ChannelItem';
-
-/** Consecutive mobile-network channels make one run; every other row stands alone. */
-function runsOf(rows: ChannelRow[]): ChannelRow[][] {
-  const runs: ChannelRow[][] = [];
-  for (const row of rows) {
-    const last = runs[runs.length - 1];
-    if (row.cause.kind === 'mobile' && last?.[0].cause.kind === 'mobile') last.push(row);
-    else runs.push([row]);
-  }
-  return runs;
-}
 
 function FoldedRun({ run, children }: { run: ChannelRow[]; children: ReactElement[] }): ReactElement {
   const [open, setOpen] = useState(false);
@@ -56,7 +45,7 @@ export const ChannelList = memo(function ChannelList({
     <>
       <View>{outlook.rows.filter(({ channel }) => !isAboveTv(channel)).map(item)}</View>
       <Section title="Above 608 MHz" gap="none">
-        {runsOf(outlook.rows.filter(({ channel }) => isAboveTv(channel))).map((run) =>
+        {foldedRuns(outlook.rows.filter(({ channel }) => isAboveTv(channel))).map((run) =>
           run.length === 1 ? (
             item(run[0])
           ) : (

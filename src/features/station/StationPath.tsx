@@ -5,7 +5,7 @@ import type { Units } from '@/core/base/format';
 import { describePath } from '@/core/map/explainStation';
 import { pathProfile } from '@/core/propagation/terrainLevel';
 import { loadTerrain } from '@/core/terrain/terrain';
-import { bundledData } from '@/services/bundledData';
+import { useData } from '@/state/useData';
 import { ErrorState, LoadingState } from '@/ui/States';
 import { Text } from '@/ui/Text';
 import { PathChart } from './PathChart';
@@ -17,10 +17,10 @@ interface Props {
 }
 
 export function StationPath({ advisory: { id, place }, station, units }: Props): ReactElement {
+  const source = useData();
   const { data, error, refetch } = useQuery({
     queryKey: ['path', id, station],
-    queryFn: async () =>
-      pathProfile(await loadTerrain(bundledData, place, station.distanceKm), place, station),
+    queryFn: async () => pathProfile(await loadTerrain(source, place, station.distanceKm), place, station),
   });
   if (error) return <ErrorState title="Couldn’t draw the path" error={error} onRetry={refetch} />;
   if (!data) return <LoadingState label="Reading the terrain…" />;

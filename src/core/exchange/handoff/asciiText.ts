@@ -1,4 +1,4 @@
-import { withoutAccents } from '../../base/text';
+import { oneLine, withoutAccents } from '../../base/text';
 
 /** Characters that Unicode does not decompose to ASCII, by what stands in for them. */
 const LOOKALIKES: [RegExp, string][] = [
@@ -22,8 +22,9 @@ const LOOKALIKES: [RegExp, string][] = [
 /** One line of printable ASCII. Accents are dropped, and a character with no lookalike becomes `?`. */
 export function asciiText(text: string): string {
   const unaccented = withoutAccents(text).replace(/[\u200b-\u200f\ufe0f]/g, '');
-  return LOOKALIKES.reduce((folded, [pattern, plain]) => folded.replace(pattern, plain), unaccented)
-    .replace(/[\s\x00-\x1f\x7f]+/g, ' ')
-    .replace(/[\ud800-\udbff][\udc00-\udfff]|[^ -~]/g, '?')
-    .trim();
+  const plain = LOOKALIKES.reduce(
+    (folded, [pattern, lookalike]) => folded.replace(pattern, lookalike),
+    unaccented,
+  );
+  return oneLine(plain).replace(/[\ud800-\udbff][\udc00-\udfff]|[^ -~]/g, '?');
 }

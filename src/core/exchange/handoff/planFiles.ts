@@ -1,19 +1,14 @@
-// A plan as text and files for other people and programs.
-import { EDGE_GUARD_KHZ } from '../../outlook/gearOutlook';
+// A plan as files for other people and programs.
+import { subtractRanges, type RangeKhz } from '../../base/ranges';
 import type { Outlook } from '../../outlook/outlook';
-import { formatFrequency } from '../../base/format';
-import { asciiText } from './asciiText';
-import { messageText } from './messageText';
-import type { ExclusionRow } from './rows';
-import { spreadsheetCsv } from './spreadsheetCsv';
+import { verdictOf } from '../../outlook/prospects';
+import type { StopReview } from '../../plan/review/review';
+import { keepOutKhz } from '../../plan/scene';
+import { channelAt, channelRangeKhz } from '../../regions/channels';
+import { planCsv } from './planLists';
+import type { ExclusionRow, FrequencyRow } from './rows';
 import { workbenchExclusions, workbenchFrequencyList } from './workbench';
 import { wsmExclusionList, wsmFrequencyList } from './wsm';
-import { channelRangeKhz, isAboveTv } from '../../regions/channels';
-import { subtractRanges, type RangeKhz } from '../../base/ranges';
-import type { Plan } from '../../plan/plan';
-import { INSIDE_MARK, planNotes, planRows, type PlanRow } from '../../plan/planRows';
-import { keepOutKhz, spectrumOf } from '../../plan/sites';
-import { planWarnings } from '../../plan/planWarnings';
 
 export type PlanFormat = 'csv' | 'workbench' | 'workbenchExclusions' | 'wsm' | 'wsmExclusions';
 
@@ -24,124 +19,71 @@ interface PlanFile {
   content: string;
 }
 
-const CSV_HEADER = [
-  'Name',
-  'Frequency (MHz)',
-  'Switch code',
-  'Gear',
-  'TV channel',
-  'Power limit',
-  'Verdict',
-  'Note',
-];
-
-function notesOf(plan: Plan, outlook: Outlook): string[] {
-  return [...planWarnings(plan, outlook), ...planNotes(plan)];
+/** A name is all the room that these lists have for a warning. */
+function frequencyRows({ groups }: StopReview): FrequencyRow[] {
+  return groups
+    .flatMap(({ lines, spares }) => [...lines, ...spares])
+    .flatMap(({ name, tuning }) => {
+      const warning = tuning?.problem?.mark ?? (tuning?.permission !== 'allowed' && tuning?.verdict);
+      return tuning
+        ? { name: warning ? `${name} (${warning})` : name, frequencyKhz: tuning.frequencyKhz }
+        : [];
+    });
 }
 
-function markedName({ name, insideContour }: PlanRow): string {
-  return insideContour ? `${name} (${INSIDE_MARK})` : name;
-}
-
-/** These name no MHz, which a program that reads the list would take for a frequency. */
-function briefLeftovers({ units }: Plan): { name: string; text: string }[] {
-  return units.flatMap(({ name, tuning, suggested }) => {
-    const channels = suggested
-      .filter(({ channel }) => !isAboveTv(channel))
-      .map(({ channel, grade }) => `TV ${channel}${grade === 'inside' ? ` (${INSIDE_MARK})` : ''}`);
-    return tuning
-      ? []
-      : { name, text: channels.length > 0 ? `use ${channels.join(' or ')}` : 'no frequency' };
+/** What is barred or busy, what is inside a service area or has no reach unless the plan uses it, and every known signal. */
+function exclusionsOf(plan: StopReview, { rows, vhfRows, findings, viewpoint }: Outlook): ExclusionRow[] {
+  const used = frequencyRows(plan).map(({ frequencyKhz }) => channelAt(frequencyKhz));
+  const channels = [...vhfRows, ...rows].flatMap((row) => {
+    const { channel, permission, reach, busy, usableKhz, pieces } = row;
+    const isOpen =
+      !busy &&
+      permission !== 'barred' &&
+      (used.includes(channel) || (permission === 'allowed' && reach !== 'none'));
+    const licensedKhz = pieces
+      .filter(({ needsLicence }) => needsLicence && !viewpoint.licensed)
+      .map(({ rangeKhz }) => rangeKhz);
+    const openKhz: RangeKhz[] = isOpen ? subtractRanges(usableKhz, licensedKhz) : [];
+    const name = `TV ${channel}: ${isOpen ? 'Barred' : verdictOf(row)}`;
+    return subtractRanges([channelRangeKhz(channel)], openKhz).map((rangeKhz) => ({ name, rangeKhz }));
   });
-}
-
-export function planMessage(plan: Plan, outlook: Outlook): string {
-  const rows = planRows(plan).map((row) => {
-    const parts = [
-      row.channel ? `TV ${row.channel}` : row.power,
-      row.switchCode,
-      row.insideContour && INSIDE_MARK,
-    ];
-    return { ...row, note: parts.filter(Boolean).join(', ') };
-  });
-  const leftovers = briefLeftovers(plan).map(({ name, text }) => `${name}: ${text}`);
-  const tail = [...leftovers, '', ...notesOf(plan, outlook)].map((line) => `${asciiText(line)}\n`);
-  return messageText(`Frequency plan: ${outlook.advisory.name}`, rows) + tail.join('');
-}
-
-function planCsv(plan: Plan, outlook: Outlook): string {
-  const noteRow = (name: string, text: string): string[] => [
-    name,
-    ...CSV_HEADER.slice(2).map(() => ''),
-    text,
-  ];
-  return spreadsheetCsv([
-    CSV_HEADER,
-    ...planRows(plan).map((row) => [
-      row.name,
-      formatFrequency(row.frequencyKhz),
-      row.switchCode ?? '',
-      row.gear,
-      row.channel ?? '',
-      row.power,
-      row.verdict,
-      row.insideContour ? INSIDE_MARK : '',
-    ]),
-    ...briefLeftovers(plan).map(({ name, text }) => noteRow(name, text)),
-    ...notesOf(plan, outlook).map((note) => noteRow('', note)),
-  ]);
-}
-
-/** Closed and busy spectrum, the noisy and barred channels that the plan does not use, and every known signal. */
-function exclusionsOf(plan: Plan, outlook: Outlook): ExclusionRow[] {
-  const { stretches, carriers } = spectrumOf(outlook, plan.otherSites);
-  const used = new Set([...plan.units, ...plan.spares].map(({ tuning }) => tuning?.channel));
-  const openKhz = stretches
-    .filter(({ grade, channel }) => used.has(channel) || (grade !== 'noisy' && grade !== 'inside'))
-    .map(({ rangeKhz: [low, high] }): RangeKhz => [low - EDGE_GUARD_KHZ, high + EDGE_GUARD_KHZ]);
-  const channels = [...outlook.vhfRows, ...outlook.rows].flatMap(
-    ({ channel, reason, offLimits, evidence }) => {
-      const isClosedHere = offLimits || evidence?.state === 'busy' || isAboveTv(channel);
-      const verdict = stretches.find((stretch) => stretch.channel === channel)?.verdict;
-      const name = `TV ${channel}: ${isClosedHere ? reason : (verdict ?? 'Closed at another location')}`;
-      return subtractRanges([channelRangeKhz(channel)], openKhz).map((rangeKhz) => ({ name, rangeKhz }));
-    },
-  );
   const signals = [
-    ...carriers.map((carrier) => ({ ...carrier, name: 'Signal in the scan' })),
-    ...plan.badKhz.map((frequencyKhz) => ({ frequencyKhz, name: 'Marked bad' })),
-    ...plan.others.map((other) => ({ ...other, name: other.name ?? 'Another user' })),
+    ...findings.carriers.map((carrier) => ({ ...carrier, name: 'Signal in the scan' })),
+    ...plan.stop.badKhz.map((frequencyKhz) => ({ frequencyKhz, name: 'Marked bad' })),
+    ...plan.stop.others.map((other) => ({ ...other, name: other.name ?? 'Another user' })),
   ];
   // No wider than our own units are sure to keep, so that the list never shuts out the plan.
   return [...channels, ...signals.map((signal) => ({ name: signal.name, rangeKhz: keepOutKhz(signal, 0) }))];
 }
 
-export function planFile(format: PlanFormat, plan: Plan, outlook: Outlook, now: Date): PlanFile {
-  const rows = planRows(plan);
-  // These lists have no room for the warning, so their names carry it.
-  const mark = rows.some(({ insideContour }) => insideContour) ? '-INSIDE-CONTOUR' : '';
+/** `rev3-9jan2027-1405`, and any warning that a file of bare frequencies has no room for. */
+export function revisionTag({ revision, tally }: StopReview): string {
+  const [number, time] = revision.toLowerCase().split(', ');
+  const marks = [tally.unsafe > 0 && 'NOT-SAFE', tally.inside > 0 && 'INSIDE-TV-AREA'];
+  return [number, time.replace(/ (\d+):/, '-$1'), ...marks].filter(Boolean).join('-').replace(/ /g, '');
+}
+
+export function planFile(format: PlanFormat, plan: StopReview, outlook: Outlook, now: Date): PlanFile {
+  const file = (kind: string, extension: string, mimeType: string, content: string): PlanFile => ({
+    ending: `${kind}-${revisionTag(plan)}.${extension}`,
+    mimeType,
+    content,
+  });
   switch (format) {
     case 'csv':
-      return { ending: 'plan.csv', mimeType: 'text/csv', content: planCsv(plan, outlook) };
+      return file('plan', 'csv', 'text/csv', planCsv(plan));
     case 'workbench':
-      return {
-        ending: `workbench${mark}.txt`,
-        mimeType: 'text/plain',
-        content: workbenchFrequencyList(rows),
-      };
-    case 'workbenchExclusions': {
-      const content = workbenchExclusions(exclusionsOf(plan, outlook), now);
-      return { ending: `workbench-exclusions${mark}.fxl`, mimeType: 'application/xml', content };
-    }
-    case 'wsm': {
-      const content = wsmFrequencyList(rows.map((row) => ({ ...row, name: markedName(row) })));
-      return { ending: `wsm${mark}.csv`, mimeType: 'text/csv', content };
-    }
+      return file('workbench', 'txt', 'text/plain', workbenchFrequencyList(frequencyRows(plan)));
+    case 'workbenchExclusions':
+      return file(
+        'workbench-exclusions',
+        'fxl',
+        'application/xml',
+        workbenchExclusions(exclusionsOf(plan, outlook), now),
+      );
+    case 'wsm':
+      return file('wsm', 'csv', 'text/csv', wsmFrequencyList(frequencyRows(plan)));
     case 'wsmExclusions':
-      return {
-        ending: `wsm-exclusions${mark}.csv`,
-        mimeType: 'text/csv',
-        content: wsmExclusionList(exclusionsOf(plan, outlook)),
-      };
+      return file('wsm-exclusions', 'csv', 'text/csv', wsmExclusionList(exclusionsOf(plan, outlook)));
   }
 }

@@ -1,9 +1,12 @@
 import Papa from 'papaparse';
-import { asciiText } from './asciiText';
+import { oneLine } from '../../base/text';
 import { LINE_END } from './rows';
 
-/** ASCII CSV in which no text cell can run as a formula. Pass figures that may be negative as numbers. */
-export function spreadsheetCsv(rows: readonly (readonly (string | number)[])[], delimiter = ','): string {
-  const cells = rows.map((row) => row.map((cell) => (typeof cell === 'string' ? asciiText(cell) : cell)));
-  return Papa.unparse(cells, { delimiter, newline: LINE_END, escapeFormulae: true }) + LINE_END;
+/**
+ * CSV in which no text cell can run as a formula. Pass figures that may be negative as numbers.
+ * The byte-order mark is what makes Excel read it as UTF-8.
+ */
+export function spreadsheetCsv(rows: readonly (readonly (string | number)[])[]): string {
+  const cells = rows.map((row) => row.map((cell) => (typeof cell === 'string' ? oneLine(cell) : cell)));
+  return Papa.BYTE_ORDER_MARK + Papa.unparse(cells, { newline: LINE_END, escapeFormulae: true }) + LINE_END;
 }

@@ -57,6 +57,10 @@ export interface GroupReview extends Pick<Group, 'id' | 'zone' | 'profile' | 'ti
   /** `Lavs · Lectro A1`. */
   title: string;
   act: Act | null;
+  /** Its zone, where the show's units are in several. */
+  namedZone: string | null;
+  /** That zone and its act, if it has either: `Second stage · The Rivets`. */
+  post: string;
   /** The verdict that all its tuned units share, if they do. */
   shared: Mark | null;
   lines: Line[];
@@ -125,6 +129,8 @@ export function reviewGroups(scene: Scene, clashes: readonly Clash[]): GroupRevi
   const arrivals = arrivalsAt(scene);
   return scene.groups.map((group) => {
     const { id, item, zone, profile, tight, units } = group;
+    const act = scene.show.acts.find((each) => each.id === group.actId) ?? null;
+    const namedZone = scene.groups.some((other) => other.zone !== zone) ? zone : null;
     const shared = sharedBy(units.flatMap((unit) => tunings.get(unit.id) ?? []));
     const lineOf = ({ id, name, starred }: Holder, unit: Unit | null): Line => {
       const tuning = tunings.get(id) ?? null;
@@ -146,9 +152,9 @@ export function reviewGroups(scene: Scene, clashes: readonly Clash[]): GroupRevi
       };
     };
     return {
-      ...{ id, item, zone, profile, tight, shared },
+      ...{ id, item, zone, profile, tight, shared, act, namedZone },
       title: titleOf(group),
-      act: scene.show.acts.find((act) => act.id === group.actId) ?? null,
+      post: [namedZone, act?.name].filter(Boolean).join(' · '),
       lines: units.map((unit) => lineOf(unit, unit)),
       spares: spares.filter((spare) => spare.group === group).map(({ holder }) => lineOf(holder, null)),
       shortfall: shortfallOf(scene, group),
