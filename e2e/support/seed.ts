@@ -5,8 +5,7 @@ import { runAdvisory } from '../../src/core/advisory/runAdvisory';
 import { writeBackup } from '../../src/core/exchange/backup/backup';
 import { gearItemFrom, loadCatalogue } from '../../src/core/gear/catalogue';
 import { gazetteerGeocoder } from '../../src/core/places/gazetteerGeocoder';
-import { finish } from '../../src/core/base/steps';
-import { EMPTY_SURVEY } from '../../src/core/survey/survey';
+import { venueOf, type Venue } from '../../src/core/advisory/venue';
 import { text, upload } from './actions';
 
 const data = diskData('public/data');
@@ -14,7 +13,8 @@ const data = diskData('public/data');
 export interface Seed {
   /** Catalogue id, and optionally nickname, quantity and kind. */
   gear?: [id: string, nickname?: string, quantity?: number, kind?: 'mic' | 'iem'][];
-  places?: string[];
+  /** What to search for, and optionally what the user added to the venue. */
+  places?: (string | ({ query: string } & Partial<Pick<Venue, 'name' | 'surroundings' | 'survey'>>))[];
   settings?: object;
 }
 
@@ -27,13 +27,14 @@ export async function backupOf({ gear = [], places = [], settings = {} }: Seed) 
     if (!block) throw new Error(`No gear has the id ${id}`);
     return gearItemFrom(block, { ...identity(), nickname, quantity, kind });
   });
-  const jobs = [];
-  for (const query of places) {
+  const venues = [];
+  for (const each of places) {
+    const { query, ...fields } = typeof each === 'string' ? { query: each } : each;
     const [place] = await gazetteerGeocoder(data).search(query, 'US');
-    jobs.push({ advisory: await runAdvisory(data, place, identity()), survey: EMPTY_SURVEY, plan: null });
+    venues.push({ ...venueOf(await runAdvisory(data, place, identity())), ...fields });
   }
-  const content = finish(writeBackup({ settings, gear: items, jobs }, new Date().toISOString()));
-  return { content, paths: jobs.map(({ advisory }) => `/advisory/${advisory.id}`) };
+  const content = writeBackup({ settings, gear: items, venues, shows: [] }, new Date().toISOString());
+  return { content, paths: venues.map(({ id }) => `/advisory/${id}`) };
 }
 
 /** Fills a fresh app by restoring a backup, as a user would. Returns each advisory's path. */
@@ -45,6 +46,6 @@ export async function seed(page: Page, contents: Seed) {
     mimeType: 'application/json',
     buffer: Buffer.from(content),
   });
-  await expect(text(page, /\d+ .* added|already here/)).toBeVisible({ timeout: 120_000 });
+  await expect(text(page, /^Imported|already here/)).toBeVisible({ timeout: 120_000 });
   return paths;
 }

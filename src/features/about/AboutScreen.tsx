@@ -52,7 +52,7 @@ function SettingsSection(): ReactElement {
 }
 
 function BackupSection(): ReactElement {
-  const { progress, backUp, importFile } = useBackup();
+  const { progress, backUp, importFile, dialog } = useBackup();
   const offlineStatus = useOfflineStatus();
   return (
     <Section title="Your data">
@@ -64,6 +64,7 @@ function BackupSection(): ReactElement {
         <Button grow icon="import" label="Restore" onPress={importFile} />
       </Row>
       {progress !== null && <ProgressBar label="Working through the advisories" done={progress} />}
+      {dialog}
       <EvictionNotice onBackUp={backUp} />
       {offlineStatus && <Notice message={offlineStatus} />}
     </Section>

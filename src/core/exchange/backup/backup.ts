@@ -1,12 +1,13 @@
 import * as z from 'zod';
 import { InputError } from '../../base/errors';
 import { gearItemSchema, type GearItem } from '../../gear/gearItem';
-import { jobSchema, type Job } from '../../plan/job';
+import { venueSchema, type Venue } from '../../advisory/venue';
+import { showSchema, type Show } from '../../plan/show';
 import { settingsSchema, type Settings } from '../../outlook/settings';
 import type { Steps } from '../../base/steps';
 
 const FORMAT = 'micplan';
-const VERSION = 1;
+const VERSION = 2;
 /** Two hundred of the densest places, each with a scan and a plan, come to under half of this. */
 const MAX_BACKUP_MB = 150;
 
@@ -14,14 +15,16 @@ const MAX_BACKUP_MB = 150;
 export interface Backup {
   settings: Partial<Settings>;
   gear: GearItem[];
-  jobs: Job[];
+  venues: Venue[];
+  shows: Show[];
 }
 
 const headerSchema = z.object({ format: z.literal(FORMAT), version: z.int() });
 const contentsSchema = z.object({
   settings: z.record(z.string(), z.unknown()),
   gear: z.array(gearItemSchema),
-  jobs: z.array(z.unknown()),
+  shows: z.array(showSchema),
+  venues: z.array(z.unknown()),
 });
 
 /** The settings that are both known and given, each validated. */
@@ -29,13 +32,8 @@ export function knownSettings(given: Record<string, unknown>): Partial<Settings>
   return Object.fromEntries(Object.entries(settingsSchema.parse(given)).filter(([key]) => key in given));
 }
 
-export function* writeBackup({ settings, gear, jobs }: Backup, createdAt: string): Steps<string> {
-  const lines: string[] = [];
-  for (const { advisory, survey, plan } of jobs) {
-    yield lines.push(JSON.stringify({ advisory, survey, plan })) / jobs.length;
-  }
-  const head = JSON.stringify({ format: FORMAT, version: VERSION, createdAt, settings, gear });
-  return `${head.slice(0, -1)},"jobs":[\n${lines.join(',\n')}\n]}\n`;
+export function writeBackup(backup: Backup, createdAt: string): string {
+  return JSON.stringify({ format: FORMAT, version: VERSION, createdAt, ...backup });
 }
 
 export function checkBackupSize(byteLength: number): void {
@@ -67,9 +65,9 @@ export function* readBackup(text: string): Steps<Backup> {
   if (header.version > VERSION)
     throw new InputError('This backup is from a newer version. Update the app to open it.');
   const contents = checked(contentsSchema, json, 'the file');
-  const jobs: Job[] = [];
-  for (const job of contents.jobs) {
-    yield jobs.push(checked(jobSchema, job, `advisory ${jobs.length + 1}`)) / contents.jobs.length;
+  const venues: Venue[] = [];
+  for (const venue of contents.venues) {
+    yield venues.push(checked(venueSchema, venue, `venue ${venues.length + 1}`)) / contents.venues.length;
   }
-  return { settings: knownSettings(contents.settings), gear: contents.gear, jobs };
+  return { ...contents, settings: knownSettings(contents.settings), venues };
 }
