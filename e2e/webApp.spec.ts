@@ -116,7 +116,7 @@ test('a swipe deletes a saved advisory, and Undo brings it back', async ({ page 
   await expect(page).toHaveURL('/saved');
 });
 
-test('notices appear in a live region that was already there, beside a pending Undo', async ({
+test('notices appear in a live region that was already there, beside a pending Undo, and swipe away', async ({
   page,
   hasTouch,
 }) => {
@@ -127,12 +127,20 @@ test('notices appear in a live region that was already there, beside a pending U
   await tap(page, 'Delete Boise, ID');
   await tap(page, /^This browser may erase/);
   await download(page, 'Back up now');
+  await expect(page.getByRole('dialog').getByTestId('toastAnimatedContainer')).not.toHaveCSS('opacity', '0');
   await tap(page, 'Close');
   await expect.poll(() => region.textContent()).toMatch(/^Downloaded.*Deleted “Boise, ID”Undo$/);
   await expect(control(page, 'Undo')).toBeInViewport();
   await photograph(page, 'notices');
   await tap(page, 'Undo');
-  await expect(byId(page, 'saved-Boise, ID')).toBeVisible();
+
+  await tap(page, 'Delete Boise, ID');
+  await text(page, /^Deleted/).hover();
+  await page.mouse.down();
+  await page.mouse.move(150, 775, { steps: 20 });
+  await page.mouse.up();
+  // Sooner than it would lapse by itself.
+  await expect(control(page, 'Undo')).toBeHidden({ timeout: 3000 });
 });
 
 test('the main job works by keyboard alone', async ({ page }) => {

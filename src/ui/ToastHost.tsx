@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState, useSyncExternalStore, type ReactElement } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast from 'react-native-toast-message';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { RADIUS, SPACE, useColors } from './theme';
@@ -57,21 +57,20 @@ function Message({ message, onExpire }: { message: ToastMessage; onExpire: () =>
   );
 }
 
-/** Shows the latest notice and the latest Undo together. A modal covers the app's host, so each has its own. */
-export function ToastHost(): ReactElement {
-  const [id] = useState(nextToastId);
-  useEffect(() => addToastHost(id), [id]);
-  const messages = messagesOf(id, useSyncExternalStore(toasts.subscribe, toasts.get));
-  const queues = [messages.filter(({ undo }) => !undo), messages.filter(({ undo }) => undo)];
-  const dismiss = (done: ToastMessage[]): void => dismissToasts((message) => done.includes(message));
+const dismiss = (done: ToastMessage[]): void => dismissToasts((message) => done.includes(message));
 
+/** The latest notice over the latest Undo. It stays when empty, as browsers announce only changes to a live region. */
+function Tray({ host, show }: { host: number; show: ToastConfigParams<unknown>['show'] }): ReactElement {
+  const messages = messagesOf(host, useSyncExternalStore(toasts.subscribe, toasts.get));
+  const queues = [messages.filter(({ undo }) => !undo), messages.filter(({ undo }) => undo)];
   const newest = messages.at(-1);
+  // Not `Toast.show`, which goes to the host that rendered last, even one under a dialog.
+  const slideIn = useEffectEvent(() => show({}));
   useEffect(() => {
-    if (newest) Toast.show({});
+    if (newest) slideIn();
   }, [newest]);
 
-  // Rendered even when empty: browsers announce only changes to a live region that is already there.
-  const tray = (): ReactElement => (
+  return (
     <View testID="toasts" aria-live={Platform.OS === 'web' ? 'polite' : undefined} style={styles.tray}>
       {queues.map((queue) => {
         const message = queue.at(-1);
@@ -79,9 +78,15 @@ export function ToastHost(): ReactElement {
       })}
     </View>
   );
+}
+
+/** A modal covers the app's host, so each has its own. */
+export function ToastHost(): ReactElement {
+  const [id] = useState(nextToastId);
+  useEffect(() => addToastHost(id), [id]);
   return (
     <Toast
-      config={{ tray }}
+      config={{ tray: ({ show }) => <Tray host={id} show={show} /> }}
       type="tray"
       autoHide={false}
       position="bottom"
@@ -92,7 +97,7 @@ export function ToastHost(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tray: { width: '92%', maxWidth: 480, gap: SPACE.sm, pointerEvents: 'box-none' },
+  tray: { width: '92%', maxWidth: 480, gap: SPACE.sm, pointerEvents: 'box-none', userSelect: 'none' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
