@@ -40,6 +40,19 @@ test('a scan shows beside the estimate and overrules it, and removing it brings 
   expect(disk.rows('SELECT advisory FROM advisories')).toEqual(stored);
 });
 
+test('each file keeps its date, the later one counts, and one is removed alone and comes back on Undo', async () => {
+  const dated = (day, occupied) => `Date,${day}\n${scanCsv({ occupied, stepKhz: 200 })}`;
+  const march = dated('2026-03-02', [17, 18, 35]);
+  await importScans((await seedJob('Los Angeles')).id, march, dated('2026-01-05', [18, 35]), march);
+  expect(await screen.findAllByText(/2026 · TV 14–36/)).toHaveLength(2);
+  expect(screen.getByText('Occupied: TV 17–18, 35')).toBeTruthy();
+  await tap('Remove scan1.csv');
+  await screen.findByText('Occupied: TV 18, 35');
+  expect(screen.getByText(/^5 Jan 2026/)).toBeTruthy();
+  await tap('Undo');
+  expect(await screen.findByText(/^2 Mar 2026/)).toBeTruthy();
+});
+
 test.each([
   ['no scan', 'Dear crew,\nlunch is at one.\n', /scan2\.csv/],
   ['ambiguous', '500.000.000,-100\n500.250.000,-99\n500.500.000,-98\n', /scan2\.csv.*[Ll]ine 1/],

@@ -58,6 +58,26 @@ test.each([
   expect([having('occupied', trace), having('clear', trace)]).toEqual([occupied, clear]);
 });
 
+test.each([
+  ['wwb7-ulxd-g50.sdb3', '2023-07-12'],
+  ['wwb6-ulxd.sdb2', '2015-07-01'],
+  ['rfexplorer-cumulative.csv', '2013-07-23'],
+  ['rtl_power.csv', '2022-08-11'],
+  ['hackrf_sweep.csv', '2024-06-17'],
+  ['tti-psa2702.csv', undefined],
+  ['wsm-layout-converted.csv', undefined],
+])('%s is dated %s', (name, day) => {
+  expect(read(name).writtenDays[0]).toBe(day);
+});
+
+test.each([
+  ['tinysa-hz.csv', 'too coarse'],
+  ['hackrf_sweep.csv', 'too coarse'],
+  ['wwb-ad600-khz-excerpt.csv', 'no TV channel from side to side'],
+])('%s says why it clears nothing', (name, why) => {
+  expect(summariseScan([read(name)], NOW).sources[0].problem).toMatch(why);
+});
+
 test('the .sdb3 gives the published medians', () => {
   const { channels } = summariseScan([read('wwb7-ulxd-g50.sdb3')], NOW);
   const rows = readCsv(referencePath('scans/measured-channels.csv')).filter((row) => row.kind === 'spectrum');

@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, rmSync, truncateSync, utimesSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { MAX_SCAN_BYTES } from '@/core/scans/limits';
@@ -41,6 +41,15 @@ test('merges files into a table, and writes exports that read back', () => {
   expect(stdout).toMatch(/20 +506–512 MHz +−70 dBm +occupied/);
   expect(stdout).toMatch(/550\.000 MHz +225 kHz +−65 dBm/);
   for (const path of [workbench, wsm]) expect(micplan('scan', path, '--json').json().points).toBe(5521);
+});
+
+test('a file with no date of its own takes its modified time, and gives way to a later one', () => {
+  const old = file('old.csv', scanCsv({ highKhz: 530_000, occupied: [15], stepKhz: 200 }));
+  const modified = new Date('2020-01-05T12:00:00Z');
+  utimesSync(old, modified, modified);
+  const { sources, channels } = micplan('scan', low, old, '--json').json();
+  expect(sources[1].scannedAt).toBe(modified.toISOString());
+  expect(channels.filter(({ state }) => state === 'occupied')).toMatchObject([{ channel: 20 }]);
 });
 
 test('reads a scan of another band', () => {

@@ -23,7 +23,7 @@ function stateOf(measure: ChannelMeasure, floor: Floor, heightDb: number): Chann
   const occupiedDb = Math.min(SIGNAL_DB, Math.max(OCCUPIED_DB, midwayDb + chance));
   if (heightDb >= occupiedDb || measure.notch !== undefined || floor.madeOf === 'television')
     return 'occupied';
-  if (heightDb > Math.max(CLEAR_DB, chance)) return measure.pilot ? 'occupied' : 'faint';
+  if (heightDb > Math.max(CLEAR_DB, chance)) return 'faint';
   if (!measure.whole) return measure.stepKhz > MAX_GAP_KHZ / 2 ? 'coarse' : 'partial';
   if (Math.max(0, heightDb) + chance > midwayDb) return 'coarse';
   return floor.madeOf === 'noise' ? 'clear' : 'noFloor';

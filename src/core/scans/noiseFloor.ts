@@ -2,7 +2,7 @@
 import { US_BAND_PLAN } from '../regions/bandPlans';
 import { chanceDb, EDGE_KHZ, type ChannelMeasure } from './measureChannels';
 import { median } from './statistics';
-import { LOUD_DB, NEVER_NOISE_DBM, OCCUPIED_DB, SAME_DB, SURELY_NOISE_DBM } from './thresholds';
+import { LOUD_DB, NEVER_NOISE_DBM, SAME_DB, SURELY_NOISE_DBM } from './thresholds';
 
 /** So many stations seldom arrive at one level by chance, nor twice as many on one slope. */
 const MIN_AGREEING = 3;
@@ -44,21 +44,23 @@ function madeOf(
   calibrated: boolean,
 ): Floor['madeOf'] {
   const level = median(quiet.map((each) => each.median));
-  const mostHave = (sign: (each: ChannelMeasure) => boolean): boolean =>
-    quiet.filter(sign).length > quiet.length / 2;
+  const shareWith = (sign: (each: ChannelMeasure) => boolean): number =>
+    quiet.filter(sign).length / quiet.length;
+  const shaped = shareWith((each) => each.pilot || each.troughs || each.notch !== undefined);
   const loud = band.filter((each) => each.median >= level + LOUD_DB).length;
   const manyAgree = quiet.length >= Math.max(MIN_AGREEING, band.length / 4);
   // Among so many stations, the weakest would have others near it, and in fine steps would show its edges.
   const standsApart =
-    loud >= MIN_TOWERING && quiet.length + loud === band.length && mostHave((each) => each.stepKhz <= EDGE_KHZ / 2);
+    loud >= MIN_TOWERING &&
+    quiet.length + loud === band.length &&
+    quiet.every((each) => each.stepKhz <= EDGE_KHZ / 2);
   const shared = manyAgree || standsApart;
   const tooHigh = calibrated && level > NEVER_NOISE_DBM;
 
   if (tooHigh && !shared) return 'television';
-  if (quiet.length >= MIN_AGREEING && mostHave((each) => each.pilot)) return 'television';
-  if (mostHave((each) => each.pilot || each.troughs || each.notch !== undefined)) return 'unknown';
-  if (calibrated && level <= SURELY_NOISE_DBM) return 'noise';
-  return shared && (!tooHigh || loud > 0) ? 'noise' : 'unknown';
+  if (quiet.length >= MIN_AGREEING && shareWith((each) => each.pilot) > 1 / 2) return 'television';
+  if (calibrated && level <= SURELY_NOISE_DBM && shaped <= 1 / 2) return 'noise';
+  return shared && shaped <= 1 / 3 && (!tooHigh || loud > 0) ? 'noise' : 'unknown';
 }
 
 /** The floor of one or more channels of a band. */
@@ -66,17 +68,22 @@ export function findFloor(band: readonly ChannelMeasure[], calibrated: boolean):
   const scatterDb = median(band.map((each) => each.scatterDb));
   const tiltDb = findTilt(band);
   const levelOf = (each: ChannelMeasure): number => each.median - tiltDb(each.channel);
-  // The lowest of many rough readings is too low, but by no more than chance.
-  const atMost = Math.min(...band.map((each) => levelOf(each) + chanceDb(each, scatterDb)));
+  const lowestWith = (shareOfChance: number): number =>
+    Math.min(...band.map((each) => levelOf(each) + shareOfChance * chanceDb(each, scatterDb)));
+  const atMost = lowestWith(1);
   const quiet = band.filter((each) => levelOf(each) <= atMost + Math.max(SAME_DB, chanceDb(each, scatterDb)));
-  const floor = { level: Math.min(atMost, median(quiet.map(levelOf))), tiltDb, scatterDb };
+  // The lowest of several rough readings is too low: by about two standard errors for a band's worth of them.
+  const unbiased = lowestWith(Math.log(quiet.length) / Math.log(US_BAND_PLAN.tvChannels.length));
+  const floor = { level: Math.min(unbiased, median(quiet.map(levelOf))), tiltDb, scatterDb };
   // TV 37 is kept for radio astronomy, so it shows the noise itself.
   if (quiet.some((each) => each.channel === US_BAND_PLAN.reservedChannel && each.whole)) {
     return { ...floor, madeOf: 'noise' };
   }
   const notch = Math.min(...band.map((each) => each.notch ?? Infinity));
-  if (quiet.every((each) => notch < each.levels[0] - OCCUPIED_DB - 2 * scatterDb)) {
+  if (quiet.every((each) => notch < each.levels[0] - SAME_DB - 2 * scatterDb)) {
     return { ...floor, level: notch, madeOf: 'television' };
   }
-  return { ...floor, madeOf: madeOf(quiet, band, calibrated) };
+  // Part of a channel may hide a station's shape, so it has no say beside whole ones.
+  const whole = quiet.filter((each) => each.whole);
+  return { ...floor, madeOf: madeOf(whole.length > 0 ? whole : quiet, band, calibrated) };
 }

@@ -1,6 +1,9 @@
+import { readFileSync } from 'node:fs';
+import { gzipSync } from 'node:zlib';
 import fc from 'fast-check';
 import { scanCsv, scanPoints } from '../../../tests/support/scans';
 import { InputError } from '../base/errors';
+import { formatDate } from '../base/format';
 import { finish } from '../base/steps';
 import { checkScanSize, MAX_SCAN_BYTES } from './limits';
 import { readScan } from './readScan';
@@ -98,6 +101,7 @@ test.each([
     lines((khz, level, i) => `${timeAt(i)},${mhz(khz)},${level}`),
   ]),
   ['tinySA traces parted by spaces', lines((khz, level) => `${khz * 1000}, ${level - 9} ${level} 0.00`)],
+  ['those traces saved by a spreadsheet', lines((khz, level) => `"${khz}E3";"${level - 9} ${level} "`)],
   ['a column for each of 100 sweeps', lines((khz, level) => `${khz},${Array(99).fill(level - 9)},${level}`)],
   ['quotes and grouped Hz', lines((khz, level) => `"${group(khz * 1000, ',')}","${level}"`)],
   ['Hz grouped by points', lines((khz, level) => `${group(khz * 1000, '.')};${comma(level)}`)],
@@ -222,6 +226,43 @@ test.each([
   expect(pairs(trace).flat()).toEqual(expected);
 });
 
+test.each(['anritsu.spa', 'tinysa-two-traces.csv'])('%s has television on 16 and 19 only', (name) => {
+  const summary = summariseScan([read(readFileSync(`tests/fixtures/scans/${name}`))], NOW);
+  expect(summary).toMatchObject({ points: 241, lowMHz: 470, highMHz: 518, calibrated: true });
+  const having = (state) => summary.channels.flatMap((row) => (row.state === state ? row.channel : []));
+  expect(having('occupied')).toEqual([16, 19]);
+  expect(having('clear')).toEqual([14, 15, 17, 18, 20, 21]);
+});
+
+test('reads the last of 1,024 columns', () => {
+  const wide = lines((khz) => `${khz},${Array(1022).fill(-105)},-60`, POINTS.slice(0, 12));
+  expect([...read(wide).levels]).toEqual(Array(12).fill(-60));
+});
+
+test('says to export a compressed .rfe file as CSV', () => {
+  expect(() => finish(readScan(gzipSync('sweeps'), 'Stage.RFE'))).toThrow('export it as CSV');
+});
+
+test.each([
+  ['Date/Time;2026-03-09 23:30:00', undefined, '9 Mar 2026'],
+  ['Date/Time;09-03-2026 02-44-57 PM', [2026, 10, 1], '9 Mar 2026'],
+  ['DATE=2026-03-09-01-14-30-00', undefined, '9 Mar 2026'],
+  ['Saved Mon Mar 9 2026', undefined, '9 Mar 2026'],
+  ['Date;9 March 2026', undefined, '9 Mar 2026'],
+  ['For the gala of 2026-12-31\nDate: 3/9/2026', undefined, '9 Mar 2026'],
+  ['Date: 3/9/2026', [2026, 8, 3], '3 Sep 2026'],
+  ['Date: 23/9/2026', undefined, '23 Sep 2026'],
+  ['Date: 2031-01-01', [2026, 8, 3], '3 Sep 2026'],
+  ['Date: 2000-01-01', [2026, 8, 3], '3 Sep 2026'],
+  ['Date: 2026-02-30', undefined, '6 Jan 2027'],
+  ['Calibration date: 2019-05-01', [2026, 8, 3], '3 Sep 2026'],
+  ['Stage left', [2031, 0, 1], '6 Jan 2027'],
+])('a file headed %j, modified %j, is of %s', (heading, modified: [number, number, number], day) => {
+  const modifiedAt = modified && new Date(...modified).toISOString();
+  const trace = read(`${heading}\n470,-99\n470.1,-98\n470.2,-99\n`);
+  expect(formatDate(toScanFile({ ...trace, modifiedAt }, NOW).scannedAt)).toBe(day);
+});
+
 test('says how many rows inside the table had no frequency', () => {
   const damaged = PLAIN.replace('475.000', '').replace('476.000', 'error');
   expect(read(`${damaged}Peak,-60\n`).note).toBe('One trace. Skipped 2 rows with no frequency');
@@ -262,6 +303,10 @@ test.each([
   ],
   [WSM_RELATIVE.replace(/^47\d+/gm, ''), 'not a scan'],
   ['', 'it is empty'],
+  [lines((khz) => `${khz},${Array(1100).fill(-105)},-60`, POINTS.slice(0, 12)), 'over 1,024 columns'],
+  [`${PLAIN}482.025,${Array(1024).fill(-105)}\n`, 'over 1,024 columns'],
+  [Buffer.from('"RFExplorer PC Client - Format v001\0\0'), 'export it as CSV'],
+  ['<ANRITSU>\nP_0=-99 , 470 MHz\nP_1=-98\nP_2=-99 , 471 MHz\n', 'Line 3: "P_1=-98"'],
   ['Dear all,\nthe call is at 6.', 'not a scan'],
   ['476.350\n477.125\n501.900\n', 'not a scan'],
   ['476,35\n477,1\n501,9\n', 'not a scan'],

@@ -15,7 +15,7 @@ export type { Trace };
 
 /** The share of the progress bar for parsing. The rest is for sorting and thinning. */
 const PARSING_SHARE = 0.9;
-/** An .rfe file starts with this, after a byte for its length. Newer ones are compressed, so only the name tells. */
+/** An .rfe file starts with this, after a byte for its length. Any other binary file is known by that name. */
 const RFE_SIGNATURE = /^.?RFExplorer PC Client/;
 
 function readerFor(input: Uint8Array | string, head: string, name: string): Generator<number, RawScan> {

@@ -9,8 +9,8 @@ const POINT_WITH_COMMAS = /^(\d{1,4},\d+, ?-\d+(,\d+)?|\d+, ?-\d+,\d+) *$/gm;
 const SWEEP_WITH_COMMAS = /Milliseconds,\d{4},\d{3},\d{4},|^\d+(,-\d+(,\d)?){20}/m;
 /** `1,470000,-98` has the same shape, but its rows count up. */
 const NUMBERED_ROWS = /^1,\d+, ?-\d+ *\n2,\d+, ?-\d+ *\n3,/m;
-/** A tinySA puts a comma after the frequency, but only spaces between its traces. */
-const COMMA_THEN_SPACES = /^([\d.]+),(?=( +|-)[-+.\de]+ +[-\d])/gm;
+/** A tinySA puts a comma after the frequency, but only spaces between its traces. A spreadsheet may quote them. */
+const COMMA_THEN_SPACES = /^"?([^\s,;"]+)"?[,;]"?(?=( +|[-−])[^\s,;]+ +[-−\d])/gm;
 /** What is left of a level such as −104 or −98 when the file ends inside it. */
 const CUT_LEVEL = /^\s*-(\d|1[0-4])?$/;
 

@@ -9,6 +9,7 @@ const YEAR_FIRST = dateOf(`${YEAR}([-/.])(\\d\\d?)\\2(\\d\\d?)`);
 const YEAR_LAST = dateOf(`(\\d\\d?)([-/.])(\\d\\d?)\\2${YEAR}`);
 const NAME_FIRST = dateOf(`${MONTH} +(\\d\\d?),? ${YEAR}`);
 const NAME_SECOND = dateOf(`(\\d\\d?)[-. ]${MONTH}[-. ]${YEAR}`);
+const ABOUT_THE_INSTRUMENT = /calib|\bcal[\s._]|firmware|\bbuil[dt]/i;
 
 type Parts = [year: string, month: string, day: string];
 
@@ -38,6 +39,7 @@ function daysIn(line: string): string[] {
  * itself a date comes before a title, which may hold the date of the show.
  */
 export function writtenDaysIn(head: string): string[] {
-  const labelled = head.match(/(\b|start)date.*/gi) ?? [];
-  return [...labelled, head].map(daysIn).find((days) => days.length > 0) ?? [];
+  const lines = head.split(/[\r\n]+/).filter((line) => !ABOUT_THE_INSTRUMENT.test(line));
+  const labelled = lines.flatMap((line) => /(\b|start)date.*/i.exec(line)?.[0] ?? []);
+  return [...labelled, lines.join('\n')].map(daysIn).find((days) => days.length > 0) ?? [];
 }
