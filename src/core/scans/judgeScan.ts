@@ -16,13 +16,14 @@ import { CLEAR_DB, LOUD_DB, NEVER_NOISE_DBM, OCCUPIED_DB, SIGNAL_DB } from './th
 /** One instrument's noise differs by less than this from band to band. */
 const MAX_BAND_DIFFERENCE_DB = 15;
 
-function stateOf(measure: ChannelMeasure, floor: Floor, heightDb: number): ChannelReading['state'] {
+function stateOf(measure: ChannelMeasure, floor: Floor, under: number): ChannelReading['state'] {
+  const isStation = measure.notch !== undefined || floor.madeOf === 'television';
+  if (isStation || measure.median >= under + SIGNAL_DB) return 'occupied';
+  const heightDb = measure.filledTo - under;
   // In a rough or coarse scan, chance widens the doubtful stretch between clear and occupied, both ways.
   const chance = chanceDb(measure, floor.scatterDb);
   const midwayDb = (CLEAR_DB + OCCUPIED_DB) / 2;
-  const occupiedDb = Math.min(SIGNAL_DB, Math.max(OCCUPIED_DB, midwayDb + chance));
-  if (heightDb >= occupiedDb || measure.notch !== undefined || floor.madeOf === 'television')
-    return 'occupied';
+  if (heightDb >= Math.max(OCCUPIED_DB, midwayDb + chance)) return 'occupied';
   if (heightDb > Math.max(CLEAR_DB, chance)) return 'faint';
   if (!measure.whole) return measure.stepKhz > MAX_GAP_KHZ / 2 ? 'coarse' : 'partial';
   if (Math.max(0, heightDb) + chance > midwayDb) return 'coarse';
@@ -35,7 +36,7 @@ function judgeChannel(measure: ChannelMeasure, floor: Floor): ChannelReading {
   const overFloorDb = toTenths(measure.median - under);
   return {
     channel,
-    state: stateOf(measure, floor, measure.filledTo - under),
+    state: stateOf(measure, floor, under),
     median: toTenths(measure.median),
     overFloorDb,
     television: overFloorDb >= LOUD_DB || measure.notch !== undefined,
