@@ -6,7 +6,7 @@ import { spreadsheetCsv } from './spreadsheetCsv';
 import { workbenchExclusions, workbenchFrequencyList } from './workbench';
 import { wsmExclusionList, wsmFrequencyList } from './wsm';
 
-const WSM_HEADER = 'name;type;frequency;tolerance;minfrequency;maxfrequency;priority;squelchlevel\r\n';
+const WSM_HEADER = 'name;type;frequency;tolerance;minfrequency;maxfrequency;priority;squelchlevel\n';
 const BOOM = { name: 'Boom 1', frequencyKhz: 476_350 };
 const TV_22: ExclusionRow = { name: 'TV 22 occupied', rangeKhz: [518_000, 524_000] };
 
@@ -34,8 +34,8 @@ test('Workbench exclusions', () => {
 });
 
 test('WSM lists', () => {
-  expect(wsmFrequencyList([BOOM])).toBe(`${WSM_HEADER}Boom 1;0;476350;0;476350;476350;2;5\r\n`);
-  expect(wsmExclusionList([TV_22])).toBe(`${WSM_HEADER}TV 22 occupied;3;0;0;518000;524000;4;5\r\n`);
+  expect(wsmFrequencyList([BOOM])).toBe(`${WSM_HEADER}Boom 1;0;476350;0;476350;476350;2;5\n`);
+  expect(wsmExclusionList([TV_22])).toBe(`${WSM_HEADER}TV 22 occupied;3;0;0;518000;524000;4;5\n`);
 });
 
 test('any name leaves a WSM row one unquoted ASCII line of eight fields', () => {
@@ -46,7 +46,7 @@ test('any name leaves a WSM row one unquoted ASCII line of eight fields', () => 
   );
   const property = fc.property(name, (text) => {
     const row = wsmFrequencyList([{ ...BOOM, name: text }]).slice(WSM_HEADER.length);
-    expect(row).toMatch(/^(?![=+@-])[ !#-:<-~]*(;\d+){7}\r\n$/);
+    expect(row).toMatch(/^(?![=+@-])[ !#-:<-~]*(;\d+){7}\n$/);
   });
   fc.assert(property, { seed: 10, numRuns: 500 });
 });

@@ -1,7 +1,6 @@
 // Lists for Sennheiser Wireless Systems Manager. They follow published files and were not tried in the program.
 import { asciiText } from './asciiText';
 import type { ExclusionRow, FrequencyRow } from './rows';
-import { spreadsheetCsv } from './spreadsheetCsv';
 
 const HEADER = [
   'name',
@@ -22,8 +21,9 @@ function plainName(name: string): string {
   return asciiText(asciiText(name).replace(/;/g, ' ').replace(/"/g, "'")).replace(/^[=+@ -]+/, '');
 }
 
+/** WSM ends the lines of its own lists with LF. */
 function wsmList(rows: (string | number)[][]): string {
-  return spreadsheetCsv([HEADER, ...rows.map((row) => [...row, SQUELCH_LEVEL])], ';');
+  return [HEADER, ...rows.map((row) => [...row, SQUELCH_LEVEL])].map((row) => `${row.join(';')}\n`).join('');
 }
 
 export function wsmFrequencyList(rows: readonly FrequencyRow[]): string {
