@@ -1,13 +1,13 @@
-import { readFileSync, statSync } from 'node:fs';
 import { InvalidArgumentError, Option, type Command } from 'commander';
 import { InputError } from '@/core/base/errors';
 import type { SpacingProfile } from '@/core/solver/spacingProfile';
+import { readInput } from './readInput';
 
 const MAX_FILE_BYTES = 1_000_000;
 const PROFILE_NAMES = { mic: 'analogueMic', iem: 'analogueIem', digital: 'digital' } as const;
 
 export interface ProfileOptions {
-  profile: keyof typeof PROFILE_NAMES;
+  profile?: keyof typeof PROFILE_NAMES;
   spacing?: number;
   im3Two?: number;
   im3Three?: number;
@@ -22,12 +22,12 @@ function wholeKhz(text: string): number {
 }
 
 /** Adds the flags that set the profile of `carriers`. */
-export function addProfileOptions(command: Command, carriers: string): Command {
+export function addProfileOptions(command: Command, carriers: string, usual = 'mic'): Command {
   return command
     .addOption(
-      new Option('--profile <name>', `the profile of ${carriers}`)
-        .choices(Object.keys(PROFILE_NAMES))
-        .default('mic'),
+      new Option('--profile <name>', `the profile of ${carriers} (default: ${usual})`).choices(
+        Object.keys(PROFILE_NAMES),
+      ),
     )
     .option('--spacing <kHz>', 'their distance from other carriers', wholeKhz)
     .option('--im3-two <kHz>', 'their margin from 2A-B products (0: not checked)', wholeKhz)
@@ -37,11 +37,13 @@ export function addProfileOptions(command: Command, carriers: string): Command {
     .option('--im9-two <kHz>', 'their margin from 5A-4B products', wholeKhz);
 }
 
-export async function profileFrom(options: ProfileOptions): Promise<SpacingProfile> {
+/** `--profile` replaces a carrier's own profile, and each other flag one of its figures. */
+export async function profileFrom(options: ProfileOptions, own?: SpacingProfile): Promise<SpacingProfile> {
   const { DEFAULT_PROFILES } = await import('@/core/solver/defaultProfiles');
   const { spacingProfileSchema } = await import('@/core/solver/spacingProfile');
-  const base = DEFAULT_PROFILES[PROFILE_NAMES[options.profile]];
+  const base = own && !options.profile ? own : DEFAULT_PROFILES[PROFILE_NAMES[options.profile ?? 'mic']];
   const { data, error } = spacingProfileSchema.safeParse({
+    ...base,
     spacingKhz: options.spacing ?? base.spacingKhz,
     im3TwoKhz: options.im3Two ?? base.im3TwoKhz,
     im3ThreeKhz: options.im3Three ?? base.im3ThreeKhz,
@@ -53,10 +55,11 @@ export async function profileFrom(options: ProfileOptions): Promise<SpacingProfi
   return data;
 }
 
+function checkRequestSize(byteLength: number, name: string): void {
+  if (byteLength > MAX_FILE_BYTES) throw new InputError(`${name} is too large. The limit is 1 MB.`);
+}
+
 export async function readTextFile(path: string): Promise<string> {
-  const stats = statSync(path, { throwIfNoEntry: false });
-  if (!stats || stats.isDirectory()) throw new InputError(`There is no file ${path}.`);
-  if (stats.size > MAX_FILE_BYTES) throw new InputError(`${path} is too large. The limit is 1 MB.`);
   const { legacyHookDecode } = await import('@exodus/bytes/encoding-lite.js');
-  return legacyHookDecode(readFileSync(path));
+  return legacyHookDecode((await readInput(path, checkRequestSize)).bytes);
 }

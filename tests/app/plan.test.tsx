@@ -104,7 +104,7 @@ test('someone else’s frequency shows its clash, and moves only that unit when 
   await tap('Others');
   await type('Frequencies', '500.250.000');
   await tap('Add to the plan');
-  await screen.findByText(/^Line 1:/);
+  await screen.findByText(/^Enter at least one frequency/);
   await type('Frequencies', `News ${formatFrequency(before[0] - 100)}`);
   await tap('Far away', 'radio');
   await tap('Add to the plan');

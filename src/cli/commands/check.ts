@@ -1,40 +1,90 @@
 import type { Command } from 'commander';
 import { InputError } from '@/core/base/errors';
 import type { DataSource } from '@/core/base/dataSource';
-import { countOf } from '@/core/base/format';
-import { addProfileOptions, profileFrom, readTextFile, type ProfileOptions } from '../coordinationInput';
+import { countOf, formatFrequency } from '@/core/base/format';
+import type { FrequencyEntry, FrequencyFile } from '@/core/exchange/lists/frequencyFile';
+import type { CheckResult } from '@/core/solver/conflicts';
+import { addProfileOptions, profileFrom, type ProfileOptions } from '../coordinationInput';
 import { print, type OutputOptions } from '../output';
+import { readInput } from '../readInput';
 
 const MAX_CONFLICTS_EXPLAINED = 200;
+const MAX_FIGURES_FOR_A_REASON = 12;
 
-export function addCheckCommand(program: Command, _data: DataSource): void {
+/** The warnings, and a line for each reason that figures were passed over. */
+function describeOmissions({ passedOver, warnings }: FrequencyFile): string[] {
+  const lines = [...new Set(passedOver.map(({ reason }) => reason))].map((reason) => {
+    const figures = passedOver.filter((figure) => figure.reason === reason);
+    const shown = figures
+      .slice(0, MAX_FIGURES_FOR_A_REASON)
+      .map(({ frequencyKhz }) => formatFrequency(frequencyKhz));
+    const rest = figures.length > shown.length ? ` and ${figures.length - shown.length} more` : '';
+    const where = figures.every(({ line }) => line === figures[0].line) ? ` in "${figures[0].line}"` : '';
+    return `Passed over ${shown.join(', ')}${rest}${where}. ${reason}.`;
+  });
+  return [...lines, ...warnings];
+}
+
+function summarise({ conflicts, truncated }: CheckResult, entries: FrequencyEntry[]): string {
+  const total = conflicts.length === 0 ? 'No conflicts' : countOf(conflicts.length, 'conflict');
+  const backups = entries.filter(({ backup }) => backup).length;
+  const zones = new Set(entries.map(({ zone }) => zone)).size;
+  return [
+    truncated && 'More than ',
+    `${total} among ${countOf(entries.length, 'frequency', 'frequencies')}`,
+    zones > 1 && ` in ${zones} zones`,
+    backups > 0 && `, counting ${countOf(backups, 'backup')}`,
+    '.',
+    conflicts.length > MAX_CONFLICTS_EXPLAINED && ` The first ${MAX_CONFLICTS_EXPLAINED} are shown.`,
+  ]
+    .filter(Boolean)
+    .join('');
+}
+
+async function readList(path: string, data: DataSource): Promise<FrequencyFile> {
+  const { checkFrequencyFileSize } = await import('@/core/exchange/lists/limits');
+  const { readFrequencyFile } = await import('@/core/exchange/lists/readFrequencyFile');
+  const { bytes, name } = await readInput(path, checkFrequencyFileSize);
+  const file = await readFrequencyFile(bytes, name);
+  if (file.entries.length === 0) {
+    const advice = `${name} has no frequencies. List them in MHz, such as "Lav 1 500.250".`;
+    throw new InputError([advice, ...describeOmissions(file)].join('\n'));
+  }
+  if (file.entries.every(({ gear, profile }) => profile || !gear)) return file;
+  const { withGearProfiles } = await import('@/core/exchange/lists/gearProfiles');
+  const { loadCatalogue } = await import('@/core/gear/catalogue');
+  return { ...file, entries: withGearProfiles(file, await loadCatalogue(data)) };
+}
+
+export function addCheckCommand(program: Command, data: DataSource): void {
   const command = program
     .command('check')
     .description('list the spacing and intermodulation conflicts among frequencies')
-    .argument('<list file>', 'frequencies in MHz or kHz, with or without names');
-  addProfileOptions(command, 'the frequencies').action(
+    .argument(
+      '<list file>',
+      'text, a table, or a Workbench, WSM, IAS or SoundBase file; - for standard input',
+    );
+  addProfileOptions(command, 'the frequencies', 'the file’s own, or else mic').action(
     async (path: string, options: ProfileOptions & OutputOptions) => {
       const { explainConflict, findConflicts } = await import('@/core/solver/conflicts');
-      const { readFrequencyList } = await import('@/core/exchange/lists/frequencyList');
-      const profile = await profileFrom(options);
-      const frequencies = readFrequencyList(await readTextFile(path));
-      if (frequencies.length === 0) {
-        throw new InputError(`${path} has no frequencies. List them in MHz, such as "Lav 1 500.250".`);
-      }
-      const { conflicts, truncated } = findConflicts(
-        frequencies.map(({ frequencyKhz }) => ({ frequencyKhz, profile })),
+      const file = await readList(path, data);
+      const { entries, ...about } = file;
+      const carriers = await Promise.all(
+        entries.map(async (entry) => ({ ...entry, profile: await profileFrom(options, entry.profile) })),
       );
-      print(options, { conflicts, truncated, frequencies }, () => {
-        const names = frequencies.map(({ name }) => name);
-        const shown = conflicts
+      const result = findConflicts(carriers, { apart: file.apart });
+      const frequencies = entries.map(({ name, frequencyKhz, zone, backup }) => ({
+        name,
+        frequencyKhz,
+        zone,
+        ...(backup && { backup }),
+      }));
+      print(options, { ...result, frequencies, ...about }, () => {
+        const names = entries.map(({ name, backup }) => (backup ? `${name ?? ''} [backup]`.trim() : name));
+        const explained = result.conflicts
           .slice(0, MAX_CONFLICTS_EXPLAINED)
           .map((conflict) => explainConflict(conflict, names));
-        const total = `${truncated ? 'More than ' : ''}${countOf(conflicts.length, 'conflict')}`;
-        const among = countOf(frequencies.length, 'frequency', 'frequencies');
-        const cut = shown.length < conflicts.length ? ` The first ${shown.length} are shown.` : '';
-        return [...shown, `${conflicts.length === 0 ? 'No conflicts' : total} among ${among}.${cut}`].join(
-          '\n',
-        );
+        return [...explained, ...describeOmissions(file), summarise(result, entries)].join('\n');
       });
     },
   );

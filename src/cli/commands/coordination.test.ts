@@ -140,6 +140,9 @@ describe('check', () => {
       status: 1,
       stderr: expect.stringMatching(/no frequencies/),
     });
-    expect(run('check', '500.250.000')).toMatchObject({ status: 1, stderr: expect.stringMatching(/Line 1/) });
+    expect(run('check', '500.250.000')).toMatchObject({
+      status: 1,
+      stderr: expect.stringMatching(/more than one way/),
+    });
   });
 });

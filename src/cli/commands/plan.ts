@@ -27,7 +27,7 @@ export function addPlanCommand(program: Command, _data: DataSource): void {
   const command = program
     .command('plan')
     .description('give every transmitter a frequency that is free of intermodulation')
-    .argument('<request.json>', 'the ranges, groups and locked frequencies, in kHz');
+    .argument('<request.json>', 'the ranges, groups and locked frequencies, in kHz; - for standard input');
   addProfileOptions(command, 'locked frequencies').action(
     async (path: string, options: ProfileOptions & OutputOptions) => {
       const { readPlanRequest } = await import('@/core/solver/planRequest');

@@ -75,7 +75,7 @@ export function addScanCommand(program: Command, _data: DataSource): void {
   program
     .command('scan')
     .description('read spectrum scans of one site, and judge each TV channel')
-    .argument('<file...>', 'scan files, in any supported format')
+    .argument('<file...>', 'scan files, in any supported format; - for standard input')
     .option('--workbench <file>', 'write the merged scan as Wireless Workbench CSV')
     .option('--wsm <file>', 'write the merged scan as Sennheiser WSM CSV')
     .action(async (paths: string[], options: ScanOptions) => {

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { realData } from '../../../tests/support/data';
 import { advisoryAt, expectSound, NOW, planFor, view } from '../../../tests/support/plan';
-import { readFrequencyList } from '../exchange/lists/frequencyList';
+import { readText } from '../exchange/lists/readText';
+import { tidyFindings } from '../exchange/lists/tidyFindings';
 import { gearFromSpec, gearItemFrom, loadCatalogue } from '../gear/catalogue';
 import { isBarredInUs } from '../gear/usStanding';
 import { gazetteerGeocoder } from '../places/gazetteerGeocoder';
@@ -291,7 +292,11 @@ test('a typed list is checked against itself, the plan and the place', () => {
   const outlook = at('Los Angeles');
   const plan = planFor(outlook, kit(LAVS, { nickname: 'Lav' }));
   const check = (text, options = {}) =>
-    checkList(readFrequencyList(text), plan, outlook, { withPlan: true, fifthOrder: false, ...options });
+    checkList(tidyFindings(readText(text)).entries, plan, outlook, {
+      withPlan: true,
+      fifthOrder: false,
+      ...options,
+    });
   const beside = `Guest ${(khzOf(plan)[0] + 100) / 1000}`;
   expect(check(beside).conflicts).toEqual([expect.stringMatching(/Lav 1 .* and Guest .* are 100 kHz apart/)]);
   expect(check(beside, { withPlan: false })).toEqual({ conflicts: [], truncated: false, places: [] });
@@ -321,7 +326,7 @@ describe('hand-off', () => {
       (format) => planFile(format, plan, outlook, new Date(NOW)).content,
     );
     for (const text of [planMessage(plan, outlook), ...lists]) {
-      expect(readFrequencyList(text).map((row) => row.frequencyKhz)).toEqual(
+      expect(tidyFindings(readText(text)).entries.map((row) => row.frequencyKhz)).toEqual(
         planRows(plan).map((row) => row.frequencyKhz),
       );
     }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { readFrequencyList, type ListedFrequency } from '@/core/exchange/lists/frequencyList';
+import { readText } from '@/core/exchange/lists/readText';
+import { tidyFindings } from '@/core/exchange/lists/tidyFindings';
 import { InputError } from '@/core/base/errors';
 import { Field } from '@/ui/Field';
 import type { Planner } from './usePlanner';
@@ -11,8 +12,11 @@ export interface ListDialogProps {
   onClose: () => void;
 }
 
-export function readTypedList(text: string): ListedFrequency[] {
-  const listed = readFrequencyList(text);
+export function readTypedList(text: string): { name?: string; frequencyKhz: number }[] {
+  const listed = tidyFindings(readText(text)).entries.map(({ name, frequencyKhz }) => ({
+    name,
+    frequencyKhz,
+  }));
   if (listed.length === 0) throw new InputError('Enter at least one frequency, such as 540.125');
   return listed;
 }

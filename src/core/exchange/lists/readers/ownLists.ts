@@ -1,0 +1,78 @@
+// Our own exports. Their form is fixed, so a unit may have any name, even one that looks like a frequency.
+import { isBlank, type Row } from '../containers/row';
+import type { Findings, FrequencyEntry, PassedOver } from '../frequencyFile';
+import { findCellFigures, findFigures, toKhzBySize } from '../text/figures';
+import { passOver } from '../text/passOver';
+import { writesInFull } from './freeText';
+import { unescapeFormula } from './tableRow';
+
+const TITLE = 'Frequency plan: ';
+const UNIT_LINE = /^(.*): (\d{2,4}\.\d{3}) MHz(?: \((.*)\))?$/;
+const GROUP_HEADING = ' · ';
+const HEADINGS = ['Name', 'Frequency (MHz)', 'Display', 'Gear', 'Zone', 'Use'];
+
+/** Our notes name ranges, but any other figure may have been added by hand. */
+function passOverNote(note: string): PassedOver[] {
+  return findFigures(note)
+    .filter(({ form }) => form !== 'edge' && !(form === 'bare' && note.includes(GROUP_HEADING)))
+    .map((figure) => passOver(figure, note, 'In a note, and not on a unit’s line'));
+}
+
+/** Somebody else's list may have our title, but not our lines. */
+export function isOwnMessage(lines: string[]): boolean {
+  if (!lines.some((line) => line.startsWith(TITLE))) return false;
+  return lines.some((line) => UNIT_LINE.test(line.trimEnd())) || !lines.some(writesInFull);
+}
+
+export function readOwnMessage(lines: string[]): Findings {
+  const titleIndex = lines.findIndex((line) => line.startsWith(TITLE));
+  const entries: FrequencyEntry[] = [];
+  const passedOver: PassedOver[] = [];
+  for (const line of lines.filter((_, index) => index !== titleIndex)) {
+    const match = UNIT_LINE.exec(line.trimEnd());
+    if (!match) {
+      passedOver.push(...passOverNote(line));
+      continue;
+    }
+    const [, name, megahertz, note = ''] = match;
+    const parts = note.split(',').map((part) => part.trim());
+    const zone = parts.find((part) => part.startsWith('zone '))?.slice('zone '.length);
+    entries.push({
+      name,
+      frequencyKhz: toKhzBySize(Number(megahertz)),
+      zone,
+      backup: parts.includes('spare'),
+    });
+    if (writesInFull(note)) passedOver.push(...passOverNote(note));
+  }
+  return { format: 'Mic Planner list', entries, passedOver, title: lines[titleIndex].slice(TITLE.length) };
+}
+
+export function isOwnTable(rows: Row[]): boolean {
+  const first = rows.find((row) => !isBlank(row));
+  return HEADINGS.every((heading, column) => first?.cells[column] === heading);
+}
+
+export function readOwnTable(rows: Row[]): Findings {
+  const entries: FrequencyEntry[] = [];
+  const passedOver: PassedOver[] = [];
+  for (const { cells, line } of rows.filter((row) => !isBlank(row)).slice(1)) {
+    const [name, frequency = '', , model, zone, use = '', ...notes] = cells.map(unescapeFormula);
+    const figures = findCellFigures(frequency);
+    const taken = figures.find(({ form }) => form === 'full');
+    if (frequency !== '') {
+      entries.push({
+        name,
+        frequencyKhz: taken?.frequencyKhz ?? NaN,
+        zone,
+        backup: /^spare$/i.test(use),
+        gear: { model },
+      });
+    }
+    passedOver.push(
+      ...figures.filter((figure) => figure !== taken).map((figure) => ({ ...passOver(figure, line), name })),
+      ...(frequency === '' ? [name, ...notes] : notes).filter(writesInFull).flatMap(passOverNote),
+    );
+  }
+  return { format: 'Mic Planner list', entries, passedOver };
+}

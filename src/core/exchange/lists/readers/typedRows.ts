@@ -1,0 +1,58 @@
+// What people type: any mix of tables and free text.
+import { isBlank, type Row } from '../containers/row';
+import type { Findings } from '../frequencyFile';
+import { checkCount } from '../limits';
+import { findCellFigures } from '../text/figures';
+import { saysBackup, zoneStartedBy } from '../text/words';
+import { readFreeLine, writesInFull, type LineFindings } from './freeText';
+import { isHeadingRow, readColumns, type Columns } from './tableColumns';
+import { readTableRow } from './tableRow';
+
+/** A greeting such as "Hi, our freqs" heads no table, since the cells under it are neither figures nor empty. */
+function isTable({ roles }: Columns, rows: Row[]): boolean {
+  const column = roles.indexOf('frequency');
+  return rows.some(
+    (row) =>
+      !isBlank(row) &&
+      (row.cells[column] === '' || findCellFigures(row.cells[column] ?? '').some(({ start }) => start <= 2)),
+  );
+}
+
+/** The columns of each row that stands in a table. */
+function findTables(rows: Row[]): Map<Row, Columns> {
+  const starts = rows.flatMap(({ cells }, index) => (isHeadingRow(cells) ? index : []));
+  const tables = new Map<Row, Columns>();
+  starts.forEach((start, index) => {
+    const body = rows.slice(start + 1, starts[index + 1]);
+    const columns = readColumns(rows[start].cells, body);
+    if (isTable(columns, body)) for (const row of body) tables.set(row, columns);
+  });
+  return tables;
+}
+
+export function readTypedRows(sheets: Row[][]): Findings & LineFindings {
+  const tablesBySheet = sheets.map(findTables);
+  const hasTable = tablesBySheet.some((tables) => tables.size > 0);
+  const isInFull = hasTable || sheets.some((rows) => rows.some(({ line }) => writesInFull(line)));
+  const found: LineFindings = { entries: [], passedOver: [] };
+  sheets.forEach((rows, sheet) => {
+    let zone: string | undefined;
+    let isUnderBackups = false;
+    for (const row of rows) {
+      const columns = tablesBySheet[sheet].get(row);
+      const { entries, passedOver } =
+        (columns && readTableRow(row, columns)) ?? readFreeLine(row.line, isInFull);
+      if (entries.length === 0 && !isHeadingRow(row.cells)) {
+        const heading = row.cells.filter(Boolean).join(', ');
+        zone = zoneStartedBy(heading) ?? zone;
+        isUnderBackups = saysBackup(heading) && /s\b|:$/i.test(heading);
+      }
+      for (const entry of entries) {
+        found.entries.push({ ...entry, zone: entry.zone || zone, backup: entry.backup || isUnderBackups });
+      }
+      found.passedOver.push(...passedOver);
+      checkCount(found.entries.length, 'frequencies');
+    }
+  });
+  return { format: hasTable ? 'Table' : 'Text', ...found };
+}
