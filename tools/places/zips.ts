@@ -8,6 +8,7 @@ const MAX_KM_FROM_TOWN = 15;
 /** A city's own ZIPs spread further. */
 const MAX_KM_FROM_CITY = 35;
 const CITY_POPULATION = 400_000;
+const MAX_KM_FROM_SIBLING_ZIP = 60;
 /** Only these have ZIPs at eastern longitudes (Wake Island's is filed under HI). Elsewhere a minus sign was lost. */
 const PAST_180 = ['AK', 'GU', 'HI', 'MP'];
 
@@ -36,6 +37,17 @@ function isInTown(point: LatLon, town: City): boolean {
   return distanceKm(town, point) < (town.population < CITY_POPULATION ? MAX_KM_FROM_TOWN : MAX_KM_FROM_CITY);
 }
 
+/** A state may have two towns of one name. The ZIP's own is near others with its first three digits, Alaska aside. */
+function townOf(zip: string, namesakes: City[], centres: Map<string, LatLon>): City | undefined {
+  const siblings = Array.from(
+    { length: 100 },
+    (_, end) => zip.slice(0, 3) + String(end).padStart(2, '0'),
+  ).flatMap((sibling) => centres.get(sibling) ?? []);
+  const isAmongThem = (town: City): boolean =>
+    siblings.some((each) => distanceKm(each, town) < MAX_KM_FROM_SIBLING_ZIP);
+  return namesakes.find((town) => town.region === 'AK' || siblings.length === 0 || isAmongThem(town));
+}
+
 /** Every ZIP in a state or territory: where its people live, or else a listed point in its town, or else the town. */
 export function allZips(cities: City[]): Zip[] {
   const centres = populationCentres();
@@ -54,7 +66,7 @@ export function allZips(cities: City[]): Zip[] {
     const listed = { lat, lon: PAST_180.includes(state) ? lon : -Math.abs(lon) };
     const points = [...(census[zip] ? [pointOf(census[zip])] : []), ...(lat && lon ? [listed] : [])];
     const inTown = points.find((each) => namesakes.some((town) => isInTown(each, town)));
-    const point = centres.get(zip) ?? inTown ?? namesakes[0] ?? points[0];
+    const point = centres.get(zip) ?? inTown ?? townOf(zip, namesakes, centres) ?? points[0];
     if (!point) return [];
     const name = namesakes[0]?.name ?? city;
     return [{ zip, city: name, region: state, lat: point.lat, lon: point.lon, isCensus: zip in census }];

@@ -16,6 +16,13 @@ test.each(readCsv(join(ROOT, 'tests/fixtures/places.csv')))(
   },
 );
 
+test.each([
+  ['99740', 'Fort Yukon, and not the middle of its area', 66.56, -145.27],
+  ['16333', 'Ludlow, and not its namesake in Philadelphia', 41.73, -78.94],
+])('%s has no population centre, and is at %s', async (zip, _, lat, lon) => {
+  expect(distanceKm((await search(zip))[0], { lat, lon })).toBeLessThan(10);
+});
+
 const FIRST = {
   'city Boise, ID': [
     '10001 Main St, Boise',

@@ -13,7 +13,7 @@ const SIXTIETHS = `\\d{1,2}${FRACTION}`;
 const MARKED = `${DEGREES}${FRACTION} ?°(?: ?${SIXTIETHS}(?![\\d.°]) ?(?:'(?: ?${SIXTIETHS}(?![\\d.°]) ?"?)?)?)?`;
 const SPACED = [`${DEGREES}[ :-]\\d{1,2}[ :-]${SIXTIETHS}`, `${DEGREES}[ :-]${SIXTIETHS}'?`];
 const DECIMAL = `${DEGREES}${FRACTION}°?`;
-const BETWEEN = '[ ,;/|&]';
+const BETWEEN = '(?:[ ,;/|&()]|AND )';
 const LETTERED = [MARKED, ...SPACED, DECIMAL].flatMap((angle) => [`${angle} ?[NSEW]`, `[NSEW]:? ?${angle}`]);
 const PAIRS = [
   ...LETTERED.map((angle) => `(${angle})${BETWEEN}*(?:- )?(${angle})`),
@@ -42,6 +42,7 @@ function plainly(text: string): string {
     .toUpperCase()
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/[º˚]|DEG(?:REES)?\b/g, '°')
+    .replace(/(\d)D ?(\d+)M ?([\d.]+)S/g, `$1°$2'$3"`)
     .replace(/[`´′‘’]/g, "'")
     .replace(/''|[″“”]/g, '"')
     .replace(/[\s\u200b-\u200f\u202a-\u202e]+/g, ' ')

@@ -7,7 +7,7 @@ import { findPlusCodes, PLUS_CODE } from './plusCodes';
 const LINK =
   /\b(?:[a-z]+:\/\/|geo:(?=[\d-])|maps:(?=\?)|google\.navigation:|www\.|(?:[a-z]+\.)+(?:com|org|gl|codes|apple|co)(?=\/|\?))[^\s<>]+/gi;
 /** On other sites, `q` and `to` mean other things. */
-const MAP_SITE = /map|waze|^geo:|plus\.codes|^google\.navigation|\bosm\./i;
+const MAP_SITE = /^[^?]*map|waze|^geo:|plus\.codes|^google\.navigation|\bosm\./i;
 const NUMBER = '(-?\\d+(?:\\.\\d+)?)';
 const PAIR = `${NUMBER} ?[,~_] ?${NUMBER}`;
 const STOP_AT_POINT = new RegExp(`(?:^(?:loc: ?|ll\\.|pos\\.|point\\.)?|@)${PAIR}(?![\\d.]* ?[a-z])`, 'i');
@@ -15,7 +15,7 @@ const STOP_AT_POINT = new RegExp(`(?:^(?:loc: ?|ll\\.|pos\\.|point\\.)?|@)${PAIR
 /** Each gives the stops of a route, and what parts them. */
 const ROUTES: [stops: RegExp, separator: RegExp][] = [
   [/[?&](?:destination|daddr|to)=([^&#]*)/, /(?:\+|%20)to(?::|%3A)/i],
-  [/\/maps\/dir\/([^?]*?)\/?(?:\/@|\/data=|\/am=|\?|$)/, /\//],
+  [/\/maps\/dir\/([^?]*?)(?:\/@|\/data=|\/am=|\/?\?|\/?$)/, /\//],
   [/[?&]rtp=([^&#]*)/, /~|%7E/i],
   [/[?&]route=([^&#]*)/, /;|%3B/i],
 ];
@@ -95,22 +95,23 @@ function stopText(stop: string): string | undefined {
   return /^place(?:\.|_id:)/.test(text) ? undefined : text.replace(/^adr\./, '') || undefined;
 }
 
-/** A site that we don't know may still spell out a position. The last one is where a route would end. */
+/** A site that we don't know may still spell out a position. The last in its path is where a route would end. */
 function readUnknownLink(plain: string): MapLink {
-  const point = findCoordinates(plain).pop();
+  const point = findCoordinates(plain.split('?')[0]).pop() ?? findCoordinates(plain).pop();
   return { target: point ? written(point) : findPlusCodes(plain).find(({ isShort }) => !isShort)?.code };
 }
 
 function readLink(link: string): MapLink {
   const plain = unescaped(link);
   if (!MAP_SITE.test(link)) return readUnknownLink(plain);
+  const pin = firstPoint(PINS, plain) ?? geohashPoint(link);
   for (const [pattern, separator] of ROUTES) {
     const stops = pattern.exec(link)?.[1].split(separator);
     if (!stops) continue;
-    const point = lonFirstPoint(LAST_STOP_POINT, plain);
-    return { target: point ? written(point) : stopText(stops[stops.length - 1]) };
+    const stop = stopText(stops[stops.length - 1]);
+    const point = lonFirstPoint(LAST_STOP_POINT, plain) ?? (stop ? undefined : pin);
+    return { target: point ? written(point) : stop };
   }
-  const pin = firstPoint(PINS, plain) ?? geohashPoint(link);
   if (pin) return { target: written(pin) };
 
   const search = SEARCHES.map((pattern) => pattern.exec(link)?.[1]).find(Boolean);

@@ -18,6 +18,10 @@ test.each([
   'Lat: 39.6654 Long: -105.2057 basecamp',
   'Longitude: -105.2057\nLatitude: 39.6654',
   '{"lat": 39.6654, "lng": -105.2057}',
+  'Basecamp: 39.6654 (lat) and -105.2057 (lon)',
+  '39d 39m 55.4s N 105d 12m 20.5s W',
+  'https://www.waze.com/live-map/directions?to=place.ChIJ&latlng=39.6654%2C-105.2057',
+  'https://wego.here.com/directions/drive/A:39.7392,-104.9903/B:39.6654,-105.2057?map=39.7,-105.1,12',
   'POINT(-105.2057 39.6654)',
   'Basecamp-39.6654,-105.2057.',
   'Basecamp 39,6654 -105,2057',
@@ -71,6 +75,7 @@ test.each([
 test.each([
   [`${GOOGLE}/dir/39.7392,-104.9903/Xqz+Zzz/@39.70,-105.10,12z`, PLACE_NOT_FOUND],
   ['https://www.waze.com/live-map/directions?to=place.ChIJabc&from=ll.39.7392%2C-104.9903', /no coordinates/],
+  [`${GOOGLE}/dir/39.7392,-104.9903//@39.7,-105.1,12z`, /no coordinates/],
   ['MXQ4+M5', /needs its town/],
   ['Basecamp 33.75104, 84.32901', /minus sign/],
 ])('%s is refused', async (text, message) => {
