@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import type { Advisory } from '@/core/advisory/advisory';
 import { countOf } from '@/core/base/format';
 import { Button } from '@/ui/Button';
@@ -50,7 +50,12 @@ function ChannelGrid({ transmitters, value, onChange }: Props): ReactElement {
   );
 }
 
-export function ChannelFilter({ transmitters, value, onChange }: Props): ReactElement {
+export function ChannelFilter({
+  transmitters,
+  value,
+  onChange,
+  style,
+}: Props & { style: ViewStyle }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
 
   function choose(channel: number | undefined): void {
@@ -62,6 +67,7 @@ export function ChannelFilter({ transmitters, value, onChange }: Props): ReactEl
     <>
       <Button
         icon="down"
+        style={style}
         label={value ? `TV ${value} only` : 'All channels'}
         onPress={() => setIsOpen(true)}
       />

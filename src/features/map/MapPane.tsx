@@ -81,7 +81,12 @@ export function MapPane({ outlook, focusId }: Props): ReactElement {
         </Row>
         {!callsign && (
           <Row wrap gap="md" style={styles.half}>
-            <ChannelFilter transmitters={advisory.transmitters} value={channel} onChange={setChannel} />
+            <ChannelFilter
+              transmitters={advisory.transmitters}
+              value={channel}
+              onChange={setChannel}
+              style={styles.besideField}
+            />
             <Text
               grow
               variant="small"
