@@ -1,73 +1,160 @@
-import { advisoryAt, gearOf, LOS_ANGELES, view, WICHITA } from '../../../tests/support/advisories';
+import fc from 'fast-check';
+import {
+  gearOf,
+  LOS_ANGELES,
+  marked,
+  NOW,
+  rowOf,
+  surveyed,
+  venueAt,
+  view,
+  WICHITA,
+} from '../../../tests/support/advisories';
 import { realData } from '../../../tests/support/data';
 import { dataWithTransmitters } from '../../../tests/support/stations';
-import { loadCatalogue } from '../gear/catalogue';
-import { goodKhz, rankBands } from './bandRanking';
-import { adviseOn, bestFor, whyNoBest } from './gearOutlook';
-import { alternativesOf, headlineFor } from './cautions';
+import { gearItemFrom, loadCatalogue } from '../gear/catalogue';
+import { channelRangeKhz } from '../regions/channels';
+import { briefAnswer } from './answer';
+import { rankBands } from './bandRanking';
+import { cautionsOf } from './cautions';
+import { prospectsAt, toneOf } from './prospects';
+import { barsOf, bracketLanes } from './strip';
 
-let open;
+const venues = {};
 beforeAll(async () => {
-  open = await advisoryAt(WICHITA, dataWithTransmitters([]));
+  venues.empty = await venueAt(WICHITA, {}, dataWithTransmitters([]));
+  venues.la = await venueAt(LOS_ANGELES);
+  for (const city of ['Chicago', 'Denver', 'Moab', 'Boise']) venues[city] = await venueAt(city);
 });
 
 const channelsOf = (list) => list.map(({ channel }) => channel);
+const indoors = (venue) => ({ ...venue, surroundings: 'indoors' });
+const withGear = async (venue, spec, viewpoint = {}) => view(venue, viewpoint, await gearOf(spec));
 
 async function custom(...rangesKhz) {
   const [item] = await gearOf('shure-ulx-d-g50');
   return { ...item, block: { ...item.block, rangesKhz } };
 }
 
-test('a sliver keeps its row but is not suggested', async () => {
-  const advice = adviseOn(await custom([475_500, 484_000]), view(open));
-  expect(channelsOf(advice.rows)).toEqual([14, 15, 16]);
-  expect(channelsOf(advice.ranked)).toEqual([15, 16]);
-});
-
-test('a band that reaches the mobile bands gets nothing until it is called compliant', async () => {
-  const item = await custom([596_000, 640_000]);
-  const barred = adviseOn(item, view(open));
-  expect([channelsOf(barred.rows), bestFor(barred), barred.fallbacks]).toEqual([[35, 36, 38], [], []]);
-  expect(whyNoBest(barred)).toContain('compliant');
-  expect(channelsOf(bestFor(adviseOn({ ...item, usCompliant: true }, view(open))))).toEqual([35, 36]);
-});
-
-test('licensed-only spectrum is a fallback only with a licence', async () => {
-  const item = await custom([606_000, 608_000], [614_000, 616_000], [653_000, 663_000]);
-  const lines = (licensed) => alternativesOf(adviseOn(item, view(open, { licensed })));
-  expect(lines(false)).toEqual([
-    '614–616 MHz: 20 mW EIRP, no licence needed',
-    '657–663 MHz: 20 mW EIRP, no licence needed',
-  ]);
-  expect(lines(true)).toContain('653–657 MHz: 20 mW EIRP, licence needed');
-});
-
-test('gear with nothing in UHF gets its legal status, and VHF gear its own channels', async () => {
-  const [block944, vhf] = await gearOf('lectrosonics-single-block-block-944,lectrosonics-ifb-vhf');
-  expect(whyNoBest(adviseOn(block944, view(open)))).toMatch(/needs a licence/);
-  expect(bestFor(adviseOn(vhf, view(open)))[0]).toMatchObject({
-    channel: 7,
-    verdict: expect.stringContaining('unchecked on VHF'),
+test('Los Angeles has an answer, and says what shelter would change', async () => {
+  expect(view(venues.la).answer).toMatchObject({
+    sentence: 'TV 17 and 19: short reach',
+    shelter: 'Expect half reach in the street and full reach indoors.',
   });
+  const { answer, gear } = await withGear(
+    indoors(venues.la),
+    'lectrosonics-wideband-hybrid-a1,lectrosonics-wideband-hybrid-b1',
+  );
+  expect(answer).toMatchObject({
+    sentence: 'TV 17 and 19: full reach',
+    detail: 'Everything else is inside a TV station’s area, or barred.',
+    shelter: null,
+  });
+  expect(gear.map(({ line }) => [line.where, line.verdict, line.note])).toEqual([
+    ['TV 17, 19', 'Full reach', null],
+    ['Nothing allowed here', null, 'Another band could use TV 17 and 19.'],
+  ]);
+  expect(
+    barsOf(view(venues.la).rows)
+      .map(({ look }) => look[0])
+      .join(''),
+  ).toBe(`bbbaiab${'i'.repeat(16)}`);
 });
 
-test('the headline tells a full city from a full band', async () => {
-  const headline = async (place, spec) => {
-    const outlook = view(await advisoryAt(place));
-    return headlineFor(
-      outlook,
-      (await gearOf(spec)).map((item) => adviseOn(item, outlook)),
-    ).title;
-  };
-  expect(await headline(LOS_ANGELES, 'shure-ulx-d-g50')).toBe('Try channels 17 and 19');
-  expect(await headline(LOS_ANGELES, 'shure-ulx-d-h50')).toBe('Your bands are full here');
-  expect(await headline({ lat: 39.74, lon: -104.98 }, 'shure-ulx-d-g50')).toBe('UHF is full here');
+test.each([
+  ['la', 'shure-ulx-d-h50', 'Nothing allowed in your bands'],
+  ['Chicago', 'shure-ulx-d-g50', 'No TV channel is allowed here'],
+  ['Denver', 'shure-axient-digital-g57', 'Only 614–616 MHz at 20 mW is allowed'],
+  ['Moab', 'shure-uhf-r-j5', 'Your gear may be barred in the US'],
+  ['Moab', 'lectrosonics-single-block-block-26', 'Your gear is barred in the US'],
+  ['Moab', 'lectrosonics-single-block-block-944', 'Your gear works outside the TV channels'],
+  ['empty', 'lectrosonics-ifb-vhf', 'TV 7, 8 and 9: full reach'],
+])('at %s with %s: %s', async (venue, spec, sentence) => {
+  expect((await withGear(venues[venue], spec)).answer.sentence).toBe(sentence);
 });
 
-test('in Los Angeles the bands to bring are those that hold 17 and 19', async () => {
-  const bands = rankBands(await loadCatalogue(realData), view(await advisoryAt(LOS_ANGELES)).ranked);
+test('barred gear has no good row, suggestion or bracket, until it is called compliant', async () => {
+  const [item] = await gearOf('shure-uhf-r-j5');
+  const [barred] = view(venues.Moab, {}, [item]).gear;
+  expect(new Set(barred.rows.map(({ rating, permission }) => `${rating} ${permission}`))).toEqual(
+    new Set(['Avoid barred']),
+  );
+  expect([barred.best, barred.fallbacks, bracketLanes([item], () => 0)]).toEqual([[], [], []]);
+  expect(view(venues.Moab, {}, [{ ...item, usCompliant: true }]).gear[0].line.verdict).toBe('Full reach');
+});
+
+test('an outer limit that reaches the mobile bands is warned of', async () => {
+  expect((await withGear(venues.Moab, 'sound-devices-a20-tx-spectraband')).gear[0].line.note).toMatch(
+    /may be barred/,
+  );
+});
+
+test('a sliver keeps its row but is not suggested', async () => {
+  const [gear] = view(venues.empty, {}, [await custom([475_500, 484_000])]).gear;
+  expect([channelsOf(gear.rows), channelsOf(gear.best)]).toEqual([
+    [14, 15, 16],
+    [15, 16],
+  ]);
+});
+
+test('licensed-only spectrum is offered only with a licence', async () => {
+  const item = await custom([614_000, 616_000], [653_000, 663_000]);
+  const [without, licensed] = [false, true].map((holds) => view(venues.empty, { licensed: holds }, [item]));
+  expect(without.gear[0].line.where).toBe('Only 614–616, 657–663 MHz');
+  expect(licensed.gear[0].line.where).toBe('Only 614–616, 653–663 MHz');
+  expect([without, licensed].map((outlook) => rowOf(outlook, 44).permission)).toEqual(['barred', 'allowed']);
+});
+
+test('a run that lacked Canada’s stations goes on saying so', () => {
+  const old = { ...venues.Moab, advisory: { ...venues.Moab.advisory, borders: ['CA'] } };
+  expect(cautionsOf(view(old, { units: 'mi' }), new Date(NOW))).toEqual([
+    expect.stringContaining('Within 99 mi of Canada'),
+  ]);
+});
+
+test('for any gear, marks and surroundings, the answer is tunable and allowed, and Saved agrees with it', async () => {
+  const catalogue = await loadCatalogue(realData);
+  const cases = fc.record({
+    name: fc.constantFrom('la', 'Chicago', 'Denver', 'Moab', 'Boise'),
+    surroundings: fc.constantFrom('open', 'street', 'indoors'),
+    blocks: fc.array(fc.constantFrom(...catalogue), { minLength: 1, maxLength: 3 }),
+    channels: fc.uniqueArray(fc.integer({ min: 7, max: 36 }), { maxLength: 8 }),
+  });
+  const property = fc.property(cases, ({ name, surroundings, blocks, channels }) => {
+    const marks = [...marked('busy', ...channels.slice(0, 4)), ...marked('clear', ...channels.slice(4))];
+    const venue = { ...surveyed(venues[name], { marks }), surroundings };
+    const gear = blocks.map((block, index) => gearItemFrom(block, { id: `${index}`, createdAt: NOW }));
+    const outlook = view(venue, {}, gear);
+    const { sentence, detail, channels: named } = outlook.answer;
+    for (const number of `${sentence} ${detail}`
+      .match(/TV \d+(, \d+| and \d+)*/g)
+      ?.join()
+      .match(/\d+/g) ?? []) {
+      const [low, high] = channelRangeKhz(Number(number));
+      expect(blocks.some(({ rangesKhz }) => rangesKhz.some(([from, to]) => from < high && to > low))).toBe(
+        true,
+      );
+    }
+    expect(
+      named
+        .map((channel) => rowOf(outlook, channel))
+        .filter(({ permission, busy }) => permission !== 'allowed' || busy),
+    ).toEqual([]);
+    expect((briefAnswer(prospectsAt(venue), gear).text.match(/\d+/g) ?? []).map(Number)).toEqual(named);
+    expect(outlook.rows.map(({ permission }) => permission)).toEqual(
+      view(venues[name]).rows.map(({ permission }) => permission),
+    );
+    expect(outlook.rows.filter((row) => row.permission !== 'allowed' && toneOf(row) === 'good')).toEqual([]);
+  });
+  fc.assert(property, { seed: 12, numRuns: 150 });
+});
+
+test('in Los Angeles the bands to bring are those that hold 17 and 19, and IEM bands stand apart', async () => {
+  const bands = rankBands(await loadCatalogue(realData), view(indoors(venues.la)));
   const shure = (name) =>
     bands.find(({ blocks: [{ maker, blockName }] }) => maker === 'Shure' && blockName === name);
-  expect([goodKhz(shure('G50')), goodKhz(shure('H50'))]).toEqual([12_000, 0]);
-  expect(bands.map(goodKhz)).toEqual(bands.map(goodKhz).sort((a, b) => b - a));
+  expect([shure('G50').allowedKhz.full, shure('H50').allowedKhz.full]).toEqual([12_000, 0]);
+  expect([shure('G10').isIem, shure('H50').outlook.line.where]).toEqual([true, 'Nothing allowed here']);
+  const widths = bands.map(({ allowedKhz }) => allowedKhz.full);
+  expect(widths).toEqual([...widths].sort((a, b) => b - a));
 });
