@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Estimate } from '@/core/advisory/advisory';
+import type { Settings } from '@/core/outlook/settings';
 import { formatDate } from '@/core/base/format';
 import type { SavedEntry } from '@/storage/summaries';
 import { Button } from '@/ui/Button';
@@ -11,18 +11,17 @@ import { Text } from '@/ui/Text';
 import { SPACE, useColors } from '@/ui/theme';
 import { notifyError } from '@/ui/toast';
 import { Touchable } from '@/ui/Touchable';
-import { CountChips } from '../shared/CountChips';
+import { describeCounts } from '@/core/outlook/outlook';
 import type { RunRequest } from '@/state/useRunAdvisory';
 import { useDeleteSaved } from './useDeleteSaved';
 
 /** The line under an entry's name. */
-export function describeEntry({ name, createdAt, summary }: SavedEntry): string {
+export function describeEntry({ name, runAt, summary }: SavedEntry): string {
   if (!summary) return 'Damaged. Restore a backup, or delete it.';
   return [
     name !== summary.place.label && summary.place.label,
-    formatDate(createdAt),
-    summary.hasPlan && 'plan',
-    summary.hasFindings && 'site findings',
+    formatDate(runAt),
+    summary.hasSurvey && 'site findings',
   ]
     .filter(Boolean)
     .join(' · ');
@@ -30,7 +29,7 @@ export function describeEntry({ name, createdAt, summary }: SavedEntry): string 
 
 interface Props {
   entry: SavedEntry;
-  estimate: Estimate;
+  estimate: Settings['model'];
   onRename: (entry: SavedEntry) => void;
   /** Given when the bundled data is newer than the entry's. */
   onRunAgain?: (request: RunRequest) => void;
@@ -53,7 +52,7 @@ export const SavedItem = memo(function SavedItem({
           <Text variant="small" color="muted">
             {describeEntry(entry)}
           </Text>
-          {summary && <CountChips counts={summary.counts[estimate]} />}
+          {summary && <Text variant="small">{describeCounts(summary.counts[estimate])}</Text>}
         </Touchable>
         <Row wrap gap="none" style={styles.actions}>
           <Button kind="plain" label="Rename" aria-label={`Rename ${name}`} onPress={() => onRename(entry)} />
@@ -64,7 +63,7 @@ export const SavedItem = memo(function SavedItem({
               icon="refresh"
               label="Run again"
               aria-label={`Run again ${name}`}
-              onPress={() => onRunAgain({ place: summary.place, name })}
+              onPress={() => onRunAgain({ place: summary.place, venueId: id })}
             />
           )}
         </Row>

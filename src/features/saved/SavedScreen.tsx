@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { ESTIMATE_NAMES } from '@/core/advisory/advisory';
-import { estimateOf } from '@/core/outlook/outlook';
 import { plainWords } from '@/core/base/text';
 import { MAX_SAVED } from '@/storage/venues';
 import type { SavedEntry } from '@/storage/summaries';
@@ -27,10 +26,10 @@ import { describeEntry, SavedItem } from './SavedItem';
 
 export function SavedScreen(): ReactElement {
   const { data: entries, error, refetch } = useSavedList();
-  const estimate = estimateOf(useSettings());
+  const estimate = useSettings().model;
   const snapshot = useSnapshotDate();
   const run = useRunAdvisory();
-  const { progress, backUp, importFile } = useBackup();
+  const { progress, backUp, importFile, dialog } = useBackup();
   const [filter, setFilter] = useState('');
   const [renaming, setRenaming] = useState<SavedEntry | null>(null);
   /** The ids ticked for Compare, or null when not choosing. */
@@ -153,6 +152,7 @@ export function SavedScreen(): ReactElement {
         maxToRenderPerBatch={2}
         windowSize={5}
       />
+      {dialog}
       {renaming && <RenameDialog id={renaming.id} name={renaming.name} onClose={() => setRenaming(null)} />}
     </Screen>
   );

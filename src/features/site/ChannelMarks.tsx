@@ -20,7 +20,9 @@ interface Props {
 /** A key for each UHF TV channel that a mark can change. */
 export function ChannelMarks({ outlook, chosen, onChoose }: Props): ReactElement {
   const { panel, text } = useColors();
-  const rows = outlook.rows.filter(({ channel, offLimits }) => !isAboveTv(channel) && !offLimits);
+  const rows = outlook.rows.filter(
+    ({ channel, permission }) => !isAboveTv(channel) && permission !== 'barred',
+  );
   const open = outlook.rows.find(({ channel }) => channel === chosen);
   return (
     <Row wrap gap="xs" align="stretch">
@@ -44,7 +46,7 @@ export function ChannelMarks({ outlook, chosen, onChoose }: Props): ReactElement
             <RatingChip rating={open.rating} />
           </Row>
           <Text>{open.reason}</Text>
-          {!open.offLimits && <MarkControl venueId={outlook.venue.id} row={open} />}
+          {open.permission !== 'barred' && <MarkControl venueId={outlook.venue.id} row={open} />}
         </Dialog>
       )}
     </Row>

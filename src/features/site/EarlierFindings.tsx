@@ -25,17 +25,17 @@ function describe({ scans, marks, note }: Survey): string {
 
 /** Offers what the user found on earlier visits to this venue. Nothing old counts until they accept it. */
 export function EarlierFindings({
-  outlook: { advisory, survey },
+  outlook: {
+    venue: { id: venueId, advisory, survey },
+  },
 }: {
   outlook: Outlook;
 }): ReactElement | null {
   const store = useStore();
   const changeVenue = useChangeVenue();
   const visits = (useSavedList().data ?? []).filter(
-    ({ createdAt, summary }) =>
-      createdAt < advisory.createdAt &&
-      summary?.hasSurvey &&
-      distanceKm(summary.place, advisory.place) <= SAME_VENUE_KM,
+    ({ id, summary }) =>
+      id !== venueId && summary?.hasSurvey && distanceKm(summary.place, advisory.place) <= SAME_VENUE_KM,
   );
   const earlier = useQueries({ queries: visits.slice(0, MAX_VISITS).map(({ id }) => venueQuery(store, id)) })
     .map(({ data }) => data?.survey ?? EMPTY_SURVEY)

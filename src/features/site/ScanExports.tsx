@@ -6,14 +6,14 @@ import { Dialog } from '@/ui/Dialog';
 import { Text } from '@/ui/Text';
 import { fileName, sendFile } from '@/state/sendFile';
 
-export function ScanExports({ outlook: { advisory, survey, findings } }: { outlook: Outlook }): ReactElement {
+export function ScanExports({ outlook: { venue, findings } }: { outlook: Outlook }): ReactElement {
   const [isOpen, setOpen] = useState(false);
 
   async function exportAs(program: 'workbench' | 'wsm'): Promise<void> {
     const { workbenchScanCsv, wsmScanCsv } = await import('./scanTools');
-    const trace = mergedTrace(survey.scans, findings.doubtedScanIds);
+    const trace = mergedTrace(venue.survey.scans, findings.doubtedScanIds);
     const content = program === 'wsm' ? wsmScanCsv(trace) : workbenchScanCsv(trace);
-    await sendFile({ name: fileName(advisory.name, `scan-${program}.csv`), mimeType: 'text/csv', content });
+    await sendFile({ name: fileName(venue.name, `scan-${program}.csv`), mimeType: 'text/csv', content });
   }
 
   return (

@@ -20,7 +20,10 @@ function describe(scan: ScanFile): string {
 
 /** The venue's scan files, newest first. */
 export function ScanFileList({
-  outlook: { advisory, survey, findings },
+  outlook: {
+    venue: { id: venueId, survey },
+    findings,
+  },
 }: {
   outlook: Outlook;
 }): ReactElement {
@@ -49,9 +52,7 @@ export function ScanFileList({
               />
             }
           />
-          {findings.doubtedScanIds.includes(scan.id) && (
-            <DeafScanNotice venueId={advisory.id} scans={[scan]} />
-          )}
+          {findings.doubtedScanIds.includes(scan.id) && <DeafScanNotice venueId={venueId} scans={[scan]} />}
           {findings.scanProblems.has(scan.id) && <Notice message={findings.scanProblems.get(scan.id)} />}
         </Column>
       ))}

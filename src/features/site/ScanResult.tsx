@@ -18,7 +18,7 @@ function describeCarriers(carriers: readonly Carrier[]): string {
 /** What the scans and marks say together. Channels kept for other users are left out, as no finding opens them. */
 export function ScanResult({ outlook: { rows, vhfRows, findings } }: { outlook: Outlook }): ReactElement {
   const open = [...vhfRows.filter(({ channel }) => findings.channels.has(channel)), ...rows]
-    .filter(({ channel, offLimits }) => !isAboveTv(channel) && !offLimits)
+    .filter(({ channel, permission }) => !isAboveTv(channel) && permission !== 'barred')
     .map(({ channel }) => channel);
   const line = (label: string, state?: Finding['state']): string | null => {
     const channels = open.filter((channel) => findings.channels.get(channel)?.state === state);

@@ -8,14 +8,15 @@ import { EarlierFindings } from './EarlierFindings';
 
 /** What the top of an advisory says about the site. */
 export function SiteNotices({ outlook }: { outlook: Outlook }): ReactElement {
-  const { advisory, survey, findings } = outlook;
+  const { venue, findings } = outlook;
+  const { survey } = venue;
   const doubted = survey.scans.filter(({ id }) => findings.doubtedScanIds.includes(id));
   return (
     <>
       {isEmptySurvey(survey) && <EarlierFindings outlook={outlook} />}
-      {doubted.length > 0 && <DeafScanNotice venueId={advisory.id} scans={doubted} />}
+      {doubted.length > 0 && <DeafScanNotice venueId={venue.id} scans={doubted} />}
       {survey.note && (
-        <Notice message={`Your note of ${formatDate(survey.note.writtenAt)}: ${survey.note.text}`} />
+        <Notice message={`Note of ${formatDate(survey.note.writtenAt)}: ${survey.note.text}`} />
       )}
     </>
   );

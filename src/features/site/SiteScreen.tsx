@@ -3,7 +3,7 @@ import { Column, Section } from '@/ui/Layout';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { SaveProblems } from '../shared/SaveProblems';
-import { SpectrumStrip } from '../shared/SpectrumStrip';
+import { ReachStrip } from '../shared/ReachStrip';
 import { venueRoute, type VenueProps } from '../shared/VenueRoute';
 import { NoteLink } from '../shared/NoteLink';
 import { useOutlook } from '@/state/useOutlook';
@@ -16,20 +16,20 @@ import { ScanResult } from './ScanResult';
 import { VenueNote } from './VenueNote';
 
 function Site({ venue }: VenueProps): ReactElement {
-  const { advisory, survey } = venue;
+  const { survey } = venue;
   const outlook = useOutlook(venue);
   const [marking, setMarking] = useState<number>();
   const hasScan = survey.scans.length > 0;
   return (
-    <Screen title={`On site: ${advisory.name}`} back={`/advisory/${advisory.id}`}>
+    <Screen title={`On site: ${venue.name}`} back={`/advisory/${venue.id}`}>
       <Column gap="md">
         <SaveProblems venue={venue} />
         <EarlierFindings outlook={outlook} />
         {hasScan && <ScanResult outlook={outlook} />}
-        {hasScan && <SpectrumStrip outlook={outlook} blocks={[]} onPick={setMarking} />}
+        {hasScan && <ReachStrip prospects={outlook.rows} onPick={setMarking} />}
         <Section title="Scans" gap="md" aside={hasScan && <ScanExports outlook={outlook} />}>
           {hasScan && <ScanFileList outlook={outlook} />}
-          <ScanImporter venueId={advisory.id} hasScan={hasScan} />
+          <ScanImporter venueId={venue.id} hasScan={hasScan} />
           {!hasScan && <NoteLink note="scanning" label="How to scan on site" />}
         </Section>
       </Column>
@@ -39,7 +39,7 @@ function Site({ venue }: VenueProps): ReactElement {
         </Text>
         <ChannelMarks outlook={outlook} chosen={marking} onChoose={setMarking} />
       </Section>
-      <VenueNote venueId={advisory.id} note={survey.note} />
+      <VenueNote venueId={venue.id} note={survey.note} />
     </Screen>
   );
 }
