@@ -124,6 +124,12 @@ test.each(['12 Hamra St, Beirut, Lebanon', '1 George St, Sydney NSW'])('%j is ab
   await expect(search(text)).rejects.toThrow(OutsideCoverageError);
 });
 
+test('only the namesake of a city abroad is warned about', async () => {
+  const [set, hospital] = await search('5555 Melrose Ave Los Angeles, CA 90038 Hospital: 100 Main St, Paris');
+  expect(set.note).not.toMatch(/France/);
+  expect(hospital).toMatchObject({ label: 'Paris, TX', note: expect.stringMatching(/Not Paris, France/) });
+});
+
 test('no label, house number or remark moves an address', () => {
   const label = fc.constantFrom('', 'Set: ', 'Location 2 - ', 'Fox Theatre, ', 'Union Station\n');
   const street = fc.constantFrom('Denali St', 'Washington Ct', 'N Lincoln Ave NE', 'Houston', 'Highway 1');

@@ -7,7 +7,7 @@ import type { Word } from './words';
 
 const ZIP_NOTE = 'Address placed at the center of its ZIP code';
 const CITY_NOTE = 'Address placed at the center of its city';
-const NO_STATE_NOTE = 'It names no state or country, so check that this is the right one';
+const NO_STATE_NOTE = 'It names no state or country';
 const CONFLICT_NOTE = 'The town and the ZIP code are far apart, so check which is right';
 export const UNLISTED_NOTE = 'That exact place isn’t listed, so this is the center of its town';
 

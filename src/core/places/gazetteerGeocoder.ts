@@ -1,6 +1,6 @@
 import type { DataSource } from '../base/dataSource';
 import { InputError } from '../base/errors';
-import { ABROAD, placeOf } from './entry';
+import { ABROAD, placeOf, type Entry } from './entry';
 import { FAR_BIGGER, MAX_SUGGESTIONS, type Match } from './nameSearch';
 import type { Geocoder, Place } from './place';
 import { findIn, type Found } from './positionSearch';
@@ -12,20 +12,24 @@ const MAX_TEXT_LENGTH = 2000;
 const isMatch = (found: Found): found is Match => 'entry' in found;
 
 /** When a far bigger city abroad has the name, as for "Paris", its namesakes are offered with a warning. */
-function namesakeWarning(matches: Match[]): string | undefined {
+function namesakeWarning({ key }: Entry, matches: Match[]): string | undefined {
   const abroad = matches.find(
     ({ entry }, at) =>
-      entry.region === ABROAD && (at === 0 || entry.weight > FAR_BIGGER * matches[0].entry.weight),
+      entry.region === ABROAD &&
+      key.startsWith(entry.key) &&
+      (at === 0 || entry.weight > FAR_BIGGER * matches[0].entry.weight),
   );
   return abroad && `Not ${abroad.entry.name}, which isn’t covered`;
 }
 
 function suggestionsFrom(found: Found[]): Place[] {
   if (found.length === 0) throw new InputError(PLACE_NOT_FOUND);
-  const warning = namesakeWarning(found.filter(isMatch));
-  const places = found.flatMap((each) =>
-    isMatch(each) ? (placeOf(each.entry, [each.note, warning].filter(Boolean).join('. ')) ?? []) : each,
-  );
+  const matches = found.filter(isMatch);
+  const places = found.flatMap((each) => {
+    if (!isMatch(each)) return each;
+    const notes = [each.note, namesakeWarning(each.entry, matches)];
+    return placeOf(each.entry, notes.filter(Boolean).join('. ')) ?? [];
+  });
   if (places.length === 0) throw new OutsideCoverageError();
   return places
     .filter((place, at) => places.findIndex(({ id }) => id === place.id) === at)
