@@ -1,48 +1,48 @@
 import { readFileSync } from 'node:fs';
-import { gearFromSpec, loadCatalogue } from '@/core/gear/catalogue';
-import { planLeftovers, planRows } from '@/core/plan/planRows';
-import { moveAffected } from '@/core/plan/replan';
-import { toScanFile } from '@/core/scans/toScanFiles';
-import { readScan } from '@/core/scans/readScan';
 import { finish } from '@/core/base/steps';
-import { readCsv, realData, referencePath } from '../support/data';
-import { advisoryAt, expectSound, NOW, planFor, view } from '../support/plan';
+import { repairStop } from '@/core/plan/planStop';
+import { readScan } from '@/core/scans/readScan';
+import { toScanFile } from '@/core/scans/toScanFiles';
+import { gearOf, NOW, surveyed, venueAt, view } from '../support/advisories';
+import { readCsv, referencePath } from '../support/data';
+import { after, expectSound, later, linesAt, planned, reviewAt } from '../support/plan';
 
 const BAG =
   'lectrosonics-wideband-hybrid-a1:8,lectrosonics-single-block-block-21:2,lectrosonics-wideband-hybrid-b1-us:2,sennheiser-ew-iem-g4-a:2';
 
-const kit = async (spec) => gearFromSpec(await loadCatalogue(realData), spec);
-const cities = () =>
-  readCsv(referencePath('facts/cities-300.csv')).map(({ name, lat, lon }) => ({
-    label: name,
-    lat: Number(lat),
-    lon: Number(lon),
-    country: 'US',
-  }));
-
-test('in the 300 largest cities a bag kit gets a sound plan, and a whole one inside the contours', async () => {
-  const gear = await kit(BAG);
+test('in the 300 largest cities a bag kit gets a sound plan, and a whole one inside the service areas', async () => {
+  const gear = await gearOf(BAG);
   const short = [];
-  for (const city of cities()) {
-    const outlook = view(await advisoryAt(city));
-    expectSound(planFor(outlook, gear), outlook);
-    const inside = planFor(outlook, gear, { insideContours: true });
-    expectSound(inside, outlook);
-    if (planLeftovers(inside).length > 0) short.push(city.label);
+  for (const { name, lat, lon } of readCsv(referencePath('facts/cities-300.csv'))) {
+    const venue = await venueAt({ lat: Number(lat), lon: Number(lon) });
+    expectSound(planned(venue, gear));
+    const inside = planned(venue, gear, { insideContours: true });
+    expectSound(inside);
+    if (reviewAt(inside).tally.needChoice > 0) short.push(name);
   }
   expect(short).toEqual([]);
 }, 180_000);
 
-test('a real scan moves a plan off the channels that it finds occupied', async () => {
-  const advisory = await advisoryAt(cities().find(({ label }) => label === 'Boise'));
-  const bytes = readFileSync(referencePath('scans/formats/wwb7-ulxd-g50.sdb3'));
-  const scan = { ...toScanFile(finish(readScan(bytes, 'scan.sdb3')), NOW), confirmed: true };
-  const scanned = view(advisory, { survey: { scans: [scan] } });
-  const plan = planFor(view(advisory), await kit('shure-ulx-d-g50:16'), { insideContours: true });
-  const occupiedIn = (each) => planRows(each).filter(({ channel }) => channel === 14 || channel >= 18);
-  expect(occupiedIn(plan).length).toBeGreaterThan(0);
-  const moved = finish(moveAffected(plan, scanned));
-  expectSound(moved, scanned);
-  expect(occupiedIn(moved)).toEqual([]);
-  expect(planRows(moved).length).toBeGreaterThan(8);
-});
+test.each(['wwb7-ulxd-g50.sdb3', 'rtlsdr-peak-held.csv'])(
+  '%s moves a plan off the channels that it finds occupied',
+  async (name) => {
+    const venue = await venueAt('Moab');
+    const scan = {
+      ...toScanFile(finish(readScan(readFileSync(referencePath(`scans/formats/${name}`)), name)), NOW),
+      confirmed: true,
+    };
+    const scanned = surveyed(venue, { scans: [scan] });
+    const [occupied] = view(scanned).rows.filter(({ busy, permission }) => busy && permission === 'allowed');
+    const gear = await gearOf('shure-axient-digital-g57:8');
+    const at = later(
+      planned({ ...venue, surroundings: 'indoors' }, gear, {
+        arrivals: { 'gear-1:1': occupied.freqLowMHz * 1000 + 3000 },
+      }),
+      { venue: scanned },
+    );
+    expect(linesAt(at)[0].mark.text).toBe('Busy');
+    const moved = after(at, repairStop);
+    expectSound(moved);
+    expect(reviewAt(moved).tally.tuned).toBe(8);
+  },
+);
