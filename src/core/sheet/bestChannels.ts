@@ -1,113 +1,89 @@
-import { ESTIMATE_NAMES } from '../advisory/advisory';
+import { shortListOf } from '../base/format';
+import { groupsOf } from '../base/lists';
+import { gearTitle, blockLabel } from '../gear/coverage';
+import type { GearLine } from '../outlook/gearOutlook';
+import { BEST_COUNT } from '../outlook/lead';
 import type { Outlook } from '../outlook/outlook';
-import type { RankedChannel } from '../advisory/ranking';
-import { channelRangeKhz } from '../regions/channels';
-import { group, padded, paragraph, stack, type Box, type OptionalBox } from './boxes';
-import { heading, isWide, paragraphs, rated, ratingWidth, rule, table, TYPE } from './parts';
-import type { Column, Table } from './parts';
-import type { Suggestion } from './suggestions';
+import { toneOf, verdictOf } from '../outlook/prospects';
+import type { ChannelRow } from '../outlook/rows';
+import { baselineDrop, group, padded, paragraph, stack, type Box } from './boxes';
+import { heading, MARK_ROOM, roomFor, signed, signOf, table, TYPE, type Column } from './parts';
 
-const PLACES = ['Best', '2nd', '3rd'];
-/** In a wide table, an item's name stands beside its channels. */
-const SIDE_TITLE_WIDTH = 112;
+const PLACES = ['Best', 'Second', 'Third'];
+const CHANNEL_WIDTH = 25;
+const MAX_WHERE_WIDTH = 90;
+const WHERE_STYLE = { ...TYPE.body, bold: true };
 
-const channelsOf = (suggestions: Suggestion[]): RankedChannel[] => [
-  ...new Set(suggestions.flatMap(({ best }) => best)),
-];
+/** Where to tune the items of one band. */
+export interface Suggestion {
+  names: string[];
+  title: string;
+  best: ChannelRow[];
+  /** Null when there is no gear. */
+  line: GearLine | null;
+}
 
-function verdictTable(
-  channels: RankedChannel[],
-  { rankedBy }: Outlook,
-  width: number,
-  air: number,
-): Table<RankedChannel> {
-  const range = ({ channel }: RankedChannel): string =>
-    channelRangeKhz(channel)
-      .map((khz) => khz / 1000)
-      .join('–');
-  const estimate = (title: string, key: 'terrainRating' | 'worstCaseRating'): Column<RankedChannel> => ({
-    title,
-    width: ratingWidth(channels.map((best) => best[key])),
-    cell: (best) => rated(best[key]),
-  });
-  return table<RankedChannel>(
-    [
-      { title: 'Ch', width: 18, style: TYPE.figure, cell: ({ channel }) => String(channel) },
-      { title: 'MHz', width: 37, cell: range },
-      { title: 'Verdict', cell: ({ verdict }) => verdict },
-      estimate(ESTIMATE_NAMES[rankedBy], 'terrainRating'),
-      estimate(ESTIMATE_NAMES.worstCase, 'worstCaseRating'),
-    ],
-    width,
-    air,
+export function suggestionsFor({ gear, best }: Outlook): Suggestion[] {
+  if (gear.length === 0)
+    return [{ names: [], title: 'Any UHF gear', best: best.slice(0, BEST_COUNT), line: null }];
+  return groupsOf(gear, (each) =>
+    JSON.stringify([blockLabel(each.item.block), each.line, each.best.map(({ channel }) => channel)]),
+  ).map((alike) => ({
+    names: alike.map(({ item }) => item.nickname),
+    title: gearTitle(...alike.map(({ item }) => item)),
+    best: alike[0].best,
+    line: alike[0].line,
+  }));
+}
+
+function channelCell(row: ChannelRow): Box {
+  const verdict = signed(signOf(row.permission, toneOf(row)), verdictOf(row), TYPE.small);
+  return group([
+    [0, 0, paragraph(`TV ${row.channel}`, TYPE.strong, CHANNEL_WIDTH)],
+    [CHANNEL_WIDTH, baselineDrop(TYPE.strong, TYPE.small), verdict],
+  ]);
+}
+
+/** An item with no allowed channel says so first. */
+const refusalOf = ({ line }: Suggestion): string => (line && !line.where.startsWith('TV ') ? line.where : '');
+
+/** A line for each band, and then each note once. */
+export function bestChannels(suggestions: Suggestion[], width: number, air: number): Box {
+  const verdicts = suggestions.flatMap(({ best }) => best.map(verdictOf));
+  const whereWidth = roomFor(suggestions.map(refusalOf), WHERE_STYLE, MAX_WHERE_WIDTH) + MARK_ROOM;
+  const titleWidth = roomFor(
+    suggestions.map(({ title }) => title),
+    TYPE.body,
   );
-}
-
-function section(boxes: OptionalBox[], width: number): Box {
-  return stack([heading('Best channels', width, 'Best first'), ...boxes]);
-}
-
-/** Each item's channels in full. */
-export function bestInFull(suggestions: Suggestion[], outlook: Outlook, width: number, air: number): Box {
-  const indent = isWide(width) && suggestions.some(({ title }) => title) ? SIDE_TITLE_WIDTH : 0;
-  const channels = channelsOf(suggestions);
-  const { head, row } = verdictTable(channels, outlook, width - indent, air);
-
-  function beside(side: Box, main: Box): Box {
-    const { height } = group([
-      [0, 0, side],
-      [0, 0, main],
-    ]);
-    const line = rule(width);
+  const placeWidth = Math.max(
+    CHANNEL_WIDTH + MARK_ROOM + roomFor(verdicts, TYPE.small),
+    (width - titleWidth - whereWidth - CHANNEL_WIDTH) / PLACES.length,
+  );
+  function gearCell(each: Suggestion, room: number): Box {
+    if (!refusalOf(each)) return paragraph(each.title, TYPE.body, room);
     return group([
-      [0, 0, side],
-      [indent, 0, main],
-      [0, height - line.height, line],
+      [0, 0, paragraph(each.title, TYPE.body, room - whereWidth)],
+      [
+        room - whereWidth + 3,
+        0,
+        signed(each.line?.tone ?? null, refusalOf(each), WHERE_STYLE, whereWidth - 3),
+      ],
     ]);
   }
-  const items = suggestions.map(({ title, best, notes }) => {
-    const small = notes.length > 0 && padded(paragraphs(notes, TYPE.small, width - indent), air + 1);
-    const advice = stack([...best.map(row), small]);
-    if (indent > 0) return beside(padded(paragraph(title, TYPE.strong, indent - 6), air + 1.9), advice);
-    return stack([
-      title !== '' && stack([padded(paragraph(title, TYPE.strong, width), air + 3, 1.5), rule(width)]),
-      advice,
-    ]);
-  });
-  return section([channels.length > 0 && beside(stack([]), head), ...items], width);
-}
-
-/** A line for each item, and then each channel's verdict once. Items that share a note share its number. */
-export function bestInBrief(suggestions: Suggestion[], outlook: Outlook, width: number, air: number): Box {
-  const notes = [...new Set(suggestions.flatMap((suggestion) => suggestion.notes))];
   const places = PLACES.map((title, index): Column<Suggestion> => ({
     title,
-    width: 31,
+    width: placeWidth,
     style: TYPE.strong,
-    cell: ({ best }) => {
-      if (index >= best.length) return index === 0 ? 'None' : '';
-      const { rating, channel, grade } = best[index];
-      return rated(rating, `${channel}${grade === 'inside' ? ' †' : ''}`, TYPE.strong);
-    },
+    cell: ({ best }) => (index < best.length ? channelCell(best[index]) : ''),
   }));
-  const numbers = (suggestion: Suggestion): string =>
-    suggestion.notes.map((note) => notes.indexOf(note) + 1).join(', ');
-  const noteColumn = notes.length > 0 ? [{ title: 'Note', width: 22, style: TYPE.small, cell: numbers }] : [];
-  const items = table<Suggestion>(
-    [{ title: 'Gear', cell: ({ title }) => title }, ...places, ...noteColumn],
-    width,
-    air,
-  );
-  const channels = channelsOf(suggestions).sort((a, b) => a.channel - b.channel);
-  const verdicts = verdictTable(channels, outlook, width, air / 2);
-  const numbered = notes.map((note, index) => `${index + 1}. ${note}`);
-  return section(
-    [
-      items.head,
-      ...suggestions.map(items.row),
-      padded(paragraphs(numbered, TYPE.small, width), 3),
-      channels.length > 0 && stack([verdicts.head, ...channels.map(verdicts.row)]),
-    ],
-    width,
-  );
+  const { row } = table([{ title: 'Gear', cell: gearCell }, ...places], width, air + 0.5);
+  const notes = groupsOf(suggestions, ({ line }) => line?.note).flatMap((alike) => {
+    const note = alike[0].line?.note;
+    return note ? `${shortListOf(alike.flatMap(({ names }) => names))}: ${note}` : [];
+  });
+  return stack([
+    heading('Best channels', width, 'Best first'),
+    ...suggestions.map(row),
+    notes.length > 0 && padded(paragraph(notes.join(' '), TYPE.small, width), 2, 0),
+  ]);
 }

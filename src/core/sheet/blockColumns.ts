@@ -2,22 +2,22 @@
 import { coverage, type Coverage } from '../gear/coverage';
 import type { NamedBlock } from '../gear/distinctBlocks';
 import type { RangeKhz } from '../base/ranges';
-import { group, padded, paragraph, shape, stack, type Box, type Child } from './boxes';
-import { INK, rule, TYPE } from './parts';
+import { group, padded, paragraph, shape, type Box, type Child } from './boxes';
+import type { KeyEntry } from './flow';
+import { INK, rule, signBox, TYPE } from './parts';
 
 /** More columns than this would not fit beside the ratings. */
-export const MAX_BLOCKS = 11;
-const LETTERED_PITCH = 8;
+export const MAX_BLOCKS = 8;
+const LETTERED_PITCH = 7.2;
 const NAMED_PITCH = 46;
 const BAR_WIDTH = 3.6;
-const KEY_PITCH = 108;
 
 export interface BlockColumns {
   width: number;
   /** These put the columns beside the table's head, and beside one of its rows. */
   afterHead: (head: Box, x: number) => Box;
   afterRow: (row: Box, x: number, usableKhz: RangeKhz[]) => Box;
-  key: (width: number) => Box;
+  key: KeyEntry[];
 }
 
 /** Solid where a block tunes the whole channel, and broken where it tunes a part. */
@@ -29,28 +29,18 @@ function bar(covers: Coverage, height: number): Box {
 
 const letterOf = (index: number): string => String.fromCharCode(65 + index);
 
-function letterKey(blocks: NamedBlock[], width: number): Box {
-  const perLine = Math.floor(width / KEY_PITCH);
-  const lines: Child[][] = [];
-  blocks.forEach(({ label }, index) => {
-    const x = (index % perLine) * KEY_PITCH;
-    (lines[Math.floor(index / perLine)] ??= []).push(
-      [x, 0, paragraph(letterOf(index), { ...TYPE.body, bold: true }, LETTERED_PITCH)],
-      [x + LETTERED_PITCH, 0, paragraph(label, TYPE.body, KEY_PITCH - LETTERED_PITCH - 2)],
-    );
-  });
-  return stack(lines.map(group));
-}
+const nameOf = ({ label, barred }: NamedBlock): string => (barred ? `${label} (barred)` : label);
 
-function barKey(): Box {
-  const sample = (covers: Coverage, x: number, words: string): Child[] => [
-    [x + 0.5, 0, bar(covers, 8)],
-    [x + LETTERED_PITCH, 0, paragraph(words, TYPE.small, KEY_PITCH)],
-  ];
-  return group([
-    ...sample('full', 0, 'Tunes the whole channel'),
-    ...sample('partial', KEY_PITCH, 'Partial: tunes some of it'),
+function keyOf(blocks: NamedBlock[], named: boolean): KeyEntry[] {
+  const letters = blocks.map((block, index): KeyEntry => [
+    paragraph(letterOf(index), { ...TYPE.small, bold: true, color: INK.text }, Infinity),
+    nameOf(block),
   ]);
+  const bars: KeyEntry[] = [
+    [bar('full', 8), 'Tunes it all'],
+    [bar('partial', 8), 'Partial'],
+  ];
+  return [...(named ? [] : letters), ...(blocks.some(({ barred }) => !barred) ? bars : [])];
 }
 
 /** Columns carry their block's name if that fits in `room`, and otherwise a letter. */
@@ -70,8 +60,8 @@ export function blockColumns(blocks: NamedBlock[], room: number): BlockColumns {
   return {
     width,
     afterHead(head, x) {
-      const titles = blocks.map(({ label }, index) =>
-        paragraph(named ? label : letterOf(index), TYPE.label, pitch - 2),
+      const titles = blocks.map((block, index) =>
+        paragraph(named ? nameOf(block) : letterOf(index), TYPE.label, pitch - 2),
       );
       return {
         ...after(
@@ -84,18 +74,17 @@ export function blockColumns(blocks: NamedBlock[], room: number): BlockColumns {
     },
     afterRow(row, x, usableKhz) {
       const covers = blocks.map(({ block }) => coverage(block, usableKhz));
-      const cells = covers.map((each) => ({
-        height: row.height,
-        children: [[0.5, 0, bar(each, row.height)] satisfies Child],
-      }));
-      const said = blocks.flatMap(({ label }, index) =>
-        covers[index] === 'none' ? [] : label + (covers[index] === 'partial' ? ' (partial)' : ''),
+      const cells = covers.map((each, index) => {
+        const isCrossed = blocks[index].barred && each !== 'none';
+        const drawn = isCrossed ? signBox('barred') : bar(each, row.height);
+        const placed: Child = isCrossed ? [0, (row.height - drawn.height) / 2, drawn] : [0.5, 0, drawn];
+        return { height: row.height, children: [placed] };
+      });
+      const said = blocks.flatMap((block, index) =>
+        covers[index] === 'none' ? [] : nameOf(block) + (covers[index] === 'partial' ? ' (partial)' : ''),
       );
       return { ...after(row, x, cells), says: [row.says, ...said].join(' · ') };
     },
-    key: (across) => ({
-      ...stack([!named && letterKey(blocks, across), blocks.length > 0 && barKey()], 2),
-      says: '',
-    }),
+    key: keyOf(blocks, named),
   };
 }

@@ -6,6 +6,9 @@ const LEADING = 1.22;
 /** From the top of a line to its baseline, in type sizes. */
 const ASCENT = 0.95;
 
+/** The share of a line's spare room that comes before it. */
+const ALIGNMENTS = { centre: 0.5, right: 1 };
+
 export interface Style extends Font {
   color: string;
 }
@@ -23,7 +26,7 @@ export type OptionalBox = Box | false | null | undefined;
 
 export interface TextOptions {
   maxLines?: number;
-  alignRight?: boolean;
+  align?: keyof typeof ALIGNMENTS;
 }
 
 export function lineHeightOf({ size }: Font): number {
@@ -40,7 +43,8 @@ export function paragraph(words: string, style: Style, width: number, options: T
   const lines = wrap(words, style, width, options.maxLines);
   const steps = lines.map((text, index): Step => {
     const used = widthOf(text, style);
-    const [x, y] = [options.alignRight ? width - used : 0, size * ASCENT + index * lineHeightOf(style)];
+    const x = options.align ? (width - used) * ALIGNMENTS[options.align] : 0;
+    const y = size * ASCENT + index * lineHeightOf(style);
     return { kind: 'text', text, x, y, width: used, size, bold, color };
   });
   return { height: lines.length * lineHeightOf(style), steps, says: lines.join(' ') };
@@ -64,6 +68,10 @@ export function stack(boxes: OptionalBox[], gap = 0): Box {
     y += box.height + gap;
   }
   return group(children);
+}
+
+export function sideBySide(boxes: Box[], pitch: number): Box {
+  return group(boxes.map((box, index) => [index * pitch, 0, box]));
 }
 
 export function padded(box: Box, above: number, below = above): Box {

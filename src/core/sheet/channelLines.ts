@@ -1,48 +1,46 @@
 // The channel table's lines, in words.
 import { publicSafetyUsersOf } from '../advisory/advisory';
-import type { Outlook } from '../outlook/outlook';
 import { describeCause } from '../advisory/reasons';
-import { describeEvidence, type ChannelRow } from '../outlook/rows';
-import { usablePieces } from '../regions/usableSpectrum';
-import { describePiece } from '../outlook/cautions';
-import { listOf } from '../base/format';
+import { groupsOf } from '../base/lists';
+import { describePiece } from '../outlook/gearOutlook';
+import type { Outlook } from '../outlook/outlook';
+import { describeFinding, foldedRuns, type ChannelRow } from '../outlook/rows';
 import { isAboveTv } from '../regions/channels';
 
 /** One channel, or a run of those that went to the mobile networks. */
 export interface ChannelLine extends ChannelRow {
   name: string;
-  /** What must be said even where there is no room for the reason: restrictions, site findings and usable pieces. */
+  /** In MHz. Above the TV band, only what is usable. */
+  range: string;
+  /** What must be said even where there is no room for the reason: local bars, site findings and usable pieces. */
   musts: string[];
 }
 
 /** A strong station can keep a public-safety fringe out of the row's own reason. */
 function restrictionOn(
   { channel, cause, reason }: ChannelRow,
-  { advisory, estimate, viewpoint }: Outlook,
+  { venue, estimate, viewpoint }: Outlook,
 ): string {
-  const user = publicSafetyUsersOf(advisory).find((each) => each.channel === channel);
+  const user = publicSafetyUsersOf(venue.advisory).find((each) => each.channel === channel);
   if (!user || cause.kind === 'publicSafety') return reason;
   return describeCause({ kind: 'publicSafetyFringe', area: user.area }, estimate, viewpoint.units);
 }
 
-function mustsOf(row: ChannelRow, outlook: Outlook): string[] {
-  const pieces = isAboveTv(row.channel) ? usablePieces(row.channel, outlook.viewpoint.licensed) : [];
-  return [
-    ...(row.offLimits ? [restrictionOn(row, outlook)] : []),
-    ...(row.evidence ? [describeEvidence(row.evidence)] : []),
-    ...pieces.map(describePiece),
-  ];
-}
-
 export function channelLines(rows: ChannelRow[], outlook: Outlook): ChannelLine[] {
-  const lines: ChannelLine[] = [];
-  for (const row of rows) {
-    const last: ChannelLine | undefined = lines[lines.length - 1];
-    if (last?.cause.kind === 'mobile' && row.cause.kind === 'mobile') {
-      Object.assign(last, { name: `${last.channel}–${row.channel}`, freqHighMHz: row.freqHighMHz });
-    } else lines.push({ ...row, name: String(row.channel), musts: mustsOf(row, outlook) });
-  }
-  return lines;
+  return foldedRuns(rows).map((run) => {
+    const [row, last] = [run[0], run[run.length - 1]];
+    const edgesMHz = row.pieces.flatMap(({ rangeKhz }) => rangeKhz.map((khz) => khz / 1000));
+    return {
+      ...row,
+      name: row === last ? String(row.channel) : `${row.channel}–${last.channel}`,
+      range: `${edgesMHz[0] ?? row.freqLowMHz}–${edgesMHz[edgesMHz.length - 1] ?? last.freqHighMHz}`,
+      musts: [
+        ...(row.permission === 'barred' && !isAboveTv(row.channel) ? [restrictionOn(row, outlook)] : []),
+        ...(row.finding ? [describeFinding(row.finding)] : []),
+        ...row.pieces.map(describePiece),
+      ],
+    };
+  });
 }
 
 export function fullReason({ reason, musts, measurement }: ChannelLine): string {
@@ -52,9 +50,8 @@ export function fullReason({ reason, musts, measurement }: ChannelLine): string 
 
 /** Each of the lines' `musts` once, with the channels that it is about. */
 export function footnotesOf(lines: ChannelLine[]): string[] {
-  const channelsOf = new Map<string, string[]>();
-  for (const { name, musts } of lines) {
-    for (const must of musts) channelsOf.set(must, [...(channelsOf.get(must) ?? []), name]);
-  }
-  return [...channelsOf].map(([must, names]) => `Ch ${listOf(names)} · ${must}.`);
+  const said = lines.flatMap(({ name, musts }) => musts.map((must) => ({ name, must })));
+  return groupsOf(said, ({ must }) => must).map(
+    (alike) => `TV ${alike.map(({ name }) => name).join(', ')} · ${alike[0].must}.`,
+  );
 }

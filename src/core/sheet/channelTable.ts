@@ -1,47 +1,56 @@
-import { basisOf } from '../outlook/outlook';
-import { estimatedLevel } from '../advisory/reasons';
+import { PERMISSION_NAMES, verdictOf } from '../outlook/prospects';
 import { blockColumns, MAX_BLOCKS } from './blockColumns';
-import { padded, paragraph, stack, type Box } from './boxes';
-import { fullReason, type ChannelLine } from './channelLines';
+import { paragraph, stack, type Box } from './boxes';
+import { footnotesOf, fullReason, type ChannelLine } from './channelLines';
 import type { Content } from './content';
-import { heading, INSIDE_KEY, isWide, rated, ratingWidth, rule, table, TYPE, type Column } from './parts';
+import { balanced, columnWidth, inColumns, keyLines } from './flow';
+import { heading, INK, MARK_ROOM, RATING_TONES, roomFor, signed, table, TYPE, type Column } from './parts';
 
-const CHANNEL_WIDTH = 28;
-const RANGE_WIDTH = 37;
-const LEVEL_WIDTH = 56;
 const REASON_WIDTH = 230;
+const ALLOWED_STYLE = { ...TYPE.small, bold: true, color: INK.text };
 
-/** A wide table gives each channel's reason. A narrow one needs `footnotesOf` its lines as well. */
-export function channelTable({ outlook, blocks, uhf, vhf }: Content, width: number, air: number): Box {
-  const forRatings = ratingWidth([...uhf, ...vhf].map(({ rating }) => rating));
-  const spare = width - CHANNEL_WIDTH - RANGE_WIDTH - forRatings;
-  const gear = blockColumns(blocks.slice(0, MAX_BLOCKS), spare - (isWide(width) ? REASON_WIDTH : 0));
-  const level = ({ offLimits, levelDbm }: ChannelLine): string =>
-    offLimits ? 'Keep off' : levelDbm === null ? '' : estimatedLevel(levelDbm, outlook.estimate);
+/** In one column it gives each channel's reason. In two it is half as tall, and has footnotes instead. */
+export function channelTable(
+  { outlook, blocks, lines }: Content,
+  fullWidth: number,
+  count: number,
+  air: number,
+): Box {
+  const width = columnWidth(fullWidth, count);
+  const ratingWidth =
+    MARK_ROOM +
+    roomFor(
+      lines.map(({ rating }) => rating),
+      TYPE.small,
+    );
   const columns: Column<ChannelLine>[] = [
+    { title: 'TV', width: 25.5, style: { ...TYPE.body, bold: true }, cell: ({ name }) => name },
+    { title: 'MHz', width: 33, style: TYPE.small, cell: ({ range }) => range },
     {
-      title: 'Ch',
-      width: CHANNEL_WIDTH,
-      style: TYPE.strong,
-      cell: ({ name, insideContourOf }) => name + (insideContourOf ? ' †' : ''),
+      title: 'Rating',
+      width: ratingWidth,
+      style: TYPE.small,
+      cell: ({ rating }) => signed(RATING_TONES[rating], rating, TYPE.small),
     },
-    { title: 'MHz', width: RANGE_WIDTH, cell: (line) => `${line.freqLowMHz}–${line.freqHighMHz}` },
-    { title: 'Rating', width: forRatings, cell: (line) => rated(line.rating) },
+    {
+      title: 'Reach',
+      width: roomFor([PERMISSION_NAMES.inside, ...lines.map(verdictOf)], TYPE.small),
+      style: TYPE.small,
+      cell: (line, room) =>
+        paragraph(verdictOf(line), line.permission === 'allowed' ? ALLOWED_STYLE : TYPE.small, room),
+    },
   ];
-  if (isWide(width)) columns.push({ title: 'Why', style: TYPE.small, cell: fullReason });
-  else if (spare - gear.width >= LEVEL_WIDTH)
-    columns.push({ title: 'TV signal', style: TYPE.small, cell: level });
-
+  const spare = columns.reduce((left, column) => left - (column.width ?? 0), width);
+  const hasReasons = count === 1;
+  if (hasReasons) columns.push({ title: 'Why', style: TYPE.small, cell: fullReason });
+  const gear = blockColumns(blocks.slice(0, MAX_BLOCKS), spare - (hasReasons ? REASON_WIDTH : 0));
   const left = width - gear.width;
   const { head, row } = table(columns, left, air);
-  const lineBox = (line: ChannelLine): Box => gear.afterRow(row(line), left, line.usableKhz);
-  const rows = stack([
-    heading('Channels', width, basisOf(outlook)),
-    gear.afterHead(head, left),
-    ...uhf.map(lineBox),
-    vhf.length > 0 && stack([padded(paragraph('VHF', TYPE.label, width), 4, 1), rule(width)]),
-    ...vhf.map(lineBox),
+  const rows = lines.map((line) => gear.afterRow(row(line), left, line.usableKhz));
+  const drawn = stack([
+    heading('Channels', fullWidth, `Rating: ${outlook.basis}`),
+    inColumns(balanced([{ head: gear.afterHead(head, left), rows }], count), width),
   ]);
-  const anyInside = uhf.some((line) => line.insideContourOf);
-  return stack([rows, gear.key(width), anyInside && paragraph(INSIDE_KEY, TYPE.small, width)], 3);
+  const footnotes = !hasReasons && paragraph(footnotesOf(lines).join(' '), TYPE.small, fullWidth);
+  return stack([drawn, keyLines(gear.key, fullWidth), footnotes], 2.5);
 }

@@ -1,97 +1,69 @@
 // Everything that the sheet has to say, before any of it is given a place.
-import { adviseOn, tunesVhf } from '../outlook/gearOutlook';
-import type { Outlook } from '../outlook/outlook';
-import { powerLimitText } from '../regions/usableSpectrum';
-import {
-  cautionsOf,
-  CONTOUR_EXCEPTIONS,
-  headlineFor,
-  VHF_CAVEAT,
-  WHY_ESTIMATES_DIFFER,
-  type Headline,
-} from '../outlook/cautions';
-import { countOf } from '../base/format';
+import { formatCoordinates, formatDate } from '../base/format';
+import { unique } from '../base/lists';
 import { coverage } from '../gear/coverage';
 import { distinctBlocks, type NamedBlock } from '../gear/distinctBlocks';
-import type { GearItem } from '../gear/gearItem';
-import type { Plan } from '../plan/plan';
-import { planLeftovers, planNotes, planRows } from '../plan/planRows';
-import { clashingUnits, licenceWarnings } from '../plan/planWarnings';
-import { staleUnits } from '../plan/staleUnits';
+import { cautionsOf, VHF_CAVEAT } from '../outlook/cautions';
+import { tunesVhf, type Outlook } from '../outlook/outlook';
+import { INSIDE_RULE } from '../outlook/prospects';
+import type { StopReview } from '../plan/review/review';
+import { suggestionsFor, type Suggestion } from './bestChannels';
 import { channelLines, type ChannelLine } from './channelLines';
+import type { Masthead } from './frame';
 import type { Paper } from './page';
-import { STALE_MARK, type PlanContent } from './planTable';
-import { suggestionsFor, type Suggestion } from './suggestions';
 
 export interface SheetInput {
   outlook: Outlook;
-  gear: GearItem[];
-  plan: Plan | null;
+  plan: StopReview | null;
   paper: Paper;
   now: Date;
 }
 
 export interface Content {
   outlook: Outlook;
-  headline: Headline;
-  powerLimit: string;
+  plan: StopReview | null;
+  head: Masthead;
   warnings: string[];
   suggestions: Suggestion[];
   /** Those that tune some channel of the table. */
   blocks: NamedBlock[];
-  uhf: ChannelLine[];
-  /** Empty unless some gear tunes there. */
-  vhf: ChannelLine[];
-  plan: PlanContent | null;
-  /** The small print of the sheet, and of the plan's own list. */
+  /** They include VHF only if some gear tunes there. */
+  lines: ChannelLine[];
+  /** The small print. */
   notes: string[];
-  planNotes: string[];
 }
 
-function staleWarning(stale: string[]): string[] {
-  if (stale.length === 0) return [];
-  return [
-    `The plan is out of date for ${countOf(stale.length, 'unit')}, marked “${STALE_MARK}”. Plan again before transmitting.`,
+export function contentOf({ outlook, plan, now }: SheetInput): Content {
+  const { name, advisory } = outlook.venue;
+  const { place, createdAt, dataSnapshot } = advisory;
+  const suggestions = suggestionsFor(outlook);
+  const withVhf = tunesVhf(outlook);
+  const lines = channelLines([...(withVhf ? outlook.vhfRows : []), ...outlook.rows], outlook);
+  const tabledKhz = lines.flatMap(({ usableKhz }) => usableKhz);
+  const suggestsInside = suggestions.some(({ best }) =>
+    best.some(({ permission }) => permission === 'inside'),
+  );
+  const notes = [
+    ...(suggestsInside ? [INSIDE_RULE] : []),
+    ...(plan?.notes ?? []),
+    ...(withVhf ? [VHF_CAVEAT] : []),
   ];
-}
-
-export function contentOf({ outlook, gear, plan, now }: SheetInput): Content {
-  const advice = gear.map((item) => adviseOn(item, outlook));
-  const suggestions = suggestionsFor(advice, outlook);
-  const uhf = channelLines(outlook.rows, outlook);
-  const vhf = channelLines(tunesVhf(advice) ? outlook.vhfRows : [], outlook);
-  const tabledKhz = [...uhf, ...vhf].flatMap(({ usableKhz }) => usableKhz);
-  const planned = plan?.units.length
-    ? {
-        rows: planRows(plan),
-        leftovers: planLeftovers(plan),
-        stale: [...new Set([...staleUnits(plan, outlook), ...clashingUnits(plan)])],
-      }
-    : null;
-  const powerLimit = powerLimitText(outlook.viewpoint.licensed);
-  const plansInside = planned?.rows.some(({ insideContour }) => insideContour);
-  const suggestsInside = suggestions.some(({ best }) => best.some(({ grade }) => grade === 'inside'));
-  const ofPlan = plan ? planNotes(plan) : [];
   return {
-    outlook,
-    headline: headlineFor(outlook, advice),
-    powerLimit,
-    warnings: [
-      ...staleWarning(planned?.stale ?? []),
-      ...(plan ? licenceWarnings(plan, outlook) : []),
-      ...cautionsOf(outlook, now),
-    ],
-    suggestions,
-    blocks: distinctBlocks(gear).filter(({ block }) => coverage(block, tabledKhz) !== 'none'),
-    uhf,
-    vhf,
-    plan: planned,
-    notes: [
-      WHY_ESTIMATES_DIFFER,
-      ofPlan.filter((note) => note !== powerLimit).join(' '),
-      ...(suggestsInside || plansInside ? [CONTOUR_EXCEPTIONS] : []),
-      ...(vhf.length > 0 ? [VHF_CAVEAT] : []),
-    ],
-    planNotes: [...ofPlan, ...(plansInside ? [CONTOUR_EXCEPTIONS] : [])],
+    ...{ outlook, plan, suggestions, lines },
+    head: {
+      kind: 'Wireless mic cheat sheet',
+      name,
+      subtitle: [...(name === place.label ? [] : [place.label]), formatCoordinates(place)].join(' · '),
+      dates: [
+        ...(plan?.stop.date ? [formatDate(plan.stop.date)] : []),
+        `Run ${formatDate(createdAt)}`,
+        `FCC data ${formatDate(dataSnapshot)}`,
+      ],
+    },
+    warnings: [...(plan?.warnings ?? []), ...cautionsOf(outlook, now)],
+    blocks: distinctBlocks(outlook.gear.map(({ item }) => item)).filter(
+      ({ block }) => coverage(block, tabledKhz) !== 'none',
+    ),
+    notes: unique(notes).filter((note) => note !== outlook.powerLimit),
   };
 }

@@ -1,59 +1,44 @@
 // What stands above and below every page's tables. None of it is ever cut.
-import { basisOf, type Outlook } from '../outlook/outlook';
-import { DISCLAIMER, type Headline } from '../outlook/cautions';
-import { formatCoordinates, formatDate } from '../base/format';
+import { DISCLAIMER } from '../outlook/cautions';
 import { group, padded, paragraph, shape, stack, type Box } from './boxes';
 import { widthOf, wrap } from './measure';
 import { INK, paragraphs, rule, TYPE } from './parts';
 
-const DATES_WIDTH = 170;
+const DATES_WIDTH = 130;
 const SMALLEST_TITLE = 12;
 const INSET = 8;
 
-export function masthead(kind: string, outlook: Outlook, width: number): Box {
-  const { name, place, createdAt, dataSnapshot } = outlook.advisory;
+export interface Masthead {
+  kind: string;
+  name: string;
+  subtitle: string;
+  /** The first is bold. */
+  dates: string[];
+}
+
+export function masthead({ kind, name, subtitle, dates }: Masthead, width: number): Box {
   const room = width - DATES_WIDTH - INSET;
   const fitting = Math.floor((TYPE.title.size * room) / widthOf(name, TYPE.title));
   const size = Math.max(SMALLEST_TITLE, Math.min(TYPE.title.size, fitting));
-  const where = stack(
-    [
-      paragraph(kind, { ...TYPE.heading, color: INK.muted }, room),
-      paragraph(name, { ...TYPE.title, size }, room, { maxLines: 3 }),
-      name !== place.label && paragraph(place.label, TYPE.lead, room, { maxLines: 2 }),
-      paragraph(formatCoordinates(place), TYPE.lead, room),
-    ],
-    1,
-  );
-  const right = { alignRight: true };
+  const where = stack([
+    paragraph(kind, { ...TYPE.strong, color: INK.muted }, room),
+    paragraph(name, { ...TYPE.title, size }, room, { maxLines: 3 }),
+    paragraph(subtitle, TYPE.lead, room, { maxLines: 3 }),
+  ]);
   const when = stack(
-    [
-      paragraph(`Estimate: ${basisOf(outlook)}`, TYPE.strong, DATES_WIDTH, right),
-      paragraph(`Run ${formatDate(createdAt)}`, TYPE.lead, DATES_WIDTH, right),
-      paragraph(`FCC data ${formatDate(dataSnapshot)}`, TYPE.lead, DATES_WIDTH, right),
-    ],
+    dates.map((date, index) =>
+      paragraph(date, { ...TYPE.lead, bold: index === 0 }, DATES_WIDTH, { align: 'right' }),
+    ),
     1,
   );
   const both = group([
     [0, 0, where],
-    [width - DATES_WIDTH, where.height - when.height, when],
+    [width - DATES_WIDTH, Math.max(0, where.height - when.height), when],
   ]);
-  return stack([both, rule(width, 2, INK.text)], 4);
+  return stack([both, rule(width, 2, INK.text)], 3);
 }
 
-export function headlinePanel({ title, detail }: Headline, powerLimit: string, width: number): Box {
-  const titleWidth = widthOf(title, TYPE.headline) + 2.5 * INSET;
-  const room = width - titleWidth - INSET;
-  const words = stack([paragraph(detail, TYPE.lead, room), paragraph(powerLimit, TYPE.strong, room)], 1);
-  const large = paragraph(title, TYPE.headline, titleWidth);
-  const height = words.height + 1.5 * INSET;
-  return group([
-    [0, 0, shape('rectangle', width, height, INK.wash)],
-    [INSET, (height - large.height) / 2, large],
-    [titleWidth, (height - words.height) / 2, words],
-  ]);
-}
-
-/** Bold, beside a heavy bar: colour is kept for ratings. */
+/** Bold, beside a heavy bar: colour is kept for how good a channel is. */
 export function warningBar(warnings: string[], width: number): Box | null {
   if (warnings.length === 0) return null;
   const words = padded(paragraphs(warnings, TYPE.strong, width - INSET), 1);
@@ -65,10 +50,10 @@ export function warningBar(warnings: string[], width: number): Box | null {
 
 export function footer(notes: string[], width: number): Box {
   const disclaimer = paragraph(DISCLAIMER, { ...TYPE.small, bold: true, color: INK.text }, width);
-  return stack([paragraphs(notes, TYPE.small, width), rule(width, 0.9, INK.text), disclaimer], 3);
+  return stack([paragraph(notes.join(' '), TYPE.small, width), rule(width, 0.9, INK.text), disclaimer], 3);
 }
 
 /** The document's title, for the PDF's properties and the print queue. */
-export function titleOf(kind: string, { advisory }: Outlook): string {
-  return wrap(`${advisory.name}: ${kind.toLowerCase()}`, TYPE.body, Infinity).join(' ');
+export function titleOf({ kind, name }: Pick<Masthead, 'kind' | 'name'>): string {
+  return wrap(`${name}: ${kind.toLowerCase()}`, TYPE.body, Infinity).join(' ');
 }

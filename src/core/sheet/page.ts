@@ -12,6 +12,10 @@ export const MARGIN = 32;
 /** Arial has Helvetica's widths. */
 export const FONT_FAMILY = 'Helvetica, Arial, sans-serif';
 
+const HATCH_PITCH = 3.2;
+/** Every shape is filled, so a slanting line is a sliver this wide. */
+const SLANT_WIDTH = { hatch: 0.6, cross: 1.2 };
+
 interface Placed {
   x: number;
   y: number;
@@ -29,7 +33,7 @@ export interface TextStep extends Placed {
 }
 
 export interface ShapeStep extends Placed {
-  kind: 'rectangle' | 'disc' | 'triangle';
+  kind: 'rectangle' | 'disc' | 'triangle' | 'hatch' | 'cross' | 'arrow';
   height: number;
 }
 
@@ -44,10 +48,39 @@ export interface Page {
   transcript: string[];
 }
 
+type Point = [x: number, y: number];
+
+function hatchLines(width: number, height: number): Point[][] {
+  const lower = (at: number): Point => [Math.max(0, at - height), Math.min(at, height)];
+  const upper = (at: number): Point => [Math.min(at, width), Math.max(0, at - width)];
+  const lines: Point[][] = [];
+  for (let at = HATCH_PITCH / 2; at + SLANT_WIDTH.hatch < width + height; at += HATCH_PITCH) {
+    lines.push([lower(at), upper(at), upper(at + SLANT_WIDTH.hatch), lower(at + SLANT_WIDTH.hatch)]);
+  }
+  return lines;
+}
+
+// prettier-ignore
+function polygonsOf(kind: Exclude<ShapeStep['kind'], 'disc'>, w: number, h: number): Point[][] {
+  const [arm, neck] = [SLANT_WIDTH.cross, w - 0.8 * h];
+  switch (kind) {
+    case 'rectangle': return [[[0, 0], [w, 0], [w, h], [0, h]]];
+    case 'triangle': return [[[w / 2, 0], [w, h], [0, h]]];
+    case 'cross': return [[[0, 0], [arm, 0], [w, h], [w - arm, h]], [[w - arm, 0], [w, 0], [arm, h], [0, h]]];
+    case 'arrow': return [[[0, 0.4 * h], [neck, 0.4 * h], [neck, 0], [w, h / 2], [neck, h], [neck, 0.6 * h], [0, 0.6 * h]]];
+    case 'hatch': return hatchLines(w, h);
+  }
+}
+
 /** The shape's outline as SVG path data. */
 export function pathOf({ kind, x, y, width, height }: ShapeStep): string {
-  const [across, down] = [width / 2, height / 2];
-  if (kind === 'rectangle') return `M${x} ${y}h${width}v${height}h${-width}z`;
-  if (kind === 'triangle') return `M${x} ${y}m${across} 0l${across} ${height}h${-width}z`;
-  return `M${x} ${y}m0 ${down}a${across} ${down} 0 0 0 ${width} 0a${across} ${down} 0 0 0 ${-width} 0z`;
+  if (kind === 'disc') {
+    const arc = `a${width / 2} ${height / 2} 0 0 0`;
+    return `M${x} ${y}m0 ${height / 2}${arc} ${width} 0${arc} ${-width} 0z`;
+  }
+  const placed = ([across, down]: Point): string =>
+    `${Math.round((x + across) * 100) / 100} ${Math.round((y + down) * 100) / 100}`;
+  return polygonsOf(kind, width, height)
+    .map((points) => `M${points.map(placed).join('L')}z`)
+    .join('');
 }

@@ -1,16 +1,23 @@
 // The sheet's inks, type and recurring parts.
 import type { Rating } from '../advisory/advisory';
-import { insideText } from '../advisory/reasons';
+import type { Permission, Tone } from '../outlook/prospects';
 import { baselineDrop, group, lineHeightOf, padded, paragraph, shape, stack, transcriptOf } from './boxes';
 import type { Box, Child, Style } from './boxes';
 import { widthOf } from './measure';
 
-export const INK = { text: '#12161B', muted: '#454E58', rule: '#C3C9D0', wash: '#EEF0F3' };
+export const INK = {
+  text: '#12161B',
+  muted: '#454E58',
+  outline: '#7A848F',
+  rule: '#C3C9D0',
+  wash: '#EEF0F3',
+  paper: '#FFFFFF',
+};
 
 export const TYPE = {
   title: { size: 21, bold: true, color: INK.text },
-  headline: { size: 13, bold: true, color: INK.text },
-  figure: { size: 10, bold: true, color: INK.text },
+  headline: { size: 15, bold: true, color: INK.text },
+  figure: { size: 9, bold: true, color: INK.text },
   heading: { size: 9, bold: true, color: INK.text },
   lead: { size: 8.5, color: INK.text },
   strong: { size: 8, bold: true, color: INK.text },
@@ -19,49 +26,62 @@ export const TYPE = {
   label: { size: 6.5, bold: true, color: INK.muted },
 } satisfies Record<string, Style>;
 
-const RATING_MARKS = {
-  Recommended: ['disc', '#0A6B38'],
-  Caution: ['triangle', '#8A5A00'],
-  Avoid: ['rectangle', '#B3261E'],
-} as const;
+export const TONE_INKS: Record<Tone, string> = { good: '#0A6B38', fair: '#8A5A00', poor: '#B3261E' };
+const TONE_SHAPES = { good: 'disc', fair: 'triangle', poor: 'rectangle' } as const;
+export const RATING_TONES: Record<Rating, Tone> = { Recommended: 'good', Caution: 'fair', Avoid: 'poor' };
 const MARK_SIZE = 5.2;
-const MARK_ROOM = 7.5;
+export const MARK_ROOM = 7.5;
 const CELL_GAP = 4;
-/** A table across the whole page has room for more words than one in a column. */
-const WIDE_FROM = 500;
-
-export const INSIDE_KEY = `† Probably ${insideText('a TV station')}: FCC rules bar use.`;
-
-export function isWide(width: number): boolean {
-  return width >= WIDE_FROM;
-}
-
-/** Room for the longest of these ratings. */
-export function ratingWidth(ratings: Rating[]): number {
-  return ratings.includes('Recommended') ? 63 : 42;
-}
+/** Between a page's sections. */
+export const GAP = 8;
 
 export function rule(width: number, weight = 0.4, color = INK.rule): Box {
   return shape('rectangle', width, weight, color);
 }
 
-/** Text after a rating's shape, which tells the ratings apart in black and white. */
-export function rated(rating: Rating, words: string = rating, style: Style = TYPE.body): Box {
-  const [kind, color] = RATING_MARKS[rating];
-  const top = (lineHeightOf(style) - MARK_SIZE) / 2 - 0.2;
+export function outline(width: number, height: number, weight = 0.4, color = INK.outline): Box {
+  const [level, upright] = [rule(width, weight, color), shape('rectangle', weight, height, color)];
   return group([
-    [0, top, shape(kind, MARK_SIZE, MARK_SIZE, color)],
-    [MARK_ROOM, 0, paragraph(words, { ...style, color }, Infinity)],
+    [0, 0, level],
+    [0, height - weight, level],
+    [0, 0, upright],
+    [width - weight, 0, upright],
+  ]);
+}
+
+export function hatched(width: number, height: number): Box {
+  return sideBySide([shape('hatch', width, height, INK.outline), outline(width, height)], 0);
+}
+
+/** What stands before a verdict, and tells it apart in black and white. They match the picture's. */
+export type Sign = Tone | Exclude<Permission, 'allowed'>;
+
+export function signOf(permission: Permission, tone: Tone): Sign {
+  return permission === 'allowed' ? tone : permission;
+}
+
+export function signBox(sign: Sign): Box {
+  if (sign === 'inside') return hatched(MARK_SIZE, MARK_SIZE);
+  if (sign === 'barred') return shape('cross', MARK_SIZE, MARK_SIZE, INK.text);
+  return shape(TONE_SHAPES[sign], MARK_SIZE, MARK_SIZE, TONE_INKS[sign]);
+}
+
+export function signed(sign: Sign | null, words: string, style: Style, width = Infinity): Box {
+  if (!sign) return paragraph(words, style, width);
+  const color = sign === 'inside' || sign === 'barred' ? style.color : TONE_INKS[sign];
+  return group([
+    [0, (lineHeightOf(style) - MARK_SIZE) / 2 - 0.2, signBox(sign)],
+    [MARK_ROOM, 0, paragraph(words, { ...style, color }, width - MARK_ROOM)],
   ]);
 }
 
 /** A section's title over a firm rule. `aside` stands at the end of its line. */
-export function heading(title: string, width: number, aside = ''): Box {
+export function heading(title: string, width: number, aside = '', style: Style = TYPE.small): Box {
   const taken = widthOf(title, TYPE.heading) + CELL_GAP;
-  const note = paragraph(aside, TYPE.small, width - taken, { alignRight: true });
+  const note = paragraph(aside, style, width - taken, { align: 'right' });
   const line = group([
     [0, 0, paragraph(title, TYPE.heading, width)],
-    [taken, baselineDrop(TYPE.heading, TYPE.small), note],
+    [taken, baselineDrop(TYPE.heading, style), note],
   ]);
   return stack([line, rule(width, 0.9, INK.text)], 1.5);
 }
@@ -78,20 +98,13 @@ export interface Column<Row> {
   /** Left out, the column shares what the others leave. */
   width?: number;
   style?: Style;
-  cell: (row: Row) => string | Box;
+  cell: (row: Row, room: number) => string | Box;
 }
 
-/** A column as wide as its widest cell, up to `most`. False when every cell is empty. */
-export function snugColumn<Row>(
-  title: string,
-  style: Style,
-  rows: Row[],
-  cell: (row: Row) => string,
-  most = Infinity,
-): Column<Row> | false {
-  const widest = rows.reduce((width, row) => Math.max(width, widthOf(cell(row), style)), 0);
-  const width = Math.max(widthOf(title, TYPE.label), Math.min(widest, most)) + 1.75 * CELL_GAP;
-  return widest > 0 && { title, style, cell, width };
+/** Room for a column of these texts, up to `most`. None when they are all empty. */
+export function roomFor(texts: string[], style: Style, most = Infinity): number {
+  const widest = texts.reduce((width, text) => Math.max(width, widthOf(text, style)), 0);
+  return widest > 0 ? Math.min(widest, most) + CELL_GAP + 1 : 0;
 }
 
 export interface Table<Row> {
@@ -114,7 +127,8 @@ export function table<Row>(columns: Column<Row>[], width: number, air: number): 
       return [left, ...cellOf(column, x - left - CELL_GAP)];
     });
   }
-  const ruled = (cells: Child[], space: number): Box => stack([padded(group(cells), space), rule(width)]);
+  const line = rule(width);
+  const ruled = (cells: Child[], space: number): Box => stack([padded(group(cells), space), line]);
 
   return {
     head: {
@@ -127,7 +141,7 @@ export function table<Row>(columns: Column<Row>[], width: number, air: number): 
     row(row) {
       const said: string[] = [];
       const cells = across((column, room) => {
-        const content = column.cell(row);
+        const content = column.cell(row, room);
         const box = typeof content === 'string' ? paragraph(content, styleOf(column), room) : content;
         const words = transcriptOf(box).join(' ');
         if (words) said.push(`${column.title}: ${words}`);

@@ -1,74 +1,136 @@
-import { countOf, formatFrequency, listOf } from '../base/format';
-import { INSIDE_MARK, type Leftover, type PlanRow } from '../plan/planRows';
-import { padded, paragraph, stack, type Box } from './boxes';
-import { heading, isWide, paragraphs, rule, snugColumn, table, TYPE, type Column } from './parts';
+import { formatFrequency, listOf } from '../base/format';
+import { PERMISSION_NAMES } from '../outlook/prospects';
+import type { GroupReview, Line } from '../plan/review/lines';
+import type { StopReview } from '../plan/review/review';
+import { baselineDrop, group, padded, paragraph, shape, sideBySide, stack, type Box } from './boxes';
+import { columnWidth, type Section } from './flow';
+import { heading, INK, MARK_ROOM, roomFor, rule, signed, signOf, table, TYPE } from './parts';
+import type { Column, Sign } from './parts';
 
-export const STALE_MARK = 'recheck';
+/** Longer ones wrap before they cost the list a column. */
+const MAX_NAME_WIDTH = 64;
+const MAX_DISPLAY_WIDTH = 56;
+const ARROW = { width: 6, height: 4 };
+const PROBLEM_STYLE = { ...TYPE.small, bold: true };
+const HEAD_STYLE = { ...TYPE.body, bold: true };
+const INSET = 2;
 
-export interface PlanContent {
-  rows: PlanRow[];
-  leftovers: Leftover[];
-  /** The names of units whose channel has turned worse since the plan was made. */
-  stale: string[];
+export const linesOf = ({ groups }: StopReview): Line[] =>
+  groups.flatMap(({ lines, spares }) => [...lines, ...spares]);
+
+/** A unit with a problem is marked as poor, whatever its permission. */
+export function signOfLine({ tuning }: Line): Sign | null {
+  return tuning && (tuning.problem ? 'poor' : signOf(tuning.permission, tuning.tone));
 }
 
-export function planSummary({ rows, leftovers }: PlanContent): string {
-  const spares = rows.filter(({ spare }) => spare).length;
-  return listOf([
-    `${countOf(rows.length - spares, 'unit')} tuned`,
-    ...(spares > 0 ? [countOf(spares, 'spare')] : []),
-    ...(leftovers.length > 0 ? [`${leftovers.length} with no frequency`] : []),
+/** The plan's state and its notes say inside what. */
+const markOf = ({ mark }: Line): string => mark?.text.replace(`${PERMISSION_NAMES.inside},`, 'Inside,') ?? '';
+const fromOf = ({ fromKhz }: Line): string => (fromKhz ? formatFrequency(fromKhz) : '');
+const frequencyOf = ({ tuning }: Line): string => (tuning ? formatFrequency(tuning.frequencyKhz) : '');
+const displayOf = ({ tuning }: Line): string => tuning?.display ?? '';
+
+function fromCell(line: Line, room: number): Box | string {
+  if (!line.fromKhz) return '';
+  return group([
+    [0, 0, paragraph(fromOf(line), TYPE.small, room)],
+    [room - ARROW.width + 1.5, 2, shape('arrow', ARROW.width, ARROW.height, INK.text)],
   ]);
 }
 
-function leftoverLines(leftovers: Leftover[], width: number, air: number): Box[] {
-  const alike = new Map<string, Leftover[]>();
-  for (const leftover of leftovers) {
-    const key = `${leftover.group} ${leftover.text}`;
-    alike.set(key, [...(alike.get(key) ?? []), leftover]);
-  }
-  return [...alike.values()].map((units) => {
-    const names = paragraph(`No frequency: ${units.map(({ name }) => name).join(', ')}`, TYPE.strong, width);
-    return stack([padded(stack([names, paragraph(units[0].text, TYPE.body, width)]), air + 1), rule(width)]);
-  });
+/** Those after the name, each as wide as its widest cell. */
+function figureColumns(lines: Line[]): (Column<Line> & { width: number })[] {
+  const plus = (extra: number, room: number): number => room && room + extra;
+  const styleOf = ({ tuning }: Line): typeof TYPE.small => (tuning?.problem ? PROBLEM_STYLE : TYPE.small);
+  const markRoom = Math.max(0, ...lines.map((line) => roomFor([markOf(line)], styleOf(line))));
+  return [
+    {
+      title: 'From',
+      style: TYPE.small,
+      width: plus(ARROW.width, roomFor(lines.map(fromOf), TYPE.small)),
+      cell: fromCell,
+    },
+    {
+      title: 'MHz',
+      style: TYPE.figure,
+      width: roomFor(lines.map(frequencyOf), TYPE.figure),
+      cell: frequencyOf,
+    },
+    { title: 'Display', width: roomFor(lines.map(displayOf), TYPE.body, MAX_DISPLAY_WIDTH), cell: displayOf },
+    {
+      title: 'Mark',
+      style: TYPE.small,
+      width: plus(MARK_ROOM, markRoom),
+      cell: (line: Line) => (line.mark ? signed(signOfLine(line), markOf(line), styleOf(line)) : ''),
+    },
+  ].filter(({ width }) => width > 0);
 }
 
-/** The head, and the lines apart so that a long list can break between them. */
-export function planTable(plan: PlanContent, width: number, air: number): { head: Box; lines: Box[] } {
-  const { rows, leftovers, stale } = plan;
-  // A narrow table has no room for each unit's verdict, and lists them by channel.
-  const wide = isWide(width);
-  const nameOf = ({ name }: PlanRow): string => name;
-  const marksOf = ({ name, insideContour, channel, power }: PlanRow): string =>
-    [stale.includes(name) && STALE_MARK, insideContour && INSIDE_MARK, !wide && channel === null && power]
-      .filter(Boolean)
-      .join(', ');
-  const columns: (Column<PlanRow> | false)[] = [
-    wide
-      ? snugColumn('Unit', TYPE.strong, rows, nameOf, 120)
-      : { title: 'Unit', style: TYPE.strong, cell: nameOf },
-    snugColumn('MHz', TYPE.figure, rows, ({ frequencyKhz }) => formatFrequency(frequencyKhz)),
-    snugColumn('Switch', TYPE.body, rows, ({ switchCode }) => switchCode ?? ''),
-    snugColumn('Ch', TYPE.body, rows, ({ channel }) => String(channel ?? '')),
-    snugColumn('Gear', TYPE.small, rows, ({ gear }) => gear, 70),
-    wide && snugColumn('Power', TYPE.small, rows, ({ power }) => power, 50),
-    wide && { title: 'Verdict', style: TYPE.small, cell: ({ verdict }) => verdict },
-    snugColumn('Note', { ...TYPE.strong, size: 7 }, rows, marksOf, 50),
+/** What the whole group shares stands beside its title, or under it if both are long. */
+function groupHead({ title, post, shared, lines }: GroupReview, width: number, air: number): Box {
+  const [name, room] = [[post, title].filter(Boolean).join(' · '), width - 2 * INSET];
+  const permission = lines.find(({ tuning }) => tuning)?.tuning?.permission ?? 'allowed';
+  const verdict = shared ? signed(signOf(permission, shared.tone), shared.text, TYPE.small) : stack([]);
+  const verdictWidth = shared ? MARK_ROOM + roomFor([shared.text], TYPE.small) - INSET : 0;
+  const named = paragraph(name, HEAD_STYLE, room, { maxLines: 6 });
+  const isBeside = roomFor([name], HEAD_STYLE) + verdictWidth <= room;
+  const words = group([
+    [INSET, 0, named],
+    isBeside
+      ? [width - verdictWidth, baselineDrop(HEAD_STYLE, TYPE.small), verdict]
+      : [INSET, named.height, verdict],
+  ]);
+  const spaced = padded(words, air + 1);
+  return sideBySide([rule(width, spaced.height, INK.wash), spaced], 0);
+}
+
+function shortfallRows({ lines, shortfall }: GroupReview, width: number, air: number): Box[] {
+  if (!shortfall) return [];
+  const names = listOf(lines.flatMap(({ name, tuning }) => (tuning ? [] : name)));
+  const words = [
+    paragraph(`No frequency: ${names}`, HEAD_STYLE, width),
+    paragraph(shortfall.text, TYPE.small, width),
   ];
-  const { head, row } = table(
-    columns.filter((column) => column !== false),
-    width,
-    air,
+  return [stack([padded(stack(words), air + 1), rule(width)])];
+}
+
+export interface PlanTable {
+  sections: Section[];
+  /** How many columns stand side by side, and the width of each. */
+  count: number;
+  width: number;
+}
+
+/** A section for each group, in as many columns as its lines leave room for, up to `most`. */
+export function planTable(plan: StopReview, fullWidth: number, most: number, air: number): PlanTable {
+  const lines = linesOf(plan).filter(({ tuning }) => tuning);
+  const figures = figureColumns(lines);
+  const nameWidth = roomFor(
+    lines.map(({ name }) => name),
+    TYPE.body,
+    MAX_NAME_WIDTH,
   );
-  const verdicts = [...rows]
-    .sort((a, b) => a.frequencyKhz - b.frequencyKhz)
-    .flatMap(({ channel, verdict }) => (wide || channel === null ? [] : `Ch ${channel} · ${verdict}.`));
-  return {
-    head: stack([heading('Frequency plan', width, planSummary(plan)), rows.length > 0 && head]),
-    lines: [
-      ...rows.map(row),
-      ...leftoverLines(leftovers, width, air),
-      ...(verdicts.length > 0 ? [padded(paragraphs([...new Set(verdicts)], TYPE.small, width), 3, 0)] : []),
+  const needed = figures.reduce((sum, column) => sum + column.width, nameWidth);
+  let count = most;
+  while (count > 1 && columnWidth(fullWidth, count) < needed) count--;
+  const width = columnWidth(fullWidth, count);
+  const nameCell = ({ name, unit }: Line, room: number): Box =>
+    paragraph(name, { ...TYPE.body, color: unit ? INK.text : INK.muted }, room);
+  const { row } = table<Line>([{ title: 'Unit', cell: nameCell }, ...figures], width, air);
+  const sections = plan.groups.map((each) => ({
+    head: groupHead(each, width, air),
+    rows: [
+      ...[...each.lines, ...each.spares].filter(({ tuning }) => tuning).map(row),
+      ...shortfallRows(each, width, air),
     ],
-  };
+  }));
+  return { sections, count, width };
+}
+
+export function planHeading({ state, retunes, revision }: StopReview, width: number): Box {
+  return heading(
+    'Frequency plan',
+    width,
+    [state, retunes, revision].filter(Boolean).join(' · '),
+    TYPE.strong,
+  );
 }
