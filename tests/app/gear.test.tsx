@@ -29,7 +29,7 @@ test('maker, band and quantity add an item, and every step closes', async () => 
   expect(stored()).toMatchObject([
     { catalogBlockId: 'shure-ulx-d-g50', nickname: 'ULX-D G50', quantity: 2, kind: 'iem', profile: null },
   ]);
-  expect(await screen.findByText('470–534 MHz')).toBeTruthy();
+  expect(await screen.findByText('Shure · 470–534 MHz')).toBeTruthy();
 });
 
 test('adding returns to the screen that asked for gear', async () => {

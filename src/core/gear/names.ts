@@ -54,7 +54,7 @@ export function namesOf({ maker, series }: Pick<Block, 'maker' | 'series'>): Ser
 
 /** Where to read the band on a maker's units, or on anyone's. */
 export function whereBandIsPrinted(maker = ''): string {
-  return MAKERS[maker]?.bandLabel ?? 'The band or its MHz is usually on the back, or by the batteries.';
+  return MAKERS[maker]?.bandLabel ?? 'The band is usually on the back or by the batteries.';
 }
 
 export function namesSelfTuningGear(text: string): boolean {

@@ -19,7 +19,7 @@ export function BandSummary({ block, catalogBlockId, children }: Props): ReactEl
   const isCorrected = listed && String(listed.rangesKhz) !== String(block.rangesKhz);
   const remarks = [
     isCorrected ? `Your own range. The catalogue lists ${formatRanges(listed.rangesKhz)}.` : listed?.note,
-    block.extent === 'envelope' && 'If your unit tunes less than this, correct the range.',
+    block.extent === 'envelope' && 'Correct it if yours tunes less.',
     block.unconfirmed && 'Check this range against the label on your unit.',
   ].filter(Boolean);
   return (

@@ -127,7 +127,7 @@ export function GearForm({ item, isNew, onDone }: Props): ReactElement {
               onChange={(value) => setValue('rangeChecked', value, AS_EDIT)}
             />
           )}
-          <Row wrap>
+          <Row wrap style={{ columnGap: SPACE.xl, rowGap: 0 }}>
             {changeBandButton}
             {!isRangeOpen && (
               <Button kind="plain" icon="edit" label="Correct the range" onPress={() => setRangeOpen(true)} />

@@ -2,9 +2,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { countOf, formatRanges } from '@/core/base/format';
+import { blockLabel } from '@/core/gear/coverage';
 import type { GearItem } from '@/core/gear/gearItem';
 import { Button } from '@/ui/Button';
-import { Column, Section } from '@/ui/Layout';
+import { Section } from '@/ui/Layout';
 import { ListItem } from '@/ui/ListItem';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
@@ -20,6 +21,8 @@ const GROUPS = [
 ];
 
 function GearRow({ item }: { item: GearItem }): ReactElement {
+  const name =
+    item.nickname === blockLabel(item.block) && item.block.maker ? item.block.maker : fullName(item.block);
   const quantity = (
     <Text variant="title" style={styles.quantity}>
       {item.quantity}
@@ -27,13 +30,12 @@ function GearRow({ item }: { item: GearItem }): ReactElement {
     </Text>
   );
   return (
-    <ListItem title={item.nickname} leading={quantity} onPress={() => router.navigate(`/gear/${item.id}`)}>
-      <Column gap="none">
-        <Text variant="small">{formatRanges(item.block.rangesKhz)}</Text>
-        <Text variant="small" color="muted">
-          {fullName(item.block)}
-        </Text>
-      </Column>
+    <ListItem
+      title={item.nickname}
+      detail={`${name} · ${formatRanges(item.block.rangesKhz)}`}
+      leading={quantity}
+      onPress={() => router.navigate(`/gear/${item.id}`)}
+    >
       <BlockMarks block={item.block} usCompliant={item.usCompliant} />
     </ListItem>
   );

@@ -40,7 +40,7 @@ function Tiles({ series, bands, onPick }: Props): ReactElement {
               <Text variant="small">{range.replace(/, /g, ',\n')}</Text>
               {marks.length > 0 && (
                 <Text variant="label" color="muted">
-                  {marks.join(' · ')}
+                  {marks.join('\n')}
                 </Text>
               )}
             </Touchable>

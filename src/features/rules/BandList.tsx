@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { withDistancesIn } from '@/core/base/distancesInText';
 import { formatRanges } from '@/core/base/format';
 import { rangesKhzOf, type RuleBand, type RuleStatus } from '@/core/regions/regionRules';
 import { Chip } from '@/ui/Chip';
-import { Row, Section } from '@/ui/Layout';
+import { Section } from '@/ui/Layout';
 import { ListItem } from '@/ui/ListItem';
 import { Text } from '@/ui/Text';
 import { useSettings } from '@/state/useSettings';
+import { RowHeading } from './RowHeading';
 import { Swatch } from './statuses';
 
 const TITLES: Record<RuleStatus, string> = {
@@ -21,13 +21,9 @@ function BandRow({ band }: { band: RuleBand }): ReactElement {
   const { units } = useSettings();
   return (
     <ListItem expanded={isOpen} onPress={() => setOpen(!isOpen)}>
-      <Row wrap style={styles.heading}>
-        <Text variant="strong">{formatRanges(rangesKhzOf(band))}</Text>
-        <Text variant="small" color="muted">
-          {band.name}
-        </Text>
+      <RowHeading title={formatRanges(rangesKhzOf(band))} detail={band.name}>
         {band.unconfirmed && <Chip kind="dashed" label="Unconfirmed" />}
-      </Row>
+      </RowHeading>
       {band.condition && <Text variant="small">{band.condition}</Text>}
       {isOpen && (
         <>
@@ -53,5 +49,3 @@ export function BandList({ status, bands }: { status: RuleStatus; bands: RuleBan
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ heading: { rowGap: 0 } });

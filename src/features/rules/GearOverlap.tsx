@@ -11,6 +11,7 @@ import { ListItem } from '@/ui/ListItem';
 import { Text } from '@/ui/Text';
 import { SPACE } from '@/ui/theme';
 import { useSettings } from '@/state/useSettings';
+import { RowHeading } from './RowHeading';
 import { STATUS_NAMES, Swatch } from './statuses';
 
 function Piece({
@@ -45,12 +46,11 @@ export function GearOverlap({ item, country }: { item: GearItem; country: Countr
   const tunes = `${block.extent === 'envelope' ? 'Parts of ' : ''}${formatRanges(block.rangesKhz)}`;
   return (
     <ListItem
-      title={item.nickname}
-      detail={block.unconfirmed ? `${tunes} (unconfirmed)` : tunes}
       expanded={canOpen ? isOpen : undefined}
       testID={`overlap-${item.nickname}`}
       onPress={canOpen ? () => setOpen(!isOpen) : undefined}
     >
+      <RowHeading title={item.nickname} detail={block.unconfirmed ? `${tunes} (unconfirmed)` : tunes} />
       <Row>
         {status && <Swatch status={status} />}
         <Text grow variant="strong">
