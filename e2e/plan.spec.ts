@@ -74,9 +74,9 @@ test('a scan moves the plan off a busy channel and a narrow carrier, once the us
 
   await tap(page, /^Move only/);
   await expect(text(page, /^New frequencies for/)).toBeVisible();
+  await expect(byId(page, 'unit-Boom 1')).not.toContainText(`TV ${busyChannel}`);
   const after = await frequencies(page);
   expect(NAMES.filter((_, index) => after[index] !== before[index])).toEqual(['Lav 1', 'Boom 1', 'Boom 2']);
-  await expect(byId(page, 'unit-Boom 1')).not.toContainText(`TV ${busyChannel}`);
   await expect(byId(page, 'unit-Boom 1')).toContainText('Clear in your scan');
 });
 

@@ -4,15 +4,21 @@ import { byDay, readingsOfDay } from './mergeDay';
 import type { ChannelReading } from './reading';
 import type { ScanFile } from './scanFile';
 
+/** A file with no known floor may lie wholly on a few stations, but not on this many at one level. */
+const MIN_FLAT_CHANNELS = 6;
+
 interface Heard {
   television: number[];
   clear: number[];
 }
 
 function heardIn(rows: readonly ChannelReading[]): Heard {
+  const where = (has: (row: ChannelReading) => boolean): number[] =>
+    rows.filter(has).map((row) => row.channel);
+  const flat = where((row) => row.state === 'noFloor');
   return {
-    television: rows.filter((row) => row.television).map((row) => row.channel),
-    clear: rows.filter((row) => row.state === 'clear').map((row) => row.channel),
+    television: where((row) => row.television),
+    clear: [...where((row) => row.state === 'clear'), ...(flat.length >= MIN_FLAT_CHANNELS ? flat : [])],
   };
 }
 

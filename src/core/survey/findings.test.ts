@@ -93,6 +93,11 @@ describe('a deaf file', () => {
     expect(found([good, deaf(day)])).toEqual({ ...found([good]), doubtedScanIds: [deaf(day).id] });
   });
 
+  test.each([JAN, MAR])('of %s changes nothing when its noise reads high either', (day) => {
+    const loud = sound(day, {}, { occupied: [], floorDbm: -60 });
+    expect(found([good, loud])).toEqual({ ...found([good]), doubtedScanIds: [loud.id] });
+  });
+
   test('counts once it is confirmed', () => {
     const { scans } = withScanConfirmed(withScans(EMPTY_SURVEY, [good, deaf(MAR)]), deaf(MAR).id);
     expect(having('busy', found(scans))).toEqual([]);

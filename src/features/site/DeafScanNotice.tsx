@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { listOf } from '@/core/base/format';
 import type { ScanFile } from '@/core/scans/scanFile';
 import { withScanConfirmed } from '@/core/survey/survey';
 import { Button } from '@/ui/Button';
@@ -20,7 +19,7 @@ export function DeafScanNotice({
     <Notice
       kind="warning"
       title="Was the antenna connected?"
-      message={`${listOf(scans.map(({ name }) => name))} saw none of the strong stations here. That scan clears nothing until you confirm it.`}
+      message="The scan saw none of the strong stations here. It clears nothing until you confirm it."
     >
       <Button label="The scan is sound" onPress={confirm} />
     </Notice>
