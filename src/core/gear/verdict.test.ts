@@ -42,6 +42,7 @@ test.each([
     'Part needs no licence',
     /^823–832, 863–865 MHz: .*\nKeep off the rest/,
   ],
+  ['lectrosonics-digital-941', 'UK', false, 'Can’t be used here', /^$/],
   ['shure-ulx-d-x52', 'UK', false, 'Can’t be used here', /unconfirmed/],
   ['sound-devices-a20-mini-spectraband', 'UK', false, 'Needs a licence in 470–608 MHz', /coordinated/],
   ['shure-ulx-d-g50', 'MX', false, 'May need a licence', /^Unconfirmed/],

@@ -55,11 +55,12 @@ function verdictOnRanges(rangesKhz: RangeKhz[], country: Country, licensed: bool
   if (service)
     return { status: null, headline: `Other ${regulator} rules apply`, conditions: [service.line] };
 
-  const pieces = overlapWithRules(rangesKhz, country);
-  if (pieces.every(({ rule }) => !rule)) {
+  // Other countries may have such a service too, but our tables hold only the US ones.
+  if (otherServiceOf(rangesKhz, 'US')) {
     const conditions = [`Keep it off unless other ${regulator} rules cover it.`];
     return { status: null, headline: 'Not a mic band here', conditions };
   }
+  const pieces = overlapWithRules(rangesKhz, country);
   const widthKhz = totalWidthKhz(rangesKhz);
   const open = pieces.flatMap(({ rangeKhz, rule }): OpenPiece[] =>
     rule && rule.status !== 'restricted' && totalWidthKhz([rangeKhz]) >= Math.min(MIN_USABLE_KHZ, widthKhz)
