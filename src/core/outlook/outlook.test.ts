@@ -64,7 +64,7 @@ test('Los Angeles has an answer, and says what shelter would change', async () =
 test.each([
   ['la', 'shure-ulx-d-h50', 'Nothing allowed in your bands'],
   ['Chicago', 'shure-ulx-d-g50', 'No TV channel is allowed here'],
-  ['Denver', 'shure-axient-digital-g57', 'Only 614–616 MHz at 20 mW is allowed'],
+  ['Denver', 'shure-axient-digital-g57-plus', 'Only 614–616 MHz at 20 mW is allowed'],
   ['Moab', 'shure-uhf-r-j5', 'Your gear may be barred in the US'],
   ['Moab', 'lectrosonics-single-block-block-26', 'Your gear is barred in the US'],
   ['Moab', 'lectrosonics-single-block-block-944', 'Your gear works outside the TV channels'],

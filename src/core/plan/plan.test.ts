@@ -20,7 +20,7 @@ import { isBarredInUs } from '../gear/usStanding';
 import { airwavesAt } from './airwaves';
 import { markBad } from './markBad';
 import { addOthers } from './others';
-import { planAgain, repairStop } from './planStop';
+import { planAgain, planStop, repairStop } from './planStop';
 import { setLocked } from './shows';
 
 const CITIES = ['Boise', 'Los Angeles', 'Nashville', 'New York', 'Honolulu', 'El Paso', 'Casper', 'Hartford'];
@@ -244,7 +244,7 @@ describe('preset gear', () => {
       channel: `${index}`,
       frequencyKhz,
     }));
-    const pasted = after(later(at, { gear: [{ ...blx, presets }, ulx] }), repairStop);
+    const pasted = after(later(at, { gear: [{ ...blx, presets }, ulx] }), planStop);
     expect(
       linesAt(pasted)
         .slice(0, 2)
@@ -262,7 +262,7 @@ test('the 20 mW pieces come after workable channels and before the rest, and 653
   const licensed = planned(venues['Los Angeles'], k54, { licensed: true });
   expect(reviewAt(later(licensed, { licensed: false })).tally.unsafe).toBe(inLicensed(licensed).length);
   expect(inLicensed(licensed).length).toBeGreaterThan(0);
-  const g57 = await gearOf('shure-axient-digital-g57:2');
+  const g57 = await gearOf('shure-axient-digital-g57-plus:2');
   expect(['Boise', 'Nashville'].map((city) => distinct(planned(venues[city], g57), 'power'))).toEqual([
     ['50 mW EIRP'],
     ['20 mW EIRP'],

@@ -3,7 +3,7 @@ import { oneLine } from '../../base/text';
 import { LINE_END } from './rows';
 
 /** Excel in East Asian locales takes the full-width signs too. An escape that is there already is escaped, so that it reads back. */
-export const FORMULA = /^'*[=+\-@＝＋－＠]/;
+const FORMULA = /^'*[=+\-@＝＋－＠]/;
 
 /**
  * CSV in which no text cell can run as a formula. Pass figures that may be negative as numbers.

@@ -5,40 +5,61 @@ import { isInside, type Quality } from '../airwaves';
 import type { Placement, Scene } from '../scene';
 import { better, countAsked, narrowed, unmet, type Demand } from './demands';
 import { placePresets } from './presets';
-import { solveFor, type Effort } from './solveFor';
+import { isNearlyWhole, solveFor, type Effort } from './solveFor';
 
-/** "No reach" spans some 50 dB, which a closer antenna may still win back, so there each grade is a stage of its own. */
+/** "No reach" spans some 50 dB, which a closer antenna may still win back, so it is filled in steps of about 15 dB. */
 export function stageOf({ rank, reach, grade }: Quality): number {
-  return rank + (reach === 'none' ? grade / 100 : 0);
+  return rank + (reach === 'none' ? Math.floor(grade / 2) / 100 : 0);
 }
 
-type Staging = (quality: Quality) => number;
-
-/** Packing the best spectrum tight can spoil the rest, or take all that some gear has, so coarser stages are tried too. */
-const STAGINGS: Staging[] = [stageOf, (quality) => Number(isInside(quality)), () => 0];
-
-function stagesIn(demands: readonly Demand[], staging: Staging): number[] {
-  return ascending(unique(demands.flatMap(({ room }) => room.map(staging))));
-}
-
+/** What each stage added, for the stages that added any. */
 function* inStages(
   scene: Scene,
   held: readonly Placement[],
   demands: Demand[],
-  staging: Staging,
   effort: Effort,
-): Steps<Placement[]> {
-  const stages = stagesIn(demands, staging);
-  const placed: Placement[] = [];
+): Steps<Placement[][]> {
+  const stages = ascending(unique(demands.flatMap(({ room }) => room.map(stageOf))));
+  const rounds: Placement[][] = [];
   for (const [index, stage] of stages.entries()) {
-    const waiting = narrowed(unmet(demands, placed), { stretch: (stretch) => staging(stretch) === stage });
-    const solving = solveFor(scene, [...held, ...placed], waiting, effort);
-    placed.push(...(yield* asPart(solving, index / stages.length, (index + 1) / stages.length)));
+    const waiting = narrowed(unmet(demands, rounds.flat()), {
+      stretch: (stretch) => stageOf(stretch) === stage,
+    });
+    const solving = solveFor(scene, [...held, ...rounds.flat()], waiting, effort);
+    rounds.push(yield* asPart(solving, index / stages.length, (index + 1) / stages.length));
   }
-  return placed;
+  return rounds.filter(({ length }) => length > 0);
 }
 
-/** As many of the demands as fit, with the best reach that can be had. */
+/**
+ * Packing each stage tight can spoil the next, or take all that some gear has. So while units are left out, later
+ * stages are planned again as one: the second half, then all but the first, and at last everything.
+ */
+function* completed(
+  scene: Scene,
+  held: readonly Placement[],
+  demands: Demand[],
+  rounds: Placement[][],
+  effort: Effort,
+): Steps<Placement[]> {
+  let best = rounds.flat();
+  const asked = countAsked(demands);
+  const partly = isNearlyWhole(best.length, asked) ? [Math.ceil(rounds.length / 2), 1] : [];
+  const keptCounts = unique([...partly, 0]).filter((count) => count < rounds.length);
+  const hasStages = unique(demands.flatMap(({ room }) => room.map(stageOf))).length > 1;
+  for (const [index, count] of keptCounts.entries()) {
+    if (best.length === asked || !hasStages) break;
+    const kept = rounds.slice(0, count).flat();
+    const solving = solveFor(scene, [...held, ...kept], unmet(demands, kept), effort);
+    best = better(scene, best, [
+      ...kept,
+      ...(yield* asPart(solving, index / keptCounts.length, (index + 1) / keptCounts.length)),
+    ]);
+  }
+  return best;
+}
+
+/** As many of the demands as fit, with the best reach that can be had. Service areas get only what fits nowhere else. */
 export function* placeByReach(
   scene: Scene,
   held: readonly Placement[],
@@ -46,18 +67,14 @@ export function* placeByReach(
   effort: Effort,
 ): Steps<Placement[]> {
   const presets = yield* placePresets(scene, held, demands);
+  const fixed = [...held, ...presets];
   const free = demands.filter(({ group }) => group.dial.kind === 'steps');
-  let best: Placement[] = [];
-  let stageCount = Infinity;
-  for (const [index, staging] of STAGINGS.entries()) {
-    if (best.length === countAsked(free) || stagesIn(free, staging).length === stageCount) continue;
-    stageCount = stagesIn(free, staging).length;
-    const placing = inStages(scene, [...held, ...presets], free, staging, effort);
-    best = better(
-      scene,
-      best,
-      yield* asPart(placing, index / STAGINGS.length, (index + 1) / STAGINGS.length),
-    );
-  }
-  return [...presets, ...best];
+  const allowed = narrowed(free, { stretch: (stretch) => !isInside(stretch) });
+  const rounds = yield* asPart(inStages(scene, fixed, allowed, effort), 0, 0.3);
+  const lawful = yield* asPart(completed(scene, fixed, allowed, rounds, effort), 0.3, 0.6);
+  const inside = narrowed(unmet(free, lawful), { stretch: isInside });
+  if (inside.length === 0) return [...presets, ...lawful];
+  const further = yield* asPart(inStages(scene, [...fixed, ...lawful], inside, effort), 0.6, 0.8);
+  const allRounds = lawful.length > 0 ? [lawful, ...further] : further;
+  return [...presets, ...(yield* asPart(completed(scene, fixed, free, allRounds, effort), 0.8, 1))];
 }

@@ -13,8 +13,7 @@ export type Effort = 'glance' | 'quick' | 'usual' | 'thorough';
 /** A step is a few milliseconds on Hermes. The search runs only while units are left out. */
 const QUICK_STEPS = 8;
 const THOROUGH_STEPS = 400;
-/** A plan that misses no more than this share may yet fit whole, so it earns a longer search. */
-const NEARLY_WHOLE = 0.15;
+const NEARLY_WHOLE_MISSING = 0.15;
 const STEPS_PER_PLACED_UNIT = { nearlyWhole: 6, otherwise: 2 };
 
 const isBrief = (effort: Effort): boolean => effort === 'glance' || effort === 'quick';
@@ -56,9 +55,14 @@ function* search(
   );
 }
 
-function stepsEarned(placed: number, missing: number, effort: Effort): number {
-  if (missing === 0 || placed === 0 || isBrief(effort)) return 0;
-  const outcome = missing <= Math.ceil(NEARLY_WHOLE * placed) ? 'nearlyWhole' : 'otherwise';
+/** Such a plan may yet fit whole, so it earns a longer search. */
+export function isNearlyWhole(placed: number, asked: number): boolean {
+  return asked - placed <= Math.ceil(NEARLY_WHOLE_MISSING * placed);
+}
+
+function stepsEarned(placed: number, asked: number, effort: Effort): number {
+  if (placed === asked || placed === 0 || isBrief(effort)) return 0;
+  const outcome = isNearlyWhole(placed, asked) ? 'nearlyWhole' : 'otherwise';
   return Math.min(THOROUGH_STEPS, placed * STEPS_PER_PLACED_UNIT[outcome] * (effort === 'thorough' ? 5 : 1));
 }
 
@@ -80,7 +84,7 @@ export function* solveFor(
     0,
     0.1,
   );
-  const steps = stepsEarned(quick.length, countAsked(free) - quick.length, effort);
+  const steps = stepsEarned(quick.length, countAsked(free), effort);
   return [
     ...presets,
     ...(steps > QUICK_STEPS ? yield* asPart(search(scene, fixed, free, { steps }), 0.1, 1) : quick),

@@ -15,7 +15,7 @@ const isTuned = (role: Role): boolean => role === 'frequency' || role === 'backu
 
 /** Drops the apostrophe that keeps a spreadsheet from running text as a formula. */
 export function unescapeFormula(cell: string): string {
-  return cell.replace(/^'(?='*[=+\-@\t\r])/, '');
+  return cell.replace(/^'(?='*[=+\-@＝＋－＠\t\r])/, '');
 }
 
 /** Joins `482` and `350` again, where an unquoted decimal comma was taken for a delimiter. */
