@@ -8,12 +8,12 @@ import { Text } from '@/ui/Text';
 import { SPACE } from '@/ui/theme';
 import { venueRoute, type VenueProps } from '../shared/VenueRoute';
 import { useSavedList, useSaveNow } from '@/state/useVenue';
-import { describeEntry } from './SavedItem';
-import { useDeleteSaved } from './useDeleteSaved';
+import { describeEntry } from '../shared/savedWords';
+import { useDeleteVenue } from './useDeleteVenue';
 
 function MakeRoom({ venue }: VenueProps): ReactElement {
   const entries = useSavedList().data ?? [];
-  const deleteSaved = useDeleteSaved();
+  const deletion = useDeleteVenue();
   const saveNow = useSaveNow();
   const back = `/advisory/${venue.id}`;
   const save = (): Promise<void> => saveNow(venue).then(() => goBack(back));
@@ -49,12 +49,13 @@ function MakeRoom({ venue }: VenueProps): ReactElement {
               <Button
                 label="Delete"
                 aria-label={`Delete ${item.name}`}
-                onPress={() => deleteSaved(item.id)}
+                onPress={() => deletion.start(item)}
               />
             }
           />
         )}
       />
+      {deletion.dialog}
     </Screen>
   );
 }

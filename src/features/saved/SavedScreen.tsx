@@ -1,13 +1,17 @@
-import { router } from 'expo-router';
-import { useDeferredValue, useState, type ReactElement } from 'react';
-import { FlatList } from 'react-native';
+import { router, useIsFocused } from 'expo-router';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { FlatList, type ListRenderItemInfo, type ViewToken } from 'react-native';
 import { ESTIMATE_NAMES } from '@/core/advisory/advisory';
-import { plainWords } from '@/core/base/text';
+import { useRunAdvisory } from '@/state/useRunAdvisory';
+import { useSettings } from '@/state/useSettings';
+import { useShowList } from '@/state/useShow';
+import { useSnapshotDate } from '@/state/useSnapshotDate';
+import { useSavedList } from '@/state/useVenue';
 import { MAX_SAVED } from '@/storage/venues';
-import type { SavedEntry } from '@/storage/summaries';
 import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';
 import { Column } from '@/ui/Layout';
+import { Menu } from '@/ui/Menu';
 import { Notice } from '@/ui/Notice';
 import { CONTENT_STYLE, Screen } from '@/ui/Screen';
 import { EmptyState, ErrorState, LoadingState, ProgressBar } from '@/ui/States';
@@ -17,51 +21,52 @@ import { Toggle } from '@/ui/Toggle';
 import { useBackup } from '../backup/useBackup';
 import { MAX_COMPARED, MIN_COMPARED } from '../compare/limits';
 import { EvictionNotice } from '../shared/EvictionNotice';
-import { RenameDialog } from '../shared/RenameDialog';
-import { useSavedList } from '@/state/useVenue';
-import { useRunAdvisory } from '@/state/useRunAdvisory';
-import { useSettings } from '@/state/useSettings';
-import { useSnapshotDate } from '@/state/useSnapshotDate';
-import { describeEntry, SavedItem } from './SavedItem';
+import { describeEntry } from '../shared/savedWords';
+import { matching, savedItemsOf, type SavedItem } from './savedItems';
+import { ShowRow } from './ShowRow';
+import { VenueRow } from './VenueRow';
+
+const FIRST_ROWS = 6;
+/** Rows that only fly past load nothing. */
+const VIEWABILITY = { minimumViewTime: 120, itemVisiblePercentThreshold: 1 };
+
+const keyOf = ({ kind, id }: SavedItem): string => `${kind} ${id}`;
 
 export function SavedScreen(): ReactElement {
   const { data: entries, error, refetch } = useSavedList();
-  const estimate = useSettings().model;
+  const shows = useShowList();
+  const { model } = useSettings();
   const snapshot = useSnapshotDate();
+  const isFocused = useIsFocused();
   const run = useRunAdvisory();
   const { progress, backUp, importFile, dialog } = useBackup();
   const [filter, setFilter] = useState('');
-  const [renaming, setRenaming] = useState<SavedEntry | null>(null);
+  const [hasMenu, setHasMenu] = useState(false);
   /** The ids ticked for Compare, or null when not choosing. */
   const [chosen, setChosen] = useState<string[] | null>(null);
-  const words = plainWords(useDeferredValue(filter));
-  const shown = entries?.filter(({ name, summary }) => {
-    const searched = plainWords(`${name} ${summary?.place.label ?? ''}`).join(' ');
-    return words.every((word) => searched.includes(word));
-  });
+  const [keysInView, setKeysInView] = useState<string[]>();
+  const noteInView = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken[] }) => setKeysInView(viewableItems.map(({ key }) => key)),
+    [],
+  );
+  const items = useMemo(() => savedItemsOf(entries ?? [], shows.data ?? []), [entries, shows.data]);
+  const shown = matching(items, useDeferredValue(filter)).filter(({ kind }) => !chosen || kind === 'venue');
 
-  function renderEntry({ item: entry }: { item: SavedEntry }): ReactElement {
-    const { id, name, summary } = entry;
-    if (chosen) {
-      const ticked = chosen.includes(id);
-      return (
-        <Toggle
-          kind="checkbox"
-          label={name}
-          detail={describeEntry(entry)}
-          value={ticked}
-          disabled={!summary || (!ticked && chosen.length === MAX_COMPARED)}
-          onChange={() => setChosen(ticked ? chosen.filter((other) => other !== id) : [...chosen, id])}
-        />
-      );
+  function renderItem({ item, index }: ListRenderItemInfo<SavedItem>): ReactElement {
+    if (item.kind === 'show') return <ShowRow item={item} />;
+    if (!chosen) {
+      const isInView = isFocused && (keysInView?.includes(keyOf(item)) ?? index < FIRST_ROWS);
+      return <VenueRow item={item} isInView={isInView} snapshot={snapshot} onRunAgain={run.start} />;
     }
-    const isOutdated = summary && snapshot && summary.dataSnapshot < snapshot;
+    const ticked = chosen.includes(item.id);
     return (
-      <SavedItem
-        entry={entry}
-        estimate={estimate}
-        onRename={setRenaming}
-        onRunAgain={isOutdated ? run.start : undefined}
+      <Toggle
+        kind="checkbox"
+        label={item.name}
+        detail={describeEntry(item.entry)}
+        value={ticked}
+        disabled={!item.entry.summary || (!ticked && chosen.length === MAX_COMPARED)}
+        onChange={() => setChosen(ticked ? chosen.filter((id) => id !== item.id) : [...chosen, item.id])}
       />
     );
   }
@@ -74,7 +79,7 @@ export function SavedScreen(): ReactElement {
   function whenEmpty(): ReactElement {
     if (error) return <ErrorState title="Couldn’t read your advisories" error={error} onRetry={refetch} />;
     if (!entries) return <LoadingState label="Reading your advisories…" />;
-    if (entries.length > 0)
+    if (items.length > 0)
       return <EmptyState icon="search" title="No saved advisory matches" message="Try fewer words." />;
     return (
       <EmptyState
@@ -90,25 +95,19 @@ export function SavedScreen(): ReactElement {
   const count = entries?.length ?? 0;
   const header = (
     <Column style={{ paddingVertical: SPACE.md }}>
-      {progress !== null && <ProgressBar label="Checking the file" done={progress} />}
-      {run.isError && <Notice kind="warning" message={run.error.message} />}
-      {count > 0 && (
-        <>
-          <EvictionNotice onBackUp={backUp} />
-          <Field
-            label="Filter"
-            icon="search"
-            placeholder="Name or place"
-            value={filter}
-            onChangeText={setFilter}
-          />
-          <Text variant="small" color="muted">
-            {chosen
-              ? `Tick ${MIN_COMPARED} to ${MAX_COMPARED} places to compare.`
-              : `${count} of ${MAX_SAVED} saved. Counts are of channels 14–36, by ${ESTIMATE_NAMES[estimate]}.`}
-          </Text>
-        </>
-      )}
+      <EvictionNotice onBackUp={backUp} />
+      <Field
+        label="Filter"
+        icon="search"
+        placeholder="Name or place"
+        value={filter}
+        onChangeText={setFilter}
+      />
+      <Text variant="small" color="muted">
+        {chosen
+          ? `Tick ${MIN_COMPARED} to ${MAX_COMPARED} places to compare.`
+          : `${count} of ${MAX_SAVED} saved. Counts: TV 14–36, by ${ESTIMATE_NAMES[model]}.`}
+      </Text>
     </Column>
   );
 
@@ -119,8 +118,8 @@ export function SavedScreen(): ReactElement {
       action={
         !chosen && (
           <>
-            <Button kind="plain" label="Import" onPress={importFile} />
             {count >= MIN_COMPARED && <Button kind="plain" label="Compare" onPress={() => setChosen([])} />}
+            <Button kind="plain" icon="plus" label="Add" onPress={() => setHasMenu(true)} />
           </>
         )
       }
@@ -140,20 +139,56 @@ export function SavedScreen(): ReactElement {
         )
       }
     >
+      {/* Above the list, so that they show however far it is scrolled. */}
+      <Column style={[CONTENT_STYLE, { paddingBottom: 0 }]}>
+        {progress !== null && <ProgressBar label="Checking the file" done={progress} />}
+        {run.isPending && <Notice message={`Rating channels at ${run.variables.place.label}…`} />}
+        {run.isError && (
+          <Notice kind="warning" message={run.error.message}>
+            <Button kind="plain" label="Close" onPress={run.reset} />
+          </Notice>
+        )}
+        {shows.isError && !error && (
+          <Notice kind="warning" message="Couldn’t read your plans.">
+            <Button kind="plain" icon="refresh" label="Retry" onPress={shows.refetch} />
+          </Notice>
+        )}
+      </Column>
       <FlatList
         data={shown}
-        keyExtractor={({ id }) => id}
-        renderItem={renderEntry}
-        ListHeaderComponent={header}
+        keyExtractor={keyOf}
+        renderItem={renderItem}
+        ListHeaderComponent={items.length > 0 ? header : null}
         ListEmptyComponent={whenEmpty()}
         contentContainerStyle={CONTENT_STYLE}
         keyboardShouldPersistTaps="handled"
-        initialNumToRender={6}
+        initialNumToRender={FIRST_ROWS}
         maxToRenderPerBatch={2}
         windowSize={5}
+        viewabilityConfig={VIEWABILITY}
+        onViewableItemsChanged={noteInView}
       />
+      {hasMenu && (
+        <Menu
+          title="Add to Saved"
+          items={[
+            {
+              label: 'Import',
+              detail: 'A colleague’s file, or a backup',
+              icon: 'import',
+              onPress: importFile,
+            },
+            {
+              label: 'Plan several places',
+              detail: 'A tour, or a day of moves',
+              icon: 'map',
+              onPress: () => router.navigate('/show/new'),
+            },
+          ]}
+          onClose={() => setHasMenu(false)}
+        />
+      )}
       {dialog}
-      {renaming && <RenameDialog id={renaming.id} name={renaming.name} onClose={() => setRenaming(null)} />}
     </Screen>
   );
 }

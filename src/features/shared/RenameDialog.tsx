@@ -1,19 +1,20 @@
 import { useState, type ReactElement } from 'react';
 import { recordNameSchema } from '@/core/advisory/venue';
+import { useChangeVenue } from '@/state/useVenue';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
 import { Field } from '@/ui/Field';
 import { messageOf, notify } from '@/ui/toast';
-import { useChangeVenue } from '@/state/useVenue';
 
 interface Props {
-  id: string;
+  title: string;
   name: string;
+  onSave: (name: string) => Promise<void>;
   onClose: () => void;
 }
 
-export function RenameDialog({ id, name, onClose }: Props): ReactElement {
-  const changeVenue = useChangeVenue();
+/** Names a venue or a show. If saving fails, it says why and keeps the text. */
+export function NameDialog({ title, name, onSave, onClose }: Props): ReactElement {
   const [text, setText] = useState(name);
   const [error, setError] = useState<string>();
 
@@ -21,7 +22,7 @@ export function RenameDialog({ id, name, onClose }: Props): ReactElement {
     const parsed = recordNameSchema.safeParse(text);
     if (!parsed.success) return setError(parsed.error.issues[0].message);
     try {
-      await changeVenue(id, () => ({ name: parsed.data }));
+      await onSave(parsed.data);
     } catch (failure) {
       return setError(messageOf(failure));
     }
@@ -30,7 +31,7 @@ export function RenameDialog({ id, name, onClose }: Props): ReactElement {
   }
 
   return (
-    <Dialog title="Name this advisory" onClose={onClose}>
+    <Dialog title={title} onClose={onClose}>
       <Field
         label="Name"
         value={text}
@@ -42,5 +43,16 @@ export function RenameDialog({ id, name, onClose }: Props): ReactElement {
       />
       <Button kind="primary" label="Save name" onPress={save} />
     </Dialog>
+  );
+}
+
+/** Names the venue with this id. */
+export function RenameDialog({
+  id,
+  ...rest
+}: Pick<Props, 'name' | 'onClose'> & { id: string }): ReactElement {
+  const changeVenue = useChangeVenue();
+  return (
+    <NameDialog title="Name this advisory" onSave={(name) => changeVenue(id, () => ({ name }))} {...rest} />
   );
 }

@@ -90,7 +90,10 @@ function atVenue(show: Show, today: Today, stop: Stop, whose: Whose): Findings {
   };
 }
 
-export function showTitle({ name, stops }: Show, nameOf: (stop: Stop) => string): string {
+export function showTitle<Each>(
+  { name, stops }: Pick<Show, 'name'> & { stops: Each[] },
+  nameOf: (stop: Each) => string,
+): string {
   return name ?? nameOf(stops[0]) + (stops.length > 1 ? ` + ${countOf(stops.length - 1, 'stop')}` : '');
 }
 
