@@ -2,12 +2,14 @@ import { router } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import type { Place } from '@/core/places/place';
+import { PLACE_NOT_FOUND } from '@/core/places/searchErrors';
 import { COUNTRIES, COUNTRY_NAMES, type Country } from '@/core/regions/countries';
 import { useIsOffline } from '@/services/network';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
 import { Field } from '@/ui/Field';
 import { Column, Section } from '@/ui/Layout';
+import { ListItem } from '@/ui/ListItem';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { Segmented } from '@/ui/Segmented';
@@ -16,7 +18,11 @@ import { Text } from '@/ui/Text';
 import { useGear } from '@/state/useGear';
 import { useRunAdvisory } from '@/state/useRunAdvisory';
 import { useChangeSettings, useSettings } from '@/state/useSettings';
+import { useSavedList } from '@/state/useVenue';
+import type { SavedEntry } from '@/storage/summaries';
+import { describeEntry } from '../shared/savedWords';
 import { PlaceList } from './PlaceList';
+import { isNamed, savedMatches } from './savedMatches';
 import { useSuggestions } from './useSuggestions';
 
 const MAX_RECENT = 8;
@@ -29,6 +35,8 @@ export function ScoutScreen(): ReactElement {
   const canSearch = !isOffline || searchOnDevice;
   const [text, setText] = useState('');
   const [foreign, setForeign] = useState<Place | null>(null);
+  const entries = useSavedList().data ?? [];
+  const saved = savedMatches(entries, text);
   const suggestions = useSuggestions(text, canSearch);
   const run = useRunAdvisory(({ place }) => {
     const others = recentSearches.filter(({ id }) => id !== place.id);
@@ -54,6 +62,24 @@ export function ScoutScreen(): ReactElement {
     else setForeign(place);
   }
 
+  function open({ id }: SavedEntry): void {
+    Keyboard.dismiss();
+    setText('');
+    router.navigate(`/advisory/${id}`);
+  }
+
+  /** A saved venue wins when the text means it, and not when it merely shares a word, such as its city. */
+  async function search(): Promise<void> {
+    const named = saved.find((entry) => isNamed(entry, text));
+    if (named) return open(named);
+    const places = await suggestions.searchNow();
+    if (!places) return;
+    const best = places.at(0);
+    const meant = saved.find(({ summary }) => !best || summary?.place.id === best.id);
+    if (meant) open(meant);
+    else if (best) pick(best);
+  }
+
   function type(typed: string): void {
     if (run.isError) run.reset();
     // Only US places are searched, so typing goes back to that country without a tap.
@@ -75,6 +101,7 @@ export function ScoutScreen(): ReactElement {
       );
     }
     if (suggestions.problem) {
+      if (suggestions.problem === PLACE_NOT_FOUND && saved.length > 0) return null;
       return (
         <Notice kind="warning" message={suggestions.problem}>
           <Button kind="plain" label="Retry" icon="refresh" onPress={suggestions.searchNow} />
@@ -88,7 +115,7 @@ export function ScoutScreen(): ReactElement {
         </Section>
       );
     }
-    if (!canSearch) return null;
+    if (!canSearch || saved.length > 0) return null;
     if (recentSearches.length === 0) return <FirstSearch />;
     const clear = (
       <Button kind="plain" label="Clear" onPress={() => changeSettings({ recentSearches: [] })} />
@@ -107,12 +134,12 @@ export function ScoutScreen(): ReactElement {
         <Field
           label="Where is the job?"
           icon="search"
-          placeholder="US city, venue, ZIP or address"
+          placeholder={canSearch || entries.length === 0 ? 'US city, venue, ZIP or address' : 'A saved venue'}
           value={text}
           onChangeText={type}
-          onSubmitEditing={() => void suggestions.searchNow().then((best) => best && pick(best))}
+          onSubmitEditing={() => void search()}
           blurOnSubmit={false}
-          readOnly={!canSearch}
+          readOnly={!canSearch && entries.length === 0}
           enterKeyHint="search"
           autoCapitalize="none"
           autoComplete="off"
@@ -142,6 +169,19 @@ export function ScoutScreen(): ReactElement {
           </Notice>
         )}
       </Column>
+      {saved.length > 0 && !run.isPending && (
+        <Section title="Saved venues" gap="none" testID="venue-suggestions">
+          {saved.map((entry) => (
+            <ListItem
+              key={entry.id}
+              icon="bookmark"
+              title={entry.name}
+              detail={describeEntry(entry)}
+              onPress={() => open(entry)}
+            />
+          ))}
+        </Section>
+      )}
       {results()}
       {foreign && (
         <Dialog title={`Switch to ${COUNTRY_NAMES[foreign.country]}?`} onClose={() => setForeign(null)}>

@@ -14,8 +14,8 @@ interface Suggestions {
   /** They answer the text as it now stands. */
   isCurrent: boolean;
   problem: string | undefined;
-  /** Searches at once, for the Search key and for Retry. Gives the best place, unless the text changed meanwhile. */
-  searchNow(): Promise<Place | undefined>;
+  /** Searches at once, for the Search key and for Retry. Gives the places, unless the text changed meanwhile. */
+  searchNow(): Promise<Place[] | undefined>;
 }
 
 function describe(error: Error): string {
@@ -46,12 +46,12 @@ export function useSuggestions(typed: string, allowed: boolean): Suggestions {
     placeholderData: (previous) => previous,
   });
 
-  async function searchNow(): Promise<Place | undefined> {
-    if (!allowed || text === '') return undefined;
+  async function searchNow(): Promise<Place[] | undefined> {
+    if (!allowed || text === '') return [];
     setAsked(text);
     // A failure is shown as `problem`.
     const places = await client.fetchQuery(searchFor(text)).catch(() => []);
-    return latestText.current === text ? places[0] : undefined;
+    return latestText.current === text ? places : undefined;
   }
 
   return {
