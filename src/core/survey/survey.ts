@@ -13,13 +13,20 @@ export const surveySchema = z.preprocess(
   z.object({
     scans: z.array(scanFileSchema).max(MAX_SCAN_FILES),
     marks: z.array(
-      z.object({ channel: z.int(), state: z.enum(['busy', 'clear']), markedAt: z.iso.datetime() }),
+      z.object({
+        channel: z.int(),
+        state: z.enum(['busy', 'clear']),
+        markedAt: z.iso.datetime(),
+        /** The name of the nearby venue where it was made, if not here. */
+        takenFrom: z.string().optional(),
+      }),
     ),
     note: z.object({ text: z.string().max(MAX_NOTE_LENGTH), writtenAt: z.iso.datetime() }).nullable(),
   }),
 );
 export type Survey = z.infer<typeof surveySchema>;
 export type Mark = Survey['marks'][number];
+export type Note = NonNullable<Survey['note']>;
 
 export const EMPTY_SURVEY: Survey = { scans: [], marks: [], note: null };
 
@@ -67,24 +74,5 @@ export function withScanConfirmed(survey: Survey, id: string): Survey {
   return {
     ...survey,
     scans: survey.scans.map((scan) => (scan.id === id ? { ...scan, confirmed: true } : scan)),
-  };
-}
-
-/** The parts of `other` for which `own` has nothing. */
-export function missingFrom(own: Survey, other: Survey): Survey {
-  return {
-    scans: own.scans.length > 0 ? [] : other.scans,
-    marks: other.marks.filter((mark) => own.marks.every(({ channel }) => channel !== mark.channel)),
-    note: own.note ? null : other.note,
-  };
-}
-
-/** Fills what `own` lacks from `other`. Nothing of `own` is replaced. */
-export function mergeSurveys(own: Survey, other: Survey): Survey {
-  const { scans, marks, note } = missingFrom(own, other);
-  return {
-    scans: [...own.scans, ...scans],
-    marks: [...own.marks, ...marks].sort((a, b) => a.channel - b.channel),
-    note: note ?? own.note,
   };
 }

@@ -1,63 +1,84 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import type { Outlook } from '@/core/outlook/outlook';
-import { isAboveTv } from '@/core/regions/channels';
-import { RatingChip, RatingShape } from '@/ui/Chip';
-import { Dialog } from '@/ui/Dialog';
-import { Row } from '@/ui/Layout';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { tunesVhf, type Outlook } from '@/core/outlook/outlook';
+import { PERMISSION_NAMES, PERMISSIONS, toneOf, verdictOf } from '@/core/outlook/prospects';
+import type { ChannelRow } from '@/core/outlook/rows';
+import { isUhfTv, isVhf } from '@/core/regions/channels';
+import { Icon } from '@/ui/Icon';
+import { Column, Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
-import { RADIUS, SPACE, useColors } from '@/ui/theme';
+import { RADIUS, SPACE, useColors, useIsWide } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
-import { MarkControl } from './MarkControl';
+import { Verdict } from '@/ui/Verdict';
+
+const KEYS_ACROSS = { narrow: 4, wide: 7 };
+const HALF_GAP = SPACE.xs / 2;
+
+function Key({ row, onPress }: { row: ChannelRow; onPress: () => void }): ReactElement {
+  const { panel, text } = useColors();
+  const { channel, mark, permission } = row;
+  return (
+    <Touchable
+      aria-label={`Mark TV ${channel}: ${verdictOf(row)}${mark ? `, marked ${mark.state}` : ''}`}
+      onPress={onPress}
+      style={[styles.key, { backgroundColor: panel, borderColor: mark ? text : panel }]}
+    >
+      <Row gap="xs">
+        <Text variant="strong">{`TV ${channel}`}</Text>
+        {mark && <Icon name="edit" color="text" size={14} />}
+      </Row>
+      {/* The heading above has said the permission. */}
+      {permission !== 'barred' && (
+        <Verdict
+          text={verdictOf({ ...row, permission: 'allowed' })}
+          tone={permission === 'allowed' ? toneOf(row) : null}
+        />
+      )}
+    </Touchable>
+  );
+}
 
 interface Props {
   outlook: Outlook;
-  /** The channel whose dialog is open. */
-  chosen: number | undefined;
-  onChoose: (channel: number | undefined) => void;
+  onPick: (channel: number) => void;
 }
 
-/** A key for each UHF TV channel that a mark can change. */
-export function ChannelMarks({ outlook, chosen, onChoose }: Props): ReactElement {
-  const { panel, text } = useColors();
-  const rows = outlook.rows.filter(
-    ({ channel, permission }) => !isAboveTv(channel) && permission !== 'barred',
+/** A key for each TV channel that a mark can change or that has one, by permission. */
+export function ChannelMarks({ outlook, onPick }: Props): ReactElement[] {
+  const { fontScale } = useWindowDimensions();
+  const across = Math.max(2, Math.floor(KEYS_ACROSS[useIsWide() ? 'wide' : 'narrow'] / fontScale));
+  const hasVhf = tunesVhf(outlook);
+  const rows = [...outlook.vhfRows, ...outlook.rows].filter(
+    ({ channel, permission, mark }) =>
+      mark || (permission !== 'barred' && (isVhf(channel) ? hasVhf : isUhfTv(channel))),
   );
-  const open = outlook.rows.find(({ channel }) => channel === chosen);
-  return (
-    <Row wrap gap="xs" align="stretch">
-      {rows.map(({ channel, rating, mark }) => (
-        <Touchable
-          key={channel}
-          aria-label={`Mark channel ${channel}, ${mark?.state ?? 'no mark'}, ${rating}`}
-          onPress={() => onChoose(channel)}
-          style={[styles.key, { backgroundColor: panel, borderColor: mark ? text : panel }]}
-        >
-          <Row gap="xs">
-            <RatingShape rating={rating} />
-            <Text variant="strong">{channel}</Text>
-          </Row>
-          {mark && <Text variant="label">{mark.state}</Text>}
-        </Touchable>
-      ))}
-      {open && (
-        <Dialog title={`Channel ${open.channel}`} closeLabel="Done" onClose={() => onChoose(undefined)}>
-          <Row>
-            <RatingChip rating={open.rating} />
-          </Row>
-          <Text>{open.reason}</Text>
-          {open.permission !== 'barred' && <MarkControl venueId={outlook.venue.id} row={open} />}
-        </Dialog>
-      )}
-    </Row>
-  );
+  return PERMISSIONS.flatMap((permission) => {
+    const alike = rows.filter((row) => row.permission === permission);
+    if (alike.length === 0) return [];
+    return (
+      <Column key={permission} gap="xs">
+        <Text variant="label" level={3}>
+          {PERMISSION_NAMES[permission]}
+        </Text>
+        <Row wrap gap="none" align="stretch" style={{ margin: -HALF_GAP }}>
+          {alike.map((row) => (
+            <View
+              key={row.channel}
+              style={{ width: `${Math.floor(1000 / across) / 10}%`, padding: HALF_GAP }}
+            >
+              <Key row={row} onPress={() => onPick(row.channel)} />
+            </View>
+          ))}
+        </Row>
+      </Column>
+    );
+  });
 }
 
 const styles = StyleSheet.create({
   key: {
-    minWidth: 62,
-    minHeight: 52,
-    padding: SPACE.xs,
+    flexGrow: 1,
+    paddingVertical: SPACE.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1.5,

@@ -29,10 +29,12 @@ export function MarkControl({
   return (
     <Column gap="xs">
       <Text variant="label" color="muted">
-        {mark ? `Marked on ${formatDate(mark.markedAt)}` : 'What did you find on site?'}
+        {mark
+          ? `Marked on ${formatDate(mark.markedAt)}${mark.takenFrom ? ` at ${mark.takenFrom}` : ''}`
+          : 'What did you find on site?'}
       </Text>
       <Segmented
-        label={`Mark channel ${channel}`}
+        label={`Mark TV ${channel}`}
         options={OPTIONS}
         value={mark?.state ?? null}
         onChange={change}

@@ -1,22 +1,30 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { countOf, formatDate } from '@/core/base/format';
 import type { Outlook } from '@/core/outlook/outlook';
-import { formatDate } from '@/core/base/format';
-import { isEmptySurvey } from '@/core/survey/survey';
+import { useNearbyOffers } from '@/state/useNearbyOffers';
+import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { DeafScanNotice } from './DeafScanNotice';
-import { EarlierFindings } from './EarlierFindings';
 
 /** What the top of an advisory says about the site. */
-export function SiteNotices({ outlook }: { outlook: Outlook }): ReactElement {
-  const { venue, findings } = outlook;
-  const { survey } = venue;
-  const doubted = survey.scans.filter(({ id }) => findings.doubtedScanIds.includes(id));
+export function SiteNotices({ outlook: { venue, findings } }: { outlook: Outlook }): ReactElement {
+  const { scans, note } = venue.survey;
+  const doubted = scans.filter(({ id }) => findings.doubtedScanIds.includes(id));
+  const neighbours = useNearbyOffers(venue);
+  const offerCount = neighbours.flatMap(({ offers }) => offers).length;
+  const source = neighbours.length === 1 ? neighbours[0].venue.name : `${neighbours.length} venues`;
   return (
     <>
-      {isEmptySurvey(survey) && <EarlierFindings outlook={outlook} />}
       {doubted.length > 0 && <DeafScanNotice venueId={venue.id} scans={doubted} />}
-      {survey.note && (
-        <Notice message={`Note of ${formatDate(survey.note.writtenAt)}: ${survey.note.text}`} />
+      {note && <Notice message={`Note of ${formatDate(note.writtenAt)}: ${note.text}`} />}
+      {offerCount > 0 && (
+        <Button
+          kind="plain"
+          icon="pin"
+          label={`${countOf(offerCount, 'finding')} nearby, at ${source}`}
+          onPress={() => router.navigate(`/advisory/${venue.id}/site?at=nearby`)}
+        />
       )}
     </>
   );

@@ -1,39 +1,91 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
+import { AppState } from 'react-native';
 import { formatDate } from '@/core/base/format';
-import { MAX_NOTE_LENGTH, type Survey } from '@/core/survey/survey';
+import { MAX_NOTE_LENGTH, type Note } from '@/core/survey/survey';
+import { keepDraft, readDraft } from '@/services/drafts';
+import { useChangeVenue } from '@/state/useVenue';
 import { Field } from '@/ui/Field';
 import { messageOf, notifyError } from '@/ui/toast';
-import { useChangeVenue } from '@/state/useVenue';
 
-const PAUSE_MS = 500;
+/** Counted from the first unsaved letter, so typing on does not put it off. */
+const SAVE_AFTER_MS = 500;
+
+export interface NoteHandle {
+  /** Call it before changing the note from outside, or what was just typed would be saved over the change. */
+  save(): Promise<void>;
+}
+
+interface Props {
+  venueId: string;
+  note: Note | null;
+  ref: Ref<NoteHandle>;
+}
 
 /** Saves itself as the user types, and on leaving. */
-export function VenueNote({ venueId, note }: { venueId: string; note: Survey['note'] }): ReactElement {
+export function VenueNote({ venueId, note, ref }: Props): ReactElement {
   const changeVenue = useChangeVenue();
-  const [draft, setDraft] = useState<string>();
+  const draftKey = `note ${venueId}`;
+  const stored = note?.text ?? '';
+  const [recovered] = useState(() => readDraft(draftKey));
+  const [typed, setTyped] = useState({ text: recovered ?? stored, isSaved: recovered === undefined });
   const [error, setError] = useState<string>();
-  const isSaved = draft === undefined || draft.trim() === (note?.text ?? '');
-  // An emptied box gives way to a note that arrives from an earlier visit.
-  const [hadNote, setHadNote] = useState(note !== null);
-  if (hadNote !== (note !== null)) {
-    setHadNote(note !== null);
-    if (draft?.trim() === '') setDraft(undefined);
+  const unsent = useRef(recovered);
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  const [seen, setSeen] = useState(stored);
+  if (seen !== stored) {
+    setSeen(stored);
+    if (typed.isSaved && typed.text.trim() !== stored) setTyped({ text: stored, isSaved: true });
   }
 
-  const save = useEffectEvent((onFailure: (failure: unknown) => void): void => {
-    if (isSaved) return;
-    const text = draft.trim();
+  async function save(): Promise<void> {
+    clearTimeout(timer.current);
+    timer.current = undefined;
+    const sent = unsent.current;
+    if (sent === undefined) return;
+    unsent.current = undefined;
+    const text = sent.trim();
     const next = text ? { text, writtenAt: new Date().toISOString() } : null;
-    changeVenue(venueId, ({ survey }) => ({ survey: { ...survey, note: next } })).then(
-      () => setError(undefined),
-      onFailure,
-    );
-  });
+    try {
+      await changeVenue(venueId, ({ survey }) => ({
+        survey: text === survey.note?.text ? survey : { ...survey, note: next },
+      }));
+    } catch (failure) {
+      unsent.current ??= sent;
+      setError(messageOf(failure));
+      throw failure;
+    }
+    if (readDraft(draftKey) === sent) keepDraft(draftKey, undefined);
+    setTyped((now) => (now.text === sent ? { ...now, isSaved: true } : now));
+    setError(undefined);
+  }
+
+  function type(text: string): void {
+    keepDraft(draftKey, text);
+    unsent.current = text;
+    setTyped({ text, isSaved: false });
+    // The field shows a failure.
+    timer.current ??= setTimeout(() => save().catch(() => undefined), SAVE_AFTER_MS);
+  }
+
+  useImperativeHandle(ref, () => ({ save }));
+  const saveNow = useEffectEvent(() => void save().catch(notifyError));
   useEffect(() => {
-    const timer = setTimeout(() => save((failure) => setError(messageOf(failure))), PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [draft]);
-  useEffect(() => () => save(notifyError), []);
+    timer.current = setTimeout(saveNow);
+    const leaving = AppState.addEventListener('change', saveNow);
+    return () => {
+      leaving.remove();
+      saveNow();
+    };
+  }, []);
 
   return (
     <Field
@@ -42,10 +94,10 @@ export function VenueNote({ venueId, note }: { venueId: string; note: Survey['no
       multiline
       autoCorrect
       maxLength={MAX_NOTE_LENGTH}
-      value={draft ?? note?.text ?? ''}
-      onChangeText={setDraft}
+      value={typed.text}
+      onChangeText={type}
       error={error}
-      hint={note && isSaved ? `Saved ${formatDate(note.writtenAt)}` : 'It saves as you type'}
+      hint={note && typed.isSaved ? `Saved ${formatDate(note.writtenAt)}` : 'It saves as you type'}
     />
   );
 }
