@@ -7,7 +7,7 @@ import { channelRangeKhz, isVhf } from '../regions/channels';
 import { describePieces, type GearOutlook } from './gearOutlook';
 import { EDGE_GUARD_KHZ, leadOf, tvList, tvPhrase, usableByAny, type Lead, type Tuner } from './lead';
 import { prospectOf, rankProspects, toneOf, type Condition, type Prospect, type Tone } from './prospects';
-import { LEAST_SHARE, reachOf, reachShareOf, reachWords } from './reach';
+import { isWorkable, LEAST_SHARE, reachOf, reachShareOf, reachWords } from './reach';
 
 export interface Answer {
   sentence: string;
@@ -36,7 +36,7 @@ function shelterLine(lead: Lead, conditions: Condition[], gear: Tuner[], own: Su
     return `${reachWords(there)} ${WHERE[surroundings]}`;
   });
   if (gains.length === 0) return null;
-  return `${lead.permission === 'allowed' ? 'Expect' : 'That rises to'} ${listOf(gains)}.`;
+  return `${lead.permission === 'allowed' ? 'Expect' : lead.reach === 'none' ? 'It would have' : 'That rises to'} ${listOf(gains)}.`;
 }
 
 function aboutTheRest({ channels, moreCount }: Lead, usable: Prospect[]): string {
@@ -87,7 +87,11 @@ function withNothingAllowed(
   );
   const details = [
     `${pieces || otherBandHasRoom ? 'Your TV channels are all' : 'Each is'} ${whyClosed(usable)}.`,
-    lead && `The quietest, ${tvPhrase(lead.channels)}, would have ${reachWords(lead)}.`,
+    gear.length === 0 && elsewhere?.permission === 'allowed' && `VHF gear could use TV ${elsewhere.channel}.`,
+    lead &&
+      (lead.reach === 'none'
+        ? `TV ${rankProspects(usable)[0].channel} is the least noisy.`
+        : `${tvPhrase(lead.channels)} would have ${reachWords(lead)}.`),
   ];
   return {
     sentence: pieces ? `Only ${describePieces(pieces)} is allowed` : nothing,
@@ -114,7 +118,18 @@ function betterPart(
   const reach = reachOf(Math.max(...shares));
   return (
     LEAST_SHARE[reach] > LEAST_SHARE[lead.reach] &&
-    `Parts away from the next station have ${reachWords({ reach })}, and Plan finds them.`
+    `A plan can get ${reachWords({ reach })} from the quieter parts.`
+  );
+}
+
+function mayBeUnbuilt({ channels, reach }: Lead, conditions: Condition[]): string | false {
+  const hopeful = conditions.flatMap(({ channel, onlyPermit }) =>
+    onlyPermit && channels.includes(channel) ? channel : [],
+  );
+  return (
+    !isWorkable(reach) &&
+    hopeful.length > 0 &&
+    `The station expected on ${tvPhrase(hopeful)} may not be built yet. A scan will tell.`
   );
 }
 
@@ -132,9 +147,10 @@ export function answerOf(conditions: Condition[], gear: GearOutlook[], surroundi
     return { ...withNothingAllowed(lead, prospects, gear), shelter, channels: [] };
   return {
     sentence: `${tvPhrase(lead.channels)}: ${lead.reach === 'none' ? 'allowed, but ' : ''}${reachWords(lead)}`,
-    detail: [betterPart(lead, conditions, items, surroundings), aboutTheRest(lead, usable)]
-      .filter(Boolean)
-      .join(' '),
+    detail:
+      betterPart(lead, conditions, items, surroundings) ||
+      mayBeUnbuilt(lead, conditions) ||
+      aboutTheRest(lead, usable),
     shelter,
     tone: toneOf(lead),
     channels: lead.channels,

@@ -51,6 +51,8 @@ export interface Condition {
   television: Television;
   permission: Permission;
   barredBy: Cause | null;
+  /** Its television comes from a station that holds only a permit to build. */
+  onlyPermit: boolean;
   finding: Finding | null;
 }
 
@@ -93,6 +95,7 @@ export function conditionsOf(advisory: Advisory, findings: Findings): Condition[
       television: { belowMw, ownMw, aboveMw },
       permission: barredBy ? 'barred' : isInside ? 'inside' : 'allowed',
       barredBy: barredBy ?? null,
+      onlyPermit: cause.kind === 'coChannel' && cause.permit,
       finding: isClosed ? null : (findings.channels.get(channel) ?? null),
     };
   });

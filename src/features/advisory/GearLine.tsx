@@ -12,7 +12,7 @@ import { toneColor, Verdict } from '@/ui/Verdict';
 
 interface Props {
   gear: GearOutlook;
-  /** False where an earlier line has said the same. */
+  /** False where a later line says the same. */
   saysNote?: boolean;
   /** Set for a line that opens in place. */
   expanded?: boolean;
@@ -73,11 +73,11 @@ export function GearLines({
   }
   return (
     <View>
-      {outlook.gear.map((gear) => (
+      {outlook.gear.map((gear, index) => (
         <GearLine
           key={gear.item.id}
           gear={gear}
-          saysNote={outlook.gear.find(({ line }) => line.note === gear.line.note) === gear}
+          saysNote={outlook.gear.slice(index + 1).every(({ line }) => line.note !== gear.line.note)}
           onPress={() => open(gear)}
         />
       ))}

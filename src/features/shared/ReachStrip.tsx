@@ -70,7 +70,7 @@ interface Props {
 /** The picture of TV 14 to 36, with their numbers and the gear's bands beneath. */
 export function ReachStrip({
   prospects,
-  height = 104,
+  height = 124,
   named = [],
   gear = [],
   carriers,
