@@ -1,4 +1,4 @@
-import { countOf, shortListOf } from '../base/format';
+import { countOf, formatDate, shortListOf } from '../base/format';
 import { remembered } from '../base/remembered';
 import type { StopReview } from '../plan/review/review';
 import { bestChannels } from './bestChannels';

@@ -1,7 +1,5 @@
-import { stack, stepsOf, transcriptOf, type Box } from './boxes';
-import { footer, masthead, titleOf, warningBar, type Masthead } from './frame';
+import { stepsOf, transcriptOf, type Box } from './boxes';
 import { MARGIN, PAPERS, type Page, type Paper } from './page';
-import { GAP } from './parts';
 
 const FOOT_GAP = 8;
 
@@ -38,31 +36,4 @@ export function pageOf(title: string, { body, foot }: Draft, paper: Paper, scale
     steps: [...stepsOf(body, MARGIN, MARGIN, scale), ...stepsOf(foot, MARGIN, footTop, scale)],
     transcript: [...transcriptOf(body), ...transcriptOf(foot)],
   };
-}
-
-/** What each page of a list repeats, since pages get separated. */
-export interface Frame {
-  head: Masthead;
-  warnings: string[];
-  notes: string[];
-}
-
-export function framed({ head, warnings, notes }: Frame, body: Box, { width }: Area): Draft {
-  return {
-    body: stack([masthead(head, width), warningBar(warnings, width), body], GAP),
-    foot: footer(notes, width),
-  };
-}
-
-/** One page of a list. */
-export function listPage(
-  frame: Frame,
-  body: Box,
-  [index, count]: [number, number],
-  paper: Paper,
-  scale = 1,
-): Page {
-  const { kind } = frame.head;
-  const head = { ...frame.head, kind: count > 1 ? `${kind} · page ${index + 1} of ${count}` : kind };
-  return pageOf(titleOf(frame.head), framed({ ...frame, head }, body, areaOf(paper, scale)), paper, scale);
 }

@@ -12,6 +12,13 @@ export interface Section {
   rows: Box[];
 }
 
+export interface List {
+  sections: Section[];
+  /** How many columns stand side by side, and the width of each. */
+  count: number;
+  width: number;
+}
+
 export function columnWidth(width: number, count: number): number {
   return (width - (count - 1) * GUTTER) / count;
 }

@@ -1,7 +1,7 @@
 // What stands above and below every page's tables. None of it is ever cut.
 import { DISCLAIMER } from '../outlook/cautions';
-import { group, padded, paragraph, shape, stack, type Box } from './boxes';
-import { widthOf, wrap } from './measure';
+import { group, paragraph, shape, stack, type Box } from './boxes';
+import { sizeToFit, wrap } from './measure';
 import { INK, paragraphs, rule, TYPE } from './parts';
 
 const DATES_WIDTH = 130;
@@ -10,18 +10,19 @@ const INSET = 8;
 
 export interface Masthead {
   kind: string;
+  /** `page 2 of 3`. */
+  part?: string;
   name: string;
   subtitle: string;
   /** The first is bold. */
   dates: string[];
 }
 
-export function masthead({ kind, name, subtitle, dates }: Masthead, width: number): Box {
+export function masthead({ kind, part, name, subtitle, dates }: Masthead, width: number): Box {
   const room = width - DATES_WIDTH - INSET;
-  const fitting = Math.floor((TYPE.title.size * room) / widthOf(name, TYPE.title));
-  const size = Math.max(SMALLEST_TITLE, Math.min(TYPE.title.size, fitting));
+  const size = sizeToFit(name, TYPE.title, room, SMALLEST_TITLE);
   const where = stack([
-    paragraph(kind, { ...TYPE.strong, color: INK.muted }, room),
+    paragraph(part ? `${kind} · ${part}` : kind, { ...TYPE.strong, color: INK.muted }, room),
     paragraph(name, { ...TYPE.title, size }, room, { maxLines: 3 }),
     paragraph(subtitle, TYPE.lead, room, { maxLines: 3 }),
   ]);
@@ -39,9 +40,10 @@ export function masthead({ kind, name, subtitle, dates }: Masthead, width: numbe
 }
 
 /** Bold, beside a heavy bar: colour is kept for how good a channel is. */
-export function warningBar(warnings: string[], width: number): Box | null {
+export function warningBar(warnings: string[], width: number, detail = ''): Box | null {
   if (warnings.length === 0) return null;
-  const words = padded(paragraphs(warnings, TYPE.strong, width - INSET), 1);
+  const room = width - INSET;
+  const words = stack([paragraphs(warnings, TYPE.strong, room), paragraph(detail, TYPE.body, room)], 1);
   return group([
     [0, 0, shape('rectangle', 2.5, words.height, INK.text)],
     [INSET, 0, words],

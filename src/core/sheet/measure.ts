@@ -55,6 +55,11 @@ export function widthOf(text: string, { size, bold }: Font): number {
   return (total * size) / 1000;
 }
 
+/** The font's size, or a smaller one down to `least`, at which the text fits on one line. */
+export function sizeToFit(text: string, font: Font, width: number, least: number): number {
+  return Math.max(least, Math.min(font.size, Math.floor((font.size * width) / widthOf(text, font))));
+}
+
 /** As much of the start of the text as fits, in whole clusters. */
 function startWithin(text: string, font: Font, width: number): string {
   let start = '';

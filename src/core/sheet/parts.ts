@@ -1,7 +1,17 @@
 // The sheet's inks, type and recurring parts.
 import type { Rating } from '../advisory/advisory';
 import type { Permission, Tone } from '../outlook/prospects';
-import { baselineDrop, group, lineHeightOf, padded, paragraph, shape, stack, transcriptOf } from './boxes';
+import {
+  baselineDrop,
+  group,
+  lineHeightOf,
+  padded,
+  paragraph,
+  shape,
+  sideBySide,
+  stack,
+  transcriptOf,
+} from './boxes';
 import type { Box, Child, Style } from './boxes';
 import { widthOf } from './measure';
 

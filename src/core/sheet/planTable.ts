@@ -3,7 +3,7 @@ import { PERMISSION_NAMES } from '../outlook/prospects';
 import type { GroupReview, Line } from '../plan/review/lines';
 import type { StopReview } from '../plan/review/review';
 import { baselineDrop, group, padded, paragraph, shape, sideBySide, stack, type Box } from './boxes';
-import { columnWidth, type Section } from './flow';
+import { columnWidth, type List } from './flow';
 import { heading, INK, MARK_ROOM, roomFor, rule, signed, signOf, table, TYPE } from './parts';
 import type { Column, Sign } from './parts';
 
@@ -93,15 +93,8 @@ function shortfallRows({ lines, shortfall }: GroupReview, width: number, air: nu
   return [stack([padded(stack(words), air + 1), rule(width)])];
 }
 
-export interface PlanTable {
-  sections: Section[];
-  /** How many columns stand side by side, and the width of each. */
-  count: number;
-  width: number;
-}
-
 /** A section for each group, in as many columns as its lines leave room for, up to `most`. */
-export function planTable(plan: StopReview, fullWidth: number, most: number, air: number): PlanTable {
+export function planTable(plan: StopReview, fullWidth: number, most: number, air: number): List {
   const lines = linesOf(plan).filter(({ tuning }) => tuning);
   const figures = figureColumns(lines);
   const nameWidth = roomFor(

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo, useState, type ReactElement } from 'react';
 import { countOf } from '@/core/base/format';
 import { PAPERS, type Page } from '@/core/sheet/page';
@@ -13,10 +13,10 @@ import { Text } from '@/ui/Text';
 import { Toggle } from '@/ui/Toggle';
 import { venueRoute, type VenueProps } from '../shared/VenueRoute';
 import { fileName, sendFile } from '@/state/sendFile';
-import { useGear } from '@/state/useGear';
 import { useOutlook } from '@/state/useOutlook';
 import { useChangeSettings, useSettings } from '@/state/useSettings';
 import { PagePreview } from './PagePreview';
+import { useSheetPlan } from './useSheetPlan';
 
 const TITLE = 'Cheat sheet';
 const PAPER_OPTIONS = (['letter', 'a4'] as const).map((value) => ({ value, label: PAPERS[value].name }));
@@ -51,25 +51,27 @@ function Preview({ page }: { page: Page }): ReactElement {
 }
 
 function CheatSheet({ venue }: VenueProps): ReactElement {
-  const { advisory, plan } = job;
   const outlook = useOutlook(venue);
-  const { items: gear } = useGear();
+  const { plan, error: planError } = useSheetPlan(venue.id);
   const { paper } = useSettings();
   const changeSettings = useChangeSettings();
+  const client = useQueryClient();
   const [now] = useState(() => new Date());
-  const {
-    data: layout,
-    error,
-    refetch,
-  } = useQuery({ queryKey: ['sheetLayout'], queryFn: () => import('@/core/sheet/layOutSheet') });
+  const { data: layout, error: layoutError } = useQuery({
+    queryKey: ['sheetLayout'],
+    queryFn: () => import('@/core/sheet/layOutSheet'),
+  });
   const sheet = useMemo(
-    () => layout?.layOutSheet({ outlook, gear, plan, paper, now }),
-    [layout, outlook, gear, plan, paper, now],
+    () => (plan === undefined ? undefined : layout?.layOutSheet({ outlook, plan, paper, now })),
+    [layout, outlook, plan, paper, now],
   );
+  const error = planError ?? layoutError;
+  const retry = (): Promise<void> =>
+    client.refetchQueries({ type: 'active', predicate: ({ state }) => state.status === 'error' });
 
   async function share(pages: Page[], ending: string): Promise<void> {
     await sendFile({
-      name: fileName(advisory.name, ending),
+      name: fileName(venue.name, ending),
       mimeType: 'application/pdf',
       content: await makePdf(pages),
     });
@@ -78,7 +80,7 @@ function CheatSheet({ venue }: VenueProps): ReactElement {
   return (
     <Screen
       title={TITLE}
-      back={`/advisory/${advisory.id}`}
+      back={`/advisory/${venue.id}`}
       footer={
         sheet && (
           <>
@@ -122,7 +124,7 @@ function CheatSheet({ venue }: VenueProps): ReactElement {
           <Preview page={sheet} />
         </Column>
       ) : error ? (
-        <ErrorState title="Couldn’t make the cheat sheet" error={error} onRetry={refetch} />
+        <ErrorState title="Couldn’t make the cheat sheet" error={error} onRetry={retry} />
       ) : (
         <LoadingState label="Laying out the page…" />
       )}
