@@ -7,6 +7,8 @@ const ESM_ONLY = [
 const babel = preset.transform['\\.[jt]sx?$'];
 
 const common = {
+  // A global is slow to reach from inside the sandbox, and the solver and the terrain model reach for these all the time.
+  sandboxInjectedGlobals: ['Math', 'Number', 'Infinity', 'Array', 'Object'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@generated/(.*)$': '<rootDir>/generated/$1' },
   modulePathIgnorePatterns: ['<rootDir>/(build|dist)/'],
   transformIgnorePatterns: preset.transformIgnorePatterns.map((p) => p.replace('(?!(', `(?!(${ESM_ONLY}|`)),

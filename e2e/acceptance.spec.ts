@@ -12,8 +12,8 @@ const NO_GEAR = 'Add your transmitters to see results in your blocks.';
 const NO_SAVED = 'Run your first location from Scout.';
 
 async function unfold(page) {
-  await tap(page, /^39–43/);
-  await tap(page, /^47–51/);
+  await tap(page, /^TV 39–43/);
+  await tap(page, /^TV 47–51/);
 }
 
 test('1. Empty app, Gear tab', async ({ page }) => {
@@ -141,7 +141,7 @@ test('9. Region rules', async ({ page }) => {
 test('10. Map marker', async ({ page }) => {
   await page.goto('/');
   await scout(page, 'Los Angeles', 'Los Angeles, CA');
-  await tap(page, 'Go to channel 23, Avoid');
+  await tap(page, /^TV 23:/);
   await expect(row(page, 23)).toBeInViewport();
   const figures = await byId(page, 'detail-23')
     .getByRole('button', { name: /^KSMV-LD/ })

@@ -71,7 +71,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
       await page.goto(path);
       await check(page, 'advisory', byId(page, 'channel-36'));
       await tap(page, 'Terrain', 'radio');
-      await tap(page, 'Go to channel 35, Avoid');
+      await tap(page, /^TV 35:/);
       await expect(byId(page, 'detail-35')).toBeInViewport();
       await check(page, 'channel', byId(page, 'detail-35'));
       await byId(page, 'detail-35').getByRole('button', { name: /^KTLA/ }).click();

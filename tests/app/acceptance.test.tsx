@@ -16,8 +16,8 @@ const channelsIn = (element) =>
     .map(({ props }) => Number(props.testID.slice(8)));
 
 async function unfold() {
-  await tap(/^39–43/);
-  await tap(/^47–51/);
+  await tap(/^TV 39–43/);
+  await tap(/^TV 47–51/);
 }
 
 test('1. Empty app, Gear tab', async () => {
@@ -130,7 +130,7 @@ test('9. Region rules', async () => {
 
 test('10. Map marker', async () => {
   await openApp(`/advisory/${(await seedVenue('Los Angeles')).id}`);
-  await tap('Go to channel 23, Avoid');
+  await tap(/^TV 23:/);
   const inRow = within(await screen.findByRole('button', { name: /^KSMV-LD/ })).getByText(/ERP/).props
     .children;
   expect(inRow).toMatch(/^\d+ km \(\d+ mi\) · .* kW ERP · est\. −\d+ dBm/);

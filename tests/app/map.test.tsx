@@ -10,7 +10,7 @@ import { device } from './support/device';
 const HIDDEN = { includeHiddenElements: true };
 const settle = () => wait(600);
 const inside = async (testID) => within(await screen.findByTestId(testID));
-const named = (advisory, callsign) => stationsOf(advisory).find((each) => each.callsign === callsign);
+const named = ({ advisory }, callsign) => stationsOf(advisory).find((each) => each.callsign === callsign);
 const markerNames = () =>
   screen.getAllByLabelText(/^\d+ stations, |, channel \d+/).map(({ props }) => props.accessibilityLabel);
 const failing = (folder, how) => (name) =>
@@ -18,15 +18,15 @@ const failing = (folder, how) => (name) =>
 const refuse = () => Promise.reject(new Error('unreadable'));
 
 async function openMap(place = 'Los Angeles', fields = {}) {
-  const advisory = await seedVenue(place, fields);
-  await openApp(`/advisory/${advisory.id}/map`);
-  return advisory;
+  const venue = await seedVenue(place, { advisory: fields });
+  await openApp(`/advisory/${venue.id}/map`);
+  return venue;
 }
 
 async function openStation(callsign) {
-  const advisory = await seedVenue('Los Angeles');
-  const station = named(advisory, callsign);
-  await openApp(`/advisory/${advisory.id}/station/${encodeURIComponent(station.id)}`);
+  const venue = await seedVenue('Los Angeles');
+  const station = named(venue, callsign);
+  await openApp(`/advisory/${venue.id}/station/${encodeURIComponent(station.id)}`);
   return station;
 }
 
@@ -35,8 +35,8 @@ afterEach(() => jest.restoreAllMocks());
 describe('the map', () => {
   test('a marker gives the figures of its channel’s row, by the estimate and units in use', async () => {
     await seedSettings({ model: 'terrain', units: 'mi' });
-    const advisory = await openMap();
-    const station = named(advisory, 'KSMV-LD');
+    const venue = await openMap();
+    const station = named(venue, 'KSMV-LD');
     await tap(/^KSMV-LD, channel 23/);
     const card = await inside('marker-card');
     expect(card.getByText('TV 23 · 524–530 MHz')).toBeTruthy();
@@ -79,10 +79,10 @@ describe('the map', () => {
   });
 
   test('the channel filter holds for the map and the list', async () => {
-    const advisory = await openMap();
+    const venue = await openMap();
     await tap('All channels');
     await tap(/^TV 35,/, 'radio');
-    const onChannel = stationsOf(advisory).filter(({ channel }) => channel === 35);
+    const onChannel = stationsOf(venue.advisory).filter(({ channel }) => channel === 35);
     const counts = markerNames().map((name) => Number(/^(\d+) stations/.exec(name)?.[1] ?? 1));
     expect(counts.reduce((a, b) => a + b)).toBe(onChannel.length);
     await tap('Show list');
@@ -93,8 +93,8 @@ describe('the map', () => {
 
   test('a call sign leads to its marker and its details, in miles, and one Back leaves them both', async () => {
     await seedSettings({ units: 'mi' });
-    const advisory = await seedVenue('Los Angeles');
-    await openApp(`/advisory/${advisory.id}`);
+    const venue = await seedVenue('Los Angeles');
+    await openApp(`/advisory/${venue.id}`);
     await tap('Map');
     await tap('All channels');
     await tap(/^TV 23,/, 'radio');
@@ -116,17 +116,17 @@ describe('the map', () => {
   });
 
   test('a link to a station that is not there opens the plain map', async () => {
-    const advisory = await seedVenue('Boise');
-    await openApp(`/advisory/${advisory.id}/map?station=nobody`);
+    const venue = await seedVenue('Boise');
+    await openApp(`/advisory/${venue.id}/map?station=nobody`);
     await screen.findByTestId('map');
     expect(screen.queryByTestId('marker-card')).toBeNull();
   });
 });
 
 describe('the list', () => {
-  async function expectFallbackThenRetry(advisory, mend) {
+  async function expectFallbackThenRetry(venue, mend) {
     expect(await screen.findByText('Map unavailable')).toBeTruthy();
-    const [nearest] = stationsOf(advisory);
+    const [nearest] = stationsOf(venue.advisory);
     const list = await inside('transmitter-list');
     expect(list.getAllByText(stationTitle(nearest))[0]).toBeTruthy();
     expect(list.getAllByText(stationFigures(nearest, 'worstCase', 'km'))[0]).toBeTruthy();
@@ -136,22 +136,22 @@ describe('the list', () => {
   }
 
   test('stands in when the outlines cannot be read', async () => {
-    const advisory = await seedVenue('Boise');
+    const venue = await seedVenue('Boise');
     device.data = failing('outlines/', refuse);
-    await openApp(`/advisory/${advisory.id}/map`);
-    await expectFallbackThenRetry(advisory, () => (device.data = undefined));
+    await openApp(`/advisory/${venue.id}/map`);
+    await expectFallbackThenRetry(venue, () => (device.data = undefined));
   });
 
   test('stands in after 10 s without a map, and not before', async () => {
-    const advisory = await seedVenue('Boise');
+    const venue = await seedVenue('Boise');
     device.data = failing('outlines/', () => new Promise(() => {}));
-    await openApp(`/advisory/${advisory.id}/map`);
+    await openApp(`/advisory/${venue.id}/map`);
     await screen.findByText('Drawing the map…');
     await wait(9500);
     expect(screen.queryByText('Map unavailable')).toBeNull();
     await wait(600);
     expect(screen.getByText('Map unavailable')).toBeTruthy();
-    await expectFallbackThenRetry(advisory, () => (device.data = undefined));
+    await expectFallbackThenRetry(venue, () => (device.data = undefined));
   });
 
   test('stands in when drawing crashes', async () => {
@@ -174,9 +174,9 @@ describe('the list', () => {
   });
 
   test('mounts only a few of several hundred stations', async () => {
-    const advisory = await openMap('Richfield, UT');
+    const venue = await openMap('Richfield, UT');
     await tap('Show list');
-    expect(stationsOf(advisory).length).toBeGreaterThan(200);
+    expect(stationsOf(venue.advisory).length).toBeGreaterThan(200);
     expect((await inside('transmitter-list')).getAllByRole('button').length).toBeLessThan(60);
   });
 
@@ -212,8 +212,8 @@ describe('a station', () => {
   });
 
   test('that the advisory lacks is named as missing', async () => {
-    const advisory = await seedVenue('Boise');
-    await openApp(`/advisory/${advisory.id}/station/nobody`);
+    const venue = await seedVenue('Boise');
+    await openApp(`/advisory/${venue.id}/station/nobody`);
     expect(await screen.findByText('This advisory has no such station')).toBeTruthy();
   });
 });

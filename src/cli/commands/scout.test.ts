@@ -36,7 +36,7 @@ test('prints the advisory, rated by the chosen model, with the best channels', (
 
 test('speaks to people without --json, and takes coordinates south of the equator', () => {
   expect(micplan('scout', 'los', 'angeles').stdout).toMatch(
-    /^Los Angeles, CA[^]*Try channels 17 and 19[^]*\n35 +596–602 +Avoid .*KTLA/,
+    /^Los Angeles, CA[^]*TV 17 and 19: short reach[^]*\n35 +596–602 +Inside TV area, no reach +Avoid .*KTLA/,
   );
   expect(scout('-14.28,-170.69').place).toMatchObject({ lat: -14.28, country: 'US' });
 });
@@ -57,6 +57,31 @@ test('a plan stays outside the contours unless it is told otherwise', () => {
   expect(scout(...args, '--inside-contours').plan.assignments.map((unit) => unit.insideContour)).toEqual(
     Array(4).fill(true),
   );
+});
+
+test('surroundings change reach, and never permission or the worst case', () => {
+  const rows = [[], ['--surroundings', 'street'], ['--surroundings', 'indoors'], ['--indoors']].map((flags) =>
+    rowOf(scout(LA, ...flags), 17),
+  );
+  expect(rows.map(({ reach, permission, rating }) => `${reach} ${permission} ${rating}`)).toEqual([
+    'short allowed Avoid',
+    'half allowed Avoid',
+    'full allowed Avoid',
+    'full allowed Caution',
+  ]);
+});
+
+test('each option’s flags, added to the same command, give its plan', () => {
+  const args = ['Ryman', '--gear', 'shure-ulx-d-g50:18,shure-slx-j3:2', '--plan'];
+  const { options, assignments } = scout(...args).plan;
+  expect(assignments.at(-1)).toMatchObject({
+    preset: { group: expect.any(String) },
+    reach: expect.any(String),
+    permission: 'allowed',
+  });
+  expect(options.map(({ kind }) => kind)).toEqual(['tighter', 'otherBand', 'insideContours']);
+  for (const option of options)
+    expect(scout(...args, ...option.args).plan.assignments).toHaveLength(option.placed);
 });
 
 test('a scan moves the plan, and a deaf one clears nothing until it is trusted', () => {
@@ -85,6 +110,7 @@ test.each([
   [['zzzzqqq'], /Couldn't find that place/],
   [[LA, '--gear', 'g50'], /Did you mean/],
   [[LA, '--plan'], /needs --gear/],
+  [[LA, '--pdf'], /name is missing/],
   [[LA, '--model', 'worst-case', '--indoors'], /needs --model terrain/],
   [[LA, '--scan', 'absent.csv'], /no file at absent\.csv/],
 ])('%j fails on standard error', (args, message) => {
