@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Dialog } from './Dialog';
 import type { IconName } from './Icon';
@@ -17,12 +17,15 @@ interface Props {
   /** Those that don't apply may be given as false. */
   items: (MenuItem | false)[];
   onClose: () => void;
+  /** Controls that stand above the list. */
+  children?: ReactNode;
 }
 
 /** A list of actions, which closes before the chosen one runs. */
-export function Menu({ title, items, onClose }: Props): ReactElement {
+export function Menu({ title, items, onClose, children }: Props): ReactElement {
   return (
     <Dialog title={title} onClose={onClose} closeLabel="Close">
+      {children}
       <View>
         {items
           .filter((item) => item !== false)

@@ -9,6 +9,7 @@ export const NOTE_IDS = [
   'intermodulation',
   'antennas',
   'iems',
+  'cutting-out',
   'repack',
   'channel-37',
   'duplex-gap',

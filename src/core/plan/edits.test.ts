@@ -149,8 +149,8 @@ describe('a typed frequency', () => {
       [502_010, /25 kHz steps/],
       [560_000, /Outside/],
     ]) {
-      const { refused, problem, nearestKhz } = checkFrequency(at, id, khz);
-      expect([refused, problem.text]).toEqual([true, expect.stringMatching(words)]);
+      const { refused, tuning, nearestKhz } = checkFrequency(at, id, khz);
+      expect([refused, tuning.problem.text]).toEqual([true, expect.stringMatching(words)]);
       expect(() => after(at, setFrequency, id, khz)).toThrow(words);
       expectSound(after(at, setFrequency, id, nearestKhz));
     }
@@ -166,10 +166,9 @@ describe('a typed frequency', () => {
     expect(retuned(at, typed)).toEqual(['Lav 1']);
     expect(reviewAt(typed)).toMatchObject({ repair: { moving: ['Lav 2'] }, clashes: [{ name: 'Lav 1' }] });
     expect(checkFrequency(at, id, 504_000)).toMatchObject({
-      problem: null,
       clashes: [],
       nearestKhz: null,
-      spot: { reach: 'full' },
+      tuning: { reach: 'full', problem: null },
     });
   });
 });

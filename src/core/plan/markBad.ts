@@ -2,6 +2,7 @@ import { compareFigures, sortedBy, unique } from '../base/lists';
 import { asPart, type Steps } from '../base/steps';
 import { REACHES, reachWords } from '../outlook/reach';
 import { isInside } from './airwaves';
+import type { Move } from './moves';
 import { stageOf } from './placing/byReach';
 import { demandsBeside, narrowed, type Demand } from './placing/demands';
 import { keepWhatFits } from './placing/keep';
@@ -17,14 +18,6 @@ import { stopOf, withStop, type At } from './today';
 
 /** How many pairs of other units are tried, once no single one makes room. */
 const MAX_PAIRS = 120;
-
-export interface Move {
-  unitId: string;
-  name: string;
-  fromKhz: number;
-  /** Null when nothing is left for it. */
-  toKhz: number | null;
-}
 
 /** What marking a frequency bad would do. Nothing is stored until the caller stores `show`. */
 export interface Replacement {
@@ -122,7 +115,8 @@ function* smallestMove(scene: Scene, unit: Placement): Steps<Placement[]> {
   return compareFigures(harmOf(many), harmOf(single)) < 0 ? many : single;
 }
 
-function drawbackOf({ airwaves, stop }: Scene, placed: readonly Placement[]): string | null {
+/** What is worse about these new frequencies of units that have one. */
+export function drawbackOf({ airwaves, stop }: Scene, placed: readonly Placement[]): string | null {
   const drawbacks = placed.flatMap(({ holder, frequencyKhz }) => {
     const [was, now] = [airwaves.spotAt(stop.frequenciesKhz[holder.id]), airwaves.spotAt(frequencyKhz)];
     const lessReach = REACHES.indexOf(now.reach) > REACHES.indexOf(was.reach);

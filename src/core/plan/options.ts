@@ -5,7 +5,7 @@ import { asPart, type Steps } from '../base/steps';
 import type { CatalogBlock } from '../gear/catalogue';
 import { blockLabel } from '../gear/coverage';
 import { tightProfileOf } from '../gear/profiles';
-import { INSIDE_RULE } from '../outlook/prospects';
+import { INSIDE_RULE, toneOf, type Tone } from '../outlook/prospects';
 import { REACHES, type Reach } from '../outlook/reach';
 import { isInside } from './airwaves';
 import { changeChoices, type Change } from './choices';
@@ -31,6 +31,8 @@ export interface PlanOption {
   placed: number;
   /** The least reach among the units that it adds, if any get a frequency. */
   reach: Reach | null;
+  /** The colour of that reach, which is never `good` inside a service area. */
+  tone: Tone | null;
   /** How many units that have a frequency now it retunes. */
   retuned: number;
   /** The result: storing it applies the option. */
@@ -139,16 +141,13 @@ function optionOf(before: Scene, { kind, title, detail, show }: Found): PlanOpti
   if (countLeftOut(after) >= countLeftOut(before)) return null;
   const total = after.groups.flatMap(({ units }) => units).length;
   const added = after.tuned.filter(({ holder }) => !(holder.id in before.stop.frequenciesKhz));
+  const spots = added.map(({ frequencyKhz }) => after.airwaves.spotAt(frequencyKhz));
   return {
     ...{ kind, detail, show },
     label: `${title}: ${total - countLeftOut(after)} of ${total}`,
     placed: after.tuned.length,
-    reach:
-      REACHES[
-        Math.max(
-          ...added.map(({ frequencyKhz }) => REACHES.indexOf(after.airwaves.spotAt(frequencyKhz).reach)),
-        )
-      ] ?? null,
+    reach: REACHES.findLast((reach) => spots.some((spot) => spot.reach === reach)) ?? null,
+    tone: (['poor', 'fair', 'good'] as const).find((tone) => spots.map(toneOf).includes(tone)) ?? null,
     retuned: before.tuned.filter(
       ({ holder, frequencyKhz }) => after.stop.frequenciesKhz[holder.id] !== frequencyKhz,
     ).length,

@@ -6,6 +6,7 @@ import { unitsOf } from '../gear/units';
 import {
   MAIN_ZONE,
   NO_CHOICES,
+  showSchema,
   unitIdOf,
   type Frequencies,
   type Post,
@@ -102,15 +103,32 @@ export function newShow({ id, createdAt, stops, gear, arrivals }: NewShow): Show
   return withUnits(empty, unitsFor(gear, { zone: MAIN_ZONE, actId: null }, arrivals));
 }
 
-/** Numbers a changed show. Undoing is a change too, so one number never means two plans. A tick is no change. */
-export function revised(before: Show, after: Show, now: string): Show {
-  const stamp = { revision: before.revision, revisedAt: before.revisedAt };
+/** Ticks and the search's seed are on no sheet, so they make no difference. */
+export function isSamePlan(a: Show, b: Show): boolean {
+  // Parsing puts the keys in one order.
   const content = (show: Show): string =>
-    JSON.stringify({ ...show, ...stamp, stops: show.stops.map((stop) => ({ ...stop, dialledKhz: {} })) });
-  return {
-    ...after,
-    ...(content(before) === content(after) ? stamp : { revision: before.revision + 1, revisedAt: now }),
-  };
+    JSON.stringify(
+      showSchema.parse({
+        ...show,
+        ...{ revision: a.revision, revisedAt: a.revisedAt, seed: a.seed },
+        stops: show.stops.map((stop) => ({ ...stop, dialledKhz: {} })),
+      }),
+    );
+  return a === b || content(a) === content(b);
+}
+
+/** Numbers a changed show. Undoing is a change too, so one number never means two plans. */
+export function revised(before: Show, after: Show, now: string): Show {
+  return isSamePlan(before, after)
+    ? { ...after, revision: before.revision, revisedAt: before.revisedAt }
+    : { ...after, revision: before.revision + 1, revisedAt: now };
+}
+
+/** A tick says what a unit is really set to, so neither a slow edit nor an Undo takes it back. */
+export function withTicksOf(latest: Show, show: Show): Show {
+  const ticksAt = (stop: Stop): Frequencies =>
+    (latest.stops.find(({ id }) => id === stop.id) ?? stop).dialledKhz;
+  return { ...show, stops: show.stops.map((stop) => ({ ...stop, dialledKhz: ticksAt(stop) })) };
 }
 
 /** Its units' names and bands are on every sheet, so an edit to its gear is a revision too. */

@@ -4,12 +4,13 @@ import { formatFrequency } from '../base/format';
 import { sortedBy } from '../base/lists';
 import { toKhz, type RangeKhz } from '../base/ranges';
 import { finish, type Steps } from '../base/steps';
-import type { Spot, Stretch } from './airwaves';
-import { clashesOf, CLASH_ORDER } from './clashes';
+import type { Stretch } from './airwaves';
+import { clashesOf, CLASH_ORDER, presetsOf } from './clashes';
 import { stageOf } from './placing/byReach';
 import { solveFor } from './placing/solveFor';
 import { withPlan } from './planStop';
 import { problemAt, type Problem } from './problems';
+import { tuningOf, type Tuning } from './review/lines';
 import { sceneOf, without, type Placement, type Scene } from './scene';
 import type { Show } from './show';
 import { setLocked } from './shows';
@@ -21,8 +22,8 @@ const FIRST_RING_KHZ = 25;
 const REFUSED: Problem['kind'][] = ['gearBarred', 'barred', 'untunable'];
 
 export interface FrequencyCheck {
-  spot: Spot;
-  problem: Problem | null;
+  /** What the unit's line would then say. */
+  tuning: Tuning;
   /** It is barred, or the gear cannot tune it. */
   refused: boolean;
   /** What it would clash with, worst first, each in a sentence. */
@@ -96,8 +97,7 @@ export function checkFrequency(at: At, unitId: string, frequencyKhz: number): Fr
     ? []
     : clashesOf(scene, [...held, typed]).filter(({ ours }) => ours.includes(typed));
   return {
-    spot: scene.airwaves.spotAt(frequencyKhz),
-    problem,
+    tuning: tuningOf(scene, typed, presetsOf([...held, typed]).get(typed), clashes.length > 0),
     refused,
     clashes: sortedBy(clashes, ({ kind }) => [CLASH_ORDER.indexOf(kind)]).map(({ explain }) => explain()),
     nearestKhz: nearestGood(scene, typed, held, !problem && clashes.length === 0),

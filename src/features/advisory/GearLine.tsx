@@ -69,7 +69,8 @@ export function GearLines({
 }): ReactElement {
   function open({ item, best, pieces, needsOptions }: GearOutlook): void {
     if (best[0]?.permission === 'allowed') onPick(best[0].channel);
-    else router.navigate(needsOptions || pieces ? `/advisory/${outlook.venue.id}/plan` : `/gear/${item.id}`);
+    else if (needsOptions) router.navigate(`/advisory/${outlook.venue.id}/plan?options=1`);
+    else router.navigate(pieces ? `/advisory/${outlook.venue.id}/plan` : `/gear/${item.id}`);
   }
   return (
     <View>

@@ -1,5 +1,5 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { router, useLocalSearchParams, type Href } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
 import { readingMinutes, type FieldNote } from '@/core/notes/fieldNotes';
 import { Button } from '@/ui/Button';
 import { Column, Section } from '@/ui/Layout';
@@ -41,16 +41,25 @@ function Article({ note, next }: { note: FieldNote; next?: FieldNote }): ReactEl
   );
 }
 
-export function NoteScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
+interface Props {
+  id: string;
+  back: Href;
+  /** What to do about it, in place of the next note. */
+  ending?: ReactNode;
+}
+
+export function NoteView({ id, back, ending }: Props): ReactElement {
   const query = useNotes();
   const note = query.data?.find((candidate) => candidate.id === id);
   return (
-    <Screen key={id} title="Field Notes" back="/notes">
+    <Screen key={id} title="Field Notes" back={back}>
       {!query.data ? (
         <NotesPending query={query} />
       ) : note ? (
-        <Article note={note} next={query.data[note.order + 1]} />
+        <>
+          <Article note={note} next={ending ? undefined : query.data[note.order + 1]} />
+          {ending}
+        </>
       ) : (
         <EmptyState icon="book" title="There is no such note">
           <Button label="See all notes" onPress={() => router.dismissTo('/notes')} />
@@ -58,4 +67,8 @@ export function NoteScreen(): ReactElement {
       )}
     </Screen>
   );
+}
+
+export function NoteScreen(): ReactElement {
+  return <NoteView id={useLocalSearchParams<{ id: string }>().id} back="/notes" />;
 }

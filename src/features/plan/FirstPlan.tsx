@@ -1,87 +1,72 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
 import type { GearItem } from '@/core/gear/gearItem';
-import { makePlan } from '@/core/plan/makePlan';
+import { planStop } from '@/core/plan/planStop';
+import { newShow, newStop, placeOfStop } from '@/core/plan/shows';
+import { newIdentity } from '@/state/identity';
+import { useGear } from '@/state/useGear';
+import { useSettings } from '@/state/useSettings';
+import { useShowActions } from '@/state/useShow';
+import { useSteps } from '@/state/useSteps';
 import { Button } from '@/ui/Button';
-import { Screen } from '@/ui/Screen';
-import { EmptyState, ProgressBar } from '@/ui/States';
-import { messageOf } from '@/ui/toast';
+import { EmptyState, ErrorState, ProgressBar } from '@/ui/States';
+import { NoGear } from '../shared/NoGear';
 import { SaveProblems } from '../shared/SaveProblems';
 import type { VenueProps } from '../shared/VenueRoute';
-import { NoGear } from '../shared/NoGear';
-import { useGear } from '@/state/useGear';
-import { useChangeJob } from '@/state/useVenue';
-import { useOutlook } from '@/state/useOutlook';
-import { useSteps } from '@/state/useSteps';
-import { GearDialog } from './GearDialog';
 
-/** Makes the plan for all the user's gear as soon as it can, and otherwise says what is in the way. */
-export function FirstPlan({ job, startsAtOnce }: VenueProps & { startsAtOnce: boolean }): ReactElement {
-  const { id } = job.advisory;
+interface Props extends VenueProps {
+  startsAtOnce: boolean;
+  /** False while the list of shows is being read again, and may yet hold one for this venue. */
+  isListFresh: boolean;
+}
+
+/** Plans all the user's gear at a venue, starting from what it was last tuned to. */
+export function FirstPlan({ venue, startsAtOnce, isListFresh }: Props): ReactElement {
   const { items } = useGear();
-  const outlook = useOutlook(venue);
-  const changeJob = useChangeJob(id);
-  const { progress, run, cancel } = useSteps();
-  const isDamaged = job.damaged.includes('plan');
-  const [failure, setFailure] = useState<string>();
-  const [isStopped, setStopped] = useState(!startsAtOnce || isDamaged);
-  const [choosing, setChoosing] = useState(false);
-
-  function make(gear: GearItem[]): Promise<void> {
-    const createdAt = new Date().toISOString();
-    return run(makePlan({ outlooks: [outlook], gear, insideContours: false, createdAt }))
-      .then((plan) => plan && changeJob(() => ({ plan })))
-      .catch((error: unknown) => {
-        setFailure(messageOf(error));
-        setStopped(true);
-      });
-  }
-
-  const isDue = items.length > 0 && !job.unsaved && !isStopped;
-  const makeForAll = useEffectEvent(() => make(items));
+  const { licensed } = useSettings();
+  const { put, lastFrequencies } = useShowActions();
+  const { run, progress } = useSteps();
+  const { mutate, isIdle, error } = useMutation({
+    async mutationFn(gear: readonly GearItem[]) {
+      const stop = newStop(newIdentity().id, placeOfStop(venue));
+      const show = newShow({ ...newIdentity(), stops: [stop], gear, arrivals: await lastFrequencies(gear) });
+      const planned = await run(
+        planStop({ show, today: { venues: [venue], gear, licensed }, stopId: stop.id }),
+      );
+      if (planned) await put(planned);
+    },
+  });
+  const starts =
+    useIsFocused() && startsAtOnce && isListFresh && isIdle && items.length > 0 && !venue.unsaved;
   useEffect(() => {
-    if (isDue) void makeForAll();
-  }, [isDue]);
+    if (starts) mutate(items);
+  }, [starts, mutate, items]);
 
-  function stop(): void {
-    cancel();
-    setStopped(true);
-  }
-
-  function content(): ReactElement {
-    if (job.unsaved) {
-      return (
-        <>
-          <SaveProblems job={job} />
-          <EmptyState icon="faders" title="A plan needs a saved advisory" />
-        </>
-      );
-    }
-    if (items.length === 0) return <NoGear />;
-    if (isDue || progress !== null) {
-      return (
-        <>
-          <ProgressBar label="Finding frequencies…" done={progress ?? 0} />
-          <Button label="Cancel" onPress={stop} />
-        </>
-      );
-    }
-    const damage = isDamaged ? 'The stored plan can’t be read. A new one will replace it.' : undefined;
+  if (items.length === 0) return <NoGear />;
+  if (venue.unsaved) {
     return (
-      <EmptyState
-        icon={failure ? 'alert' : 'faders'}
-        title={failure ? 'Couldn’t make the plan' : 'No plan for this place'}
-        message={failure ?? damage}
-      >
-        <Button kind="primary" label="Make a plan" onPress={() => make(items)} />
-        <Button label="Choose gear" icon="gear" onPress={() => setChoosing(true)} />
+      <>
+        <SaveProblems venue={venue} />
+        <EmptyState icon="faders" title="Save this venue to plan here" />
+      </>
+    );
+  }
+  if (isIdle && !startsAtOnce) {
+    return (
+      <EmptyState icon="faders" title="No plan here">
+        <Button kind="primary" label="Make a plan" onPress={() => mutate(items)} />
       </EmptyState>
     );
   }
-
   return (
-    <Screen title="Plan" back={`/advisory/${id}`}>
-      {content()}
-      {choosing && <GearDialog planned={[]} onSave={make} onClose={() => setChoosing(false)} />}
-    </Screen>
+    <>
+      {error ? (
+        <ErrorState title="Couldn’t make a plan" error={error} onRetry={() => mutate(items)} />
+      ) : (
+        <ProgressBar label="Finding frequencies" done={progress ?? 0} />
+      )}
+      <Button label="Choose less gear" onPress={() => mutate([])} />
+    </>
   );
 }

@@ -1,103 +1,112 @@
-import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { cautionsOf, DISCLAIMER } from '@/core/outlook/cautions';
-import { countOf, formatDate } from '@/core/base/format';
-import { clashesOf } from '@/core/plan/clashes';
-import type { Plan } from '@/core/plan/plan';
-import { planNotes } from '@/core/plan/planRows';
-import { changeGear } from '@/core/plan/replan';
-import { spectrumOf } from '@/core/plan/sites';
-import { stalenessOf } from '@/core/plan/staleUnits';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '@/ui/Button';
-import { Column, Row } from '@/ui/Layout';
-import { Notice } from '@/ui/Notice';
-import { Screen } from '@/ui/Screen';
-import { ProgressBar } from '@/ui/States';
-import { Text } from '@/ui/Text';
-import { useIsWide } from '@/ui/theme';
-import type { VenueProps } from '../shared/VenueRoute';
-import { Frequencies } from './Frequencies';
-import { GearDialog } from './GearDialog';
-import { Leftovers, LeftoversSummary } from './Leftovers';
-import { PlanSetup } from './PlanSetup';
-import { PlanTools } from './PlanTools';
-import { PlanWarnings } from './PlanWarnings';
-import { usePlanner } from './usePlanner';
+import { Column } from '@/ui/Layout';
+import { CONTENT_STYLE, Screen } from '@/ui/Screen';
+import { SPACE, useIsWide } from '@/ui/theme';
+import { DIALOGS, type DialogName } from './dialogs';
+import { Options } from './Options';
+import { PlanMenu } from './PlanMenu';
+import { hrefOf, memberOf, type PlannerProps } from './planner';
+import { MoreGear, SmallPrint } from './SmallPrint';
+import { Summary } from './Summary';
+import { Trouble } from './Trouble';
+import { UnitDialog } from './unit/UnitDialog';
+import { UnitList } from './UnitList';
+import { Working } from './Working';
 
-export function PlanView({ job, stored }: VenueProps & { stored: Plan }): ReactElement {
-  const { id, name } = job.advisory;
-  const planner = usePlanner(job, stored);
-  const { plan, outlook, progress } = planner;
+export function PlanView({ planner }: PlannerProps): ReactElement {
+  const { plan, venue, undo } = planner;
+  const { tuned, byHand, needChoice } = plan.tally;
   const isWide = useIsWide();
-  const [openedAt] = useState(() => new Date());
-  const [choosingGear, setChoosingGear] = useState(false);
-  const spectrum = useMemo(() => spectrumOf(outlook, plan.otherSites), [outlook, plan.otherSites]);
-  const staleness = useMemo(() => stalenessOf(plan, spectrum), [plan, spectrum]);
-  const clashes = useMemo(() => clashesOf(plan), [plan]);
-  const tunedCount = plan.units.filter(({ tuning }) => tuning).length;
-  const [powerLimit, ...notes] = planNotes(plan);
-  const cautions = [...notes, ...cautionsOf(outlook, openedAt)];
+  const cameForOptions = useLocalSearchParams<{ options?: string }>().options !== undefined && needChoice > 0;
+  const [dialog, setDialog] = useState<DialogName | 'menu' | 'options' | null>(
+    cameForOptions ? 'options' : null,
+  );
+  const [memberId, setMemberId] = useState<string>();
+  const member = memberOf(plan, memberId);
+  const OpenDialog = dialog && dialog !== 'menu' && dialog !== 'options' && DIALOGS[dialog];
+  const showsOptions = isWide || tuned === 0;
 
-  const frequencies = (
-    <Column gap="lg" style={isWide && styles.pane}>
-      <Column>
-        <Text variant="small" color="muted">
-          {`${name} · ${tunedCount} of ${countOf(plan.units.length, 'unit')} · ${formatDate(plan.createdAt)}\n${powerLimit}`}
-        </Text>
-        <PlanWarnings planner={planner} staleness={staleness} clashes={clashes} />
-        <LeftoversSummary planner={planner} spectrum={spectrum} />
-      </Column>
-      <Frequencies planner={planner} staleness={staleness} clashes={clashes} />
+  function close(): void {
+    setDialog(null);
+    if (cameForOptions) router.setParams({ options: undefined });
+  }
+
+  const head = (
+    <Column style={styles.head}>
+      <Summary
+        planner={planner}
+        onRetunes={() => setDialog('retunes')}
+        onOptions={needChoice > 0 && !showsOptions ? () => setDialog('options') : undefined}
+      />
+      <Trouble planner={planner} onDetails={() => setDialog('trouble')} />
+      {needChoice > 0 && showsOptions && <Options planner={planner} place="page" onClose={close} />}
     </Column>
   );
-  const details = (
-    <Column gap="xl" style={isWide && styles.pane}>
-      {cautions.length > 0 && <Notice message={cautions.join('\n')} />}
-      <Leftovers planner={planner} spectrum={spectrum} />
-      <PlanSetup planner={planner} onChooseGear={() => setChoosingGear(true)} />
-      <Text variant="small" color="muted">
-        {`Each verdict is the Terrain estimate, or what you found on site, when the unit was planned. ${DISCLAIMER}`}
-      </Text>
-    </Column>
-  );
+  const smallPrint = <SmallPrint plan={plan} />;
 
   return (
     <Screen
       title="Plan"
-      back={`/advisory/${id}`}
+      back={`/advisory/${venue.id}`}
+      scroll={false}
       wide={isWide}
-      action={<Button kind="plain" label="Choose gear" onPress={() => setChoosingGear(true)} />}
+      action={
+        <>
+          {undo && (
+            <Button repeats kind="plain" label="Undo" aria-label="Undo the last edit" onPress={undo} />
+          )}
+          <Button kind="plain" label="Settings" onPress={() => setDialog('menu')} />
+        </>
+      }
       footer={
         <>
-          {progress ? (
-            <Row gap="lg" style={styles.progress}>
-              <Column grow>
-                <ProgressBar label="Finding frequencies…" done={progress} />
-              </Column>
-              <Button label="Cancel" onPress={planner.cancel} />
-            </Row>
-          ) : null}
-          <PlanTools planner={planner} />
+          {!dialog && !member && <Working runner={planner} />}
+          <Button grow kind="stacked" icon="share" label="Share" onPress={() => setDialog('share')} />
+          <Button
+            grow
+            kind="primary"
+            icon="faders"
+            label="Tune"
+            disabled={tuned + byHand === 0}
+            onPress={() => router.navigate(hrefOf(planner, 'tune'))}
+          />
         </>
       }
     >
-      <Column gap="xl" style={isWide && styles.panes}>
-        {frequencies}
-        {details}
-      </Column>
-      {choosingGear && (
-        <GearDialog
-          planned={plan.gear}
-          onSave={(gear) => planner.apply(changeGear(plan, outlook, gear), 'Gear changed.')}
-          onClose={() => setChoosingGear(false)}
+      <View style={styles.panes}>
+        {isWide && (
+          <ScrollView style={styles.pane} contentContainerStyle={CONTENT_STYLE}>
+            {head}
+            {smallPrint}
+          </ScrollView>
+        )}
+        <UnitList
+          groups={plan.groups}
+          onOpen={setMemberId}
+          header={isWide ? null : head}
+          footer={
+            <>
+              <MoreGear at={planner.at} onPress={() => setDialog('gear')} />
+              {!isWide && smallPrint}
+            </>
+          }
         />
+      </View>
+      {needChoice > 0 && !showsOptions && (
+        <Options planner={planner} place={dialog === 'options' ? 'dialog' : null} onClose={close} />
       )}
+      {dialog === 'menu' && <PlanMenu planner={planner} onOpen={setDialog} onClose={close} />}
+      {OpenDialog && <OpenDialog planner={planner} onClose={close} />}
+      {member && <UnitDialog planner={planner} {...member} onClose={() => setMemberId(undefined)} />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  panes: { flexDirection: 'row', width: '100%', maxWidth: 1200, alignSelf: 'center' },
+  panes: { flex: 1, flexDirection: 'row' },
   pane: { flex: 1 },
-  progress: { width: '100%' },
+  head: { paddingTop: SPACE.sm },
 });

@@ -1,60 +1,76 @@
-import type { ReactElement } from 'react';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { planFile, planMessage, type PlanFormat } from '@/core/exchange/handoff/planFiles';
-import { planWarnings } from '@/core/plan/planWarnings';
+import { planFile, type PlanFormat } from '@/core/exchange/handoff/planFiles';
+import { planMessage } from '@/core/exchange/handoff/planLists';
 import { copyText } from '@/services/clipboard';
+import { shareText } from '@/services/shareText';
+import { fileName, sendFile } from '@/state/sendFile';
+import { useOutlook } from '@/state/useOutlook';
 import { Dialog } from '@/ui/Dialog';
-import { Section } from '@/ui/Layout';
 import { ListItem } from '@/ui/ListItem';
 import { Notice } from '@/ui/Notice';
 import { Text } from '@/ui/Text';
 import { notify } from '@/ui/toast';
-import { fileName, sendFile } from '@/state/sendFile';
-import type { Planner } from './usePlanner';
+import { useSendShow } from '../backup/useSend';
+import { hrefOf, type DialogProps } from './planner';
 
 const PROGRAM_FILES: [PlanFormat, title: string, detail: string][] = [
-  ['workbench', 'Workbench frequencies', 'Import into an inclusion group. It can’t carry names'],
-  ['workbenchExclusions', 'Workbench exclusions', 'Import under Spectrum, Additional Exclusions'],
-  ['wsm', 'WSM frequencies', 'Import under Professional Setup, Frequencies/Bands'],
-  ['wsmExclusions', 'WSM exclusions', 'The ranges to avoid, for the same import'],
+  ['workbench', 'Workbench frequencies', 'For an inclusion group. It can’t carry names'],
+  ['workbenchExclusions', 'Workbench exclusions', 'For Spectrum, Additional Exclusions'],
+  ['wsm', 'WSM frequencies', 'For Professional Setup, Frequencies/Bands'],
+  ['wsmExclusions', 'WSM exclusions', 'For the same import'],
 ];
 
-export function ShareDialog({
-  planner: { plan, outlook },
-  onClose,
-}: {
-  planner: Planner;
-  onClose: () => void;
-}): ReactElement {
-  const warnings = planWarnings(plan, outlook);
+export function ShareDialog({ planner, onClose }: DialogProps): ReactElement {
+  const { plan, venue, at } = planner;
+  const outlook = useOutlook(venue);
+  const sendShow = useSendShow();
+  const [showsPrograms, setShowsPrograms] = useState(false);
 
   async function copy(): Promise<void> {
-    await copyText(planMessage(plan, outlook));
+    await copyText(planMessage(plan));
     notify('Copied. Paste it into a message.');
   }
 
   function send(format: PlanFormat): Promise<void> {
     const { ending, ...file } = planFile(format, plan, outlook, new Date());
-    return sendFile({ ...file, name: fileName(outlook.advisory.name, ending) });
+    return sendFile({ ...file, name: fileName(plan.title, ending) });
+  }
+
+  function openSheet(): void {
+    onClose();
+    router.navigate(hrefOf(planner, 'sheet'));
   }
 
   return (
     <Dialog title="Share the plan" closeLabel="Close" onClose={onClose}>
-      {warnings.length > 0 && <Notice kind="warning" message={warnings.join('\n')} />}
+      <Text variant="label" color="muted">{`${plan.revision} · ${plan.state}`}</Text>
+      {plan.warnings.length > 0 && <Notice kind="warning" message={plan.warnings.join('\n')} />}
       <View>
-        <ListItem icon="edit" title="Copy as text" detail="For a message" onPress={copy} />
-        <ListItem icon="columns" title="CSV" detail="For a spreadsheet" onPress={() => send('csv')} />
-      </View>
-      <Section title="Shure Wireless Workbench and Sennheiser WSM">
-        <Text variant="small">
-          These files follow published descriptions. They were not tried in those programs.
-        </Text>
-        <View>
-          {PROGRAM_FILES.map(([format, title, detail]) => (
-            <ListItem key={format} icon="share" title={title} detail={detail} onPress={() => send(format)} />
+        {shareText && (
+          <ListItem icon="share" title="Send as text" onPress={() => shareText?.(planMessage(plan))} />
+        )}
+        <ListItem icon="edit" title="Copy as text" onPress={copy} />
+        <ListItem icon="sheet" title="Cheat sheet" onPress={openSheet} />
+        <ListItem icon="columns" title="CSV" onPress={() => send('csv')} />
+        <ListItem icon="share" title="Send to a colleague’s app" onPress={() => sendShow(at.show.id)} />
+        <ListItem
+          icon="faders"
+          title="Workbench and WSM"
+          expanded={showsPrograms}
+          onPress={() => setShowsPrograms(!showsPrograms)}
+        />
+        {showsPrograms &&
+          PROGRAM_FILES.map(([format, title, detail]) => (
+            <ListItem key={format} icon="import" title={title} detail={detail} onPress={() => send(format)} />
           ))}
-        </View>
-      </Section>
+      </View>
+      {showsPrograms && (
+        <Text variant="small" color="muted">
+          These files were not tried in those programs.
+        </Text>
+      )}
     </Dialog>
   );
 }

@@ -1,19 +1,28 @@
 import type { ReactElement } from 'react';
-import { SURROUNDINGS, SURROUNDINGS_NAMES, type Venue } from '@/core/advisory/venue';
+import { SURROUNDINGS, SURROUNDINGS_NAMES, type Surroundings, type Venue } from '@/core/advisory/venue';
 import { useChangeVenue } from '@/state/useVenue';
 import { Segmented } from '@/ui/Segmented';
 import { notifyError } from '@/ui/toast';
 
 const OPTIONS = SURROUNDINGS.map((value) => ({ value, label: SURROUNDINGS_NAMES[value] }));
 
-export function SurroundingsControl({ venue }: { venue: Venue }): ReactElement {
+interface Props {
+  venue: Venue;
+  /** For a screen that stores the change itself. */
+  onChange?: (surroundings: Surroundings) => Promise<unknown>;
+}
+
+export function SurroundingsControl({ venue, onChange }: Props): ReactElement {
   const changeVenue = useChangeVenue();
+  const change = onChange ?? ((surroundings) => changeVenue(venue.id, () => ({ surroundings })));
   return (
     <Segmented
       label="Surroundings"
       options={OPTIONS}
       value={venue.surroundings}
-      onChange={(surroundings) => void changeVenue(venue.id, () => ({ surroundings })).catch(notifyError)}
+      onChange={(surroundings) =>
+        void (surroundings !== venue.surroundings && change(surroundings).catch(notifyError))
+      }
     />
   );
 }

@@ -68,7 +68,7 @@ export interface GroupReview extends Pick<Group, 'id' | 'zone' | 'profile' | 'ti
   shortfall: Shortfall | null;
 }
 
-function tuningOf(
+export function tuningOf(
   scene: Scene,
   { group, frequencyKhz }: Placement,
   preset: Preset | undefined,

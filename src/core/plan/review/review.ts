@@ -30,8 +30,8 @@ export interface StopReview {
   /** What is wrong here, and then at the show's other stops. */
   warnings: string[];
   notes: string[];
-  /** The names of the units that a repair would move, and of those that a lock holds in trouble. */
-  repair: { moving: string[]; heldByLock: string[] };
+  /** The names of the units that a repair would move, that a lock holds in trouble, and that it would drop. */
+  repair: { moving: string[]; heldByLock: string[]; gone: string[] };
 }
 
 export interface Review {
@@ -57,7 +57,7 @@ function withoutVenue({ venueId, country, label }: Stop): Findings {
     clashes: [],
     retunes: null,
     notes: [],
-    repair: { moving: [], heldByLock: [] },
+    repair: { moving: [], heldByLock: [], gone: [] },
   };
 }
 
@@ -86,6 +86,7 @@ function atVenue(show: Show, today: Today, stop: Stop, whose: Whose): Findings {
     repair: {
       moving: scene.tuned.flatMap((unit) => (sound.includes(unit) ? [] : unit.holder.name)),
       heldByLock: lines.filter(isHeld).map(({ name }) => name),
+      gone: scene.gone.map(({ name }) => name),
     },
   };
 }

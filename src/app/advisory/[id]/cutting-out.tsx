@@ -1,0 +1,1 @@
+export { CuttingOutScreen as default } from '@/features/plan/routes';

@@ -1,0 +1,111 @@
+import { router } from 'expo-router';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { REACH_NAMES } from '@/core/outlook/reach';
+import { planOptions, type PlanOption } from '@/core/plan/options';
+import { useCatalogue } from '@/state/useCatalogue';
+import { useSteps } from '@/state/useSteps';
+import { Dialog } from '@/ui/Dialog';
+import { Column, Row } from '@/ui/Layout';
+import { ListItem } from '@/ui/ListItem';
+import { ErrorState, ProgressBar } from '@/ui/States';
+import { Text } from '@/ui/Text';
+import { Verdict } from '@/ui/Verdict';
+import type { DialogProps, Planner } from './planner';
+
+interface Search {
+  options?: PlanOption[];
+  error?: unknown;
+}
+
+/** Runs the options in slices, and again whenever what they were run on changes. */
+function useOptions({ at, venue }: Planner): Search & { done: number; retry(): unknown } {
+  const catalogue = useCatalogue();
+  const { run, progress } = useSteps();
+  const [found, setFound] = useState<Search & { basis: string }>();
+  const [tries, setTries] = useState(0);
+  const basis = [at.show.revision, at.show.revisedAt, venue.editedAt, at.today.licensed, tries].join();
+  const search = useEffectEvent(() => {
+    if (!catalogue.data) return;
+    run(planOptions(at, catalogue.data)).then(
+      (options) => options && setFound({ basis, options }),
+      (error: unknown) => setFound({ basis, error }),
+    );
+  });
+  useEffect(() => search(), [basis, catalogue.data]);
+  return {
+    ...(found?.basis === basis ? found : { error: catalogue.error }),
+    done: progress ?? 0,
+    retry: () => (catalogue.error ? catalogue.refetch() : setTries(tries + 1)),
+  };
+}
+
+function OptionItem({ option, onPress }: { option: PlanOption; onPress: () => unknown }): ReactElement {
+  const { label, detail, reach, tone, retuned } = option;
+  return (
+    <ListItem
+      testID="option"
+      title={label}
+      onPress={onPress}
+      trailing={
+        <Text variant="strong" color="accent">
+          Use
+        </Text>
+      }
+    >
+      {(reach || retuned > 0) && (
+        <Row wrap gap="md">
+          {reach && <Verdict text={REACH_NAMES[reach]} tone={tone} />}
+          {retuned > 0 && <Text variant="label">{`Retunes ${retuned}`}</Text>}
+        </Row>
+      )}
+      <Text variant="small" color="muted">
+        {detail}
+      </Text>
+    </ListItem>
+  );
+}
+
+interface Props extends DialogProps {
+  /** With none they are only worked out, to be ready for the tap. */
+  place: 'page' | 'dialog' | null;
+}
+
+/** The ways to place the units that are left out. */
+export function Options({ planner, place, onClose }: Props): ReactElement | null {
+  const { options, error, done, retry } = useOptions(planner);
+  if (!place) return null;
+
+  function choose({ show, label }: PlanOption): Promise<boolean> {
+    onClose();
+    return planner.apply(show, `${label}.`);
+  }
+
+  function seeBands(): void {
+    onClose();
+    router.navigate(`/advisory/${planner.venue.id}/bands`);
+  }
+
+  const list = error ? (
+    <ErrorState title="Couldn’t work out the options" error={error} onRetry={retry} />
+  ) : !options ? (
+    <ProgressBar label="Trying options" done={done} />
+  ) : options.length > 0 ? (
+    <View>
+      {options.map((option) => (
+        <OptionItem key={option.label} option={option} onPress={() => choose(option)} />
+      ))}
+    </View>
+  ) : (
+    <Column>
+      <Text>No choice fits more of this gear here.</Text>
+      <ListItem icon="gear" title="Which band should I bring?" onPress={seeBands} />
+    </Column>
+  );
+  if (place === 'page') return list;
+  return (
+    <Dialog title="Options" closeLabel="Close" onClose={onClose}>
+      {list}
+    </Dialog>
+  );
+}

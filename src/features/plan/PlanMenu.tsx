@@ -1,0 +1,104 @@
+import type { ReactElement } from 'react';
+import { SURROUNDINGS_NAMES, type Surroundings } from '@/core/advisory/venue';
+import { countOf, formatFrequency, listOf, shortListOf } from '@/core/base/format';
+import { unique } from '@/core/base/lists';
+import { blockLabel } from '@/core/gear/coverage';
+import { INSIDE_RULE } from '@/core/outlook/prospects';
+import { changeChoices } from '@/core/plan/choices';
+import { describeMoves, movesBetween } from '@/core/plan/moves';
+import { planAgain } from '@/core/plan/planStop';
+import type { Choices, Show } from '@/core/plan/show';
+import { useDeleteSaved } from '@/state/useDeleteSaved';
+import { useChangeVenue } from '@/state/useVenue';
+import { Menu, type MenuItem } from '@/ui/Menu';
+import { Toggle } from '@/ui/Toggle';
+import { SurroundingsControl } from '../shared/SurroundingsControl';
+import type { DialogName } from './dialogs';
+import { withMoves, type DialogProps } from './planner';
+import { Working } from './Working';
+
+export function PlanMenu({
+  planner,
+  onOpen,
+  onClose,
+}: DialogProps & { onOpen: (name: DialogName) => void }): ReactElement {
+  const { at, plan, venue, apply } = planner;
+  const { choices, badKhz } = plan.stop;
+  const changeVenue = useChangeVenue();
+  const { deleteShow } = useDeleteSaved();
+  const stopCount = at.show.stops.length;
+
+  const choose = (change: Partial<Choices>, done: string): Promise<boolean> =>
+    apply(changeChoices(at, { choices: { ...choices, ...change } }), withMoves(planner, done));
+
+  const setSurroundings = (surroundings: Surroundings): Promise<boolean> =>
+    apply(at.show, `Surroundings set to ${SURROUNDINGS_NAMES[surroundings]}.`, {
+      make: () => changeVenue(venue.id, () => ({ surroundings })),
+      undo: () => changeVenue(venue.id, () => ({ surroundings: venue.surroundings })),
+    });
+
+  function sayPlannedAgain(after: Show): string {
+    const moves = describeMoves(movesBetween(at, after));
+    return moves ? `Planned again. ${moves}` : 'Found nothing better. No unit moves.';
+  }
+
+  const standIns = Object.entries(choices.standIns);
+  const swaps = unique(plan.groups.map(({ item }) => item)).flatMap((item): MenuItem[] => {
+    const others = standIns.filter(([, gearId]) => gearId !== item.id);
+    if (others.length === standIns.length) return [];
+    return [
+      {
+        icon: 'back',
+        label: 'Take back the swap',
+        detail: `${countOf(standIns.length - others.length, 'unit')} on ${blockLabel(item.block)}`,
+        onPress: () => choose({ standIns: Object.fromEntries(others) }, 'Swap taken back.'),
+      },
+    ];
+  });
+
+  return (
+    <Menu
+      title="Plan settings"
+      onClose={onClose}
+      items={[
+        {
+          icon: 'gear',
+          label: 'Gear in this plan',
+          detail: countOf(plan.tally.total, 'unit'),
+          onPress: () => onOpen('gear'),
+        },
+        plan.groups.length > 0 && {
+          icon: 'columns',
+          label: 'Spacing',
+          detail: listOf(unique(plan.groups.map(({ tight }) => (tight ? 'Tight' : 'Standard')))),
+          onPress: () => onOpen('spacing'),
+        },
+        ...swaps,
+        badKhz.length > 0 && {
+          icon: 'close',
+          label: 'Marked bad',
+          detail: shortListOf(badKhz.map(formatFrequency)),
+          onPress: () => onOpen('badMarks'),
+        },
+        { icon: 'refresh', label: 'Plan again', onPress: () => apply(planAgain(at), sayPlannedAgain) },
+        {
+          icon: 'trash',
+          label: stopCount > 1 ? `Delete the show, with its ${stopCount} stops` : 'Delete plan',
+          onPress: () =>
+            deleteShow(at.show.id, stopCount > 1 ? planner.review.title : `Plan at ${plan.title}`),
+        },
+      ]}
+    >
+      <Working runner={planner} />
+      <SurroundingsControl venue={venue} onChange={setSurroundings} />
+      <Toggle
+        label="Inside TV areas"
+        detail={INSIDE_RULE}
+        value={choices.insideContours}
+        onChange={(insideContours) =>
+          choose({ insideContours }, `Inside TV areas ${insideContours ? 'on' : 'off'}.`)
+        }
+      />
+    </Menu>
+  );
+}

@@ -1,0 +1,120 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { countOf, formatFrequency } from '@/core/base/format';
+import { repairStop } from '@/core/plan/planStop';
+import type { ClashGroup } from '@/core/plan/review/clashGroups';
+import { setLocked } from '@/core/plan/shows';
+import { Button } from '@/ui/Button';
+import { Dialog } from '@/ui/Dialog';
+import { Icon } from '@/ui/Icon';
+import { Column, Row } from '@/ui/Layout';
+import { ListItem } from '@/ui/ListItem';
+import { Text } from '@/ui/Text';
+import { RADIUS, SPACE, useColors } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+import { NoteLink } from '../shared/NoteLink';
+import { withMoves, type DialogProps, type Planner, type PlannerProps } from './planner';
+
+/** The one thing to do about what is wrong here. A lock is opened only when nothing else would help. */
+function remedyOf(planner: Planner): { label: string; onPress(): Promise<boolean> } | null {
+  const { at, plan, apply } = planner;
+  const { moving, heldByLock, gone } = plan.repair;
+  const repair = (show = at.show): Promise<boolean> =>
+    apply(repairStop({ ...at, show }), withMoves(planner, 'Plan updated.'));
+  if (moving.length > 0) return { label: `Move ${countOf(moving.length, 'unit')}`, onPress: () => repair() };
+  if (heldByLock.length > 0) {
+    const held = plan.groups.flatMap(({ lines }) => lines.filter(({ name }) => heldByLock.includes(name)));
+    return {
+      label: 'Unlock and move',
+      onPress: () => repair(held.reduce((show, { id }) => setLocked({ ...at, show }, id, false), at.show)),
+    };
+  }
+  return gone.length > 0 ? { label: `Drop ${countOf(gone.length, 'unit')}`, onPress: () => repair() } : null;
+}
+
+/** One short notice of what is wrong, with its remedy. The rest is a tap away. */
+export function Trouble({
+  planner,
+  onDetails,
+}: PlannerProps & { onDetails: () => void }): ReactElement | null {
+  const { text } = useColors();
+  const [first, ...rest] = planner.plan.warnings;
+  if (!first) return null;
+  const remedy = remedyOf(planner);
+  return (
+    <Row wrap role="alert" style={[styles.notice, { borderColor: text }]}>
+      <Touchable style={styles.words} onPress={onDetails}>
+        <Icon name="alert" color="text" />
+        <Column grow gap="none">
+          <Text variant="small" numberOfLines={2}>
+            {first}
+          </Text>
+          <Text variant="label" color="accent">
+            {rest.length > 0 ? `Details, and ${rest.length} more` : 'Details'}
+          </Text>
+        </Column>
+      </Touchable>
+      {remedy && <Button {...remedy} />}
+    </Row>
+  );
+}
+
+/** Clashes by the transmitter that causes them. Each opens in place. */
+export function ClashList({ clashes }: { clashes: readonly ClashGroup[] }): ReactElement {
+  const [opened, setOpened] = useState<number>();
+  return (
+    <View>
+      {clashes.map(({ name, frequencyKhz, summary, details, count }, index) => (
+        <ListItem
+          key={index}
+          title={[...new Set([name, formatFrequency(frequencyKhz)])].join(' · ')}
+          detail={summary}
+          expanded={index === opened}
+          onPress={() => setOpened(index === opened ? undefined : index)}
+        >
+          {index === opened &&
+            [...details, ...(count > details.length ? [`And ${count - details.length} more.`] : [])].map(
+              (detail, line) => (
+                <Text key={line} variant="small">
+                  {detail}
+                </Text>
+              ),
+            )}
+        </ListItem>
+      ))}
+    </View>
+  );
+}
+
+export function TroubleDialog({ planner, onClose }: DialogProps): ReactElement {
+  const { warnings, clashes } = planner.plan;
+  const remedy = remedyOf(planner);
+  return (
+    <Dialog title="What is wrong" closeLabel="Close" onClose={onClose}>
+      {warnings.map((warning) => (
+        <Text key={warning}>{warning}</Text>
+      ))}
+      {clashes.length > 0 && (
+        <View>
+          <ClashList clashes={clashes} />
+          <NoteLink note="intermodulation" label="About clashes" onLeave={onClose} />
+        </View>
+      )}
+      {remedy && (
+        <Button
+          kind="primary"
+          label={remedy.label}
+          onPress={() => {
+            onClose();
+            return remedy.onPress();
+          }}
+        />
+      )}
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { borderWidth: 1.5, borderRadius: RADIUS, padding: SPACE.sm },
+  words: { flexGrow: 1, flexBasis: 160, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+});

@@ -1,0 +1,133 @@
+import { memo, useMemo, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { formatFrequency } from '@/core/base/format';
+import type { GroupReview, Line } from '@/core/plan/review/lines';
+import { Icon } from '@/ui/Icon';
+import { Row } from '@/ui/Layout';
+import { CONTENT_STYLE } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+import { FONTS, SPACE, useColors } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+import { Verdict } from '@/ui/Verdict';
+
+interface HeadingProps {
+  title: string;
+  shared?: GroupReview['shared'];
+  reason?: string;
+}
+
+type Entry = { key: string } & ({ heading: HeadingProps } | { line: Line });
+
+function Heading({ title, shared, reason }: HeadingProps): ReactElement {
+  return (
+    <View style={styles.heading}>
+      <Row wrap style={styles.spread}>
+        <Text variant="label" color="muted" level={3} style={styles.title}>
+          {title}
+        </Text>
+        {shared && <Verdict {...shared} />}
+      </Row>
+      {reason && <Text variant="small">{reason}</Text>}
+    </View>
+  );
+}
+
+const UnitRow = memo(function UnitRow({
+  line,
+  onOpen,
+}: {
+  line: Line;
+  onOpen: (id: string) => void;
+}): ReactElement {
+  const { id, name, unit, tuning, mark, locked, dialled } = line;
+  const starred = unit?.starred;
+  const frequency = tuning && formatFrequency(tuning.frequencyKhz);
+  const spoken = [
+    ...[name, frequency ? `${frequency} MHz` : 'no frequency', tuning?.display, mark?.text],
+    ...[starred && 'starred', locked && 'locked', dialled && 'ticked'],
+  ];
+  return (
+    <Touchable
+      testID={unit ? 'unit' : 'spare'}
+      aria-label={spoken.filter(Boolean).join(', ')}
+      style={[styles.row, { borderColor: useColors().rule }]}
+      onPress={() => onOpen(id)}
+    >
+      <Row grow wrap style={styles.close}>
+        <Row gap="xs" style={styles.name}>
+          <Text variant="strong" color={tuning ? 'text' : 'muted'} numberOfLines={2}>
+            {name}
+          </Text>
+          {starred && <Icon name="star" color="accent" size={16} />}
+          {locked && <Icon name="lock" size={16} />}
+          {dialled && <Icon name="check" size={16} />}
+        </Row>
+        {mark && <Verdict {...mark} />}
+      </Row>
+      {tuning?.display && (
+        <Text variant="small" color={tuning.preset ? 'text' : 'muted'} style={styles.display}>
+          {tuning.display}
+        </Text>
+      )}
+      <Text variant="heading" color={frequency ? 'text' : 'muted'} style={styles.frequency}>
+        {frequency ?? '—'}
+      </Text>
+    </Touchable>
+  );
+});
+
+function entriesOf(groups: readonly GroupReview[]): Entry[] {
+  const units = groups.flatMap(({ id, title, post, tight, shared, shortfall, lines }, index): Entry[] => {
+    const isSaid = shortfall?.text === groups[index - 1]?.shortfall?.text;
+    const heading = {
+      title: [post, title, tight && (tight.mode ?? 'Tight')].filter(Boolean).join(' · '),
+      shared,
+      reason: isSaid ? undefined : shortfall?.text,
+    };
+    return [{ key: id, heading }, ...lines.map((line) => ({ key: line.id, line }))];
+  });
+  // The spares stand apart from their group's heading, so each says for itself what it falls short in.
+  const spares = groups.flatMap(({ spares: lines, shared }) =>
+    lines.map((line) => ({
+      key: line.id,
+      line: { ...line, mark: line.tuning?.tone === 'good' ? null : (line.mark ?? shared) },
+    })),
+  );
+  return spares.length > 0 ? [...units, { key: 'spares', heading: { title: 'Spares' } }, ...spares] : units;
+}
+
+interface Props {
+  groups: readonly GroupReview[];
+  header: ReactElement | null;
+  footer: ReactElement;
+  onOpen: (id: string) => void;
+}
+
+/** A line for each unit under its group's heading, and then the spares. */
+export function UnitList({ groups, header, footer, onOpen }: Props): ReactElement {
+  return (
+    <FlatList
+      data={useMemo(() => entriesOf(groups), [groups])}
+      renderItem={({ item }) =>
+        'line' in item ? <UnitRow line={item.line} onOpen={onOpen} /> : <Heading {...item.heading} />
+      }
+      initialNumToRender={24}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      style={styles.list}
+      contentContainerStyle={CONTENT_STYLE}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  heading: { paddingTop: SPACE.md, paddingBottom: SPACE.xs },
+  title: { fontFamily: FONTS.bold },
+  spread: { justifyContent: 'space-between', rowGap: 0 },
+  close: { rowGap: 0 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, borderTopWidth: 1 },
+  name: { maxWidth: '100%' },
+  display: { maxWidth: '35%', textAlign: 'right' },
+  frequency: { flexShrink: 0 },
+});

@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { formatFrequency } from '@/core/base/format';
+import { withStar, withUnitName } from '@/core/gear/units';
+import type { Unit } from '@/core/plan/groups';
+import { markBad, type Replacement } from '@/core/plan/markBad';
+import { describeMoves, unitsNamed } from '@/core/plan/moves';
+import type { Line } from '@/core/plan/review/lines';
+import type { Show } from '@/core/plan/show';
+import { serveStar } from '@/core/plan/star';
+import { withMoves, type Planner } from '../planner';
+import { useItemEdit } from '../useItemEdit';
+import type { Question } from './Question';
+
+interface UnitEdits {
+  /** Set while an edit waits for the user's word. */
+  question: Question | undefined;
+  dropQuestion(): void;
+  markBad(line: Line, onDone: () => void): Promise<void>;
+  setStar(unit: Unit, starred: boolean): Promise<void>;
+  rename(unit: Unit, name: string): Promise<void>;
+}
+
+function agreementTo({ moves: [own, ...others] }: Replacement): string {
+  if (others.length > 0) return `Retune ${unitsNamed(others.map(({ name }) => name))} as well`;
+  return own.toKhz ? `Move ${own.name} anyway` : 'Mark bad anyway';
+}
+
+/** The edits to one unit that reach beyond it: into Gear, or to other units' frequencies. */
+export function useUnitEdits(planner: Planner): UnitEdits {
+  const { at, run, apply } = planner;
+  const editItem = useItemEdit(at);
+  const [question, setQuestion] = useState<Question>();
+
+  async function replace({ id, name, tuning }: Line, onDone: () => void): Promise<void> {
+    const replacement = tuning && (await run(markBad(at, tuning.frequencyKhz, id)));
+    if (!replacement) return;
+    const { show, moves, drawback, needsAsking } = replacement;
+    const bad = formatFrequency(tuning.frequencyKhz);
+    const toKhz = moves.at(0)?.toKhz;
+    const outcome =
+      moves.length === 1 && toKhz ? `Retune ${name} to ${formatFrequency(toKhz)}.` : describeMoves(moves);
+    async function agree(): Promise<void> {
+      onDone();
+      await apply(show, `Marked ${bad} bad. ${outcome}`.trim());
+    }
+    if (!needsAsking) return agree();
+    setQuestion({
+      ...{ title: `Mark ${bad} bad?`, moves, drawback },
+      message: toKhz ? undefined : `No other frequency is free for ${name}. The plan will offer options.`,
+      answers: [{ label: agreementTo(replacement), onPress: agree }],
+    });
+  }
+
+  async function setStar({ id, name, owner, number }: Unit, starred: boolean): Promise<void> {
+    const edit = editItem(
+      owner,
+      (item) => withStar(item, number, starred),
+      (item) => withStar(item, number, !starred),
+    );
+    async function store(show: Show): Promise<void> {
+      await apply(show, withMoves(planner, `${starred ? 'Starred' : 'Unstarred'} ${name}.`), edit.aside);
+      setQuestion(undefined);
+    }
+    const served = starred ? await run(serveStar(edit.at, id)) : { show: edit.at.show, offer: null };
+    if (!served) return;
+    const { show, offer } = served;
+    if (!offer) return store(show);
+    setQuestion({
+      ...{ title: `Retune for ${name}?`, message: offer.gain, drawback: offer.drawback, moves: offer.moves },
+      answers: [
+        { label: 'Star and retune', onPress: () => store(offer.show) },
+        { label: 'Star only', onPress: () => store(show) },
+      ],
+    });
+  }
+
+  async function rename({ name, owner, number }: Unit, text: string): Promise<void> {
+    const given = owner.units.find((unit) => unit.number === number)?.name ?? '';
+    const edit = editItem(
+      owner,
+      (item) => withUnitName(item, number, text),
+      (item) => withUnitName(item, number, given),
+    );
+    await apply(edit.at.show, `Renamed ${name}.`, edit.aside);
+  }
+
+  return { question, dropQuestion: () => setQuestion(undefined), markBad: replace, setStar, rename };
+}
