@@ -30,7 +30,7 @@ test('the preview fits, zooms and reads as text, and Share/Save downloads one pa
   await expect.poll(previewWidth).toBeGreaterThan(1000);
   await expectAccessible(page);
   await tap(page, 'Read as text', 'switch');
-  await expect(text(page, /^Ch: 17 · .*Terrain: Caution · Worst case: Avoid$/)).toBeVisible();
+  await expect(text(page, /^TV: 17 · .*Reach: Short reach · Rating: Avoid/)).toBeVisible();
 
   const letter = await download(page, 'Share/Save');
   expect(letter.name).toBe('los-angeles-ca-cheat-sheet.pdf');

@@ -1,18 +1,16 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { PixelRatio, Platform } from 'react-native';
 import Svg from 'react-native-svg';
-import { outlookOf } from '@/core/outlook/outlook';
-import { makePlan } from '@/core/plan/makePlan';
-import { finish } from '@/core/base/steps';
-import { EMPTY_SURVEY } from '@/core/survey/survey';
-import { openApp, seedGear, seedVenue, seedSettings, tap, wait } from './support/app';
+import { planned, reviewAt } from '../support/plan';
+import { openApp, seedGear, seedSettings, seedShow, seedVenue, tap, wait } from './support/app';
 import { device } from './support/device';
+import { disk } from './support/sqlite';
 
 const printed = () => device.rendered.at(-1);
 const pagesIn = (html) => html.match(/<svg /g).length;
 
-async function openSheet(place = 'Los Angeles', fields = {}) {
-  const { id } = await seedVenue(place, fields);
+async function openSheet() {
+  const { id } = await seedVenue('Los Angeles');
   await openApp(`/advisory/${id}/sheet`);
   await screen.findByRole('img', { name: /^Preview of/ });
 }
@@ -67,22 +65,47 @@ test('the sheet can be read as text, and names the estimate and limit of the set
   await seedSettings({ model: 'terrain', licensed: true });
   await openSheet();
   await tap('Read as text', 'switch');
-  expect(await screen.findByText('Estimate: Terrain')).toBeTruthy();
+  expect(await screen.findByText(/Rating: Terrain$/)).toBeTruthy();
   expect(screen.getByText(/250 mW.*Part 74 licence/)).toBeTruthy();
-  expect(screen.getByText(/^Ch: 37 · MHz: 608–614 · Rating: Avoid/)).toBeTruthy();
+  expect(screen.getByText(/^TV: 37 · MHz: 608–614 · Reach: Barred · Rating: Avoid/)).toBeTruthy();
 });
 
-test('a plan too big for the sheet is offered as its own list', async () => {
-  const gear = [await seedGear('shure-axient-digital-g57', { quantity: 64 })];
-  const viewpoint = { model: 'terrain', indoors: false, licensed: false, units: 'km' };
-  const outlooks = [outlookOf(await seedVenue('Marfa'), EMPTY_SURVEY, viewpoint)];
-  const plan = finish(
-    makePlan({ outlooks, gear, insideContours: false, createdAt: new Date().toISOString() }),
-  );
-  await openSheet('Marfa', { plan });
-  const offered = screen.getByText(/^Frequency list · \d pages$/);
+test('the sheet has the venue’s latest plan, or the one that the address names, whose list is offered if it is too long', async () => {
+  const gear = [
+    await seedGear('shure-ulx-d-g50', { quantity: 60 }),
+    await seedGear('shure-ulx-d-h50', { quantity: 60 }),
+  ];
+  const lavs = await seedGear('lectrosonics-wideband-hybrid-a1', { quantity: 2 });
+  const venue = await seedVenue('Marfa');
+  const long = planned(venue, gear);
+  await seedShow(long.show);
+  await seedShow({
+    ...planned(venue, [lavs]).show,
+    id: 'latest',
+    revision: 7,
+    revisedAt: '2027-02-01T12:00:00.000Z',
+  });
+  await openApp(`/advisory/${venue.id}/sheet`);
+  await tap('Read as text', 'switch');
+  expect(await screen.findByText(/^2 of 2 tuned · Rev 7/)).toBeTruthy();
+
+  await openApp(`/advisory/${venue.id}/sheet?show=${long.show.id}&stop=${long.stopId}`);
   await tap('Share list');
   await waitFor(() => expect(device.shared.map(({ name }) => name)).toEqual(['marfa-tx-frequency-list.pdf']));
-  expect(offered).toHaveTextContent(`Frequency list · ${pagesIn(printed().html)} pages`);
-  expect(printed().html).toContain(plan.units[63].name);
+  expect(screen.getByText(`Frequency list · ${pagesIn(printed().html)} pages`)).toBeTruthy();
+  expect(printed().html).toContain(reviewAt(long).groups[1].lines[59].name);
+});
+
+test('no sheet is offered while its plan can’t be had', async () => {
+  const venue = await seedVenue('Marfa');
+  const { show } = planned(venue, [await seedGear('shure-ulx-d-g50')]);
+  await seedShow(show);
+  async function expectRefused(query) {
+    await openApp(`/advisory/${venue.id}/sheet${query}`);
+    expect(await screen.findByText('Couldn’t make the cheat sheet')).toBeTruthy();
+    expect(screen.queryByText('Share/Save')).toBeNull();
+  }
+  await expectRefused(`?show=${show.id}&stop=gone`);
+  disk.rows("UPDATE shows SET show = '{'");
+  await expectRefused('');
 });

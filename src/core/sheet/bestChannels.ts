@@ -11,6 +11,7 @@ import { heading, MARK_ROOM, roomFor, signed, signOf, table, TYPE, type Column }
 
 const PLACES = ['Best', 'Second', 'Third'];
 const CHANNEL_WIDTH = 25;
+const INSET = 3;
 const MAX_WHERE_WIDTH = 90;
 const WHERE_STYLE = { ...TYPE.body, bold: true };
 
@@ -45,12 +46,22 @@ function channelCell(row: ChannelRow): Box {
 }
 
 /** An item with no allowed channel says so first. */
-const refusalOf = ({ line }: Suggestion): string => (line && !line.where.startsWith('TV ') ? line.where : '');
+function refusalOf({ line, best }: Suggestion): string {
+  return best.some(({ permission }) => permission === 'allowed')
+    ? ''
+    : (line?.where ?? 'Nothing allowed here');
+}
+
+function refusal(each: Suggestion, room: number): Box {
+  return signed(each.line ? each.line.tone : 'poor', refusalOf(each), WHERE_STYLE, room);
+}
 
 /** A line for each band, and then each note once. */
 export function bestChannels(suggestions: Suggestion[], width: number, air: number): Box {
   const verdicts = suggestions.flatMap(({ best }) => best.map(verdictOf));
-  const whereWidth = roomFor(suggestions.map(refusalOf), WHERE_STYLE, MAX_WHERE_WIDTH) + MARK_ROOM;
+  const whereWidth =
+    roomFor(suggestions.filter(({ best }) => best.length > 0).map(refusalOf), WHERE_STYLE, MAX_WHERE_WIDTH) +
+    MARK_ROOM;
   const titleWidth = roomFor(
     suggestions.map(({ title }) => title),
     TYPE.body,
@@ -60,21 +71,20 @@ export function bestChannels(suggestions: Suggestion[], width: number, air: numb
     (width - titleWidth - whereWidth - CHANNEL_WIDTH) / PLACES.length,
   );
   function gearCell(each: Suggestion, room: number): Box {
-    if (!refusalOf(each)) return paragraph(each.title, TYPE.body, room);
+    if (!refusalOf(each) || each.best.length === 0) return paragraph(each.title, TYPE.body, room);
     return group([
-      [0, 0, paragraph(each.title, TYPE.body, room - whereWidth)],
-      [
-        room - whereWidth + 3,
-        0,
-        signed(each.line?.tone ?? null, refusalOf(each), WHERE_STYLE, whereWidth - 3),
-      ],
+      [0, 0, paragraph(each.title, TYPE.body, room - whereWidth - INSET)],
+      [room - whereWidth, 0, refusal(each, whereWidth)],
     ]);
   }
   const places = PLACES.map((title, index): Column<Suggestion> => ({
     title,
     width: placeWidth,
     style: TYPE.strong,
-    cell: ({ best }) => (index < best.length ? channelCell(best[index]) : ''),
+    cell(each, room) {
+      if (index < each.best.length) return channelCell(each.best[index]);
+      return index === 0 ? refusal(each, room) : '';
+    },
   }));
   const { row } = table([{ title: 'Gear', cell: gearCell }, ...places], width, air + 0.5);
   const notes = groupsOf(suggestions, ({ line }) => line?.note).flatMap((alike) => {

@@ -10,7 +10,7 @@ import { INK, rule, signBox, TYPE } from './parts';
 export const MAX_BLOCKS = 8;
 const LETTERED_PITCH = 7.2;
 const NAMED_PITCH = 46;
-const BAR_WIDTH = 3.6;
+const BAR_WIDTH = 3;
 
 export interface BlockColumns {
   width: number;
@@ -22,8 +22,8 @@ export interface BlockColumns {
 
 /** Solid where a block tunes the whole channel, and broken where it tunes a part. */
 function bar(covers: Coverage, height: number): Box {
-  if (covers === 'full') return shape('rectangle', BAR_WIDTH, height, INK.muted);
-  const dash = shape('rectangle', BAR_WIDTH, height / 8, INK.muted);
+  if (covers === 'full') return shape('rectangle', BAR_WIDTH, height, INK.outline);
+  const dash = shape('rectangle', BAR_WIDTH, height / 8, INK.outline);
   return group(covers === 'partial' ? [1.5, 3.5, 5.5].map((at) => [0, (at * height) / 8, dash]) : []);
 }
 

@@ -1,6 +1,6 @@
 // Boxes know their height, so a layout can be tried and measured before anything is drawn.
 import { widthOf, wrap, type Font } from './measure';
-import type { ShapeStep, Step } from './page';
+import { rounded, type ShapeStep, type Step } from './page';
 
 const LEADING = 1.22;
 /** From the top of a line to its baseline, in type sizes. */
@@ -79,16 +79,16 @@ export function padded(box: Box, above: number, below = above): Box {
 }
 
 export function stepsOf(root: Box, left: number, top: number, scale = 1): Step[] {
-  const scaled = (length: number): number => Math.round(length * scale * 100) / 100;
   const steps: Step[] = [];
   function visit(box: Box, x: number, y: number): void {
     for (const step of box.steps ?? []) {
-      const place = { x: left + scaled(x + step.x), y: top + scaled(y + step.y), width: scaled(step.width) };
-      steps.push(
-        step.kind === 'text'
-          ? { ...step, ...place, size: scaled(step.size) }
-          : { ...step, ...place, height: scaled(step.height) },
-      );
+      const placed = { ...step };
+      placed.x = rounded(left + (x + step.x) * scale);
+      placed.y = rounded(top + (y + step.y) * scale);
+      placed.width = rounded(step.width * scale);
+      if (placed.kind === 'text') placed.size = rounded(placed.size * scale);
+      else placed.height = rounded(placed.height * scale);
+      steps.push(placed);
     }
     for (const [across, down, child] of box.children ?? []) visit(child, x + across, y + down);
   }

@@ -2,6 +2,7 @@
 import { publicSafetyUsersOf } from '../advisory/advisory';
 import { describeCause } from '../advisory/reasons';
 import { groupsOf } from '../base/lists';
+import { mergeRanges } from '../base/ranges';
 import { describePiece } from '../outlook/gearOutlook';
 import type { Outlook } from '../outlook/outlook';
 import { describeFinding, foldedRuns, type ChannelRow } from '../outlook/rows';
@@ -12,7 +13,7 @@ export interface ChannelLine extends ChannelRow {
   name: string;
   /** In MHz. Above the TV band, only what is usable. */
   range: string;
-  /** What must be said even where there is no room for the reason: local bars, site findings and usable pieces. */
+  /** What must be said even where there is no room for the reason: local bars and site findings. */
   musts: string[];
 }
 
@@ -37,7 +38,6 @@ export function channelLines(rows: ChannelRow[], outlook: Outlook): ChannelLine[
       musts: [
         ...(row.permission === 'barred' && !isAboveTv(row.channel) ? [restrictionOn(row, outlook)] : []),
         ...(row.finding ? [describeFinding(row.finding)] : []),
-        ...row.pieces.map(describePiece),
       ],
     };
   });
@@ -48,10 +48,20 @@ export function fullReason({ reason, musts, measurement }: ChannelLine): string 
   return [reason, ...musts.filter((must) => !reason.includes(must)), ...scan].join('. ');
 }
 
+/** The terms of the usable pieces above the TV band, joined across channel edges. */
+export function pieceNotes(lines: ChannelLine[]): string[] {
+  const pieces = lines.flatMap((line) => line.pieces);
+  return groupsOf(pieces, ({ power, needsLicence }) => `${power} ${needsLicence}`).flatMap((alike) =>
+    mergeRanges(alike.map(({ rangeKhz }) => rangeKhz)).map(
+      (rangeKhz) => `${describePiece({ ...alike[0], rangeKhz })}.`,
+    ),
+  );
+}
+
 /** Each of the lines' `musts` once, with the channels that it is about. */
 export function footnotesOf(lines: ChannelLine[]): string[] {
   const said = lines.flatMap(({ name, musts }) => musts.map((must) => ({ name, must })));
   return groupsOf(said, ({ must }) => must).map(
-    (alike) => `TV ${alike.map(({ name }) => name).join(', ')} · ${alike[0].must}.`,
+    (alike) => `TV ${alike.map(({ name }) => name).join(', ')}: ${alike[0].must}.`,
   );
 }

@@ -14,8 +14,9 @@ import { answerAndPicture } from './picture';
 import { planHeading, planTable } from './planTable';
 
 const MAX_PLAN_COLUMNS = 3;
-/** The picture grows with the air between the rows. */
+/** With the air between the rows grow the picture, and the room spent on keeping the plan's groups whole. */
 const BAR_HEIGHT = { least: 28, perAir: 14 };
+const SLACK_PER_AIR = 20;
 
 export interface Arrangement {
   channelColumns: number;
@@ -55,7 +56,10 @@ function venueNote({ outlook }: Content, width: number, maxLines: number): Box |
 
 function planSection(plan: StopReview, fullWidth: number, air: number): Box {
   const { sections, count, width } = planTable(plan, fullWidth, MAX_PLAN_COLUMNS, air);
-  return stack([planHeading(plan, fullWidth), inColumns(balanced(sections, count), width)]);
+  return stack([
+    planHeading(plan, fullWidth),
+    inColumns(balanced(sections, count, air * SLACK_PER_AIR), width),
+  ]);
 }
 
 /** Returns a function that drafts the page. What arrangements have in common is built once. */

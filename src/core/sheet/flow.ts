@@ -34,10 +34,12 @@ export function chunksOf<Item>(items: readonly Item[], size: number): Item[][] {
 }
 
 /** Columns no taller than `height`, unless a single row and its head are. */
-export function flow(sections: Section[], height: number): Box[] {
+export function flow(sections: Section[], height: number, keepWhole = false): Box[] {
   const columns: Box[][] = [];
   let left = -Infinity;
   for (const { head, rows } of sections) {
+    const whole = rows.reduce((sum, row) => sum + row.height, head.height);
+    if (keepWhole && whole > left && whole <= height) left = -Infinity;
     rows.forEach((row, index) => {
       const breaks = row.height + (index === 0 ? head.height : 0) > left;
       if (breaks) {
@@ -53,13 +55,16 @@ export function flow(sections: Section[], height: number): Box[] {
   return columns.map((boxes) => stack(boxes));
 }
 
-/** At most `count` columns, as short as they can be. */
-export function balanced(sections: Section[], count: number): Box[] {
+/** At most `count` columns, as short as they can be, or up to `slack` taller if that keeps sections whole. */
+export function balanced(sections: Section[], count: number, slack = 0): Box[] {
   const total = stack(sections.flatMap(({ head, rows }) => [head, ...rows])).height;
-  for (let height = total / count; ; height += BALANCE_STEP) {
-    const columns = flow(sections, height);
+  let least = total / count;
+  while (flow(sections, least).length > count) least += BALANCE_STEP;
+  for (let height = least; height < least + slack; height += BALANCE_STEP) {
+    const columns = flow(sections, height, true);
     if (columns.length <= count) return columns;
   }
+  return flow(sections, least);
 }
 
 export type KeyEntry = [sample: Box, words: string];

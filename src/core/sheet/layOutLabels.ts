@@ -15,16 +15,17 @@ const INSET = 4;
 const CUT_WEIGHT = 0.3;
 const NAME = { ...TYPE.strong, size: 10 };
 const SMALLEST_TYPE = 6;
-const FREQUENCY = { ...TYPE.figure, size: 15 };
+const FREQUENCY = { ...TYPE.figure, size: 14 };
+const DISPLAY = TYPE.strong;
 const FINE = { size: 5.5, color: INK.text };
 
 function label({ name }: Line, tuning: Tuning, { revision, title }: StopReview): Box {
   const room = LABEL.width - 2 * INSET;
   const oneLine = { maxLines: 1 };
   const [frequency, display] = [formatFrequency(tuning.frequencyKhz), tuning.display ?? ''];
-  const displayRoom = room - widthOf(frequency, FREQUENCY) - INSET;
+  const displayRoom = room - widthOf(frequency, FREQUENCY) - 3;
   const nameStyle = { ...NAME, size: sizeToFit(name, NAME, room, SMALLEST_TYPE) };
-  const displayStyle = { ...NAME, size: sizeToFit(display, NAME, displayRoom, SMALLEST_TYPE) };
+  const displayStyle = { ...DISPLAY, size: sizeToFit(display, DISPLAY, displayRoom, SMALLEST_TYPE) };
   const shown = paragraph(display, displayStyle, displayRoom, { align: 'right' });
   const mark = tuning.problem?.mark ?? (tuning.tone === 'good' ? '' : tuning.verdict);
   const drawn = group([

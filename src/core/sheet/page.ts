@@ -12,7 +12,8 @@ export const MARGIN = 32;
 /** Arial has Helvetica's widths. */
 export const FONT_FAMILY = 'Helvetica, Arial, sans-serif';
 
-const HATCH_PITCH = 3.2;
+/** A small swatch gets closer lines, or it would read as a ticked box. */
+const HATCH = { pitch: 3.2, fewestAcross: 2.5 };
 /** Every shape is filled, so a slanting line is a sliver this wide. */
 const SLANT_WIDTH = { hatch: 0.6, cross: 1.2 };
 
@@ -48,20 +49,24 @@ export interface Page {
   transcript: string[];
 }
 
+export const rounded = (length: number): number => Math.round(length * 100) / 100;
+
 type Point = [x: number, y: number];
 
 function hatchLines(width: number, height: number): Point[][] {
   const lower = (at: number): Point => [Math.max(0, at - height), Math.min(at, height)];
   const upper = (at: number): Point => [Math.min(at, width), Math.max(0, at - width)];
   const lines: Point[][] = [];
-  for (let at = HATCH_PITCH / 2; at + SLANT_WIDTH.hatch < width + height; at += HATCH_PITCH) {
+  const pitch = Math.min(HATCH.pitch, width / HATCH.fewestAcross);
+  for (let at = pitch / 2; at + SLANT_WIDTH.hatch < width + height; at += pitch) {
     lines.push([lower(at), upper(at), upper(at + SLANT_WIDTH.hatch), lower(at + SLANT_WIDTH.hatch)]);
   }
   return lines;
 }
 
+/** From the shape's top left corner. */
 // prettier-ignore
-function polygonsOf(kind: Exclude<ShapeStep['kind'], 'disc'>, w: number, h: number): Point[][] {
+export function polygonsOf(kind: Exclude<ShapeStep['kind'], 'disc'>, w: number, h: number): Point[][] {
   const [arm, neck] = [SLANT_WIDTH.cross, w - 0.8 * h];
   switch (kind) {
     case 'rectangle': return [[[0, 0], [w, 0], [w, h], [0, h]]];
@@ -78,8 +83,7 @@ export function pathOf({ kind, x, y, width, height }: ShapeStep): string {
     const arc = `a${width / 2} ${height / 2} 0 0 0`;
     return `M${x} ${y}m0 ${height / 2}${arc} ${width} 0${arc} ${-width} 0z`;
   }
-  const placed = ([across, down]: Point): string =>
-    `${Math.round((x + across) * 100) / 100} ${Math.round((y + down) * 100) / 100}`;
+  const placed = ([across, down]: Point): string => `${rounded(x + across)} ${rounded(y + down)}`;
   return polygonsOf(kind, width, height)
     .map((points) => `M${points.map(placed).join('L')}z`)
     .join('');

@@ -1,6 +1,6 @@
 // The sheet's inks, type and recurring parts.
 import type { Rating } from '../advisory/advisory';
-import type { Permission, Tone } from '../outlook/prospects';
+import { PERMISSION_NAMES, type Permission, type Tone } from '../outlook/prospects';
 import {
   baselineDrop,
   group,
@@ -42,6 +42,7 @@ export const RATING_TONES: Record<Rating, Tone> = { Recommended: 'good', Caution
 const MARK_SIZE = 5.2;
 export const MARK_ROOM = 7.5;
 const CELL_GAP = 4;
+const MAX_SPREAD = 16;
 /** Between a page's sections. */
 export const GAP = 8;
 
@@ -60,7 +61,7 @@ export function outline(width: number, height: number, weight = 0.4, color = INK
 }
 
 export function hatched(width: number, height: number): Box {
-  return sideBySide([shape('hatch', width, height, INK.outline), outline(width, height)], 0);
+  return sideBySide([shape('hatch', width, height, INK.muted), outline(width, height)], 0);
 }
 
 /** What stands before a verdict, and tells it apart in black and white. They match the picture's. */
@@ -76,13 +77,23 @@ export function signBox(sign: Sign): Box {
   return shape(TONE_SHAPES[sign], MARK_SIZE, MARK_SIZE, TONE_INKS[sign]);
 }
 
+/** A verdict for a long column of them, where the hatched sign and its key say inside what. */
+export function briefly(verdict: string): string {
+  return verdict.replace(`${PERMISSION_NAMES.inside},`, 'Inside,');
+}
+
+export function afterSign(sign: Sign, words: string, style: Style, width = Infinity): Box {
+  return group([
+    [0, (lineHeightOf(style) - MARK_SIZE) / 2 - 0.2, signBox(sign)],
+    [MARK_ROOM, 0, paragraph(words, style, width - MARK_ROOM)],
+  ]);
+}
+
+/** The words take their sign's colour. */
 export function signed(sign: Sign | null, words: string, style: Style, width = Infinity): Box {
   if (!sign) return paragraph(words, style, width);
   const color = sign === 'inside' || sign === 'barred' ? style.color : TONE_INKS[sign];
-  return group([
-    [0, (lineHeightOf(style) - MARK_SIZE) / 2 - 0.2, signBox(sign)],
-    [MARK_ROOM, 0, paragraph(words, { ...style, color }, width - MARK_ROOM)],
-  ]);
+  return afterSign(sign, words, { ...style, color }, width);
 }
 
 /** A section's title over a firm rule. `aside` stands at the end of its line. */
@@ -115,6 +126,15 @@ export interface Column<Row> {
 export function roomFor(texts: string[], style: Style, most = Infinity): number {
   const widest = texts.reduce((width, text) => Math.max(width, widthOf(text, style)), 0);
   return widest > 0 ? Math.min(widest, most) + CELL_GAP + 1 : 0;
+}
+
+export type SizedColumn<Row> = Column<Row> & { width: number };
+
+/** Shares some of the room that the columns leave among them. */
+export function spread<Row>(columns: SizedColumn<Row>[], width: number): SizedColumn<Row>[] {
+  const spare = columns.reduce((left, column) => left - column.width, width);
+  const extra = Math.max(0, Math.min(MAX_SPREAD, spare / columns.length));
+  return columns.map((column) => ({ ...column, width: column.width + extra }));
 }
 
 export interface Table<Row> {

@@ -12,7 +12,7 @@ import { keyLines, type KeyEntry } from './flow';
 import { widthOf } from './measure';
 import { hatched, INK, roomFor, rule, signBox, TONE_INKS, TYPE } from './parts';
 
-const MAX_LANES = 4;
+const MAX_LANES = 5;
 const BAR_INSET = 1.8;
 const MIN_BAR_HEIGHT = 2.5;
 const SIGN_SIZE = 7;
@@ -60,7 +60,7 @@ function plot(bars: Bar[], carriers: Tuning[], named: number[], width: number, h
     const box = problem ? pin(height, TONE_INKS.poor) : pin(0.75 * height);
     return [positionOf(frequencyKhz) * width - PIN_SIZE / 2, height - box.height, box];
   });
-  return group([...columns, ...pins, [0, height, rule(width, 0.6, INK.text)]]);
+  return group([[0, 0, rule(width)], ...columns, ...pins, [0, height, rule(width, 0.6, INK.text)]]);
 }
 
 function bracket({ label, spans, labelSpan: [start, end] }: Bracket, width: number): Child[] {
@@ -123,5 +123,5 @@ export function answerAndPicture(outlook: Outlook, tunings: Tuning[], width: num
     ],
   ]);
   const detail = paragraph(`${answer.detail} ${answer.shelter ?? ''}`, TYPE.lead, width);
-  return stack([sentence, padded(detail, 0, 4), picture(outlook, tunings, width, barHeight)]);
+  return stack([sentence, padded(detail, 0, 5), picture(outlook, tunings, width, barHeight)]);
 }

@@ -1,15 +1,26 @@
 import { formatFrequency, listOf } from '../base/format';
-import { PERMISSION_NAMES } from '../outlook/prospects';
 import type { GroupReview, Line } from '../plan/review/lines';
 import type { StopReview } from '../plan/review/review';
 import { baselineDrop, group, padded, paragraph, shape, sideBySide, stack, type Box } from './boxes';
 import { columnWidth, type List } from './flow';
-import { heading, INK, MARK_ROOM, roomFor, rule, signed, signOf, table, TYPE } from './parts';
-import type { Column, Sign } from './parts';
+import {
+  briefly,
+  heading,
+  INK,
+  MARK_ROOM,
+  roomFor,
+  rule,
+  signed,
+  signOf,
+  spread,
+  table,
+  TYPE,
+} from './parts';
+import type { Sign, SizedColumn } from './parts';
 
 /** Longer ones wrap before they cost the list a column. */
 const MAX_NAME_WIDTH = 64;
-const MAX_DISPLAY_WIDTH = 56;
+const MAX_DISPLAY_WIDTH = 60;
 const ARROW = { width: 6, height: 4 };
 const PROBLEM_STYLE = { ...TYPE.small, bold: true };
 const HEAD_STYLE = { ...TYPE.body, bold: true };
@@ -23,8 +34,7 @@ export function signOfLine({ tuning }: Line): Sign | null {
   return tuning && (tuning.problem ? 'poor' : signOf(tuning.permission, tuning.tone));
 }
 
-/** The plan's state and its notes say inside what. */
-const markOf = ({ mark }: Line): string => mark?.text.replace(`${PERMISSION_NAMES.inside},`, 'Inside,') ?? '';
+const markOf = ({ mark }: Line): string => briefly(mark?.text ?? '');
 const fromOf = ({ fromKhz }: Line): string => (fromKhz ? formatFrequency(fromKhz) : '');
 const frequencyOf = ({ tuning }: Line): string => (tuning ? formatFrequency(tuning.frequencyKhz) : '');
 const displayOf = ({ tuning }: Line): string => tuning?.display ?? '';
@@ -32,13 +42,13 @@ const displayOf = ({ tuning }: Line): string => tuning?.display ?? '';
 function fromCell(line: Line, room: number): Box | string {
   if (!line.fromKhz) return '';
   return group([
-    [0, 0, paragraph(fromOf(line), TYPE.small, room)],
+    [0, 0, paragraph(fromOf(line), TYPE.small, room - ARROW.width - 0.5, { align: 'right' })],
     [room - ARROW.width + 1.5, 2, shape('arrow', ARROW.width, ARROW.height, INK.text)],
   ]);
 }
 
 /** Those after the name, each as wide as its widest cell. */
-function figureColumns(lines: Line[]): (Column<Line> & { width: number })[] {
+function figureColumns(lines: Line[]): SizedColumn<Line>[] {
   const plus = (extra: number, room: number): number => room && room + extra;
   const styleOf = ({ tuning }: Line): typeof TYPE.small => (tuning?.problem ? PROBLEM_STYLE : TYPE.small);
   const markRoom = Math.max(0, ...lines.map((line) => roomFor([markOf(line)], styleOf(line))));
@@ -97,18 +107,18 @@ function shortfallRows({ lines, shortfall }: GroupReview, width: number, air: nu
 export function planTable(plan: StopReview, fullWidth: number, most: number, air: number): List {
   const lines = linesOf(plan).filter(({ tuning }) => tuning);
   const figures = figureColumns(lines);
-  const nameWidth = roomFor(
-    lines.map(({ name }) => name),
-    TYPE.body,
-    MAX_NAME_WIDTH,
-  );
-  const needed = figures.reduce((sum, column) => sum + column.width, nameWidth);
+  const names = lines.map(({ name }) => name);
+  const figuresWidth = figures.reduce((sum, column) => sum + column.width, 0);
+  const needed = figuresWidth + roomFor(names, TYPE.body, MAX_NAME_WIDTH);
   let count = most;
   while (count > 1 && columnWidth(fullWidth, count) < needed) count--;
   const width = columnWidth(fullWidth, count);
   const nameCell = ({ name, unit }: Line, room: number): Box =>
     paragraph(name, { ...TYPE.body, color: unit ? INK.text : INK.muted }, room);
-  const { row } = table<Line>([{ title: 'Unit', cell: nameCell }, ...figures], width, air);
+  // A name stays near its frequency, however wide the page.
+  const nameWidth = Math.min(roomFor(names, TYPE.body), width - figuresWidth);
+  const columns = spread<Line>([{ title: 'Unit', width: nameWidth, cell: nameCell }, ...figures], width);
+  const { row } = table(columns, width, air);
   const sections = plan.groups.map((each) => ({
     head: groupHead(each, width, air),
     rows: [

@@ -2,24 +2,30 @@ import {
   beginText,
   endMarkedContent,
   endText,
+  fill,
+  lineTo,
+  moveText,
+  moveTo,
   PDFDocument,
   PDFHexString,
   PDFName,
   PDFOperator,
   PDFOperatorNames,
   PDFString,
+  rectangle,
   rgb,
   setFillingColor,
   setFontAndSize,
-  setTextMatrix,
   showText,
   StandardFonts,
+  waitForTick,
   type PDFFont,
+  type PDFPage,
   type PDFRef,
   type RGB,
 } from '@cantoo/pdf-lib';
 import { clustersOf, inHelvetica } from './measure';
-import { pathOf, type Page, type TextStep } from './page';
+import { pathOf, polygonsOf, rounded, type Page, type ShapeStep, type TextStep } from './page';
 
 /** Fonts that PDF readers supply themselves (ISO 32000-1, 9.7.5.2), so no font file has to ship. */
 const READER_FONTS = [
@@ -32,6 +38,9 @@ const READER_FONTS = [
   },
 ];
 type ReaderFont = (typeof READER_FONTS)[number];
+
+/** Saving compresses each page's drawing, which is one object. */
+const OBJECTS_PER_PAUSE = 5;
 
 interface Run {
   text: string;
@@ -83,6 +92,22 @@ function inUcs2(text: string): PDFHexString {
   );
 }
 
+/** The library's path parser is slow, so only a disc goes through it. */
+function drawShape(page: PDFPage, step: ShapeStep, pageHeight: number): void {
+  const { kind, x, y, width, height, color } = step;
+  if (kind === 'disc') return page.drawSvgPath(pathOf(step), { x: 0, y: pageHeight, color: colorOf(color) });
+  const top = pageHeight - y;
+  if (kind === 'rectangle')
+    return page.pushOperators(rectangle(x, rounded(top - height), width, height), fill());
+  const edges = polygonsOf(kind, width, height).flatMap((points) =>
+    points.map(([across, down], index) =>
+      (index === 0 ? moveTo : lineTo)(rounded(x + across), rounded(top - down)),
+    ),
+  );
+  page.pushOperators(...edges, fill());
+}
+
+/** It pauses between pages, so that a long document leaves the screen responsive. */
 export async function renderPdf(pages: Page[]): Promise<Uint8Array> {
   const pdf = await PDFDocument.create();
   pdf.setTitle(pages[0].title);
@@ -96,8 +121,7 @@ export async function renderPdf(pages: Page[]): Promise<Uint8Array> {
     const runs = runsOf(step.text);
     const drawn = [
       beginText(),
-      setFillingColor(colorOf(step.color)),
-      setTextMatrix(1, 0, 0, 1, step.x, pageHeight - step.y),
+      moveText(step.x, rounded(pageHeight - step.y)),
       ...runs.flatMap(({ text, font }) => {
         if (font && !fonts.has(font.name)) fonts.set(font.name, declareFont(pdf, font));
         return [
@@ -119,11 +143,13 @@ export async function renderPdf(pages: Page[]): Promise<Uint8Array> {
 
   for (const { width, height, steps } of pages) {
     const page = pdf.addPage([width, height]);
-    for (const step of steps) {
+    for (const [index, step] of steps.entries()) {
+      if (step.color !== steps[index - 1]?.color) page.pushOperators(setFillingColor(colorOf(step.color)));
       if (step.kind === 'text') page.pushOperators(...textOperators(step, height));
-      else page.drawSvgPath(pathOf(step), { x: 0, y: height, color: colorOf(step.color) });
+      else drawShape(page, step, height);
     }
     fonts.forEach((ref, name) => page.node.setFontDictionary(PDFName.of(name), ref));
+    if (pdf.getPageCount() < pages.length) await waitForTick();
   }
-  return pdf.save();
+  return pdf.save({ objectsPerTick: OBJECTS_PER_PAUSE });
 }

@@ -5,13 +5,13 @@ import type { StopReview } from '../plan/review/review';
 import { group, padded, paragraph, sideBySide, stack, type Box } from './boxes';
 import { chunksOf, keyLines, type KeyEntry, type Section } from './flow';
 import { warningBar } from './frame';
-import { heading, INK, MARK_ROOM, outline, rule, signBox, table, TYPE, type Column } from './parts';
+import { heading, INK, MARK_ROOM, rule, signBox, table, TYPE, type Column } from './parts';
 import { signOfLine } from './planTable';
 
 const STOPS_ACROSS = 10;
 const STOP_WIDTH = { least: 44, most: 90 };
 const NAME_WIDTH = 120;
-const PLATE = { width: 29.5, height: 9.4, weight: 0.7 };
+const PLATE = { width: 29.5, height: 9.4, color: '#D8DCE1' };
 const CHANGED = { ...TYPE.small, bold: true, color: INK.text };
 
 export interface NumberedStop extends StopReview {
@@ -51,13 +51,13 @@ export function stopList(
   return { head: stack([heading('Stops', width, 'A bar marks a hard stop'), head]), rows: stops.map(row) };
 }
 
-function frequencyCell(line: Line | undefined, room: number): Box | string {
+function frequencyCell(line: Line | undefined, room: number): Box {
   if (!line?.tuning) return { ...group([[2, 0, paragraph('none', TYPE.small, room)]]), height: PLATE.height };
   const { tuning, fromKhz } = line;
   const frequency = formatFrequency(tuning.frequencyKhz);
   const sign = signOfLine(line);
   const drawn = group([
-    [0, -0.5, fromKhz ? outline(PLATE.width, PLATE.height, PLATE.weight, INK.text) : stack([])],
+    [0, -0.5, fromKhz ? rule(PLATE.width, PLATE.height, PLATE.color) : stack([])],
     [2, 0, paragraph(frequency, fromKhz ? CHANGED : TYPE.small, room)],
     [PLATE.width + 1.5, 1.6, sign && sign !== 'good' ? signBox(sign) : stack([])],
   ]);
@@ -66,7 +66,7 @@ function frequencyCell(line: Line | undefined, room: number): Box | string {
 }
 
 const GRID_KEY: KeyEntry[] = [
-  [outline(MARK_ROOM - 2, MARK_ROOM - 2, PLATE.weight, INK.text), 'Retune'],
+  [rule(MARK_ROOM - 1.5, MARK_ROOM, PLATE.color), 'Shaded and bold: retune'],
   [signBox('inside'), 'Inside a TV area'],
   [signBox('fair'), 'Half reach or low power'],
   [signBox('poor'), 'Short of reach, or not safe: see the stop’s sheet'],
@@ -75,7 +75,7 @@ const GRID_KEY: KeyEntry[] = [
 function stopHead(stop: NumberedStop, room: number): Box {
   const day = dateOf(stop).replace(/ \d+$/, '');
   return stack([
-    paragraph([stop.number, day].filter(Boolean).join(' · '), { ...TYPE.label, color: INK.text }, room),
+    paragraph(day || `Stop ${stop.number}`, { ...TYPE.label, color: INK.text }, room),
     paragraph(stop.title, { ...TYPE.label, bold: false }, room, { maxLines: 2 }),
   ]);
 }
@@ -95,7 +95,7 @@ function gridPart(stops: NumberedStop[], units: Line[], width: number): Section 
   const { row } = table<Line>(
     [{ title: 'Unit', width: nameWidth, cell: ({ name }) => name }, ...columns],
     width,
-    1,
+    1.5,
   );
   const heads = group([
     [
