@@ -15,7 +15,7 @@ import { planHeading, planTable } from './planTable';
 
 const MAX_PLAN_COLUMNS = 3;
 /** With the air between the rows grow the picture, and the room spent on keeping the plan's groups whole. */
-const BAR_HEIGHT = { least: 28, perAir: 14 };
+const BAR_HEIGHT = { usual: 32, perAir: 12 };
 const SLACK_PER_AIR = 20;
 
 export interface Arrangement {
@@ -73,7 +73,7 @@ export function drafter(content: Content, { width }: Area): (arrangement: Arrang
     const once = (key: string, build: () => Box): Box => remembered(built, `${key} ${air}`, build);
     const sections = [
       once('answer', () =>
-        answerAndPicture(outlook, tunings, width, BAR_HEIGHT.least + air * BAR_HEIGHT.perAir),
+        answerAndPicture(outlook, tunings, width, BAR_HEIGHT.usual + air * BAR_HEIGHT.perAir),
       ),
       warningBar([...warnings, ...leftOffBy(content, arrangement)], width),
       plan && withPlan && once('plan', () => planSection(plan, width, air)),

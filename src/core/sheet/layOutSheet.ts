@@ -7,9 +7,11 @@ import { layOutPlanList } from './layOutPlanList';
 import type { Page, Paper } from './page';
 import { linesOf } from './planTable';
 
-/** Rows are set tight to see what fits, and then get as much air as the page allows. */
-const TIGHT = 0.2;
-const AIRS = [2.6, 1.9, 1.3, 0.7];
+/** Rows are set closer than their leading to see what fits, and then get as much air as the page allows. */
+const TIGHT = -0.5;
+const AIRS = [-0.2, 0.2, 0.7, 1.1, 1.5, 2, 2.6];
+/** The channels' reasons are not worth rows tighter than this. */
+const AIR_FOR_REASONS = 0.7;
 /** The venue note gets more than the fewest lines where there is room. */
 const NOTE_LINES = { fewest: 2, most: 48 };
 /** No page holds more frequencies than this, so a longer plan need not be tried. */
@@ -72,7 +74,7 @@ function bestFit(content: Content, paper: Paper, scales: number[]): [Fitting, Ar
       noteLines: NOTE_LINES.fewest,
     };
     const fitting = fittings.find(({ fits }) => fits(whole));
-    const withReasons = { ...whole, channelColumns: 1, air: AIRS[AIRS.length - 1] };
+    const withReasons = { ...whole, channelColumns: 1, air: AIR_FOR_REASONS };
     if (fitting) return [fitting, fitting.fits(withReasons) ? withReasons : whole];
     const fewest = withPlan ? FEWEST_BESIDE_PLAN : 1;
     const cut = largest(fewest, suggestions.length - 1, (shown) => ({ ...whole, shown }), smallest.fits);
@@ -90,7 +92,7 @@ export function layOutSheet(input: SheetInput): Sheet {
   const noting = (noteLines: number): Arrangement => ({ ...tight, noteLines });
   const noted =
     (outlook.venue.survey.note && largest(NOTE_LINES.fewest, NOTE_LINES.most, noting, fits)) ?? tight;
-  const chosen = AIRS.map((air) => ({ ...noted, air })).find(fits) ?? noted;
+  const chosen = largest(0, AIRS.length - 1, (index) => ({ ...noted, air: AIRS[index] }), fits) ?? noted;
   return {
     ...pageOf(titleOf(content.head), draft(chosen), paper, scale),
     leftOff: leftOffBy(content, chosen),
