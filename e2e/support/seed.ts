@@ -6,7 +6,7 @@ import { writeBackup } from '../../src/core/exchange/backup/backup';
 import { gearItemFrom, loadCatalogue } from '../../src/core/gear/catalogue';
 import { gazetteerGeocoder } from '../../src/core/places/gazetteerGeocoder';
 import { venueOf, type Venue } from '../../src/core/advisory/venue';
-import { text, upload } from './actions';
+import { tap, text, upload } from './actions';
 
 const data = diskData('public/data');
 
@@ -46,6 +46,7 @@ export async function seed(page: Page, contents: Seed) {
     mimeType: 'application/json',
     buffer: Buffer.from(content),
   });
-  await expect(text(page, /^Imported|already here/)).toBeVisible({ timeout: 120_000 });
+  await tap(page, 'Import now');
+  await expect(text(page, /^Imported/)).toBeVisible({ timeout: 120_000 });
   return paths;
 }

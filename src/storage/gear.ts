@@ -1,4 +1,5 @@
 import { gearItemSchema, type GearItem } from '@/core/gear/gearItem';
+import { putRows, type Row } from './rows';
 import { parseColumn, type Database } from './store';
 
 export interface GearList {
@@ -21,14 +22,13 @@ export async function listGear(db: Database): Promise<GearList> {
   return list;
 }
 
+export function rowFromGear(item: GearItem): Row {
+  return { id: item.id, created_at: item.createdAt, item: JSON.stringify(gearItemSchema.parse(item)) };
+}
+
 /** Adds the item, or replaces the one with its id. */
 export async function writeGear(db: Database, item: GearItem): Promise<void> {
-  await db.runAsync(
-    'INSERT OR REPLACE INTO gear_items (id, created_at, item) VALUES (?, ?, ?)',
-    item.id,
-    item.createdAt,
-    JSON.stringify(gearItemSchema.parse(item)),
-  );
+  await putRows(db, 'gear_items', [rowFromGear(item)]);
 }
 
 export async function deleteGear(db: Database, id: string): Promise<void> {

@@ -1,6 +1,8 @@
 import * as z from 'zod';
+import type { GearItem } from '@/core/gear/gearItem';
 import { showSchema, type Show } from '@/core/plan/show';
-import { gearIdsOf } from '@/core/plan/shows';
+import { gearIdsOf, withGearEdits } from '@/core/plan/shows';
+import { putRows } from './rows';
 import { parseColumn, StorageError, type Database } from './store';
 
 /** A show as stored, which undo can put back even when it is damaged. */
@@ -46,24 +48,40 @@ export async function readShow(db: Database, id: string): Promise<Show> {
   return show;
 }
 
-export async function writeShowRow(db: Database, row: ShowRow): Promise<void> {
-  await db.runAsync('INSERT OR REPLACE INTO shows (id, revised_at, summary, show) VALUES (?, ?, ?, ?)', [
-    row.id,
-    row.revised_at,
-    row.summary,
-    row.show,
-  ]);
+/** Every show, under the revision that opening it with this gear would give it. */
+export async function readAllShows(
+  db: Database,
+  gear: readonly GearItem[],
+): Promise<{ shows: Show[]; damagedIds: string[] }> {
+  const shows: Show[] = [];
+  const damagedIds: string[] = [];
+  for (const row of await db.getAllAsync<Pick<ShowRow, 'id' | 'show'>>(
+    'SELECT id, show FROM shows ORDER BY rowid',
+  )) {
+    const show = parseColumn(showSchema, row.show);
+    if (show) shows.push(withGearEdits(show, gear));
+    else damagedIds.push(row.id);
+  }
+  return { shows, damagedIds };
 }
 
-/** Adds the show or replaces the one with its id, after checking that it will read back. */
-export function writeShow(db: Database, show: Show): Promise<void> {
+export function rowFromShow(show: Show): ShowRow {
   const { id, revisedAt, ...summary } = entryOf(show);
-  return writeShowRow(db, {
+  return {
     id,
     revised_at: revisedAt,
     summary: JSON.stringify(summary),
     show: JSON.stringify(showSchema.parse(show)),
-  });
+  };
+}
+
+export function writeShowRow(db: Database, row: ShowRow): Promise<void> {
+  return putRows(db, 'shows', [row]);
+}
+
+/** Adds the show or replaces the one with its id, after checking that it will read back. */
+export function writeShow(db: Database, show: Show): Promise<void> {
+  return writeShowRow(db, rowFromShow(show));
 }
 
 export async function deleteShow(db: Database, id: string): Promise<void> {

@@ -17,17 +17,29 @@ export class StorageError extends Error {
   override name = 'StorageError';
 }
 
-function describeWriteFailure(cause: unknown): Error {
+type Apology = Record<'full' | 'other', string>;
+
+const NOT_SAVED: Apology = {
+  full: 'This device is out of storage, so that wasn’t saved. Free some space and try again.',
+  other: 'That couldn’t be saved. What you saved before is unchanged. Try again.',
+};
+
+const NOT_UPGRADED: Apology = {
+  full: 'This device is out of storage, so your data couldn’t be updated. It is unchanged. Free some space and try again.',
+  other: 'Your data couldn’t be updated for this version. It is unchanged. Try again.',
+};
+
+function describeWriteFailure(cause: unknown, { full, other }: Apology): Error {
   if (cause instanceof InputError || cause instanceof StorageError) return cause;
-  const isFull = /disk is full|SQLITE_FULL|quota/i.test(String(cause));
-  const message = isFull
-    ? 'This device is out of storage, so that wasn’t saved. Free some space and try again.'
-    : 'That couldn’t be saved. What you saved before is unchanged. Try again.';
-  return new StorageError(message, { cause });
+  return new StorageError(/disk is full|SQLITE_FULL|quota/i.test(String(cause)) ? full : other, { cause });
 }
 
 // expo-sqlite's own helper reports the failed ROLLBACK, not the cause, when SQLite has already rolled back.
-async function inTransaction<T>(db: Database, work: (db: Database) => Promise<T>): Promise<T> {
+async function inTransaction<T>(
+  db: Database,
+  work: (db: Database) => Promise<T>,
+  apology = NOT_SAVED,
+): Promise<T> {
   try {
     await db.execAsync('BEGIN IMMEDIATE');
     const result = await work(db);
@@ -35,7 +47,7 @@ async function inTransaction<T>(db: Database, work: (db: Database) => Promise<T>
     return result;
   } catch (cause) {
     await db.execAsync('ROLLBACK').catch(() => undefined);
-    throw describeWriteFailure(cause);
+    throw describeWriteFailure(cause, apology);
   }
 }
 
@@ -46,8 +58,11 @@ async function migrate(db: Database): Promise<void> {
     throw new StorageError('Your data was saved by a newer version of this app. Update the app to open it.');
   }
   if (version === MIGRATIONS.length) return;
-  const script = `${MIGRATIONS.slice(version).join('\n')} PRAGMA user_version = ${MIGRATIONS.length};`;
-  await inTransaction(db, () => db.execAsync(script));
+  async function upgrade(): Promise<void> {
+    for (const step of MIGRATIONS.slice(version)) await step(db);
+    await db.execAsync(`PRAGMA user_version = ${MIGRATIONS.length}`);
+  }
+  await inTransaction(db, upgrade, NOT_UPGRADED);
 }
 
 /** Opens the device's database, unless given one in memory. */

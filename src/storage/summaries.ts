@@ -42,12 +42,14 @@ export function summarise(venue: Venue): Summary {
   };
 }
 
+export const parseSummary = (column: string): Summary | undefined => parseColumn(summarySchema, column);
+
 /** Newest first. */
 export async function listSaved(db: Database): Promise<SavedEntry[]> {
   const rows = await db.getAllAsync<Omit<SavedEntry, 'summary'> & { summary: string }>(
     'SELECT id, name, surroundings, run_at AS runAt, summary FROM venues ORDER BY run_at DESC, id',
   );
-  return rows.map((row) => ({ ...row, summary: parseColumn(summarySchema, row.summary) }));
+  return rows.map((row) => ({ ...row, summary: parseSummary(row.summary) }));
 }
 
 /** A venue at this very place to which the user has added nothing, and which no show uses. */

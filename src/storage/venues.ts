@@ -1,6 +1,7 @@
 import { advisorySchema } from '@/core/advisory/advisory';
 import { venueSchema, type Venue } from '@/core/advisory/venue';
 import { EMPTY_SURVEY, surveySchema } from '@/core/survey/survey';
+import { putRows } from './rows';
 import { parseColumn, StorageError, type Database } from './store';
 import { summarise } from './summaries';
 
@@ -12,6 +13,9 @@ export type VenueRow = Record<
   string
 >;
 
+/** All but its advisory, which is large and has a table of its own. */
+export type OwnRow = Omit<VenueRow, 'advisory'>;
+
 export interface StoredVenue extends Venue {
   /** Its survey could not be read, and stands empty here. */
   surveyDamaged: boolean;
@@ -21,40 +25,46 @@ export function readVenueRow(db: Database, id: string): Promise<VenueRow | null>
   return db.getFirstAsync<VenueRow>('SELECT * FROM venues LEFT JOIN advisories USING (id) WHERE id = ?', id);
 }
 
-async function writeOwnPart(db: Database, row: Omit<VenueRow, 'advisory'>): Promise<void> {
-  await db.runAsync(
-    'INSERT OR REPLACE INTO venues (id, name, surroundings, run_at, edited_at, summary, survey) VALUES (?, ?, ?, ?, ?, ?, ?)',
-    [row.id, row.name, row.surroundings, row.run_at, row.edited_at, row.summary, row.survey],
+/** Adds the venues, or replaces those with their ids, with no regard to the limit. */
+export async function writeVenueRows(db: Database, rows: readonly VenueRow[]): Promise<void> {
+  await putRows(
+    db,
+    'venues',
+    rows.map(({ advisory: _, ...own }) => own),
+  );
+  await putRows(
+    db,
+    'advisories',
+    rows.map(({ id, advisory }) => ({ id, advisory })),
   );
 }
 
-/** Adds the venue, or replaces the one with its id, with no regard to the limit. */
-export async function writeVenueRow(db: Database, row: VenueRow): Promise<void> {
-  await writeOwnPart(db, row);
-  await db.runAsync('INSERT OR REPLACE INTO advisories (id, advisory) VALUES (?, ?)', row.id, row.advisory);
+export function ownPartFromRow(row: OwnRow): Omit<StoredVenue, 'advisory'> {
+  const survey = parseColumn(surveySchema, row.survey);
+  return {
+    id: row.id,
+    name: row.name,
+    surroundings: venueSchema.shape.surroundings.safeParse(row.surroundings).data ?? 'open',
+    editedAt: row.edited_at,
+    survey: survey ?? EMPTY_SURVEY,
+    surveyDamaged: !survey,
+  };
 }
 
 /** Undefined when the advisory itself is damaged. */
 export function venueFromRow(row: VenueRow): StoredVenue | undefined {
   const advisory = parseColumn(advisorySchema, row.advisory);
-  if (!advisory) return undefined;
-  const survey = parseColumn(surveySchema, row.survey);
-  return {
-    id: row.id,
-    name: row.name,
-    surroundings: venueSchema.shape.surroundings.catch('open').parse(row.surroundings),
-    editedAt: row.edited_at,
-    advisory,
-    survey: survey ?? EMPTY_SURVEY,
-    surveyDamaged: !survey,
-  };
+  return advisory && { ...ownPartFromRow(row), advisory };
 }
 
 export async function readVenue(db: Database, id: string): Promise<StoredVenue> {
   const row = await readVenueRow(db, id);
   if (!row) throw new StorageError('This advisory isn’t saved on this device.');
   const venue = venueFromRow(row);
-  if (!venue) throw new StorageError('This advisory is damaged. Run the place again, or restore a backup.');
+  if (!venue)
+    throw new StorageError(
+      'This advisory is damaged. Delete it, then restore a backup or run the place again.',
+    );
   return venue;
 }
 
@@ -62,7 +72,7 @@ export async function countSaved(db: Database): Promise<number> {
   return (await db.getFirstAsync<{ count: number }>('SELECT count(*) AS count FROM venues'))?.count ?? 0;
 }
 
-function ownPartOf(venue: Venue): Omit<VenueRow, 'advisory'> {
+function ownPartOf(venue: Venue): OwnRow {
   return {
     id: venue.id,
     name: venue.name,
@@ -79,19 +89,23 @@ export function rowFromVenue(venue: Venue): VenueRow {
 }
 
 export function writeVenue(db: Database, venue: Venue): Promise<void> {
-  return writeVenueRow(db, rowFromVenue(venue));
+  return writeVenueRows(db, [rowFromVenue(venue)]);
 }
 
 export class SavedFullError extends StorageError {}
 
 /** Run it in a transaction, which the limit then rolls back. */
-export async function addVenueRow(db: Database, row: VenueRow): Promise<void> {
-  await writeVenueRow(db, row);
+export async function checkSavedCount(db: Database): Promise<void> {
   if ((await countSaved(db)) > MAX_SAVED) {
     throw new SavedFullError(
       `You have ${MAX_SAVED} saved advisories, the limit. Delete an old one to keep this.`,
     );
   }
+}
+
+export async function addVenueRow(db: Database, row: VenueRow): Promise<void> {
+  await writeVenueRows(db, [row]);
+  await checkSavedCount(db);
 }
 
 /** Writes what differs from `before`. A survey that could not be read stays as it is until the user makes a new one. */
@@ -102,8 +116,8 @@ export async function updateVenue(db: Database, before: StoredVenue, venue: Venu
   );
   if (!stored) throw new StorageError('Save this advisory first.');
   const row = { ...ownPartOf(venue), ...(venue.survey === before.survey && stored) };
-  if (venue.advisory === before.advisory) await writeOwnPart(db, row);
-  else await writeVenueRow(db, { ...row, advisory: JSON.stringify(venue.advisory) });
+  if (venue.advisory === before.advisory) await putRows(db, 'venues', [row]);
+  else await writeVenueRows(db, [{ ...row, advisory: JSON.stringify(venue.advisory) }]);
 }
 
 export async function deleteVenue(db: Database, id: string): Promise<void> {

@@ -1,12 +1,19 @@
-import { screen } from '@testing-library/react-native';
-import { openApp, savedNames, seedGear, seedVenue, seedSettings, tap, wait } from './support/app';
+// The screens of backing up, sending and importing. The rules themselves are tested in src/storage.
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { planned } from '../support/plan';
+import { openApp, savedNames, seedGear, seedSettings, seedShow, seedVenue, tap, wait } from './support/app';
 import { device } from './support/device';
 import { disk } from './support/sqlite';
 
 const NOW = '2027-01-06T12:00:00.000Z';
 const noted = (text) => ({ scans: [], marks: [], note: { text, writtenAt: NOW } });
-const everything = () =>
-  ['advisories', 'gear_items', 'settings'].map((table) => disk.rows(`SELECT * FROM ${table} ORDER BY 1`));
+const parsedIfJson = (value) => (String(value).startsWith('{') ? JSON.parse(value) : value);
+const records = () =>
+  ['venues', 'advisories', 'shows', 'gear_items'].map((table) =>
+    disk.rows(`SELECT * FROM ${table} ORDER BY id`).map((row) => Object.values(row).map(parsedIfJson)),
+  );
+const licence = () => screen.getByRole('switch', { name: /Part 74/ });
+const settingsTick = () => screen.findByRole('checkbox', { name: /Turns on the Part 74 licence/ });
 
 async function share(url, button) {
   await openApp(url);
@@ -15,84 +22,117 @@ async function share(url, button) {
   return device.shared.pop().content as string;
 }
 
-async function restore(content, expected) {
+async function pick(content, url = '/about', buttons = ['Restore']) {
   device.toPick = [{ name: 'backup.json', content }];
-  await openApp('/about');
-  await tap('Restore');
-  expect(await screen.findByText(expected)).toBeTruthy();
+  await openApp(url);
+  for (const button of buttons) await tap(button);
 }
 
 test('a backup restores everything on a new device, and restoring it again adds nothing', async () => {
-  await seedGear('shure-ulx-d-g50');
-  await seedVenue('Boise', { survey: noted('Load in at 6 🎤') });
+  const item = await seedGear('shure-ulx-d-g50');
+  await seedShow(planned(await seedVenue('Marfa', { survey: noted('Load in at 6 🎤') }), [item]).show);
   await seedVenue('Denver');
   await seedSettings({ units: 'mi', licensed: true });
-  const before = everything().map((rows) => rows.map((row) => Object.values(row).map(parsedIfJson)));
   const backup = await share('/about', 'Back up');
+  const [venues, advisories, , gear] = records();
   await disk.reset();
-  await restore(backup, '2 advisories added, 1 gear item added');
+  await pick(backup);
+  expect(await settingsTick()).toBeChecked();
+  await tap('Import now');
+  await screen.findByText('Imported 2 venues, 1 plan and 1 gear item');
   await wait();
-  expect(screen.getByRole('switch', { name: /Part 74/ })).toBeChecked();
-  await restore(`\ufeff${backup.replace(/\n/g, '\r\n')}`, 'Everything in that file is already here');
-  expect(everything().map((rows) => rows.map((row) => Object.values(row).map(parsedIfJson)))).toEqual(before);
+  expect(licence()).toBeChecked();
+  await pick(`\ufeff${JSON.stringify(JSON.parse(backup), null, 2).replace(/\n/g, '\r\n')}`);
+  await screen.findByText('Everything in that file is already here');
+  expect(records()).toEqual([venues, advisories, [expect.anything()], gear]);
 });
 
-const parsedIfJson = (value) => (String(value).startsWith('{') ? JSON.parse(value) : value);
-
-test('restoring keeps this device’s settings, skips re-entered gear, and keeps both of two differing versions', async () => {
-  await seedGear('shure-ulx-d-g50');
-  const advisory = await seedVenue('Boise', { survey: noted('Theirs') });
-  await seedSettings({ units: 'mi' });
-  const backup = await share('/about', 'Back up');
-  await disk.reset();
-  await seedGear('shure-ulx-d-g50');
-  await seedVenue('Boise', { ...advisory, survey: noted('Mine') });
-  await seedSettings({ units: 'km' });
-  await restore(backup, '1 advisory kept beside your differing version');
-  await restore(backup, 'Everything in that file is already here');
-  expect(savedNames()).toEqual(['Boise, ID', 'Boise, ID (imported)']);
-  expect(everything().slice(1)).toEqual([[expect.anything()], [{ key: 'units', value: '"km"' }]]);
-});
-
-test.each(['advisory', 'summary', 'survey'])('a backup mends a damaged %s', async (column) => {
-  const { id } = await seedVenue('Boise', { survey: noted('Keep me') });
-  const backup = await share('/about', 'Back up');
-  disk.db.run(`UPDATE advisories SET ${column} = ''`);
-  await restore(backup, /Keep me/);
-  expect(screen).toHavePathname(`/advisory/${id}`);
-  expect(disk.rows(`SELECT json_valid(${column}) AS valid FROM advisories`)).toEqual([{ valid: 1 }]);
-});
-
-test('an advisory sent to a colleague opens there, with none of the sender’s gear list or settings', async () => {
-  await seedGear('shure-ulx-d-g50');
+test('a colleague’s backup is previewed, leaves the licence off unless ticked, and has one Undo', async () => {
+  const theirs = await seedVenue('Boise', {
+    survey: noted('Theirs'),
+    editedAt: new Date(2027, 0, 6, 9, 30).toISOString(),
+  });
+  await seedVenue('Marfa');
   await seedSettings({ licensed: true });
-  const { id } = await seedVenue('Boise', { survey: noted('Stage left') });
-  const content = await share(`/advisory/${id}`, 'Send to a colleague’s app');
+  const backup = await share('/about', 'Back up');
   await disk.reset();
-  device.toPick = [{ name: 'boise.json', content }];
-  await openApp('/saved');
-  await tap('Import');
-  expect(await screen.findByText(/Stage left/)).toBeTruthy();
-  expect(everything().slice(1)).toEqual([[], []]);
+  await seedVenue('Boise', {
+    ...theirs,
+    survey: noted('Mine'),
+    editedAt: new Date(2027, 0, 5, 18).toISOString(),
+  });
+  const before = records();
+
+  await pick(backup);
+  await screen.findByText('New: 1 venue');
+  expect(screen.getByText('Yours 5 Jan 2027 18:00 · File 6 Jan 2027 09:30')).toBeTruthy();
+  expect(records()).toEqual(before);
+  fireEvent.press(within(screen.getByLabelText('Venue: Boise, ID')).getByText('Replace'));
+  fireEvent.press(await settingsTick());
+  await tap('Import now');
+  await screen.findByText('Imported 2 venues');
+  await wait();
+  expect(savedNames()).toEqual(['Boise, ID', 'Marfa, TX']);
+  expect(licence()).toBeChecked();
+  await tap('Undo');
+  await wait();
+  expect(records()).toEqual(before);
+  expect(licence()).not.toBeChecked();
+
+  await pick(backup);
+  await tap('Import now');
+  await screen.findByText('Imported 2 venues');
+  await wait();
+  expect(savedNames()).toEqual(['Boise, ID', 'Boise, ID (6 Jan 2027 09:30)', 'Marfa, TX']);
+  expect(licence()).not.toBeChecked();
 });
 
-test('a bad file, or a failure part-way, changes nothing', async () => {
+test('a sent venue opens at the colleague’s with its plan, and none of the sender’s Gear or settings', async () => {
+  const venue = await seedVenue('Marfa', { survey: noted('Stage left') });
+  await seedShow(planned(venue, [await seedGear('shure-ulx-d-g50')]).show);
+  await seedSettings({ licensed: true });
+  const content = await share(`/advisory/${venue.id}`, /^Send to a colleague/);
+  await disk.reset();
+  await pick(content, '/saved', ['Add', /^Import/]);
+  await screen.findByText('New: 1 venue and 1 plan');
+  await tap('Import now');
+  expect(await screen.findByText(/^Note of .*Stage left/)).toBeTruthy();
+  expect(screen.queryByText(/Your note/)).toBeNull();
+  expect([disk.rows('SELECT * FROM gear_items'), disk.rows('SELECT * FROM settings')]).toEqual([[], []]);
+  await tap('Undo');
+  await wait();
+  expect(screen).toHavePathname('/saved');
+  expect(records()).toEqual([[], [], [], []]);
+});
+
+test('a device that can’t write still backs up, and leaves out what is damaged', async () => {
+  await seedVenue('Marfa');
+  const { id } = await seedVenue('Boise');
+  disk.db.run(`UPDATE advisories SET advisory = '{}' WHERE id = ?`, [id]);
+  disk.db.exec('PRAGMA query_only = 1');
+  expect(JSON.parse(await share('/about', 'Back up')).venues).toMatchObject([{ name: 'Marfa, TX' }]);
+  expect(screen.getByText(/1 damaged record/)).toBeTruthy();
+});
+
+test('a bad file, a failure part-way or too many venues change nothing', async () => {
   await seedGear('shure-ulx-d-g50');
   await seedVenue('Boise');
-  await seedVenue('Denver');
   const backup = await share('/about', 'Back up');
   await disk.reset();
   await seedVenue('Marfa');
-  const before = everything();
-  const lastRating = backup.lastIndexOf('"Avoid"');
-  await restore(backup.slice(0, -100), /cut short/);
-  await restore('{"name":"something else"}', 'This file is not a Mic Planner backup.');
-  await restore(backup.replace('"version":1', '"version":2'), /newer version/);
-  await restore(`${backup.slice(0, lastRating)}"Fine"${backup.slice(lastRating + 7)}`, /damaged: advisory 2/);
-  let inserts = 0;
+  const before = records();
+  await pick(backup.slice(0, -100));
+  await screen.findByText(/cut short/);
   disk.beforeStatement = (sql) => {
-    if (sql.includes('INTO advisories') && ++inserts === 2) throw new Error('disk I/O error');
+    if (sql.includes('INTO gear_items')) throw new Error('disk I/O error');
   };
-  await restore(backup, /couldn’t be saved/);
-  expect(everything()).toEqual(before);
+  await pick(backup);
+  await tap('Import now');
+  await screen.findByText(/couldn’t be saved/);
+  expect(records()).toEqual(before);
+
+  for (let id = 1; id < 200; id++) disk.db.run(`INSERT INTO venues VALUES (?, '', '', '', '', '', '')`, [id]);
+  await pick(backup);
+  await screen.findByText(/would make 201 venues.*delete 1 venue that/);
+  expect(screen.getByRole('button', { name: 'Import now' })).toBeDisabled();
 });

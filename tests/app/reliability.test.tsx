@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import * as gearAdvice from '@/core/outlook/gearOutlook';
+import * as outlook from '@/core/outlook/outlook';
 import { channel, openApp, savedNames, scout, seedGear, seedVenue, tap, type, wait } from './support/app';
 import { disk } from './support/sqlite';
 
@@ -33,35 +33,35 @@ test('a failed write is shown, and keeps both the typed text and the old value',
   expect(savedNames()).toEqual(['Marfa, TX']);
 });
 
-test('a kill between the statements of one save leaves the row as it was', async () => {
+test('a kill part-way through a save leaves the row as it was', async () => {
   const { id } = await seedVenue('Boise');
-  const before = disk.rows('SELECT * FROM advisories');
+  const before = disk.rows('SELECT * FROM venues JOIN advisories USING (id)');
   await openApp(`/advisory/${id}/site`);
-  await tap(/Mark channel 17/);
-  disk.beforeStatement = (sql) => (sql.includes('SET survey') ? new Promise(() => {}) : undefined);
+  await tap(/Mark TV 17/);
+  disk.beforeStatement = (sql) => (sql === 'COMMIT' ? new Promise(() => {}) : undefined);
   await tap('Busy', 'radio');
   await wait();
-  expect(disk.rows('SELECT * FROM advisories')).not.toEqual(before);
+  expect(disk.rows('SELECT * FROM venues JOIN advisories USING (id)')).not.toEqual(before);
   disk.db.exec('ROLLBACK'); // What SQLite's journal does after a kill.
   await disk.reset(disk.db.export());
   await openApp(`/advisory/${id}`);
   expect(await channel(17)).toBeTruthy();
-  expect(disk.rows('SELECT * FROM advisories')).toEqual(before);
+  expect(disk.rows('SELECT * FROM venues JOIN advisories USING (id)')).toEqual(before);
 });
 
 test('damaged rows and parts do not take the others with them', async () => {
-  const [body, summary, plan] = [
+  const [body, summary, survey] = [
     await seedVenue('Boise'),
     await seedVenue('Denver'),
     await seedVenue('Marfa'),
   ];
   await seedGear('shure-ulx-d-g50');
   disk.db.run(`UPDATE advisories SET advisory = '{"id":' WHERE id = ?`, [body.id]);
-  disk.db.run(`UPDATE advisories SET summary = '[]' WHERE id = ?`, [summary.id]);
-  disk.db.run(`UPDATE advisories SET plan = 'x' WHERE id = ?`, [plan.id]);
+  disk.db.run(`UPDATE venues SET summary = '[]' WHERE id = ?`, [summary.id]);
+  disk.db.run(`UPDATE venues SET survey = 'x' WHERE id = ?`, [survey.id]);
   disk.db.run(`INSERT INTO gear_items VALUES ('bad', '2027', 'null')`);
   disk.db.run(`INSERT INTO settings VALUES ('licensed', '"yes"'), ('units', '"mi"')`);
-  const before = disk.rows('SELECT * FROM advisories');
+  const before = disk.rows('SELECT * FROM venues JOIN advisories USING (id)');
 
   await openApp('/saved');
   expect(await screen.findAllByTestId(/^saved-/)).toHaveLength(3);
@@ -69,10 +69,10 @@ test('damaged rows and parts do not take the others with them', async () => {
   expect(await screen.findByText(/This advisory is damaged/)).toBeTruthy();
   await openApp(`/advisory/${summary.id}`);
   expect((await channel(20)).getByText(/\d mi,/)).toBeTruthy();
-  await openApp(`/advisory/${plan.id}`);
-  expect(await screen.findByText(/saved plan of this advisory couldn’t be read/)).toBeTruthy();
+  await openApp(`/advisory/${survey.id}`);
+  expect(await screen.findByText(/couldn’t be read/)).toBeTruthy();
   expect(screen.getByText(/without a licence/)).toBeTruthy();
-  expect(disk.rows('SELECT * FROM advisories')).toEqual(before);
+  expect(disk.rows('SELECT * FROM venues JOIN advisories USING (id)')).toEqual(before);
 });
 
 test('a database from a newer version is refused and left untouched', async () => {
@@ -87,7 +87,7 @@ test('a database from a newer version is refused and left untouched', async () =
 test('a screen that crashes shows a message, and Retry brings it back', async () => {
   const { id } = await seedVenue('Marfa');
   jest.spyOn(console, 'error').mockImplementation(() => {});
-  const broken = jest.spyOn(gearAdvice, 'tunesVhf').mockImplementation(() => {
+  const broken = jest.spyOn(outlook, 'outlookOf').mockImplementation(() => {
     throw new Error('Out of cheese');
   });
   await openApp(`/advisory/${id}`);

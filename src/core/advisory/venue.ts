@@ -12,7 +12,7 @@ export const SURROUNDINGS_NAMES: Record<Surroundings, string> = {
   indoors: 'Indoors',
 };
 
-const MAX_NAME_LENGTH = 120;
+export const MAX_NAME_LENGTH = 120;
 
 /** The name of a venue or a show. */
 export const recordNameSchema = z

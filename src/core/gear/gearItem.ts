@@ -39,6 +39,7 @@ export const presetSchema = z.object({
 /** One of a unit's factory settings, named as its display shows it. */
 export type Preset = z.infer<typeof presetSchema>;
 export const MAX_PRESETS = 1000;
+export const MAX_NICKNAME_LENGTH = 40;
 
 export const gearItemSchema = z.object({
   id: z.string(),
@@ -46,7 +47,11 @@ export const gearItemSchema = z.object({
   catalogBlockId: z.string().nullable(),
   /** The item's own copy, so a catalogue update never changes stored gear. */
   block: blockSchema,
-  nickname: z.string().trim().min(1, 'Enter a nickname').max(40, 'Use 40 characters or fewer'),
+  nickname: z
+    .string()
+    .trim()
+    .min(1, 'Enter a nickname')
+    .max(MAX_NICKNAME_LENGTH, `Use ${MAX_NICKNAME_LENGTH} characters or fewer`),
   quantity: z.int('Enter a whole number from 1 to 64').min(1, 'Enter 1 to 64').max(64, 'Enter 1 to 64'),
   kind: z.enum(['mic', 'iem']),
   /** Either kind of gear can feed a camera. See `roleOf`. */

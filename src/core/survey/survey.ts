@@ -1,29 +1,25 @@
 import * as z from 'zod';
 import { InputError } from '../base/errors';
 import { scanFileSchema, type ScanFile } from '../scans/scanFile';
-import { upgradeSurvey } from './upgradeSurvey';
 
 export const MAX_NOTE_LENGTH = 4000;
 /** Room for two sweeps that were saved a channel at a time. */
 export const MAX_SCAN_FILES = 60;
 
 /** What the user found on site. It is kept beside the advisory, whose estimates it never changes. */
-export const surveySchema = z.preprocess(
-  upgradeSurvey,
-  z.object({
-    scans: z.array(scanFileSchema).max(MAX_SCAN_FILES),
-    marks: z.array(
-      z.object({
-        channel: z.int(),
-        state: z.enum(['busy', 'clear']),
-        markedAt: z.iso.datetime(),
-        /** The name of the nearby venue where it was made, if not here. */
-        takenFrom: z.string().optional(),
-      }),
-    ),
-    note: z.object({ text: z.string().max(MAX_NOTE_LENGTH), writtenAt: z.iso.datetime() }).nullable(),
-  }),
-);
+export const surveySchema = z.object({
+  scans: z.array(scanFileSchema).max(MAX_SCAN_FILES),
+  marks: z.array(
+    z.object({
+      channel: z.int(),
+      state: z.enum(['busy', 'clear']),
+      markedAt: z.iso.datetime(),
+      /** The name of the nearby venue where it was made, if not here. */
+      takenFrom: z.string().optional(),
+    }),
+  ),
+  note: z.object({ text: z.string().max(MAX_NOTE_LENGTH), writtenAt: z.iso.datetime() }).nullable(),
+});
 export type Survey = z.infer<typeof surveySchema>;
 export type Mark = Survey['marks'][number];
 export type Note = NonNullable<Survey['note']>;

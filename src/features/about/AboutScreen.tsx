@@ -57,13 +57,13 @@ function BackupSection(): ReactElement {
   return (
     <Section title="Your data">
       <Text>
-        {`${WHERE_KEPT} Back up writes everything to one file. Restore adds what is missing and replaces nothing.`}
+        {`${WHERE_KEPT} Back up writes everything to one file. Restore shows what it would change before it does.`}
       </Text>
       <Row wrap>
         <Button grow icon="share" label="Back up" onPress={backUp} />
         <Button grow icon="import" label="Restore" onPress={importFile} />
       </Row>
-      {progress !== null && <ProgressBar label="Working through the advisories" done={progress} />}
+      {progress !== null && <ProgressBar label="Working through the venues" done={progress} />}
       {dialog}
       <EvictionNotice onBackUp={backUp} />
       {offlineStatus && <Notice message={offlineStatus} />}

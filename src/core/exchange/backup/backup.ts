@@ -1,73 +1,44 @@
-import * as z from 'zod';
-import { InputError } from '../../base/errors';
-import { gearItemSchema, type GearItem } from '../../gear/gearItem';
-import { venueSchema, type Venue } from '../../advisory/venue';
-import { showSchema, type Show } from '../../plan/show';
+import type { Advisory } from '../../advisory/advisory';
+import type { Venue } from '../../advisory/venue';
+import type { GearItem } from '../../gear/gearItem';
 import { settingsSchema, type Settings } from '../../outlook/settings';
-import type { Steps } from '../../base/steps';
+import type { Show } from '../../plan/show';
+import type { Lineage } from './versions';
 
-const FORMAT = 'micplan';
-const VERSION = 2;
-/** Two hundred of the densest places, each with a scan and a plan, come to under half of this. */
-const MAX_BACKUP_MB = 150;
+export const FORMAT = 'micplan';
+export const VERSION = 2;
 
-/** Everything on a device, or one advisory for a colleague, which has no gear or settings. */
+/** Everything on a device, or what is sent to a colleague, which has no gear or settings. */
 export interface Backup {
   settings: Partial<Settings>;
   gear: GearItem[];
   venues: Venue[];
   shows: Show[];
+  /** A record that has none never replaces another unasked. */
+  lineage?: Lineage[];
 }
 
-const headerSchema = z.object({ format: z.literal(FORMAT), version: z.int() });
-const contentsSchema = z.object({
-  settings: z.record(z.string(), z.unknown()),
-  gear: z.array(gearItemSchema),
-  shows: z.array(showSchema),
-  venues: z.array(z.unknown()),
-});
+/** Advisories are nearly all of a file, so they may come as the JSON that was stored. */
+export interface OutgoingBackup extends Omit<Backup, 'venues'> {
+  venues: (Omit<Venue, 'advisory'> & { advisory: Advisory | string })[];
+}
 
 /** The settings that are both known and given, each validated. */
 export function knownSettings(given: Record<string, unknown>): Partial<Settings> {
   return Object.fromEntries(Object.entries(settingsSchema.parse(given)).filter(([key]) => key in given));
 }
 
-export function writeBackup(backup: Backup, createdAt: string): string {
-  return JSON.stringify({ format: FORMAT, version: VERSION, createdAt, ...backup });
-}
+const withField = (object: object, key: string, json: string): string =>
+  `${JSON.stringify(object).slice(0, -1)},"${key}":${json}}`;
 
-export function checkBackupSize(byteLength: number): void {
-  if (byteLength > MAX_BACKUP_MB * 1024 * 1024) {
-    throw new InputError(`This file is over ${MAX_BACKUP_MB} MB, the limit for a backup.`);
-  }
-}
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    throw new InputError('This file is not a Mic Planner backup, or it was cut short.');
-  }
-}
-
-function checked<T>(schema: z.ZodType<T>, value: unknown, part: string): T {
-  const { data, error } = schema.safeParse(value);
-  if (error)
-    throw new InputError(`This backup is damaged: ${part} has a bad “${error.issues[0].path.join('.')}”.`);
-  return data;
-}
-
-/** Validates the whole file. It touches nothing, so a bad file loses nothing. */
-export function* readBackup(text: string): Steps<Backup> {
-  const json = parseJson(text);
-  const header = headerSchema.safeParse(json).data;
-  if (!header) throw new InputError('This file is not a Mic Planner backup.');
-  if (header.version > VERSION)
-    throw new InputError('This backup is from a newer version. Update the app to open it.');
-  const contents = checked(contentsSchema, json, 'the file');
-  const venues: Venue[] = [];
-  for (const venue of contents.venues) {
-    yield venues.push(checked(venueSchema, venue, `venue ${venues.length + 1}`)) / contents.venues.length;
-  }
-  return { ...contents, settings: knownSettings(contents.settings), venues };
+export function writeBackup({ venues, ...rest }: OutgoingBackup, createdAt: string): string {
+  const lines = venues.map(({ id, name, surroundings, editedAt, survey, advisory }) =>
+    withField(
+      { id, name, surroundings, editedAt, survey },
+      'advisory',
+      typeof advisory === 'string' ? advisory : JSON.stringify(advisory),
+    ),
+  );
+  const head = { format: FORMAT, version: VERSION, createdAt, ...rest };
+  return `${withField(head, 'venues', `[\n${lines.join(',\n')}\n]`)}\n`;
 }

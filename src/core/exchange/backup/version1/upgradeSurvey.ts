@@ -1,8 +1,9 @@
 import * as z from 'zod';
-import { listOf } from '../base/format';
-import { pointsOf } from '../scans/bins';
-import { packLevels, unpackTenths } from '../scans/packedLevels';
-import { mergedFromSchema, scanIdOf, type ScanFile } from '../scans/scanFile';
+import { listOf } from '../../../base/format';
+import { pointsOf } from '../../../scans/bins';
+import { packLevels, unpackTenths } from '../../../scans/packedLevels';
+import { mergedFromSchema, scanIdOf, type ScanFile } from '../../../scans/scanFile';
+import { surveySchema, type Survey } from '../../../survey/survey';
 
 const { carriers, files } = mergedFromSchema.shape;
 
@@ -15,10 +16,9 @@ const scanV1Schema = z.object({
   }),
   /** A level for every bin of `bins.ts`. */
   trace: z.string().regex(/^[A-Za-z\d+/]{28805}[AQgw]==$/),
-  importedAt: z.string(),
+  importedAt: z.iso.datetime(),
   confirmed: z.boolean(),
 });
-const surveyV1Schema = z.looseObject({ scan: scanV1Schema.nullable() });
 
 /** The files were merged as they came, so they stay one, under all their names. */
 function upgradeScan({
@@ -47,10 +47,7 @@ function upgradeScan({
   };
 }
 
-/** Turns a survey as version 1 stored it into today's. Anything else comes back as it was, for the schema to judge. */
-export function upgradeSurvey(v1Json: unknown): unknown {
-  const parsed = surveyV1Schema.safeParse(v1Json);
-  if (!parsed.success) return v1Json;
-  const { scan, ...rest } = parsed.data;
-  return { scans: scan ? [upgradeScan(scan)] : [], ...rest };
-}
+export const upgradedSurveySchema = surveySchema
+  .omit({ scans: true })
+  .extend({ scan: scanV1Schema.nullable() })
+  .transform(({ scan, ...rest }): Survey => ({ scans: scan ? [upgradeScan(scan)] : [], ...rest }));
