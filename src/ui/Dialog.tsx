@@ -11,11 +11,22 @@ interface Props {
   title: string;
   onClose: () => void;
   closeLabel?: string;
+  /** Buttons that stay in view under the content. */
+  footer?: ReactNode;
+  /** False when the child is a list that scrolls by itself. */
+  scroll?: boolean;
   children: ReactNode;
 }
 
 /** A sheet on phones and a centred box on tablets, open while rendered. A stray tap outside does not close it. */
-export function Dialog({ title, onClose, closeLabel = 'Cancel', children }: Props): ReactElement {
+export function Dialog({
+  title,
+  onClose,
+  closeLabel = 'Cancel',
+  footer,
+  scroll = true,
+  children,
+}: Props): ReactElement {
   const { scrim, ground, rule } = useColors();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
@@ -44,9 +55,22 @@ export function Dialog({ title, onClose, closeLabel = 'Cancel', children }: Prop
             </Text>
             <Button kind="plain" label={closeLabel} onPress={onClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          {scroll ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              tabIndex={0}
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+          {footer && (
+            <Row wrap style={[styles.footer, { borderColor: rule }]}>
+              {footer}
+            </Row>
+          )}
         </View>
       </KeyboardAvoidingView>
 
@@ -60,5 +84,6 @@ const styles = StyleSheet.create({
   centred: { justifyContent: 'center' },
   box: { width: '100%', maxWidth: 520, flexShrink: 1, borderWidth: 1, borderRadius: RADIUS },
   header: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm },
+  footer: { borderTopWidth: 1, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
   content: { padding: SPACE.lg, paddingTop: SPACE.sm, gap: SPACE.md },
 });

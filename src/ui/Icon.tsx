@@ -45,16 +45,17 @@ interface Props {
   name: IconName;
   color?: ColorName;
   size?: number;
+  filled?: boolean;
 }
 
 /** Decoration only: the words beside it carry the meaning. */
-export function Icon({ name, color = 'muted', size = 20 }: Props): ReactElement {
+export function Icon({ name, color = 'muted', size = 20, filled }: Props): ReactElement {
   const stroke = useColors()[color];
   return (
     <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden style={{ flexShrink: 0 }}>
       <Path
         d={PATHS[name]}
-        fill="none"
+        fill={filled ? stroke : 'none'}
         stroke={stroke}
         strokeWidth={2}
         strokeLinecap="round"

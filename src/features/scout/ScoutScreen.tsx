@@ -21,9 +21,9 @@ import { useChangeSettings, useSettings } from '@/state/useSettings';
 import { useSavedList } from '@/state/useVenue';
 import type { SavedEntry } from '@/storage/summaries';
 import { describeEntry } from '../shared/savedWords';
-import { PlaceList } from './PlaceList';
+import { PlaceList } from '../shared/PlaceList';
 import { isNamed, savedMatches } from './savedMatches';
-import { useSuggestions } from './useSuggestions';
+import { useSuggestions } from '@/state/useSuggestions';
 
 const MAX_RECENT = 8;
 const COUNTRY_OPTIONS = COUNTRIES.map((country) => ({ value: country, label: country }));
