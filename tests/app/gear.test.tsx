@@ -1,5 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { openApp, seedGear, tap, type } from './support/app';
+import { setLocked } from '@/core/plan/shows';
+import { stopAt } from '../support/plan';
+import { openApp, seedGear, seedShow, tap, type, wait } from './support/app';
+import { device } from './support/device';
 import { disk } from './support/sqlite';
 
 const stored = () =>
@@ -172,13 +175,14 @@ test('changing the band keeps the item, and drops what was said of the old range
 
 test('a profile says whose figures it holds, and can go back to the default', async () => {
   await edit('shure-psm1000-g10');
-  await tap(/Wireless Workbench’s Standard figures/);
+  await tap(/^Advanced/);
+  await screen.findByText(/Wireless Workbench’s Standard figures/);
   await type('Carrier spacing, kHz', '0');
   await tap('Use these figures');
   await screen.findByText('Enter 25 or more');
   await type('Carrier spacing, kHz', '750');
   await tap('Use these figures');
-  await screen.findByText('Carriers 750 kHz apart');
+  await screen.findByText('Your own spacing');
   await save();
   expect(stored()[0].profile).toEqual({
     spacingKhz: 750,
@@ -190,12 +194,77 @@ test('a profile says whose figures it holds, and can go back to the default', as
   });
 
   await tap(/PSM1000 G10/);
-  await tap(/your own figures/);
+  await tap(/^Advanced/);
   await tap('Load Default');
   await tap('Use these figures');
-  await screen.findByText('Carriers 350 kHz apart');
+  await screen.findByText('Standard spacing');
   await save();
   expect(stored()[0].profile).toBeNull();
+});
+
+test('pasted names raise the quantity, and are kept with the role and the stars', async () => {
+  await openApp('/gear/new?band=shure-ulx-d-g50');
+  await tap('Camera hop', 'radio');
+  await tap(/^Names and stars/);
+  await tap('Paste a list of names');
+  device.clipboard = '1. Cam A\n2. Cam B\n3. 田中';
+  await tap('Paste');
+  await tap('Raise to 3 units');
+  await tap('Star Cam B', 'checkbox');
+  await type('Unit 3', 'Cam A');
+  await tap(/^Names and stars/);
+  await tap('Add to my gear');
+  await screen.findByText('Another unit is called Cam A');
+  await type('Unit 3', '');
+  await save('Add to my gear');
+  const units = [{ name: 'Cam A', starred: false }, { name: 'Cam B', starred: true }, { name: null }];
+  expect(stored()).toMatchObject([{ quantity: 3, cameraHop: true, units }]);
+  expect(await screen.findByText('Camera hops')).toBeTruthy();
+});
+
+test('a lower quantity says who goes, spares names and locks, and can be undone', async () => {
+  const units = [{ number: 5, name: 'Ana', starred: false }];
+  const item = await seedGear('shure-ulx-d-g50', { nickname: 'Lav', quantity: 5, units });
+  await seedShow(setLocked(stopAt({ id: 'hall', name: 'Hall' }, [item]), `${item.id}:4`, true));
+  await openApp('/gear');
+  await tap(/Lav/);
+  await wait();
+  await type('Quantity', '1');
+  await type('Quantity', '13');
+  expect(screen.queryByText(/Saving removes/)).toBeNull();
+  await type('Quantity', '3');
+  await screen.findByText('Saving removes Lav 2 and Lav 3.');
+  await save();
+  expect(stored()[0].units).toMatchObject([{ number: 1 }, { number: 4 }, { number: 5, name: 'Ana' }]);
+  await tap('Undo');
+  await screen.findByText('5 units');
+  expect(stored()).toMatchObject([{ quantity: 5, units }]);
+});
+
+test('a table from the manual replaces the unconfirmed one, and goes with its band', async () => {
+  await edit('shure-blx-h9');
+  expect(screen.getByText('Unconfirmed')).toBeTruthy();
+  await tap(/15 groups, built in/);
+  await type('Table from the manual', 'Group 1 2\n1 512.125 584.150');
+  await screen.findByText('Line 2 has 584.150, outside this band’s 512–542 MHz.');
+  await type('Table from the manual', 'Group 1 2\n1 512.125 530.150');
+  await tap('Cancel');
+  await tap(/^Groups and channels/);
+  await tap('Columns', 'radio');
+  await screen.findByText('2 groups, 2 channels');
+  await tap('Use this table');
+  await save();
+  expect(stored()[0].presets[1]).toEqual({ group: '2', channel: '1', frequencyKhz: 530_150 });
+
+  await tap(/512–542/);
+  await tap('Correct the range');
+  await type('To MHz', '520');
+  await tap('Save');
+  await screen.findByText(/^The table has frequencies outside this range/);
+  await tap('Change band');
+  await tap(/^BLX H10/);
+  await save();
+  expect(stored()[0].presets).toEqual([]);
 });
 
 test('going back with changes asks first', async () => {
@@ -228,7 +297,7 @@ test('a delete can be undone', async () => {
   expect(await screen.findByText('Add your transmitters to see results in your blocks.')).toBeTruthy();
   await tap('Undo');
   await screen.findByText('12 units');
-  expect(stored()).toEqual(before);
+  expect(stored()).toEqual([{ ...before[0], editedAt: expect.any(String) }]);
 });
 
 test('a damaged row leaves the others, and can be deleted', async () => {

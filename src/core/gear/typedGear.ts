@@ -1,8 +1,9 @@
 // Forms hold text. These schemas turn it into the values of `gearItem.ts`, with a message for each mistake.
 import * as z from 'zod';
-import { mergeRanges, toKhz, type RangeKhz } from '../base/ranges';
+import { isWithin, mergeRanges, toKhz, type RangeKhz } from '../base/ranges';
 import { blockSchema, GEAR_DEFAULTS, gearItemSchema, type Block, type GearItem } from './gearItem';
 import { mapDistances, spacingProfileSchema, type SpacingProfile } from '../solver/spacingProfile';
+import { typedUnitSchema, unitFaults, unitsAsText, unitsFromText } from './typedUnits';
 
 export const MAX_RANGES = 8;
 const LOWEST_MHZ = 25;
@@ -46,8 +47,18 @@ export const typedProfileSchema = z.object({
 });
 export type TypedProfile = z.input<typeof typedProfileSchema>;
 
-export const typedGearSchema = gearItemSchema.pick({ nickname: true, kind: true, usCompliant: true }).extend({
+const chosenFields = gearItemSchema.pick({
+  nickname: true,
+  kind: true,
+  cameraHop: true,
+  presets: true,
+  usCompliant: true,
+});
+
+const typedFields = chosenFields.extend({
   quantity: typedNumber(/^\d+$/, 'Enter a whole number from 1 to 64').pipe(gearItemSchema.shape.quantity),
+  /** Those past the quantity go when the form is saved. */
+  units: z.array(typedUnitSchema),
   /** The band as chosen, before `ranges` correct it. A custom one has no ranges yet. */
   band: z.custom<Pick<GearItem, 'catalogBlockId' | 'block'>>(),
   ranges: typedRanges,
@@ -58,6 +69,19 @@ export const typedGearSchema = gearItemSchema.pick({ nickname: true, kind: true,
   modulation: blockSchema.shape.modulation,
   stepKhz: blockSchema.shape.stepKhz,
 });
+
+export const typedGearSchema = typedFields.transform((values, context) => {
+  const { nickname, quantity, ranges, presets } = values;
+  const units = unitsFromText(nickname, values.units.slice(0, quantity));
+  for (const { index, message } of unitFaults(nickname, units)) {
+    context.addIssue({ code: 'custom', path: ['units', index, 'name'], message });
+  }
+  if (presets.some(({ frequencyKhz }) => !isWithin(ranges, frequencyKhz))) {
+    const message = 'The table has frequencies outside this range. Correct the range, or remove the table.';
+    context.addIssue({ code: 'custom', path: ['presets'], message });
+  }
+  return { ...values, units };
+});
 export type TypedGear = z.input<typeof typedGearSchema>;
 export type GearValues = z.output<typeof typedGearSchema>;
 
@@ -66,7 +90,7 @@ export function profileAsText(profile: SpacingProfile): TypedProfile {
 }
 
 export function gearAsText(item: GearItem): TypedGear {
-  const { catalogBlockId, block, nickname, quantity, kind, usCompliant, profile } = item;
+  const { catalogBlockId, block, nickname, quantity, kind, cameraHop, presets, usCompliant, profile } = item;
   const ranges = block.rangesKhz.map(([low, high]) => ({
     low: String(low / 1000),
     high: String(high / 1000),
@@ -74,7 +98,10 @@ export function gearAsText(item: GearItem): TypedGear {
   return {
     nickname,
     quantity: String(quantity),
+    units: unitsAsText(item),
     kind,
+    cameraHop,
+    presets,
     usCompliant,
     profile,
     band: { catalogBlockId, block },

@@ -21,6 +21,14 @@ export function unitName(
   return name ?? `${nickname} ${/\d$/.test(nickname) ? '#' : ''}${number}`;
 }
 
+/** `Ana (starred), Ben`: the units that have a name or a star. */
+export function describeUnits(item: Item): string {
+  return unitsOf(item)
+    .filter(({ name, starred }) => name !== null || starred)
+    .map((unit) => unitName(item, unit) + (unit.starred ? ' (starred)' : ''))
+    .join(', ');
+}
+
 /** Who goes at a lower quantity: the last of those that have no name, star or lock, and only then the others. */
 export function unitsDropped(
   item: Item,

@@ -1,67 +1,34 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
-import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import type { CatalogBlock } from '@/core/gear/catalogue';
 import { withBand } from '@/core/gear/changeBand';
-import { gearItemSchema, type GearItem } from '@/core/gear/gearItem';
-import { profileOf } from '@/core/gear/profiles';
-import {
-  blockAsTyped,
-  gearAsText,
-  typedGearSchema,
-  withValues,
-  type GearValues,
-  type TypedGear,
-} from '@/core/gear/typedGear';
+import type { GearItem } from '@/core/gear/gearItem';
+import { ROLE_NAMES, roleOf, ROLES, withRole, type Role } from '@/core/gear/roles';
+import { blockAsTyped, gearAsText, typedGearSchema, withValues } from '@/core/gear/typedGear';
 import { Button } from '@/ui/Button';
-import { Column, Row, Section } from '@/ui/Layout';
+import { Column, Row } from '@/ui/Layout';
 import { ListItem } from '@/ui/ListItem';
 import { Screen } from '@/ui/Screen';
 import { Segmented } from '@/ui/Segmented';
-import { Text } from '@/ui/Text';
 import { SPACE } from '@/ui/theme';
-import { notify } from '@/ui/toast';
+import { notifyWithUndo } from '@/ui/toast';
 import { Toggle } from '@/ui/Toggle';
 import { useGear, useGearActions } from '@/state/useGear';
 import { BandSummary } from './BandSummary';
 import { ChangeBandDialog } from './ChangeBandDialog';
 import { FormField } from './FormField';
+import { AS_EDIT } from './formTypes';
+import { PresetsRow } from './PresetsRow';
 import { ProfileEditor } from './ProfileEditor';
+import { QuantityField } from './QuantityField';
 import { RangeFields } from './RangeFields';
 import { StandingNotice } from './StandingNotice';
+import { UnitFields } from './UnitFields';
 import { useDeleteGear } from './useDeleteGear';
 import { useDiscardGuard } from './useDiscardGuard';
 
-const KINDS = [
-  { value: 'mic', label: 'Mic' },
-  { value: 'iem', label: 'IEM or IFB' },
-] as const;
-const AS_EDIT = { shouldDirty: true, shouldValidate: true };
-
-function QuantityField({ form }: { form: UseFormReturn<TypedGear, unknown, GearValues> }): ReactElement {
-  const typed = useWatch({ control: form.control, name: 'quantity' });
-  const stepper = (label: string, icon: 'minus' | 'plus', change: number): ReactElement => {
-    const next = gearItemSchema.shape.quantity.safeParse(Number(typed) + change);
-    const step = (): void => form.setValue('quantity', String(next.data), AS_EDIT);
-    // Level with the box, under its label.
-    const style = { marginTop: SPACE.xl };
-    return <Button icon={icon} label={label} disabled={!next.success} onPress={step} style={style} />;
-  };
-  return (
-    <Row align="flex-start">
-      <FormField
-        grow
-        control={form.control}
-        name="quantity"
-        label="Quantity"
-        inputMode="numeric"
-        selectTextOnFocus
-      />
-      {stepper('Fewer', 'minus', -1)}
-      {stepper('More', 'plus', 1)}
-    </Row>
-  );
-}
+const ROLE_OPTIONS = ROLES.map((value) => ({ value, label: ROLE_NAMES[value] }));
 
 interface Props {
   item: GearItem;
@@ -71,7 +38,7 @@ interface Props {
 }
 
 export function GearForm({ item, isNew, onDone }: Props): ReactElement {
-  const { save } = useGearActions();
+  const { save, remove } = useGearActions();
   const others = useGear().items.filter(({ id }) => id !== item.id);
   const deleteGear = useDeleteGear();
   const form = useForm({ resolver: zodResolver(typedGearSchema), defaultValues: gearAsText(item) });
@@ -81,12 +48,12 @@ export function GearForm({ item, isNew, onDone }: Props): ReactElement {
     control,
     name: ['band', 'kind', 'usCompliant', 'profile', 'ranges', 'rangeChecked', 'modulation', 'stepKhz'],
   });
+  const cameraHop = useWatch({ control, name: 'cameraHop' });
   const isCustom = band.catalogBlockId === null;
   const [isBandOpen, setBandOpen] = useState(false);
   const [isRangeOpen, setRangeOpen] = useState(false);
   const [isProfileOpen, setProfileOpen] = useState(false);
-  const block = { ...blockAsTyped(band.block, ranges), modulation };
-  const spacing = profileOf({ block, kind, profile });
+  const block = { ...blockAsTyped(band.block, ranges), modulation, stepKhz };
 
   function close(): void {
     guard.release();
@@ -99,13 +66,20 @@ export function GearForm({ item, isNew, onDone }: Props): ReactElement {
     setBandOpen(false);
   }
 
+  function setRole(role: Role): void {
+    const use = withRole({ kind, cameraHop }, role);
+    setValue('kind', use.kind, AS_EDIT);
+    setValue('cameraHop', use.cameraHop, AS_EDIT);
+  }
+
   const changeBandButton = (
     <Button kind="plain" icon="search" label="Change band" onPress={() => setBandOpen(true)} />
   );
 
   const submit = form.handleSubmit(async (values) => {
     await save(withValues(item, values));
-    notify(`${isNew ? 'Added' : 'Saved'} ${values.nickname}`);
+    if (isNew) notifyWithUndo(`Added ${values.nickname}`, () => remove(item.id));
+    else notifyWithUndo(`Saved ${values.nickname}`, () => save(item));
     close();
   });
 
@@ -152,22 +126,23 @@ export function GearForm({ item, isNew, onDone }: Props): ReactElement {
       />
       <Column gap="lg">
         <FormField control={control} name="nickname" label="Nickname" selectTextOnFocus={isNew} />
-        <QuantityField form={form} />
+        <QuantityField form={form} saved={isNew ? undefined : item} />
         <Segmented
           label="Used as"
-          options={KINDS}
-          value={kind}
-          onChange={(value) => setValue('kind', value, AS_EDIT)}
+          options={ROLE_OPTIONS}
+          value={roleOf({ kind, cameraHop })}
+          onChange={setRole}
         />
       </Column>
-      <Section title="For frequency plans" gap="none">
-        <ListItem title="Spacing profile" onPress={() => setProfileOpen(true)}>
-          <Text variant="small">{`Carriers ${spacing.profile.spacingKhz} kHz apart`}</Text>
-          <Text variant="small" color="muted">
-            {spacing.note}
-          </Text>
-        </ListItem>
-      </Section>
+      <Column gap="none">
+        <UnitFields form={form} saved={isNew ? undefined : item} />
+        <PresetsRow form={form} block={block} />
+        <ListItem
+          title="Advanced"
+          detail={profile ? 'Your own spacing' : 'Standard spacing'}
+          onPress={() => setProfileOpen(true)}
+        />
+      </Column>
       {isProfileOpen && (
         <ProfileEditor
           item={{ block, kind, profile }}

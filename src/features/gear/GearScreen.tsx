@@ -4,6 +4,8 @@ import { StyleSheet } from 'react-native';
 import { countOf, formatRanges } from '@/core/base/format';
 import { blockLabel } from '@/core/gear/coverage';
 import type { GearItem } from '@/core/gear/gearItem';
+import { roleOf, ROLES, type Role } from '@/core/gear/roles';
+import { describeUnits } from '@/core/gear/units';
 import { Button } from '@/ui/Button';
 import { Section } from '@/ui/Layout';
 import { ListItem } from '@/ui/ListItem';
@@ -15,14 +17,12 @@ import { NoGear } from '../shared/NoGear';
 import { useGear, useGearActions } from '@/state/useGear';
 import { BlockMarks, fullName } from './BlockMarks';
 
-const GROUPS = [
-  { kind: 'mic', title: 'Mics' },
-  { kind: 'iem', title: 'IEMs and IFB' },
-];
+const GROUP_TITLES: Record<Role, string> = { mic: 'Mics', iem: 'IEMs and IFB', hop: 'Camera hops' };
 
 function GearRow({ item }: { item: GearItem }): ReactElement {
   const name =
     item.nickname === blockLabel(item.block) && item.block.maker ? item.block.maker : fullName(item.block);
+  const units = describeUnits(item);
   const quantity = (
     <Text variant="title" style={styles.quantity}>
       {item.quantity}
@@ -36,6 +36,11 @@ function GearRow({ item }: { item: GearItem }): ReactElement {
       leading={quantity}
       onPress={() => router.navigate(`/gear/${item.id}`)}
     >
+      {units ? (
+        <Text variant="small" numberOfLines={2}>
+          {units}
+        </Text>
+      ) : null}
       <BlockMarks block={item.block} usCompliant={item.usCompliant} />
     </ListItem>
   );
@@ -82,8 +87,12 @@ export function GearScreen(): ReactElement {
         </Notice>
       )}
       {items.length === 0 && <NoGear />}
-      {GROUPS.map(({ kind, title }) => (
-        <GearGroup key={kind} title={title} items={items.filter((item) => item.kind === kind)} />
+      {ROLES.map((role) => (
+        <GearGroup
+          key={role}
+          title={GROUP_TITLES[role]}
+          items={items.filter((item) => roleOf(item) === role)}
+        />
       ))}
     </Screen>
   );
