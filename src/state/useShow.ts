@@ -16,6 +16,8 @@ import { useStore } from './useStore';
 import { venueQuery, type OpenVenue } from './useVenue';
 
 export const SHOWS_KEY = ['shows'];
+/** A unit that the last plan left out is still on its frequency from an earlier one. */
+const PLANS_LOOKED_BACK = 8;
 
 export const showQuery = (store: Store, id: string): Query<Show> => ({
   queryKey: ['show', id],
@@ -72,7 +74,7 @@ export function useShowActions(): ShowActions {
     return store.read(async (db) => {
       const last: Frequencies = {};
       for (const item of gear) {
-        for (const show of await readShowsUsing(db, item.id, 1))
+        for (const show of (await readShowsUsing(db, item.id, PLANS_LOOKED_BACK)).reverse())
           Object.assign(last, leavesOn(show, item.id, new Date().toISOString()));
       }
       return last;

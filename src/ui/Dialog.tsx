@@ -1,11 +1,14 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { RADIUS, SPACE, useColors, useIsWide } from './theme';
 import { ToastHost } from './ToastHost';
+
+/** With less than this above a sheet, a toast has to lie over it. */
+const TOAST_ROOM = 80;
 
 interface Props {
   title: string;
@@ -30,6 +33,8 @@ export function Dialog({
   const { scrim, ground, rule } = useColors();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  const [height, setHeight] = useState(0);
+  const hasRoomAbove = useWindowDimensions().height - insets.top - height >= TOAST_ROOM && !isWide;
   return (
     <Modal
       transparent
@@ -48,6 +53,7 @@ export function Dialog({
       >
         <View
           style={[styles.box, { backgroundColor: ground, borderColor: rule, paddingBottom: insets.bottom }]}
+          onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
         >
           <Row style={styles.header}>
             <Text grow variant="heading" level={2}>
@@ -74,7 +80,7 @@ export function Dialog({
         </View>
       </KeyboardAvoidingView>
 
-      <ToastHost />
+      <ToastHost above={hasRoomAbove ? height : 0} />
     </Modal>
   );
 }

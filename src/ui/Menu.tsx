@@ -31,7 +31,7 @@ export function Menu({ title, items, onClose, children }: Props): ReactElement {
           .filter((item) => item !== false)
           .map(({ label, detail, icon, onPress }) => (
             <ListItem
-              key={label}
+              key={`${label} ${detail}`}
               title={label}
               detail={detail}
               icon={icon}

@@ -80,8 +80,8 @@ function Tray({ host, show }: { host: number; show: ToastConfigParams<unknown>['
   );
 }
 
-/** A modal covers the app's host, so each has its own. */
-export function ToastHost(): ReactElement {
+/** A modal covers the app's host, so each has its own. `above` is the height of a sheet to stay clear of. */
+export function ToastHost({ above = 0 }: { above?: number }): ReactElement {
   const [id] = useState(nextToastId);
   useEffect(() => addToastHost(id), [id]);
   return (
@@ -90,7 +90,7 @@ export function ToastHost(): ReactElement {
       type="tray"
       autoHide={false}
       position="bottom"
-      bottomOffset={BOTTOM_OFFSET + useSafeAreaInsets().bottom}
+      bottomOffset={Math.max(BOTTOM_OFFSET + useSafeAreaInsets().bottom, above + SPACE.sm)}
       onHide={() => dismiss(messagesOf(id, toasts.get()))}
     />
   );

@@ -1,8 +1,7 @@
 import { compareFigures, sortedBy, unique } from '../base/lists';
 import { asPart, type Steps } from '../base/steps';
-import { REACHES, reachWords } from '../outlook/reach';
 import { isInside } from './airwaves';
-import type { Move } from './moves';
+import { drawbackOf, type Move } from './moves';
 import { stageOf } from './placing/byReach';
 import { demandsBeside, narrowed, type Demand } from './placing/demands';
 import { keepWhatFits } from './placing/keep';
@@ -115,21 +114,6 @@ function* smallestMove(scene: Scene, unit: Placement): Steps<Placement[]> {
   return compareFigures(harmOf(many), harmOf(single)) < 0 ? many : single;
 }
 
-/** What is worse about these new frequencies of units that have one. */
-export function drawbackOf({ airwaves, stop }: Scene, placed: readonly Placement[]): string | null {
-  const drawbacks = placed.flatMap(({ holder, frequencyKhz }) => {
-    const [was, now] = [airwaves.spotAt(stop.frequenciesKhz[holder.id]), airwaves.spotAt(frequencyKhz)];
-    const lessReach = REACHES.indexOf(now.reach) > REACHES.indexOf(was.reach);
-    if (was.busy ? now.rank === 0 : !lessReach && stageOf(now) <= stageOf(was)) return [];
-    if (isInside(now) && !isInside(was))
-      return `${holder.name} would go inside a TV station’s area, with ${reachWords(now)}.`;
-    if (now.reach !== was.reach)
-      return `${holder.name} would have ${reachWords(now)}, not ${reachWords(was)}.`;
-    return `${holder.name} would ${now.power === was.power ? 'be on a noisier channel' : `be limited to ${now.power}`}.`;
-  });
-  return drawbacks.join(' ') || null;
-}
-
 /** Bars a unit's or a spare's frequency at this stop, and finds the smallest move that replaces it. A lock stays on. */
 export function* markBad(at: At, badKhz: number, holderId: string): Steps<Replacement> {
   const scene = sceneOf({ ...at, show: withStop(at, { badKhz: unique([...stopOf(at).badKhz, badKhz]) }) });
@@ -148,7 +132,7 @@ export function* markBad(at: At, badKhz: number, holderId: string): Steps<Replac
     fromKhz: frequencyKhz,
     toKhz: newKhz[id] ?? null,
   }));
-  const drawback = drawbackOf(scene, placed);
+  const drawback = drawbackOf(at, moves);
   return {
     show: yield* withPlan(scene, [...others.filter(({ holder }) => !(holder.id in newKhz)), ...placed]),
     moves,

@@ -1,6 +1,11 @@
 // What an edit does to the units' frequencies, for asking before it and for saying after it.
 import { countOf, listOf } from '../base/format';
+import { groupsOf } from '../base/lists';
+import { REACHES, reachWords } from '../outlook/reach';
+import { isInside, type Spot } from './airwaves';
 import { castOf } from './groups';
+import { stageOf } from './placing/byReach';
+import { sceneOf } from './scene';
 import type { Show } from './show';
 import { stopOf, type At } from './today';
 
@@ -40,4 +45,32 @@ export function describeMoves(moves: readonly Move[]): string {
     ...sentence('Retune', ({ fromKhz, toKhz }) => fromKhz && toKhz),
     ...sentence('No frequency for', ({ toKhz }) => !toKhz),
   ].join(' ');
+}
+
+function lossBetween(was: Spot, now: Spot): string | null {
+  if (isInside(now) && !isInside(was)) return `go inside a TV station’s area, with ${reachWords(now)}`;
+  // What was busy or barred is no measure, so anything short of the best is said.
+  if (was.busy || was.bar)
+    return now.rank === 0
+      ? null
+      : now.reach === 'full'
+        ? `be limited to ${now.power}`
+        : `have ${reachWords(now)}`;
+  if (REACHES.indexOf(now.reach) > REACHES.indexOf(was.reach))
+    return `have ${reachWords(now)}, not ${reachWords(was)}`;
+  if (stageOf(now) <= stageOf(was)) return null;
+  return now.power === was.power ? 'be on a noisier channel' : `be limited to ${now.power}`;
+}
+
+/** Says which of the moves are for the worse in reach or permission, if any is. */
+export function drawbackOf(at: At, moves: readonly Move[]): string | null {
+  const { airwaves } = sceneOf(at);
+  const losses = moves.flatMap(({ name, fromKhz, toKhz }) => {
+    const loss = fromKhz && toKhz && lossBetween(airwaves.spotAt(fromKhz), airwaves.spotAt(toKhz));
+    return loss ? { name, loss } : [];
+  });
+  const sentences = groupsOf(losses, ({ loss }) => loss).map(
+    (alike) => `${unitsNamed(alike.map(({ name }) => name))} would ${alike[0].loss}.`,
+  );
+  return sentences.join(' ') || null;
 }

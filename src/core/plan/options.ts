@@ -1,16 +1,17 @@
 // Ways out when units are left without a frequency. Each has really been planned, so its count is its result.
 import { listOf } from '../base/format';
-import { sortedBy, unique } from '../base/lists';
+import { groupsOf, sortedBy, unique } from '../base/lists';
 import { asPart, type Steps } from '../base/steps';
 import type { CatalogBlock } from '../gear/catalogue';
 import { blockLabel } from '../gear/coverage';
 import { tightProfileOf } from '../gear/profiles';
-import { INSIDE_RULE, toneOf, type Tone } from '../outlook/prospects';
-import { REACHES, type Reach } from '../outlook/reach';
+import { INSIDE_RULE, toneOf } from '../outlook/prospects';
+import { REACHES, reachWords, type Reach } from '../outlook/reach';
 import { isInside } from './airwaves';
 import { changeChoices, type Change } from './choices';
 import { otherBandsFor, rentalOf } from './otherBands';
 import { planStop } from './planStop';
+import type { Mark } from './review/lines';
 import { shortfallOf } from './review/shortfall';
 import { sceneOf, type Group, type Scene } from './scene';
 import type { Show } from './show';
@@ -31,8 +32,8 @@ export interface PlanOption {
   placed: number;
   /** The least reach among the units that it adds, if any get a frequency. */
   reach: Reach | null;
-  /** The colour of that reach, which is never `good` inside a service area. */
-  tone: Tone | null;
+  /** Those units by their reach, best first: `4 with half reach`. */
+  reaches: Mark[];
   /** How many units that have a frequency now it retunes. */
   retuned: number;
   /** The result: storing it applies the option. */
@@ -141,13 +142,19 @@ function optionOf(before: Scene, { kind, title, detail, show }: Found): PlanOpti
   if (countLeftOut(after) >= countLeftOut(before)) return null;
   const total = after.groups.flatMap(({ units }) => units).length;
   const added = after.tuned.filter(({ holder }) => !(holder.id in before.stop.frequenciesKhz));
-  const spots = added.map(({ frequencyKhz }) => after.airwaves.spotAt(frequencyKhz));
+  const spots = sortedBy(
+    added.map(({ frequencyKhz }) => after.airwaves.spotAt(frequencyKhz)),
+    ({ reach, rank }) => [REACHES.indexOf(reach), -rank],
+  );
   return {
     ...{ kind, detail, show },
     label: `${title}: ${total - countLeftOut(after)} of ${total}`,
     placed: after.tuned.length,
-    reach: REACHES.findLast((reach) => spots.some((spot) => spot.reach === reach)) ?? null,
-    tone: (['poor', 'fair', 'good'] as const).find((tone) => spots.map(toneOf).includes(tone)) ?? null,
+    reach: spots.at(-1)?.reach ?? null,
+    reaches: groupsOf(spots, ({ reach }) => reach).map((alike) => ({
+      text: `${alike.length} with ${reachWords(alike[0])}`,
+      tone: toneOf(alike[0]),
+    })),
     retuned: before.tuned.filter(
       ({ holder, frequencyKhz }) => after.stop.frequenciesKhz[holder.id] !== frequencyKhz,
     ).length,

@@ -4,8 +4,7 @@ import { sortedBy } from '../base/lists';
 import { asPart, type Steps } from '../base/steps';
 import { reachWords } from '../outlook/reach';
 import { isInside, RANK_COUNT, type Spot } from './airwaves';
-import { drawbackOf } from './markBad';
-import { movesBetween, type Move } from './moves';
+import { drawbackOf, movesBetween, type Move } from './moves';
 import { demandsBeside, narrowed } from './placing/demands';
 import { placeUnits } from './placing/placeUnits';
 import { freshPlan, planAround, withPlan } from './planStop';
@@ -92,16 +91,14 @@ export function* serveStar(at: At, unitId: string): Steps<{ show: Show; offer: S
   const [best] = sortedBy(tried, (each) => [...wantOf(each, unitId), movesBetween(at, each.show).length]);
   if (best === staying) return { show: staying.show, offer: null };
   const star = scene.groups.flatMap(({ units }) => units).find(({ id }) => id === unitId);
-  const retuned = best.tuned.filter(
-    ({ holder, frequencyKhz }) => (scene.stop.frequenciesKhz[holder.id] ?? frequencyKhz) !== frequencyKhz,
-  );
+  const moves = sortedBy(movesBetween(at, best.show), (move) => [Number(move.unitId !== unitId)]);
   return {
     show: staying.show,
     offer: {
       show: best.show,
-      moves: sortedBy(movesBetween(at, best.show), (move) => [Number(move.unitId !== unitId)]),
+      moves,
       gain: `${star?.name} would get ${gainOf(staying, best, unitId)}.`,
-      drawback: drawbackOf(scene, retuned),
+      drawback: drawbackOf(at, moves),
     },
   };
 }

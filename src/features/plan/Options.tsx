@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { REACH_NAMES } from '@/core/outlook/reach';
 import { planOptions, type PlanOption } from '@/core/plan/options';
 import { useCatalogue } from '@/state/useCatalogue';
 import { useSteps } from '@/state/useSteps';
@@ -12,6 +11,7 @@ import { ErrorState, ProgressBar } from '@/ui/States';
 import { Text } from '@/ui/Text';
 import { Verdict } from '@/ui/Verdict';
 import type { DialogProps, Planner } from './planner';
+import { Surroundings } from './settings/Surroundings';
 
 interface Search {
   options?: PlanOption[];
@@ -41,7 +41,7 @@ function useOptions({ at, venue }: Planner): Search & { done: number; retry(): u
 }
 
 function OptionItem({ option, onPress }: { option: PlanOption; onPress: () => unknown }): ReactElement {
-  const { label, detail, reach, tone, retuned } = option;
+  const { label, detail, reaches, retuned } = option;
   return (
     <ListItem
       testID="option"
@@ -53,12 +53,12 @@ function OptionItem({ option, onPress }: { option: PlanOption; onPress: () => un
         </Text>
       }
     >
-      {(reach || retuned > 0) && (
-        <Row wrap gap="md">
-          {reach && <Verdict text={REACH_NAMES[reach]} tone={tone} />}
-          {retuned > 0 && <Text variant="label">{`Retunes ${retuned}`}</Text>}
-        </Row>
-      )}
+      <Row wrap gap="md" style={{ rowGap: 0 }}>
+        {reaches.map((reach) => (
+          <Verdict key={reach.text} {...reach} />
+        ))}
+        {retuned > 0 && <Text variant="label">{`Retunes ${retuned}`}</Text>}
+      </Row>
       <Text variant="small" color="muted">
         {detail}
       </Text>
@@ -102,10 +102,17 @@ export function Options({ planner, place, onClose }: Props): ReactElement | null
       <ListItem icon="gear" title="Which band should I bring?" onPress={seeBands} />
     </Column>
   );
-  if (place === 'page') return list;
+  // Every option's reach hangs on the surroundings, which start at their most cautious.
+  const content = (
+    <Column>
+      <Surroundings planner={planner} />
+      {list}
+    </Column>
+  );
+  if (place === 'page') return content;
   return (
     <Dialog title="Options" closeLabel="Close" onClose={onClose}>
-      {list}
+      {content}
     </Dialog>
   );
 }

@@ -1,20 +1,17 @@
 import type { ReactElement } from 'react';
-import { SURROUNDINGS_NAMES, type Surroundings } from '@/core/advisory/venue';
 import { countOf, formatFrequency, listOf, shortListOf } from '@/core/base/format';
-import { unique } from '@/core/base/lists';
-import { blockLabel } from '@/core/gear/coverage';
+import { groupsOf, unique } from '@/core/base/lists';
 import { INSIDE_RULE } from '@/core/outlook/prospects';
 import { changeChoices } from '@/core/plan/choices';
 import { describeMoves, movesBetween } from '@/core/plan/moves';
 import { planAgain } from '@/core/plan/planStop';
 import type { Choices, Show } from '@/core/plan/show';
 import { useDeleteSaved } from '@/state/useDeleteSaved';
-import { useChangeVenue } from '@/state/useVenue';
 import { Menu, type MenuItem } from '@/ui/Menu';
 import { Toggle } from '@/ui/Toggle';
-import { SurroundingsControl } from '../shared/SurroundingsControl';
 import type { DialogName } from './dialogs';
 import { withMoves, type DialogProps } from './planner';
+import { Surroundings } from './settings/Surroundings';
 import { Working } from './Working';
 
 export function PlanMenu({
@@ -22,20 +19,13 @@ export function PlanMenu({
   onOpen,
   onClose,
 }: DialogProps & { onOpen: (name: DialogName) => void }): ReactElement {
-  const { at, plan, venue, apply } = planner;
+  const { at, plan, apply } = planner;
   const { choices, badKhz } = plan.stop;
-  const changeVenue = useChangeVenue();
   const { deleteShow } = useDeleteSaved();
   const stopCount = at.show.stops.length;
 
   const choose = (change: Partial<Choices>, done: string): Promise<boolean> =>
     apply(changeChoices(at, { choices: { ...choices, ...change } }), withMoves(planner, done));
-
-  const setSurroundings = (surroundings: Surroundings): Promise<boolean> =>
-    apply(at.show, `Surroundings set to ${SURROUNDINGS_NAMES[surroundings]}.`, {
-      make: () => changeVenue(venue.id, () => ({ surroundings })),
-      undo: () => changeVenue(venue.id, () => ({ surroundings: venue.surroundings })),
-    });
 
   function sayPlannedAgain(after: Show): string {
     const moves = describeMoves(movesBetween(at, after));
@@ -43,14 +33,14 @@ export function PlanMenu({
   }
 
   const standIns = Object.entries(choices.standIns);
-  const swaps = unique(plan.groups.map(({ item }) => item)).flatMap((item): MenuItem[] => {
+  const swaps = groupsOf(plan.groups, ({ item }) => item.id).flatMap(([{ item, title }]): MenuItem[] => {
     const others = standIns.filter(([, gearId]) => gearId !== item.id);
     if (others.length === standIns.length) return [];
     return [
       {
         icon: 'back',
         label: 'Take back the swap',
-        detail: `${countOf(standIns.length - others.length, 'unit')} on ${blockLabel(item.block)}`,
+        detail: title,
         onPress: () => choose({ standIns: Object.fromEntries(others) }, 'Swap taken back.'),
       },
     ];
@@ -90,7 +80,7 @@ export function PlanMenu({
       ]}
     >
       <Working runner={planner} />
-      <SurroundingsControl venue={venue} onChange={setSurroundings} />
+      <Surroundings planner={planner} />
       <Toggle
         label="Inside TV areas"
         detail={INSIDE_RULE}

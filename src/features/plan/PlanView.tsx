@@ -100,7 +100,9 @@ export function PlanView({ planner }: PlannerProps): ReactElement {
       )}
       {dialog === 'menu' && <PlanMenu planner={planner} onOpen={setDialog} onClose={close} />}
       {OpenDialog && <OpenDialog planner={planner} onClose={close} />}
-      {member && <UnitDialog planner={planner} {...member} onClose={() => setMemberId(undefined)} />}
+      {member && !planner.question && (
+        <UnitDialog planner={planner} {...member} onClose={() => setMemberId(undefined)} />
+      )}
     </Screen>
   );
 }

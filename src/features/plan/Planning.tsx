@@ -11,6 +11,7 @@ import { ErrorState, LoadingState } from '@/ui/States';
 import type { VenueProps } from '../shared/VenueRoute';
 import { FirstPlan } from './FirstPlan';
 import { PlanView } from './PlanView';
+import { QuestionDialog, type Question } from './Question';
 import { TuneView } from './tune/TuneView';
 import { CuttingOutView } from './unit/CuttingOutView';
 
@@ -26,7 +27,13 @@ function OpenPlan({ venue, view, open, plan }: Props & { open: OpenShow; plan: S
   const editor = useShowEditor(show);
   const at = useMemo(() => ({ show, today, stopId: plan.stop.id }), [show, today, plan]);
   const View = VIEWS[view];
-  return <View planner={{ ...editor, at, plan, review, venue }} />;
+  const [question, ask] = useState<Question>();
+  return (
+    <>
+      <View planner={{ ...editor, at, plan, review, venue, question, ask }} />
+      {question && <QuestionDialog question={question} onClose={() => ask(undefined)} />}
+    </>
+  );
 }
 
 /** Opens the show that the link names, or else the one that stops at this venue, or else makes one. */

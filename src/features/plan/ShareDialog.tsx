@@ -14,6 +14,7 @@ import { Text } from '@/ui/Text';
 import { notify } from '@/ui/toast';
 import { useSendShow } from '../backup/useSend';
 import { hrefOf, type DialogProps } from './planner';
+import { useSendLabels } from './useSendLabels';
 
 const PROGRAM_FILES: [PlanFormat, title: string, detail: string][] = [
   ['workbench', 'Workbench frequencies', 'For an inclusion group. It can’t carry names'],
@@ -26,6 +27,7 @@ export function ShareDialog({ planner, onClose }: DialogProps): ReactElement {
   const { plan, venue, at } = planner;
   const outlook = useOutlook(venue);
   const sendShow = useSendShow();
+  const sendLabels = useSendLabels(plan);
   const [showsPrograms, setShowsPrograms] = useState(false);
 
   async function copy(): Promise<void> {
@@ -53,6 +55,7 @@ export function ShareDialog({ planner, onClose }: DialogProps): ReactElement {
         )}
         <ListItem icon="edit" title="Copy as text" onPress={copy} />
         <ListItem icon="sheet" title="Cheat sheet" onPress={openSheet} />
+        {plan.tally.tuned > 0 && <ListItem icon="print" title="Labels" onPress={sendLabels} />}
         <ListItem icon="columns" title="CSV" onPress={() => send('csv')} />
         <ListItem icon="share" title="Send to a colleague’s app" onPress={() => sendShow(at.show.id)} />
         <ListItem

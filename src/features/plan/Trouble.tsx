@@ -1,8 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { countOf, formatFrequency } from '@/core/base/format';
+import { describeMoves, drawbackOf, movesBetween } from '@/core/plan/moves';
 import { repairStop } from '@/core/plan/planStop';
 import type { ClashGroup } from '@/core/plan/review/clashGroups';
+import type { Show } from '@/core/plan/show';
 import { setLocked } from '@/core/plan/shows';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
@@ -13,14 +15,31 @@ import { Text } from '@/ui/Text';
 import { RADIUS, SPACE, useColors } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { NoteLink } from '../shared/NoteLink';
-import { withMoves, type DialogProps, type Planner, type PlannerProps } from './planner';
+import type { DialogProps, Planner, PlannerProps } from './planner';
+
+/** Asks first if a unit would lose reach, permission or its frequency. */
+async function repairFrom({ at, run, apply, ask }: Planner, show: Show): Promise<unknown> {
+  const repaired = await run(repairStop({ ...at, show }));
+  if (!repaired) return;
+  const moves = movesBetween(at, repaired);
+  const drawback = drawbackOf(at, moves);
+  const agree = (): Promise<boolean> => apply(repaired, `Plan updated. ${describeMoves(moves)}`.trim());
+  if (!drawback && moves.every(({ toKhz }) => toKhz)) return agree();
+  const message = describeMoves(moves.filter(({ toKhz }) => !toKhz)) || undefined;
+  return ask({
+    title: 'Make these moves?',
+    message,
+    drawback,
+    moves,
+    answers: [{ label: 'Move anyway', onPress: agree }],
+  });
+}
 
 /** The one thing to do about what is wrong here. A lock is opened only when nothing else would help. */
-function remedyOf(planner: Planner): { label: string; onPress(): Promise<boolean> } | null {
-  const { at, plan, apply } = planner;
+function remedyOf(planner: Planner): { label: string; onPress(): Promise<unknown> } | null {
+  const { at, plan } = planner;
   const { moving, heldByLock, gone } = plan.repair;
-  const repair = (show = at.show): Promise<boolean> =>
-    apply(repairStop({ ...at, show }), withMoves(planner, 'Plan updated.'));
+  const repair = (show = at.show): Promise<unknown> => repairFrom(planner, show);
   if (moving.length > 0) return { label: `Move ${countOf(moving.length, 'unit')}`, onPress: () => repair() };
   if (heldByLock.length > 0) {
     const held = plan.groups.flatMap(({ lines }) => lines.filter(({ name }) => heldByLock.includes(name)));
@@ -46,8 +65,8 @@ export function Trouble({
       <Touchable style={styles.words} onPress={onDetails}>
         <Icon name="alert" color="text" />
         <Column grow gap="none">
-          <Text variant="small" numberOfLines={2}>
-            {first}
+          <Text variant="small" numberOfLines={3}>
+            {planner.plan.trouble ?? first}
           </Text>
           <Text variant="label" color="accent">
             {rest.length > 0 ? `Details, and ${rest.length} more` : 'Details'}

@@ -5,6 +5,7 @@ import type { Review, StopReview } from '@/core/plan/review/review';
 import type { Show } from '@/core/plan/show';
 import type { At } from '@/core/plan/today';
 import type { ShowEditor } from '@/state/useShowEditor';
+import type { Question } from './Question';
 
 /** One stop's plan, open for editing: what every part of these screens is given. */
 export interface Planner extends ShowEditor {
@@ -12,6 +13,9 @@ export interface Planner extends ShowEditor {
   plan: StopReview;
   review: Review;
   venue: Venue;
+  /** Set while an edit waits for the user's word. A phone shows one dialog at a time, so others give way to it. */
+  question: Question | undefined;
+  ask(question: Question): void;
 }
 
 export interface PlannerProps {

@@ -97,7 +97,7 @@ export const ReachBars = memo(function ReachBars({ bars, height, carriers = [] }
       <Rect x={0} y={floor} width="100%" height={1} fill={colors.outline} />
       {carriers.map(({ frequencyKhz, tone }, index) => {
         const [x, ink] = [percent(positionOf(frequencyKhz)), colors[tone ? TONE_COLORS[tone] : 'text']];
-        return <Line key={index} x1={x} x2={x} y1={tone ? 0 : height / 4} y2={floor} stroke={ink} />;
+        return <Line key={index} x1={x} x2={x} y1={0} y2={tone ? floor : height / 4} stroke={ink} />;
       })}
     </Svg>
   );

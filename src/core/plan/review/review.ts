@@ -29,6 +29,8 @@ export interface StopReview {
   retunes: string | null;
   /** What is wrong here, and then at the show's other stops. */
   warnings: string[];
+  /** The first of those without its units' names, where their lines carry a mark. */
+  trouble: string | null;
   notes: string[];
   /** The names of the units that a repair would move, that a lock holds in trouble, and that it would drop. */
   repair: { moving: string[]; heldByLock: string[]; gone: string[] };
@@ -56,6 +58,7 @@ function withoutVenue({ venueId, country, label }: Stop): Findings {
     groups: [],
     clashes: [],
     retunes: null,
+    trouble: null,
     notes: [],
     repair: { moving: [], heldByLock: [], gone: [] },
   };
@@ -82,6 +85,7 @@ function atVenue(show: Show, today: Today, stop: Stop, whose: Whose): Findings {
     clashes: groupClashes(scene, clashes),
     retunes: retuneSummary(lines),
     warnings: warningsOf(scene, groups),
+    trouble: lines.flatMap(({ tuning }) => tuning?.problem?.text ?? []).at(0) ?? null,
     notes: notesOf(scene, groups),
     repair: {
       moving: scene.tuned.flatMap((unit) => (sound.includes(unit) ? [] : unit.holder.name)),

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { groupsOf } from '@/core/base/lists';
-import { gearTitle } from '@/core/gear/coverage';
 import type { GearItem } from '@/core/gear/gearItem';
 import { tightProfileOf } from '@/core/gear/profiles';
 import { changeChoices } from '@/core/plan/choices';
@@ -32,6 +31,7 @@ export function SpacingDialog({ planner, onClose }: DialogProps): ReactElement {
   const [isAdvanced, setAdvanced] = useState(false);
   const [editing, setEditing] = useState<GearItem>();
   const groups = groupsOf(plan.groups, ({ item }) => item.id).map(([first]) => first);
+  const costs = groups.map(({ item }) => tightProfileOf(item)?.cost);
 
   function setTight({ id, nickname }: GearItem, isTight: boolean): Promise<boolean> {
     const others = choices.tightGearIds.filter((each) => each !== id);
@@ -62,11 +62,11 @@ export function SpacingDialog({ planner, onClose }: DialogProps): ReactElement {
   return (
     <Dialog title="Spacing" closeLabel="Close" onClose={onClose}>
       <Working runner={planner} />
-      {groups.map(({ item, tight }) => {
-        const cost = tightProfileOf(item)?.cost;
+      {groups.map(({ item, title, tight }, index) => {
+        const cost = costs[index];
         return (
           <Column key={item.id} gap="xs">
-            <Text variant="strong">{gearTitle(item)}</Text>
+            <Text variant="strong">{title}</Text>
             {cost && (
               <Segmented
                 label={`Spacing of ${item.nickname}`}
@@ -75,9 +75,11 @@ export function SpacingDialog({ planner, onClose }: DialogProps): ReactElement {
                 onChange={(isTight) => isTight !== (tight !== null) && setTight(item, isTight)}
               />
             )}
-            <Text variant="small" color="muted">
-              {cost ? `Tight: ${cost}` : 'It has no tighter spacing.'}
-            </Text>
+            {(!cost || costs[index + 1] !== cost) && (
+              <Text variant="small" color="muted">
+                {cost ? `Tight: ${cost}` : 'It has no tighter spacing.'}
+              </Text>
+            )}
           </Column>
         );
       })}

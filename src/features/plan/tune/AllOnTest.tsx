@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { shortListOf } from '@/core/base/format';
 import type { StopReview } from '@/core/plan/review/review';
+import { Button } from '@/ui/Button';
 import { Column, Row } from '@/ui/Layout';
 import { Notice } from '@/ui/Notice';
 import { Text } from '@/ui/Text';
+import { useSendLabels } from '../useSendLabels';
 
 const STEPS = [
   'Turn every transmitter on, and spread them out as they will be used.',
@@ -12,6 +14,7 @@ const STEPS = [
 ];
 
 export function AllOnTest({ plan }: { plan: StopReview }): ReactElement {
+  const sendLabels = useSendLabels(plan);
   const unfit = plan.groups.flatMap(({ lines, shortfall }) =>
     lines.filter(({ tuning }) => (tuning ? tuning.problem : shortfall?.needsChoice)).map(({ name }) => name),
   );
@@ -32,6 +35,7 @@ export function AllOnTest({ plan }: { plan: StopReview }): ReactElement {
         </Row>
       ))}
       <Text variant="strong">If a meter stays up, tap that unit in the plan and Mark bad.</Text>
+      {plan.tally.tuned > 0 && <Button icon="print" label="Labels, as a PDF" onPress={sendLabels} />}
     </Column>
   );
 }

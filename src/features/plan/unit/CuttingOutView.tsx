@@ -8,26 +8,19 @@ import { Text } from '@/ui/Text';
 import { NoteView } from '../../notes/NoteScreen';
 import { hrefOf, memberOf, type PlannerProps } from '../planner';
 import { Working } from '../Working';
-import { QuestionDialog } from './Question';
 import { useUnitEdits } from './useUnitEdits';
 
 /** The Field Note "A mic is cutting out", ending in Mark bad for the unit that it was opened from. */
 export function CuttingOutView({ planner }: PlannerProps): ReactElement {
   const line = memberOf(planner.plan, useLocalSearchParams<{ unit?: string }>().unit)?.line;
-  const { question, dropQuestion, markBad } = useUnitEdits(planner);
+  const { markBad } = useUnitEdits(planner);
   const back = hrefOf(planner, 'plan');
-
-  function leave(): void {
-    dropQuestion();
-    goBack(back);
-  }
 
   const ending = line?.tuning && (
     <Panel>
       <Text variant="strong">{`${line.name} is on ${formatFrequency(line.tuning.frequencyKhz)} MHz`}</Text>
-      <Button kind="primary" label="Mark bad" onPress={() => markBad(line, leave)} />
+      <Button kind="primary" label="Mark bad" onPress={() => markBad(line, () => goBack(back))} />
       <Working runner={planner} />
-      {question && <QuestionDialog question={question} onClose={dropQuestion} />}
     </Panel>
   );
   return <NoteView id="cutting-out" back={back} ending={ending} />;

@@ -14,7 +14,6 @@ import { hrefOf, type DialogProps, type Member } from '../planner';
 import { Working } from '../Working';
 import { FrequencyField } from './FrequencyField';
 import { NameDialog } from './NameDialog';
-import { QuestionDialog } from './Question';
 import { useUnitEdits } from './useUnitEdits';
 
 /** All that can be done to one unit, or to a spare. */
@@ -39,7 +38,6 @@ export function UnitDialog({ planner, line, group, onClose }: DialogProps & Memb
     return apply(changeRoster(at, roster), `Dropped ${name} from this plan.`);
   }
 
-  if (edits.question) return <QuestionDialog question={edits.question} onClose={edits.dropQuestion} />;
   if (unit && isNaming) {
     return (
       <NameDialog name={name} onSave={(text) => edits.rename(unit, text)} onClose={() => setNaming(false)} />

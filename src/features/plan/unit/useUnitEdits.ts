@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { formatFrequency } from '@/core/base/format';
 import { withStar, withUnitName } from '@/core/gear/units';
 import type { Unit } from '@/core/plan/groups';
@@ -7,14 +6,11 @@ import { describeMoves, unitsNamed } from '@/core/plan/moves';
 import type { Line } from '@/core/plan/review/lines';
 import type { Show } from '@/core/plan/show';
 import { serveStar } from '@/core/plan/star';
+import { stopOf } from '@/core/plan/today';
 import { withMoves, type Planner } from '../planner';
 import { useItemEdit } from '../useItemEdit';
-import type { Question } from './Question';
 
 interface UnitEdits {
-  /** Set while an edit waits for the user's word. */
-  question: Question | undefined;
-  dropQuestion(): void;
   markBad(line: Line, onDone: () => void): Promise<void>;
   setStar(unit: Unit, starred: boolean): Promise<void>;
   rename(unit: Unit, name: string): Promise<void>;
@@ -27,9 +23,8 @@ function agreementTo({ moves: [own, ...others] }: Replacement): string {
 
 /** The edits to one unit that reach beyond it: into Gear, or to other units' frequencies. */
 export function useUnitEdits(planner: Planner): UnitEdits {
-  const { at, run, apply } = planner;
+  const { at, run, apply, ask } = planner;
   const editItem = useItemEdit(at);
-  const [question, setQuestion] = useState<Question>();
 
   async function replace({ id, name, tuning }: Line, onDone: () => void): Promise<void> {
     const replacement = tuning && (await run(markBad(at, tuning.frequencyKhz, id)));
@@ -44,7 +39,7 @@ export function useUnitEdits(planner: Planner): UnitEdits {
       await apply(show, `Marked ${bad} bad. ${outcome}`.trim());
     }
     if (!needsAsking) return agree();
-    setQuestion({
+    ask({
       ...{ title: `Mark ${bad} bad?`, moves, drawback },
       message: toKhz ? undefined : `No other frequency is free for ${name}. The plan will offer options.`,
       answers: [{ label: agreementTo(replacement), onPress: agree }],
@@ -58,14 +53,16 @@ export function useUnitEdits(planner: Planner): UnitEdits {
       (item) => withStar(item, number, !starred),
     );
     async function store(show: Show): Promise<void> {
-      await apply(show, withMoves(planner, `${starred ? 'Starred' : 'Unstarred'} ${name}.`), edit.aside);
-      setQuestion(undefined);
+      const { spares, frequenciesKhz } = stopOf({ ...at, show });
+      const lacksSpare = starred && id in frequenciesKhz && spares.every(({ unitId }) => unitId !== id);
+      const done = `${starred ? 'Starred' : 'Unstarred'} ${name}.${lacksSpare ? ' There is no room for its spare.' : ''}`;
+      await apply(show, withMoves(planner, done), edit.aside);
     }
     const served = starred ? await run(serveStar(edit.at, id)) : { show: edit.at.show, offer: null };
     if (!served) return;
     const { show, offer } = served;
     if (!offer) return store(show);
-    setQuestion({
+    ask({
       ...{ title: `Retune for ${name}?`, message: offer.gain, drawback: offer.drawback, moves: offer.moves },
       answers: [
         { label: 'Star and retune', onPress: () => store(offer.show) },
@@ -84,5 +81,5 @@ export function useUnitEdits(planner: Planner): UnitEdits {
     await apply(edit.at.show, `Renamed ${name}.`, edit.aside);
   }
 
-  return { question, dropQuestion: () => setQuestion(undefined), markBad: replace, setStar, rename };
+  return { markBad: replace, setStar, rename };
 }

@@ -6,7 +6,7 @@ import { Dialog } from '@/ui/Dialog';
 import { Notice } from '@/ui/Notice';
 import { Text } from '@/ui/Text';
 import type { Action } from '@/ui/Touchable';
-import { MoveRow } from '../MoveRow';
+import { MoveRow } from './MoveRow';
 
 /** An edit that has been worked out, and does more than was asked. */
 export interface Question {
@@ -37,8 +37,16 @@ export function QuestionDialog({
           </MoveRow>
         ))}
       </View>
-      {answers.map((answer, index) => (
-        <Button key={answer.label} kind={index === 0 ? 'primary' : 'outline'} {...answer} />
+      {answers.map(({ label, onPress }, index) => (
+        <Button
+          key={label}
+          kind={index === 0 ? 'primary' : 'outline'}
+          label={label}
+          onPress={() => {
+            onClose();
+            return onPress();
+          }}
+        />
       ))}
     </Dialog>
   );
