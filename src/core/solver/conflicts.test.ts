@@ -64,5 +64,5 @@ test('bounds its output and its input', () => {
   const evenly = (length: number) => analogue(...Array.from({ length }, (_, i) => 470_000 + 400 * i));
   const { conflicts, truncated } = findConflicts(evenly(300), { limit: 50 });
   expect([conflicts.length, truncated]).toEqual([50, true]);
-  expect(() => findConflicts(evenly(1001))).toThrow(/limit is 1000/);
+  expect(() => findConflicts(evenly(4001))).toThrow(/limit is 4000/);
 });

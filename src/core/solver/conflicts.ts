@@ -3,7 +3,7 @@ import { InputError } from '../base/errors';
 import { formatFrequency, listOf } from '../base/format';
 import type { Carrier, ZonePair } from './problem';
 
-const MAX_CHECKED_CARRIERS = 1000;
+const MAX_CHECKED_CARRIERS = 4000;
 const MAX_CONFLICTS = 20_000;
 
 export type ConflictKind = 'spacing' | 'im3Two' | 'im3Three' | 'im5Two' | 'im7Two' | 'im9Two';
