@@ -3,7 +3,7 @@ import { InputError } from '@/core/base/errors';
 import type { DataSource } from '@/core/base/dataSource';
 import { countOf, formatFrequency } from '@/core/base/format';
 import type { FrequencyEntry, FrequencyFile } from '@/core/exchange/lists/frequencyFile';
-import type { CheckResult } from '@/core/solver/conflicts';
+import type { CheckResult, Conflict, explainConflict } from '@/core/solver/conflicts';
 import { addProfileOptions, profileFrom, type ProfileOptions } from '../coordinationInput';
 import { print, type OutputOptions } from '../output';
 import { readInput } from '../readInput';
@@ -39,6 +39,30 @@ function summarise({ conflicts, truncated }: CheckResult, entries: FrequencyEntr
   ]
     .filter(Boolean)
     .join('');
+}
+
+/** Conflicts among units on air come first, since a backup is only switched on when needed. */
+function describe(result: CheckResult, file: FrequencyFile, explain: typeof explainConflict): string {
+  const { entries, format } = file;
+  const names = entries.map(({ name, backup }) => (backup ? `${name ?? 'A'} backup` : name));
+  const needsBackup = ({ victimIndex, sourceIndexes }: Conflict): boolean =>
+    [victimIndex, ...sourceIndexes].some((index) => entries[index].backup);
+  const onAir = result.conflicts.filter((conflict) => !needsBackup(conflict));
+  const shown = [...onAir, ...result.conflicts.filter(needsBackup)].slice(0, MAX_CONFLICTS_EXPLAINED);
+  const outdoesWorkbench =
+    format.startsWith('Wireless Workbench') && shown.some(({ kind }) => kind !== 'spacing');
+  return [
+    ...shown.map((conflict) => explain(conflict, names)),
+    ...describeOmissions(file),
+    summarise(result, entries),
+    !result.truncated &&
+      onAir.length < result.conflicts.length &&
+      `Without the backups: ${countOf(onAir.length, 'conflict')}.`,
+    outdoesWorkbench &&
+      'Workbench may count fewer, as it allows for more kinds of receiver filter than we do.',
+  ]
+    .filter(Boolean)
+    .join('\n');
 }
 
 async function readList(path: string, data: DataSource): Promise<FrequencyFile> {
@@ -79,13 +103,7 @@ export function addCheckCommand(program: Command, data: DataSource): void {
         zone,
         ...(backup && { backup }),
       }));
-      print(options, { ...result, frequencies, ...about }, () => {
-        const names = entries.map(({ name, backup }) => (backup ? `${name ?? ''} [backup]`.trim() : name));
-        const explained = result.conflicts
-          .slice(0, MAX_CONFLICTS_EXPLAINED)
-          .map((conflict) => explainConflict(conflict, names));
-        return [...explained, ...describeOmissions(file), summarise(result, entries)].join('\n');
-      });
+      print(options, { ...result, frequencies, ...about }, () => describe(result, file, explainConflict));
     },
   );
 }

@@ -8,8 +8,9 @@ const LIMITS = {
   frequencies: 10_000,
   rows: 100_000,
   cells: 2_000_000,
-  'characters of text': 5_000_000,
+  'characters of text': 2_000_000,
   'characters on one line': 100_000,
+  elements: 1_000_000,
   'levels of nesting': 200,
 };
 

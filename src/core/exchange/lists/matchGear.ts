@@ -51,6 +51,12 @@ function bySeries(catalogue: readonly CatalogBlock[]): CatalogBlock[][] {
   return [...series.values()];
 }
 
+/** `Lectro A1` is also `Lectrosonics A1`. */
+function labelsOf(block: CatalogBlock): string[] {
+  const byMaker = namesOf(block).maker.map((maker) => `${maker} ${block.blockName}`);
+  return byMaker.includes(blockLabel(block)) ? byMaker : [blockLabel(block)];
+}
+
 function findSeries(gear: ListedGear, allSeries: CatalogBlock[][]): CatalogBlock[][] {
   const find = nameFinder([gear.maker, gear.series, gear.model, gear.band].join(' '));
   const ofMaker = best(allSeries, ([block]) => find(namesOf(block).maker));
@@ -60,7 +66,7 @@ function findSeries(gear: ListedGear, allSeries: CatalogBlock[][]): CatalogBlock
     return find([...series, ...models.map(({ name }) => name)]);
   });
   // `Block 21` and `Lectro A1` name no series, but are what mixers call those bands.
-  const found = named.length > 0 ? named : best(candidates, (blocks) => find(blocks.map(blockLabel)));
+  const found = named.length > 0 ? named : best(candidates, (blocks) => find(blocks.flatMap(labelsOf)));
   return found.filter(([{ kind }]) => !gear.kind || kind === 'both' || kind === gear.kind);
 }
 

@@ -22,6 +22,7 @@ export function readSheets(sheets: Row[][]): Findings {
 export function readText(text: string): Findings {
   const lines = splitLines(text);
   if (isOwnMessage(lines)) return readOwnMessage(lines);
-  if (isSoundBaseReport(lines)) return readSoundBaseReport(lines);
+  const copied = lines.map((line) => line.replace(/\u00a0/g, ' '));
+  if (isSoundBaseReport(copied)) return readSoundBaseReport(copied);
   return readSheets([splitRows(text, isHeadingRow)]);
 }

@@ -15,11 +15,13 @@ export interface XmlElement {
 export async function parseXml(xml: string): Promise<XmlElement> {
   const top: XmlElement = { name: '', attributes: {}, text: '', children: [] };
   const open = [top];
+  let elementCount = 0;
   const parser: Parser = new Parser(
     {
       onopentag(name, attributes) {
         const element = { name, attributes, text: '', children: [] };
         open[open.length - 1].children.push(element);
+        checkCount(++elementCount, 'elements');
         checkCount(open.push(element), 'levels of nesting');
       },
       ontext(text) {

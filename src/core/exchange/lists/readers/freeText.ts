@@ -9,6 +9,7 @@ const MAX_NAME_LENGTH = 120;
 const LETTER = /[a-z\u00c0-\u1fff\u3040-\ud7ff]/i;
 const LIST_MARK = /^\s*(?:\d{1,3}[.)]\s|\[[^\]]*\d:\d\d[^\]]*\])/;
 const EDGE_MARKS = /^[\s.,;:|/=@*•·>"'[\]{})_–—-]+|[\s.,;:：|/=@*•·>→"'[\]{}(_–—-]+$/g;
+const OUTER_BRACKETS = /^\(?([^()]*)\)?$/;
 const JOINING_WORDS = /^(?:and|&|or)(?: |$)|(?: (?:is|are))?(?: (?:on|at))?$/g;
 
 export type LineFindings = Pick<FrequencyFile, 'entries' | 'passedOver'>;
@@ -19,6 +20,7 @@ function tidyName(text: string): string {
     .slice(0, MAX_NAME_LENGTH)
     .replace(LIST_MARK, '')
     .replace(EDGE_MARKS, '')
+    .replace(OUTER_BRACKETS, '$1')
     .replace(JOINING_WORDS, '');
 }
 

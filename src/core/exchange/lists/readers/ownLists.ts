@@ -4,7 +4,7 @@ import type { Findings, FrequencyEntry, PassedOver } from '../frequencyFile';
 import { findCellFigures, findFigures, toKhzBySize } from '../text/figures';
 import { passOver } from '../text/passOver';
 import { writesInFull } from './freeText';
-import { unescapeFormula } from './tableRow';
+import { isRowOfTotals, unescapeFormula } from './tableRow';
 
 const TITLE = 'Frequency plan: ';
 const UNIT_LINE = /^(.*): (\d{2,4}\.\d{3}) MHz(?: \((.*)\))?$/;
@@ -21,7 +21,10 @@ function passOverNote(note: string): PassedOver[] {
 /** Somebody else's list may have our title, but not our lines. */
 export function isOwnMessage(lines: string[]): boolean {
   if (!lines.some((line) => line.startsWith(TITLE))) return false;
-  return lines.some((line) => UNIT_LINE.test(line.trimEnd())) || !lines.some(writesInFull);
+  return (
+    lines.some((line) => UNIT_LINE.test(line.trimEnd())) ||
+    (lines[0].startsWith(TITLE) && !lines.some(writesInFull))
+  );
 }
 
 export function readOwnMessage(lines: string[]): Findings {
@@ -56,11 +59,14 @@ export function isOwnTable(rows: Row[]): boolean {
 export function readOwnTable(rows: Row[]): Findings {
   const entries: FrequencyEntry[] = [];
   const passedOver: PassedOver[] = [];
-  for (const { cells, line } of rows.filter((row) => !isBlank(row)).slice(1)) {
+  for (const row of rows.filter((each) => !isBlank(each)).slice(1)) {
+    const { cells, line } = row;
     const [name, frequency = '', , model, zone, use = '', ...notes] = cells.map(unescapeFormula);
     const figures = findCellFigures(frequency);
-    const taken = figures.find(({ form }) => form === 'full');
-    if (frequency !== '') {
+    // A unit may be called Total, but it always has a use.
+    const isUnit = frequency !== '' && (use !== '' || !isRowOfTotals(row));
+    const taken = figures.find(({ form }) => isUnit && form === 'full');
+    if (isUnit) {
       entries.push({
         name,
         frequencyKhz: taken?.frequencyKhz ?? NaN,

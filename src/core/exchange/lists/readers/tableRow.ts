@@ -10,6 +10,7 @@ const SUMMARY = /^(?:(?:grand |sub)?totals?|sum|average):?$/i;
 /** What a slip, a spreadsheet or a script leaves where a frequency was. */
 const LOST_VALUE = /^(?:#.+|nan|-?inf(?:inity)?|[\d.,]+)$/i;
 const TICK = /^(?:x|y|yes|true|✓)$/i;
+const OUTSIDE_COLUMNS = 'Not in a column of frequencies';
 
 const isTuned = (role: Role): boolean => role === 'frequency' || role === 'backup';
 
@@ -56,43 +57,52 @@ function withoutRange(band: string): string {
 function figuresIn(cell: string, role: Role): Figure[] {
   if (isTuned(role)) return findCellFigures(cell);
   const figures = findFigures(cell);
-  return role === 'unknown' || role === 'other' ? figures : figures.filter(({ form }) => form === 'full');
+  return ['unknown', 'other', 'use'].includes(role) ? figures : figures.filter(({ form }) => form === 'full');
 }
 
-/** Undefined for a line that is no row of this table: it has words, or no cell, where the frequency should start. */
+/** A sentence under a table, or a row whose cells an unquoted comma has shifted. */
+function isOutOfStep(cells: string[], figures: Figure[][], { headings, roles }: Columns): boolean {
+  const column = roles.indexOf('frequency');
+  if (cells.length <= column) return true;
+  const [figure] = figures[column];
+  if (!figure)
+    return cells[column] ? cells.slice(headings.length).some(Boolean) : !cells.slice(1).some(Boolean);
+  const isLedByWords = /[a-z]{2}/i.test(cells[column].slice(0, figure.start));
+  return isLedByWords && (column === 0 || figures.slice(0, column).flat().length > 0);
+}
+
+export function isRowOfTotals({ cells }: Row): boolean {
+  return SUMMARY.test(cells.find(Boolean) ?? '');
+}
+
+/** Undefined for a line that is no row of this table. */
 export function readTableRow(row: Row, columns: Columns): LineFindings | undefined {
+  if (isRowOfTotals(row)) return { entries: [], passedOver: passOverLine(row.line, 'In a row of totals') };
   const { headings, roles } = columns;
   const cells = withDecimalCommas(row, columns);
-  if (SUMMARY.test(cells.find(Boolean) ?? ''))
-    return { entries: [], passedOver: passOverLine(row.line, 'In a row of totals') };
-
   const figures = cells.map((cell, column) => figuresIn(cell, roles[column]));
-  const first = roles.indexOf('frequency');
-  if (cells.length <= first) return undefined;
-  const isLedByWords =
-    figures[first].length > 0 && /[a-z]{2}/i.test(cells[first].slice(0, figures[first][0].start));
-  const isShifted =
-    figures[first].length === 0 && cells[first] !== '' && cells.slice(headings.length).some(Boolean);
-  if (cells.length === 1 || isLedByWords || isShifted) return undefined;
+  if (isOutOfStep(cells, figures, columns)) return undefined;
 
   const entries: FrequencyEntry[] = [];
   const passedOver: PassedOver[] = [];
+  // A row may give its frequency twice, as in MHz and kHz.
+  const taken = new Set<string>();
   cells.forEach((cell, column) => {
     const isLost = roles[column] === 'frequency' && figures[column].length === 0 && LOST_VALUE.test(cell);
     if (isLost) entries.push(entryAt(cells, columns, column, NaN));
     for (const figure of figures[column]) {
       const entry = entryAt(cells, columns, column, figure.frequencyKhz);
-      // A row may give its frequency twice, as in MHz and kHz.
-      if (
-        entries.some(({ name, frequencyKhz }) => name === entry.name && frequencyKhz === entry.frequencyKhz)
-      )
-        continue;
-      const reason = headings[column]
-        ? `In the column “${headings[column]}”`
-        : 'Not in a column of frequencies';
-      if (isTuned(roles[column]) && figure.form === 'full') entries.push(entry);
-      else passedOver.push({ ...passOver(figure, row.line, reason), name: entry.name });
+      const key = `${entry.frequencyKhz} ${entry.name}`;
+      if (taken.has(key)) continue;
+      if (isTuned(roles[column]) && figure.form === 'full') {
+        taken.add(key);
+        entries.push(entry);
+      } else {
+        const reason = headings[column] ? `In the column “${headings[column]}”` : OUTSIDE_COLUMNS;
+        passedOver.push({ ...passOver(figure, row.line, reason), name: entry.name });
+      }
     }
   });
-  return { entries, passedOver };
+  const isUntuned = figures.every((found, column) => found.length === 0 || !isTuned(roles[column]));
+  return { entries, passedOver: isUntuned ? passOverLine(row.line, OUTSIDE_COLUMNS) : passedOver };
 }

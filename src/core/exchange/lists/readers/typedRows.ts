@@ -1,4 +1,5 @@
 // What people type: any mix of tables and free text.
+import { plainWords } from '../../../base/text';
 import { isBlank, type Row } from '../containers/row';
 import type { Findings } from '../frequencyFile';
 import { checkCount } from '../limits';
@@ -35,6 +36,13 @@ export function readTypedRows(sheets: Row[][]): Findings & LineFindings {
   const hasTable = tablesBySheet.some((tables) => tables.size > 0);
   const isInFull = hasTable || sheets.some((rows) => rows.some(({ line }) => writesInFull(line)));
   const found: LineFindings = { entries: [], passedOver: [] };
+  // `Hall` and `hall` must be one zone, or the products between them would go unchecked.
+  const spellings = new Map<string, string>();
+  function firstSpelling(zone: string): string | undefined {
+    const key = plainWords(zone).join('');
+    if (!spellings.has(key)) spellings.set(key, zone);
+    return spellings.get(key);
+  }
   sheets.forEach((rows, sheet) => {
     let zone: string | undefined;
     let isUnderBackups = false;
@@ -48,7 +56,13 @@ export function readTypedRows(sheets: Row[][]): Findings & LineFindings {
         isUnderBackups = saysBackup(heading) && /s\b|:$/i.test(heading);
       }
       for (const entry of entries) {
-        found.entries.push({ ...entry, zone: entry.zone || zone, backup: entry.backup || isUnderBackups });
+        // A merged cell holds its zone only in its first row.
+        zone = entry.zone || zone;
+        found.entries.push({
+          ...entry,
+          zone: zone && firstSpelling(zone),
+          backup: entry.backup || isUnderBackups,
+        });
       }
       found.passedOver.push(...passedOver);
       checkCount(found.entries.length, 'frequencies');

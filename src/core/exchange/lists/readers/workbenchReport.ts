@@ -1,5 +1,6 @@
 // Wireless Workbench 6 and 7 reports, as CSV or as text copied from their PDF. Workbench quotes no cell, so a comma
 // in a name or a figure (`482,350 MHz`) shifts the cells after it.
+import { plainWords } from '../../../base/text';
 import { isBlank, type Row } from '../containers/row';
 import type { Findings, FrequencyEntry, PassedOver } from '../frequencyFile';
 import { passOverLine } from '../text/passOver';
@@ -12,10 +13,10 @@ const FREQUENCY = /\b(\d{2,4})[.,](\d{3})\s?MHz/gi;
 const PRESET = /\bG: ?\S+ Ch:/;
 const DEVICE_ID = /,? ?\[[^[\]]*\]$/;
 
-const textOf = ({ cells }: Row): string => cells.filter(Boolean).join(',');
+const textOf = ({ cells }: Row): string => cells.filter(Boolean).join(',').replace(/\s/g, ' ');
 
 export function isWorkbenchReport(rows: Row[]): boolean {
-  const has = (pattern: RegExp): boolean => rows.some(({ cells }) => pattern.test(cells.find(Boolean) ?? ''));
+  const has = (pattern: RegExp): boolean => rows.some((row) => pattern.test(textOf(row)));
   return (
     has(LIST_HEADING) &&
     has(/^(RF zone:|(coordination|inventory) report|generated using wireless workbench)/i)
@@ -62,7 +63,8 @@ function readLists(rows: Row[]): Pick<Findings, 'entries' | 'warnings'> & { pass
       const { name, gear } = readUnit(row, text.slice(0, figure.index), headings);
       entries.push({ name, frequencyKhz: Number(figure[1] + figure[2]), zone, backup, gear });
       passedOver.push(...passOverLine(text.slice(figure.index + figure[0].length)));
-    } else if (row.cells.some((cell) => /^frequency$/i.test(cell))) headings = row.cells;
+    } else if (row.cells.some((cell) => /^frequency$/i.test(cell)))
+      headings = row.cells.map((cell) => plainWords(cell).join(' '));
     else passedOver.push(...passOverLine(text));
   }
   return { entries, passedOver, warnings: shortfallWarning(statedCount, entries.length) };

@@ -23,7 +23,7 @@ export interface Figure {
 /** Any number. It has no form if nobody would take it for a frequency. */
 interface Numeral extends Omit<Figure, 'form'> {
   form?: Form;
-  isWhole: boolean;
+  isWholeMHz: boolean;
 }
 
 const MIC_BANDS_KHZ: RangeKhz[] = [
@@ -38,6 +38,8 @@ const CREW_BANDS_KHZ: RangeKhz[] = [
 /** TV 2 starts here. A lower figure with three decimals is more likely a latitude. */
 const LOWEST_TV_KHZ = 54_000;
 const FINEST_STEP_KHZ = 5;
+/** `136-470` is a range, and `Ch 30-501` is not. */
+const MAX_RANGE_RATIO = 4;
 
 const anyOf = (...patterns: RegExp[]): string => patterns.map(({ source }) => source).join('|');
 
@@ -116,7 +118,13 @@ function readNumeral(text: string, start: number, digitsEnd: number, digits: str
     isInWord || isLevel || OTHER_UNIT.test(after) ? undefined : formOf(value, decimals, prefix, frequencyKhz);
   const isBound = /\b(above|below|up to) $/i.test(before) || (decimals === 0 && /^ ?mhz band\b/i.test(after));
   const end = digitsEnd + (unit?.[0].length ?? 0);
-  return { frequencyKhz, form: form && isBound ? 'edge' : form, start, end, isWhole: decimals === 0 };
+  return {
+    frequencyKhz,
+    form: form && isBound ? 'edge' : form,
+    start,
+    end,
+    isWholeMHz: decimals === 0 && value <= 1e4,
+  };
 }
 
 function readUnclear(written: string, start: number): Numeral[] {
@@ -129,7 +137,7 @@ function readUnclear(written: string, start: number): Numeral[] {
   return readings.map((mhz) => ({
     frequencyKhz: toKhzBySize(Number(mhz)),
     form: 'unclear',
-    isWhole: false,
+    isWholeMHz: false,
     ...place,
   }));
 }
@@ -139,11 +147,11 @@ function markRanges(text: string, numerals: Numeral[]): void {
   const joinsNext = numerals.map((low, index) => {
     const high = numerals[index + 1];
     if (!high || high.start < low.end) return false;
-    if (Math.max(high.frequencyKhz, low.frequencyKhz) > 4 * Math.min(high.frequencyKhz, low.frequencyKhz))
-      return false;
+    const ratio = Math.max(high.frequencyKhz / low.frequencyKhz, low.frequencyKhz / high.frequencyKhz);
+    if (ratio > MAX_RANGE_RATIO && !(low.form && high.form)) return false;
     const joiner = text.slice(low.end, high.start);
     if (joiner === ' and ') return /between $/i.test(text.slice(Math.max(0, low.start - 8), low.start));
-    return RANGE_JOINER.test(joiner) && !(low.isWhole && !high.isWhole && /^ \W $/.test(joiner));
+    return RANGE_JOINER.test(joiner) && !(low.isWholeMHz && !high.isWholeMHz && /^ \W $/.test(joiner));
   });
   joinsNext.forEach((joins, index) => {
     if (!joins || joinsNext[index - 1] || joinsNext[index + 1]) return;

@@ -15,11 +15,11 @@ export function saysBackup(text: string): boolean {
 
 /** The zone that a line such as `RF zone: Hall` starts. */
 export function zoneStartedBy(text: string): string | undefined {
-  return /^(?:RF )?zone ?:(.+)$/i.exec(text)?.[1].trim();
+  return /^(?:RF\s)?zone\s?:(.+)$/i.exec(text)?.[1].trim();
 }
 
 export function kindNamedBy(text: string): ListedGear['kind'] {
-  if (/\b(iems?|ifbs?|in[ -]ears?)\b/i.test(text)) return 'iem';
+  if (/\b(iems?|ifbs?|in[\s-]ears?)\b/i.test(text)) return 'iem';
   return /\b(mics?|microphones?)\b/i.test(text) ? 'mic' : undefined;
 }
 
