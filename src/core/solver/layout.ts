@@ -143,12 +143,12 @@ export function unplace({ board, pools, placements }: Layout, placement: Placeme
   }
 }
 
-/** Places the units of another layout, leaving out any that this one has no free cell for. */
+/** Places the units of another layout, leaving out any that this one has no need or free cell for. */
 export function* restore(layout: Layout, placements: readonly Placement[]): Task {
   for (const { poolIndex, frequencyKhz } of placements) {
     const pool = layout.pools[poolIndex];
     const cell = freeCellAt(pool, frequencyKhz);
-    if (cell !== undefined) place(layout, pool, cell);
+    if (cell !== undefined && isShort(pool)) place(layout, pool, cell);
     yield;
   }
 }

@@ -20,6 +20,9 @@ const MAX_PROBES = 300;
 const PROBE_STRIDE = 7919;
 /** The units placed last stay put, so that a move isn't undone at once. */
 const RESTING_UNITS = 4;
+const SHAKEN_UNITS = 3;
+/** A move draws so many groups, and takes the first that lacks a unit, or else the last. */
+const GROUP_DRAWS = 3;
 
 /** Lower goes first. It is given a group and the number of cells open to it. */
 export type Urgency = (pool: Pool, openCount: number) => number;
@@ -99,9 +102,10 @@ function unitWithTag(placements: readonly Placement[], tag: number): Placement {
 }
 
 /** Gives a random group a frequency that a single rule blocks, by taking out that rule's oldest unit. */
-export function displace(layout: Layout, random: Random): void {
+export function* displace(layout: Layout, random: Random): Task {
   const { board, pools, placements } = layout;
-  const pool = pools[random(pools.length)];
+  let pool = pools[random(pools.length)];
+  for (let draw = 1; draw < GROUP_DRAWS && !isShort(pool); draw++) pool = pools[random(pools.length)];
   const {
     cells,
     lane: { blocks },
@@ -120,8 +124,29 @@ export function displace(layout: Layout, random: Random): void {
     if (!mayDisplace(pool, pools[unit.poolIndex])) continue;
     if (unit.poolIndex === pool.index && unit.frequencyKhz === frequencyOf(pool, cell)) continue;
     unplace(layout, unit);
+    yield;
     place(layout, pool, cell);
-    return;
+    return yield;
   }
-  unplace(layout, placements[random(placements.length)]);
+  if (placements.length > 0) yield* relocate(layout, placements[random(placements.length)], random);
+}
+
+/** Moves a unit to any frequency that only its own rules block. */
+function* relocate(layout: Layout, unit: Placement, random: Random): Task {
+  const pool = layout.pools[unit.poolIndex];
+  unplace(layout, unit);
+  yield;
+  const open = openCells(layout, pool);
+  const index = random(open.length);
+  place(layout, pool, open[frequencyOf(pool, open[index]) === unit.frequencyKhz ? (index + 1) % open.length : index]);
+  yield;
+}
+
+/** Takes out a few units at random, since single moves alone soon go round in circles. */
+export function* shake(layout: Layout, random: Random): Task {
+  const { placements } = layout;
+  for (let left = Math.min(SHAKEN_UNITS, placements.length); left > 0; left--) {
+    unplace(layout, placements[random(placements.length)]);
+    yield;
+  }
 }

@@ -20,6 +20,24 @@ export interface PatternRules {
 /** Gives another pattern each time, as positions from 0. The board still checks every one. */
 export type PatternSource = (effort: Effort, turn: number) => number[];
 
+/** The multiples of the lattice that are open to any of the pools, with the lowest and the highest. */
+export function* openPositions(layout: Layout, pools: readonly Pool[], latticeKhz: number): Task<{ usable: Set<number>; first: number; last: number }> {
+  const usable = new Set<number>();
+  let [first, last] = [Infinity, 0];
+  for (const pool of pools) {
+    for (const cell of openCells(layout, pool)) {
+      const position = frequencyOf(pool, cell) / latticeKhz;
+      if (position % 1 !== 0) continue;
+      usable.add(position);
+      if (position < first) first = position;
+      if (position > last) last = position;
+    }
+    layout.board.effort.work += 8 * pool.open.length;
+    yield;
+  }
+  return { usable, first, last };
+}
+
 /** Starts one zone's pools from the pattern that puts most carriers on open frequencies, and returns the next turn. */
 export function* startFromPattern(
   layout: Layout,
@@ -31,19 +49,7 @@ export function* startFromPattern(
   random: Random,
 ): Task<number> {
   const { effort } = layout.board;
-  const usable = new Set<number>();
-  let [first, last] = [Infinity, 0];
-  for (const pool of pools) {
-    for (const cell of openCells(layout, pool)) {
-      const position = frequencyOf(pool, cell) / latticeKhz;
-      if (position % 1 !== 0) continue;
-      usable.add(position);
-      if (position < first) first = position;
-      if (position > last) last = position;
-    }
-    effort.work += 8 * pool.open.length;
-    yield;
-  }
+  const { usable, first, last } = yield* openPositions(layout, pools, latticeKhz);
   if (usable.size === 0) return firstTurn;
 
   const spacing = Math.max(1, Math.ceil(spacingKhz / latticeKhz));

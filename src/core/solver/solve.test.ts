@@ -121,6 +121,11 @@ test('plans around fixed carriers that conflict among themselves', () => {
   expect(counts(solveAndCheck(problem([group({ tiersKhz: [channels(19)] })], { fixed })))).toEqual([4]);
 });
 
+test('searches without fault when fixed carriers leave room for nothing', () => {
+  const fixed = [{ frequencyKhz: 500_100, profile: ANALOGUE }];
+  expect(counts(solve(problem([group({ tiersKhz: [[[500_000, 500_400]]] })], { fixed })))).toEqual([0]);
+});
+
 test('widens margins only as far as the tiers in use allow', () => {
   const widened = (count: number) =>
     solve(problem([group({ count, tiersKhz: [channels(30), channels(15)] })], { widen: true }));
