@@ -46,7 +46,7 @@ export function copyBoard(board: Board): Board {
 /** The carriers that are on in any of the slots. */
 function onDuring({ site, effort }: Board, sources: Source[], slots: number): Source[] {
   if (!site.hasSlots()) return sources;
-  effort.work += 3 * sources.length;
+  effort.work += 6 * sources.length;
   return sources.filter(({ terms }) => site.sharedSlots(slots, terms.slots) !== NEVER);
 }
 
@@ -57,14 +57,14 @@ function markRules(board: Board, source: Source, sign: number): void {
   const zone = board.zones[terms.zone];
   let partners: Source[] = [];
   let partnersSlots = NEVER;
-  effort.work += 3 * lanes.length;
+  effort.work += 8 * lanes.length;
   for (let i = 0; i < lanes.length; i++) {
     const lane = lanes[i];
     if (!site.meet(lane.terms, terms)) continue;
     // Even with no spacing rule, two units that meet never share a frequency.
     const spacingKhz = Math.max(1, lane.terms.spacingKhz, terms.spacingKhz);
     mark(lane, source.frequencyKhz, spacingKhz, sign * source.tag);
-    effort.work += 15 + spacingKhz / lane.stepKhz;
+    effort.work += 15 + (2 * spacingKhz) / lane.stepKhz;
     if (lane.terms.zone !== terms.zone) continue;
     const slots = site.sharedSlots(lane.terms.slots, terms.slots);
     if (slots !== partnersSlots) partners = onDuring(board, zone.sources, slots);

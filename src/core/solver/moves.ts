@@ -12,9 +12,12 @@ import {
   type Task,
 } from './layout';
 import type { Random } from './random';
+import { ALWAYS } from './terms';
 
 /** Outweighs any urgency. */
 const HEAD_START = 1e9;
+/** Outweighs any count of frequencies. */
+const TIMED_DELAY = 2e6;
 /** The search for a cell to move to looks at so many, a prime number apart so that they are scattered. */
 const MAX_PROBES = 300;
 const PROBE_STRIDE = 7919;
@@ -29,8 +32,12 @@ export type Urgency = (pool: Pool, openCount: number) => number;
 
 export const nextClaim = (pool: Pool): number => claimOf(pool.group, pool.placed + 1);
 
-/** The group with the fewest frequencies left for each missing unit goes first. */
-export const scarcestFirst: Urgency = (pool, openCount) => openCount / (pool.target - pool.placed);
+/**
+ * The group with the fewest frequencies left for each missing unit goes first. Those that are always on go
+ * before all others, since afterwards they would have to suit every slot at once.
+ */
+export const scarcestFirst: Urgency = (pool, openCount) =>
+  openCount / (pool.target - pool.placed) + (pool.lane.terms.slots === ALWAYS ? 0 : TIMED_DELAY);
 
 /** The group that is furthest from its fair share goes first. */
 export const inTurn: Urgency = (pool) => -nextClaim(pool);
@@ -138,7 +145,11 @@ function* relocate(layout: Layout, unit: Placement, random: Random): Task {
   yield;
   const open = openCells(layout, pool);
   const index = random(open.length);
-  place(layout, pool, open[frequencyOf(pool, open[index]) === unit.frequencyKhz ? (index + 1) % open.length : index]);
+  place(
+    layout,
+    pool,
+    open[frequencyOf(pool, open[index]) === unit.frequencyKhz ? (index + 1) % open.length : index],
+  );
   yield;
 }
 

@@ -21,7 +21,11 @@ export interface PatternRules {
 export type PatternSource = (effort: Effort, turn: number) => number[];
 
 /** The multiples of the lattice that are open to any of the pools, with the lowest and the highest. */
-export function* openPositions(layout: Layout, pools: readonly Pool[], latticeKhz: number): Task<{ usable: Set<number>; first: number; last: number }> {
+export function* openPositions(
+  layout: Layout,
+  pools: readonly Pool[],
+  latticeKhz: number,
+): Task<{ usable: Set<number>; first: number; last: number }> {
   const usable = new Set<number>();
   let [first, last] = [Infinity, 0];
   for (const pool of pools) {

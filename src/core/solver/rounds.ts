@@ -5,7 +5,7 @@ import { copyLayout, isShort, restore, type Layout, type Task } from './layout';
 import { displace, fill, scarcestFirst, shake } from './moves';
 import type { Random } from './random';
 import { countsOf, createSearch, isComplete, keepIfBest, type Search } from './search';
-import { listStarts, type Start } from './starts';
+import { listStarts, type Blank, type Start } from './starts';
 
 const WORK_PER_ROUND = 200_000;
 /** One move in so many shakes the plan: often while it is at its peak, and seldom while it climbs back. */
@@ -60,9 +60,13 @@ function* attemptWith(search: Search, { blank, begin }: Start): Task<Attempt> {
   return attemptFrom(layout);
 }
 
-function* playRound(search: Search, fine: Start['blank'], methods: readonly Method[], random: Random): Task {
-  const { grids, ground: { effort } } = search;
-  const beats = (ours?: Attempt, theirs?: Attempt): boolean => !!ours && (!theirs || servesBetter(grids, ours.peak, theirs.peak));
+function* playRound(search: Search, fine: Blank, methods: readonly Method[], random: Random): Task {
+  const {
+    grids,
+    ground: { effort },
+  } = search;
+  const beats = (ours?: Attempt, theirs?: Attempt): boolean =>
+    !!ours && (!theirs || servesBetter(grids, ours.peak, theirs.peak));
   const leader = methods.reduce((a, b) => (beats(b.attempt, a.attempt) ? b : a));
   const method = methods.reduce((a, b) => (b.spent < a.spent ? b : a));
   const startWork = effort.work;
@@ -75,7 +79,11 @@ function* playRound(search: Search, fine: Start['blank'], methods: readonly Meth
     if (!beats(method.attempt, attempt)) method.attempt = attempt;
   } else {
     const units = (random(2) === 0 ? leader.attempt?.layout.placements : null) ?? search.best;
-    yield* walk(search, yield* attemptWith(search, { blank: fine, begin: (layout) => restore(layout, units) }), random);
+    yield* walk(
+      search,
+      yield* attemptWith(search, { blank: fine, begin: (layout) => restore(layout, units) }),
+      random,
+    );
   }
   method.spent += (effort.work - startWork) / (method === leader ? LEADER_SHARE : 1);
 }
@@ -87,16 +95,22 @@ function listMethods(search: Search, random: Random): Method[] {
 
 /** The grids with only their starred units, and with only those asked for by number, where that leaves any out. */
 function firstServed(grids: readonly GroupGrid[]): GroupGrid[][] {
-  const starred = grids.map((grid) => ({ ...grid, target: Math.min(grid.target, grid.group.firstCount ?? 0) }));
+  const starred = grids.map((grid) => ({
+    ...grid,
+    target: Math.min(grid.target, grid.group.firstCount ?? 0),
+  }));
   const numbered = grids.map((grid, index) => (grid.group.count === 'max' ? starred[index] : grid));
-  return [starred, numbered].filter((fewer) => fewer.some(({ target }, index) => target < grids[index].target));
+  return [starred, numbered].filter((fewer) =>
+    fewer.some(({ target }, index) => target < grids[index].target),
+  );
 }
 
 /** Goes on until every unit is placed. While units that go first are missing, half the rounds seek only them. */
 export function* searchOn(search: Search, random: Random): Task {
-  const stages = [...firstServed(search.grids).map((grids) => createSearch(grids, search.ground)), search].map(
-    (stage) => ({ ...stage, methods: listMethods(stage, random) }),
-  );
+  const stages = [
+    ...firstServed(search.grids).map((grids) => createSearch(grids, search.ground)),
+    search,
+  ].map((stage) => ({ ...stage, methods: listMethods(stage, random) }));
   const whole = stages[stages.length - 1];
   if (search.opening) {
     const [first, ...others] = whole.methods;
@@ -106,7 +120,8 @@ export function* searchOn(search: Search, random: Random): Task {
     yield* walk(search, first.attempt, random);
   }
   for (let round = 0; !isComplete(search); round++) {
-    const lacking = round % 2 === 0 && stages.find(({ grids }) => !isComplete({ grids, counts: search.counts }));
+    const lacking =
+      round % 2 === 0 && stages.find(({ grids }) => !isComplete({ grids, counts: search.counts }));
     const { fine, methods } = lacking || whole;
     yield* playRound(search, fine, methods, random);
   }

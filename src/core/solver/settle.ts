@@ -40,14 +40,20 @@ function isOutranked({ pools, board }: Layout, owner: Pool): boolean {
  * could move to an earlier tier.
  */
 export function* settle(layout: Layout): Task {
-  for (let moved = true; moved;) {
-    moved = false;
-    yield* fill(layout, inTurn);
-    for (const unit of layout.placements.slice()) {
-      const owner = layout.pools[unit.poolIndex];
-      const bestTier = Math.abs(owner.ranks[owner.cells[0]]) - 1;
-      if (unit.tier > bestTier || isOutranked(layout, owner)) moved = reconsider(layout, unit) || moved;
-      yield;
-    }
+  yield* fill(layout, inTurn);
+  const { placements, pools } = layout;
+  const settled = new Set<Placement>();
+  // A unit that is reconsidered goes to the back, so after a change the others have their turn first.
+  for (let index = 0; index < placements.length;) {
+    const unit = placements[index];
+    const owner = pools[unit.poolIndex];
+    const bestTier = Math.abs(owner.ranks[owner.cells[0]]) - 1;
+    if (settled.has(unit) || (unit.tier === bestTier && !isOutranked(layout, owner))) index++;
+    else if (reconsider(layout, unit)) {
+      yield* fill(layout, inTurn);
+      settled.clear();
+      index = 0;
+    } else settled.add(placements[placements.length - 1]);
+    yield;
   }
 }

@@ -14,6 +14,7 @@ const OPEN_SHARE = 0.5;
 /** What a newly blocked position costs, in carriers, and how that fades with each carrier added after it. */
 const BLOCK_COST = 0.1;
 const FADE = 0.95;
+/** Bounds the cost of a branch. It still spans the whole TV band. */
 const MAX_POSITIONS = 6000;
 
 /** All in lattice steps. */
@@ -51,7 +52,12 @@ interface Branch {
 const isSet = (bits: Int32Array, bit: number): boolean => ((bits[bit >> 5] >> (bit & 31)) & 1) === 1;
 
 /** Counts the open positions that a carrier at `bit` would block, and clears them in `cleared` if given. */
-function block({ open, chains }: Beginning, bit: number, { length, maxGap }: Rules, cleared?: Int32Array): number {
+function block(
+  { open, chains }: Beginning,
+  bit: number,
+  { length, maxGap }: Rules,
+  cleared?: Int32Array,
+): number {
   const zones = chains.length;
   const position = (bit / zones) | 0;
   const lowest = position - Math.min(maxGap, length - 1 - position);
@@ -84,7 +90,13 @@ function roomAbove(open: Int32Array, { length, spacing, targets }: Rules): Float
   return room;
 }
 
-function* sweep(open: Int32Array, rules: Rules, width: number, effort: Effort, random: Random): Task<Beginning> {
+function* sweep(
+  open: Int32Array,
+  rules: Rules,
+  width: number,
+  effort: Effort,
+  random: Random,
+): Task<Beginning> {
   const { length, spacing, maxGap, targets } = rules;
   const zones = targets.length;
   const room = roomAbove(open, rules);
@@ -101,18 +113,36 @@ function* sweep(open: Int32Array, rules: Rules, width: number, effort: Effort, r
         branches.push({ from, bit, blocked, worth });
         left--;
       }
-      effort.work += 250 + 2 * (bit - from.next * zones) + 6 * Math.min(placed, maxGap / spacing) / zones;
+      effort.work += 250 + 2 * (bit - from.next * zones) + (6 * Math.min(placed, maxGap / spacing)) / zones;
     }
     if (branches.length === 0) return beam[0];
     // Ties go by order, since some engines' sorts are unstable.
-    const order = branches.map((_, index) => index).sort((a, b) => branches[b].worth - branches[a].worth || a - b);
+    const order = branches
+      .map((_, index) => index)
+      .sort((a, b) => branches[b].worth - branches[a].worth || a - b);
     beam = order.slice(0, width).map((index) => follow(branches[index], rules));
     yield;
   }
 }
 
+function mostOnTogether(pools: readonly Pool[]): number {
+  const bySlot = new Map<string, number>();
+  let always = 0;
+  for (const { group, target } of pools) {
+    if (!group.slots?.length) always += target;
+    for (const slot of group.slots ?? []) bySlot.set(slot, (bySlot.get(slot) ?? 0) + target);
+  }
+  return always + Math.max(0, ...bySlot.values());
+}
+
 /** Starts the pools, which are given by zone, from the best of `width` beginnings. */
-export function* startFromSweep(layout: Layout, zones: readonly Pool[][], latticeKhz: number, width: number, random: Random): Task {
+export function* startFromSweep(
+  layout: Layout,
+  zones: readonly Pool[][],
+  latticeKhz: number,
+  width: number,
+  random: Random,
+): Task {
   const spectra = [];
   for (const pools of zones) spectra.push(yield* openPositions(layout, pools, latticeKhz));
   const first = Math.min(...spectra.map((spectrum) => spectrum.first));
@@ -125,12 +155,13 @@ export function* startFromSweep(layout: Layout, zones: readonly Pool[][], lattic
       if (position - first < length) open[bit >> 5] |= 1 << (bit & 31);
     }
   });
-  const widest = (name: 'spacingKhz' | 'filterKhz'): number => Math.max(...zones.flat().map(({ lane }) => lane.terms[name])) / latticeKhz;
+  const widest = (name: 'spacingKhz' | 'filterKhz'): number =>
+    Math.max(...zones.flat().map(({ lane }) => lane.terms[name])) / latticeKhz;
   const rules = {
     length,
     spacing: Math.max(1, Math.ceil(widest('spacingKhz'))),
     maxGap: Math.floor(widest('filterKhz') / 2),
-    targets: zones.map((pools) => pools.reduce((sum, { target }) => sum + target, 0)),
+    targets: zones.map(mostOnTogether),
   };
   const { chains } = yield* sweep(open, rules, width, layout.board.effort, random);
   for (const [zone, pools] of zones.entries()) {

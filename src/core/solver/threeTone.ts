@@ -53,6 +53,7 @@ export function markThreeTone(
     cells[i] = isOnGrid && offset % stepKhz === 0 && margins[i] <= stepKhz ? (offset / stepKhz) | 0 : null;
   }
   let slowPairs = 0;
+  let work = 15 * count + 2 * count * count;
   for (let i = 0; i < count; i++) {
     const a = offsets[i];
     const aCell = cells[i];
@@ -60,6 +61,7 @@ export function markThreeTone(
     const change = sign * Math.min(partners[i].tag, source.tag);
     const slots = sharedSlots(ownSlots, partners[i].terms.slots);
     const meetsAll = slots === ownSlots;
+    if (!meetsAll) work += 4 * (count - i);
     for (let j = i + 1; j < count; j++) {
       const reachKhz = firstKhz >= margins[j] ? firstKhz : margins[j];
       if (reachKhz === 0 || (!meetsAll && sharedSlots(slots, partners[j].terms.slots) === NEVER)) continue;
@@ -89,5 +91,5 @@ export function markThreeTone(
       }
     }
   }
-  return 15 * count + 2 * count * count + slowPairs * (hasFilter ? 80 : 5 + (3 * leastKhz) / stepKhz);
+  return work + slowPairs * (hasFilter ? 80 : 5 + (3 * leastKhz) / stepKhz);
 }
