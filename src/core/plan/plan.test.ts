@@ -346,7 +346,7 @@ describe('hand-off', () => {
     const { outlook, plan } = made();
     const lines = planFile('wsmExclusions', plan, outlook, new Date(NOW))
       .content.trim()
-      .split('\r\n')
+      .split('\n')
       .slice(1);
     const ranges = lines.map((line) => line.split(';').slice(4, 6).map(Number));
     const isExcluded = (khz) => ranges.some(([low, high]) => khz > low && khz < high);
