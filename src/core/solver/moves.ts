@@ -12,22 +12,32 @@ import {
   type Task,
 } from './layout';
 import type { Random } from './random';
+import { ALWAYS } from './terms';
 
 /** Outweighs any urgency. */
 const HEAD_START = 1e9;
+/** Outweighs any count of frequencies. */
+const TIMED_DELAY = 2e6;
 /** The search for a cell to move to looks at so many, a prime number apart so that they are scattered. */
 const MAX_PROBES = 300;
 const PROBE_STRIDE = 7919;
 /** The units placed last stay put, so that a move isn't undone at once. */
 const RESTING_UNITS = 4;
+const SHAKEN_UNITS = 3;
+/** A move draws so many groups, and takes the first that lacks a unit, or else the last. */
+const GROUP_DRAWS = 3;
 
 /** Lower goes first. It is given a group and the number of cells open to it. */
 export type Urgency = (pool: Pool, openCount: number) => number;
 
 export const nextClaim = (pool: Pool): number => claimOf(pool.group, pool.placed + 1);
 
-/** The group with the fewest frequencies left for each missing unit goes first. */
-export const scarcestFirst: Urgency = (pool, openCount) => openCount / (pool.target - pool.placed);
+/**
+ * The group with the fewest frequencies left for each missing unit goes first. Those that are always on go
+ * before all others, since afterwards they would have to suit every slot at once.
+ */
+export const scarcestFirst: Urgency = (pool, openCount) =>
+  openCount / (pool.target - pool.placed) + (pool.lane.terms.slots === ALWAYS ? 0 : TIMED_DELAY);
 
 /** The group that is furthest from its fair share goes first. */
 export const inTurn: Urgency = (pool) => -nextClaim(pool);
@@ -99,9 +109,10 @@ function unitWithTag(placements: readonly Placement[], tag: number): Placement {
 }
 
 /** Gives a random group a frequency that a single rule blocks, by taking out that rule's oldest unit. */
-export function displace(layout: Layout, random: Random): void {
+export function* displace(layout: Layout, random: Random): Task {
   const { board, pools, placements } = layout;
-  const pool = pools[random(pools.length)];
+  let pool = pools[random(pools.length)];
+  for (let draw = 1; draw < GROUP_DRAWS && !isShort(pool); draw++) pool = pools[random(pools.length)];
   const {
     cells,
     lane: { blocks },
@@ -120,8 +131,33 @@ export function displace(layout: Layout, random: Random): void {
     if (!mayDisplace(pool, pools[unit.poolIndex])) continue;
     if (unit.poolIndex === pool.index && unit.frequencyKhz === frequencyOf(pool, cell)) continue;
     unplace(layout, unit);
+    yield;
     place(layout, pool, cell);
-    return;
+    return yield;
   }
-  unplace(layout, placements[random(placements.length)]);
+  if (placements.length > 0) yield* relocate(layout, placements[random(placements.length)], random);
+}
+
+/** Moves a unit to any frequency that only its own rules block. */
+function* relocate(layout: Layout, unit: Placement, random: Random): Task {
+  const pool = layout.pools[unit.poolIndex];
+  unplace(layout, unit);
+  yield;
+  const open = openCells(layout, pool);
+  const index = random(open.length);
+  place(
+    layout,
+    pool,
+    open[frequencyOf(pool, open[index]) === unit.frequencyKhz ? (index + 1) % open.length : index],
+  );
+  yield;
+}
+
+/** Takes out a few units at random, since single moves alone soon go round in circles. */
+export function* shake(layout: Layout, random: Random): Task {
+  const { placements } = layout;
+  for (let left = Math.min(SHAKEN_UNITS, placements.length); left > 0; left--) {
+    unplace(layout, placements[random(placements.length)]);
+    yield;
+  }
 }

@@ -1,64 +1,65 @@
-// The ways to begin a plan: greedy passes and constructed patterns, on the gear's grids or on a lattice.
+// The ways to begin a plan: greedy passes, patterns and sweeps, on the gear's grids or on a lattice.
 import { clusterPatterns } from './clusters';
 import { COMMON_STEP_KHZ, leastContestedFirst, onLattice, type GroupGrid } from './grid';
-import { createLayout, type Ground, type Layout, type Task } from './layout';
+import { dividingSpacing, marginLattices, type ZoneLattice } from './lattices';
+import { createLayout, type Ground, type Layout, type Pool, type Task } from './layout';
 import { fill, inTurn, scarcestFirst, type Urgency } from './moves';
 import { startFromPattern } from './patterns';
 import type { Random } from './random';
 import { rulerPatterns } from './rulers';
-import { mapDistances, type SpacingProfile } from './spacingProfile';
+import { startFromSweep } from './sweep';
 
 /** A greedy start first takes fewer than this many frequencies at random, from among its first hundred. */
 const RANDOM_PICKS = 5;
-/** Moves off the lattice cost about this many times as much, so fewer are made. */
-const OFF_LATTICE_COST = 3;
+/** Each sweep is wider than the one before, up to the last. */
+const SWEEP_WIDTHS = [10, 30, 90];
 const WORK_PER_RUN = 150;
 
+/** An empty layout, made when first wanted, for starts to work on copies of. */
+export type Blank = () => Task<Layout>;
+
+export interface Blanks {
+  grids: readonly GroupGrid[];
+  ground: Ground;
+  /** On the lattice of each zone's margin. */
+  coarse: Blank;
+  /** On the common step. */
+  fine: Blank;
+}
+
 export interface Start {
-  /** Makes the empty layout that the start works on a copy of. */
-  blank: () => Task<Layout>;
+  blank: Blank;
   begin: (layout: Layout) => Task;
-  moveCost: number;
 }
 
-/** By zone, the widest of each distance among its groups. */
-function widestProfiles(grids: readonly GroupGrid[]): Map<number, SpacingProfile> {
-  const profiles = new Map<number, SpacingProfile>();
-  for (const { terms } of grids) {
-    const widest = profiles.get(terms.zone) ?? terms;
-    profiles.set(
-      terms.zone,
-      mapDistances((name) => Math.max(widest[name], terms[name])),
-    );
-  }
-  return profiles;
-}
-
-/** As wide as the margin of the most numerous products. */
-function latticeKhz({ im3ThreeKhz, im3TwoKhz }: SpacingProfile): number {
-  return Math.max(1, Math.ceil((im3ThreeKhz || im3TwoKhz) / COMMON_STEP_KHZ)) * COMMON_STEP_KHZ;
-}
-
-/** An empty layout on the given lattice, or on each zone's own. */
-export function* latticeLayout(grids: readonly GroupGrid[], ground: Ground, stepKhz?: number): Task<Layout> {
-  const profiles = widestProfiles(grids);
-  const inOrder = leastContestedFirst(grids);
-  const coarse: GroupGrid[] = [];
-  for (const grid of grids) {
-    coarse.push(
-      inOrder(onLattice(grid, stepKhz ?? latticeKhz(profiles.get(grid.terms.zone) as SpacingProfile))),
-    );
-    ground.effort.work += WORK_PER_RUN * grid.runs.length;
-    yield;
-  }
-  return yield* createLayout(coarse, ground);
-}
-
-/** Runs a task the first time that its result is wanted. */
-export function once<Result>(task: () => Task<Result>): () => Task<Result> {
-  let result: Result | undefined;
+function once(create: Blank): Blank {
+  let layout: Layout | undefined;
   return function* () {
-    return (result ??= yield* task());
+    return (layout ??= yield* create());
+  };
+}
+
+/** A zone with no lattice keeps to the common step. */
+function blankOn(lattices: readonly ZoneLattice[], grids: readonly GroupGrid[], ground: Ground): Blank {
+  return once(function* () {
+    const inOrder = leastContestedFirst(grids);
+    const kept: GroupGrid[] = [];
+    for (const grid of grids) {
+      const lattice = lattices.find(({ zone }) => zone === grid.terms.zone);
+      kept.push(inOrder(onLattice(grid, lattice?.latticeKhz ?? COMMON_STEP_KHZ)));
+      ground.effort.work += WORK_PER_RUN * grid.runs.length;
+      yield;
+    }
+    return yield* createLayout(kept, ground);
+  });
+}
+
+export function blanksOf(grids: readonly GroupGrid[], ground: Ground): Blanks {
+  return {
+    grids,
+    ground,
+    coarse: blankOn(marginLattices(grids), grids, ground),
+    fine: blankOn([], grids, ground),
   };
 }
 
@@ -74,39 +75,76 @@ function randomUrgency(groupCount: number, random: Random): Urgency {
   return choices[random(choices.length)];
 }
 
-export function listStarts(
-  grids: readonly GroupGrid[],
-  ground: Ground,
-  coarse: Start['blank'],
-  random: Random,
-): Start[] {
-  const greedy = function* (layout: Layout): Task {
+function greedyStart(blank: Blank, random: Random): Start {
+  const begin = function* (layout: Layout): Task {
     // Starting a little way in makes each pass differ from the last.
-    const { open } = layout.pools[random(grids.length)];
+    const { open } = layout.pools[random(layout.pools.length)];
     for (let left = random(RANDOM_PICKS); left > 0; left--) {
       open.unshift(...open.splice(random(Math.min(open.length, 100) + 1), 1));
     }
-    yield* fill(layout, randomUrgency(grids.length, random));
+    yield* fill(layout, randomUrgency(layout.pools.length, random));
   };
-  const zones = [...widestProfiles(grids)].filter(
-    ([, { im3TwoKhz, im3ThreeKhz }]) => im3TwoKhz || im3ThreeKhz,
-  );
+  return { blank, begin };
+}
+
+const hasProducts = ({ profile }: ZoneLattice): boolean => profile.im3TwoKhz + profile.im3ThreeKhz > 0;
+
+const poolsIn = ({ pools }: Layout, zone: number): Pool[] =>
+  pools.filter(({ lane, target }) => lane.terms.zone === zone && target > 0);
+
+function patternStart(blank: Blank, lattices: readonly ZoneLattice[], random: Random): Start | null {
   let turn = 0;
-  const fromPatterns = function* (layout: Layout): Task {
-    for (const [zone, profile] of zones) {
-      const pools = layout.pools.filter(({ lane }) => lane.terms.zone === zone);
+  const begin = function* (layout: Layout): Task {
+    for (const { zone, profile, latticeKhz } of lattices.filter(hasProducts)) {
       const patterns = profile.im3ThreeKhz > 0 ? rulerPatterns : clusterPatterns;
-      turn = yield* startFromPattern(layout, pools, patterns, latticeKhz(profile), profile, turn, random);
+      turn = yield* startFromPattern(
+        layout,
+        poolsIn(layout, zone),
+        patterns,
+        latticeKhz,
+        profile,
+        turn,
+        random,
+      );
     }
   };
-  return [
-    ...(zones.length > 0 ? [{ blank: coarse, begin: fromPatterns, moveCost: 1 }] : []),
-    { blank: once(() => createLayout(grids, ground)), begin: greedy, moveCost: OFF_LATTICE_COST },
-    {
-      blank: once(() => latticeLayout(grids, ground, COMMON_STEP_KHZ)),
-      begin: greedy,
-      moveCost: OFF_LATTICE_COST,
-    },
-    { blank: coarse, begin: greedy, moveCost: 1 },
-  ];
+  return lattices.some(hasProducts) ? { blank, begin } : null;
+}
+
+function sweepStart(blank: Blank, lattices: readonly ZoneLattice[], random: Random): Start | null {
+  const swept = lattices.filter(hasProducts);
+  if (swept.length === 0 || swept.some(({ profile }) => profile.im3ThreeKhz > 0)) return null;
+  const { latticeKhz } = swept[0];
+  let turn = 0;
+  const begin = (layout: Layout): Task => {
+    const zones = swept.map(({ zone }) => poolsIn(layout, zone));
+    const width = SWEEP_WIDTHS[Math.min(turn++, SWEEP_WIDTHS.length - 1)];
+    return startFromSweep(layout, zones, latticeKhz, width, random);
+  };
+  return swept.every((lattice) => lattice.latticeKhz === latticeKhz) ? { blank, begin } : null;
+}
+
+/** In the order to try them. The very first is the way of the first pass. */
+export function listStarts(
+  { grids, ground, coarse, fine }: Blanks,
+  random: Random,
+): Record<'onLattice' | 'offLattice', Start[]> {
+  const lattices = marginLattices(grids);
+  const dividing = lattices.map(dividingSpacing);
+  const sweeps = [sweepStart(coarse, lattices, random)];
+  if (dividing.some(({ latticeKhz }, index) => latticeKhz !== lattices[index].latticeKhz)) {
+    const packed = blankOn(dividing, grids, ground);
+    sweeps.push(sweepStart(packed, dividing, random) ?? greedyStart(packed, random));
+  }
+  const pattern = patternStart(coarse, lattices, random);
+  // One zone's pattern breaks up the next one's.
+  const built = lattices.length > 1 ? [...sweeps, pattern] : [pattern, ...sweeps];
+  const hasOddSteps = grids.some(
+    ({ lowKhz, cellKhz }) => lowKhz % COMMON_STEP_KHZ || cellKhz % COMMON_STEP_KHZ,
+  );
+  const ownGrids = hasOddSteps ? [once(() => createLayout(grids, ground))] : [];
+  return {
+    onLattice: [greedyStart(coarse, random), ...built.filter((start) => start !== null)],
+    offLattice: [fine, ...ownGrids].map((blank) => greedyStart(blank, random)),
+  };
 }
