@@ -126,6 +126,11 @@ test('every list reads back the same, for every catalogue band and any names', a
     'Spare 2',
     'Frequency',
     'Total (TV 5)',
+    'x: 500.250 MHz (spare)',
+    'Frequency plan: 2',
+    'RF zone: A',
+    '"Al", <b>',
+    'a|b|c;d;e',
   ];
   const name = fc
     .oneof(
@@ -161,14 +166,25 @@ test('every list reads back the same, for every catalogue band and any names', a
   }
 });
 
-test('spares read back as backups', async () => {
-  for (const copy of copiesOf(planned(burbank, [lavs]))) {
-    expect((await readFrequencyFile(copy)).entries.map(({ backup }) => backup)).toEqual([
-      false,
-      false,
-      false,
-      false,
-      true,
-    ]);
+test('spares read back as backups, in their zones', async () => {
+  const start = stopAt(burbank, [{ ...lavs, quantity: 2 }]);
+  const zones = ['Hall (east), spare', 'Spare'];
+  const units = start.show.units.map((unit, index) => ({ ...unit, zone: zones[index] }));
+  for (const copy of copiesOf(after({ ...start, show: { ...start.show, zones, units } }, planStop))) {
+    expect((await readFrequencyFile(copy)).entries).toMatchObject(
+      zones.flatMap((zone) => [
+        { zone, backup: false },
+        { zone, backup: true },
+      ]),
+    );
   }
+});
+
+test('a copy with no frequency gives no carrier, and a line added by hand is passed over', async () => {
+  const at = stopAt(burbank, await gearOf('lectrosonics-single-block-block-470'));
+  for (const copy of [...copiesOf(at), fileOf('wsmExclusions', at).content])
+    expect((await readFrequencyFile(copy)).entries).toEqual([]);
+  expect(
+    (await readFrequencyFile(`${copiesOf(after(at, planStop))[0]}Guest 484.9`)).passedOver,
+  ).toMatchObject([{ frequencyKhz: 484_900 }]);
 });

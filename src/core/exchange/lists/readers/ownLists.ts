@@ -38,8 +38,9 @@ export function readOwnMessage(lines: string[]): Findings {
       continue;
     }
     const [, name, megahertz, note = ''] = match;
-    const parts = note.split(',').map((part) => part.trim());
-    const zone = parts.find((part) => part.startsWith('zone '))?.slice('zone '.length);
+    // The zone comes last, as its name may hold commas.
+    const [before, zone] = note.split(/(?:^|, )zone (.*)/);
+    const parts = before.split(', ');
     entries.push({
       name,
       frequencyKhz: toKhzBySize(Number(megahertz)),
