@@ -14,9 +14,8 @@ import { answerAndPicture } from './picture';
 import { planHeading, planTable } from './planTable';
 
 const MAX_PLAN_COLUMNS = 3;
-/** With the air between the rows grow the picture, and the room spent on keeping the plan's groups whole. */
+/** The picture grows with the air between the rows. */
 const BAR_HEIGHT = { usual: 32, perAir: 12 };
-const SLACK_PER_AIR = 20;
 
 export interface Arrangement {
   channelColumns: number;
@@ -25,6 +24,8 @@ export interface Arrangement {
   shown: number;
   /** The space above and below a table's row. */
   air: number;
+  /** The height that may be spent on keeping the plan's groups whole. */
+  slack: number;
   noteLines: number;
 }
 
@@ -54,12 +55,9 @@ function venueNote({ outlook }: Content, width: number, maxLines: number): Box |
   return stack([heading('Venue note', width, aside), words], 2.5);
 }
 
-function planSection(plan: StopReview, fullWidth: number, air: number): Box {
+function planSection(plan: StopReview, fullWidth: number, { air, slack }: Arrangement): Box {
   const { sections, count, width } = planTable(plan, fullWidth, MAX_PLAN_COLUMNS, air);
-  return stack([
-    planHeading(plan, fullWidth),
-    inColumns(balanced(sections, count, air * SLACK_PER_AIR), width),
-  ]);
+  return stack([planHeading(plan, fullWidth), inColumns(balanced(sections, count, slack), width)]);
 }
 
 /** Returns a function that drafts the page. What arrangements have in common is built once. */
@@ -69,14 +67,14 @@ export function drafter(content: Content, { width }: Area): (arrangement: Arrang
   const tunings = plan?.groups.flatMap(({ lines }) => lines.flatMap(({ tuning }) => tuning ?? [])) ?? [];
   const built = new Map<string, Box>();
   return (arrangement) => {
-    const { channelColumns, withPlan, shown, air, noteLines } = arrangement;
+    const { channelColumns, withPlan, shown, air, slack, noteLines } = arrangement;
     const once = (key: string, build: () => Box): Box => remembered(built, `${key} ${air}`, build);
     const sections = [
       once('answer', () =>
         answerAndPicture(outlook, tunings, width, BAR_HEIGHT.usual + air * BAR_HEIGHT.perAir),
       ),
       warningBar([...warnings, ...leftOffBy(content, arrangement)], width),
-      plan && withPlan && once('plan', () => planSection(plan, width, air)),
+      plan && withPlan && once(`plan ${slack}`, () => planSection(plan, width, arrangement)),
       once(`best ${shown}`, () => bestChannels(suggestions.slice(0, shown), width, air)),
       once(`channels ${channelColumns}`, () => channelTable(content, width, channelColumns, air)),
       venueNote(content, width, noteLines),

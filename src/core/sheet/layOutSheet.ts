@@ -12,6 +12,7 @@ const TIGHT = -0.5;
 const AIRS = [-0.2, 0.2, 0.7, 1.1, 1.5, 2, 2.6];
 /** The channels' reasons are not worth rows tighter than this. */
 const AIR_FOR_REASONS = 0.7;
+const SLACK = 36;
 /** The venue note gets more than the fewest lines where there is room. */
 const NOTE_LINES = { fewest: 2, most: 48 };
 /** No page holds more frequencies than this, so a longer plan need not be tried. */
@@ -71,6 +72,7 @@ function bestFit(content: Content, paper: Paper, scales: number[]): [Fitting, Ar
       channelColumns: 2,
       shown: suggestions.length,
       air: TIGHT,
+      slack: 0,
       noteLines: NOTE_LINES.fewest,
     };
     const fitting = fittings.find(({ fits }) => fits(whole));
@@ -84,15 +86,20 @@ function bestFit(content: Content, paper: Paper, scales: number[]): [Fitting, Ar
   return bestFit(content, paper, [smallest.scale * SHRINK]);
 }
 
+/** Spends the room that is left on the venue note, then on whole groups, then on air. */
+function loosened(tight: Arrangement, fits: Fits, hasNote: boolean): Arrangement {
+  const noting = (noteLines: number): Arrangement => ({ ...tight, noteLines });
+  const noted = (hasNote && largest(NOTE_LINES.fewest, NOTE_LINES.most, noting, fits)) || tight;
+  const grouped = [{ ...noted, slack: SLACK }].find(fits) ?? noted;
+  return largest(0, AIRS.length - 1, (index) => ({ ...grouped, air: AIRS[index] }), fits) ?? grouped;
+}
+
 /** The cheat sheet: always one page. */
 export function layOutSheet(input: SheetInput): Sheet {
   const { outlook, plan, paper } = input;
   const content = contentOf(input);
   const [{ scale, draft, fits }, tight] = bestFit(content, paper, SCALES);
-  const noting = (noteLines: number): Arrangement => ({ ...tight, noteLines });
-  const noted =
-    (outlook.venue.survey.note && largest(NOTE_LINES.fewest, NOTE_LINES.most, noting, fits)) ?? tight;
-  const chosen = largest(0, AIRS.length - 1, (index) => ({ ...noted, air: AIRS[index] }), fits) ?? noted;
+  const chosen = loosened(tight, fits, Boolean(outlook.venue.survey.note));
   return {
     ...pageOf(titleOf(content.head), draft(chosen), paper, scale),
     leftOff: leftOffBy(content, chosen),

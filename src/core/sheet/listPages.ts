@@ -1,7 +1,7 @@
 // Lists that take as many pages as they need.
 import { stack, type Box } from './boxes';
 import { areaOf, pageOf, roomLeft, type Area, type Draft } from './fitPage';
-import { chunksOf, flow, inColumns, type List } from './flow';
+import { balanced, chunksOf, flow, inColumns, type List } from './flow';
 import { footer, masthead, titleOf, warningBar, type Masthead } from './frame';
 import type { Page, Paper } from './page';
 import { GAP } from './parts';
@@ -44,7 +44,8 @@ export function listPages(
   const area = areaOf(paper, scale);
   const { top, sections, count, width } = listAt(area.width);
   const room = roomIn(frame, area) - top.height;
-  const flowed = flow(sections, room);
+  const level = balanced(sections, count);
+  const flowed = level.every(({ height }) => height <= room) ? level : flow(sections, room);
   const columns = flowed.length > 0 ? flowed : [stack([])];
   if (columns.some(({ height }) => height > room)) return listPages(frame, paper, listAt, scale * SHRINK);
   return chunksOf(columns, count).map((some, index, { length }) =>
