@@ -85,7 +85,8 @@ function* playRound(search: Search, fine: Blank, methods: readonly Method[], ran
       random,
     );
   }
-  method.spent += (effort.work - startWork) / (method === leader ? LEADER_SHARE : 1);
+  method.spent +=
+    (effort.work - startWork) / (method === leader ? LEADER_SHARE : 1) / (method.start?.share ?? 1);
 }
 
 function listMethods(search: Search, random: Random): Method[] {

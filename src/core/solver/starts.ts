@@ -1,6 +1,7 @@
 // The ways to begin a plan: greedy passes, patterns and sweeps, on the gear's grids or on a lattice.
 import { clusterPatterns } from './clusters';
 import { COMMON_STEP_KHZ, leastContestedFirst, onLattice, type GroupGrid } from './grid';
+import { planLanes } from './lane';
 import { dividingSpacing, marginLattices, type ZoneLattice } from './lattices';
 import { createLayout, type Ground, type Layout, type Pool, type Task } from './layout';
 import { fill, inTurn, scarcestFirst, type Urgency } from './moves';
@@ -13,6 +14,8 @@ import { startFromSweep } from './sweep';
 const RANDOM_PICKS = 5;
 /** Each sweep is wider than the one before, up to the last. */
 const SWEEP_WIDTHS = [10, 30, 90];
+/** With one kind of gear patterns often win, but only after several tries. */
+const UNIFORM_PATTERN_SHARE = 5;
 const WORK_PER_RUN = 150;
 
 /** An empty layout, made when first wanted, for starts to work on copies of. */
@@ -30,6 +33,8 @@ export interface Blanks {
 export interface Start {
   blank: Blank;
   begin: (layout: Layout) => Task;
+  /** Its share of the work, where others have 1. */
+  share?: number;
 }
 
 function once(create: Blank): Blank {
@@ -92,7 +97,11 @@ const hasProducts = ({ profile }: ZoneLattice): boolean => profile.im3TwoKhz + p
 const poolsIn = ({ pools }: Layout, zone: number): Pool[] =>
   pools.filter(({ lane, target }) => lane.terms.zone === zone && target > 0);
 
-function patternStart(blank: Blank, lattices: readonly ZoneLattice[], random: Random): Start | null {
+function patternStart(
+  { coarse: blank, grids }: Blanks,
+  lattices: readonly ZoneLattice[],
+  random: Random,
+): Start | null {
   let turn = 0;
   const begin = function* (layout: Layout): Task {
     for (const { zone, profile, latticeKhz } of lattices.filter(hasProducts)) {
@@ -108,7 +117,8 @@ function patternStart(blank: Blank, lattices: readonly ZoneLattice[], random: Ra
       );
     }
   };
-  return lattices.some(hasProducts) ? { blank, begin } : null;
+  const share = planLanes(grids).shapes.length === 1 ? UNIFORM_PATTERN_SHARE : 1;
+  return lattices.some(hasProducts) ? { blank, begin, share } : null;
 }
 
 function sweepStart(blank: Blank, lattices: readonly ZoneLattice[], random: Random): Start | null {
@@ -136,7 +146,7 @@ export function listStarts(
     const packed = blankOn(dividing, grids, ground);
     sweeps.push(sweepStart(packed, dividing, random) ?? greedyStart(packed, random));
   }
-  const pattern = patternStart(coarse, lattices, random);
+  const pattern = patternStart({ grids, ground, coarse, fine }, lattices, random);
   // One zone's pattern breaks up the next one's.
   const built = lattices.length > 1 ? [...sweeps, pattern] : [pattern, ...sweeps];
   const hasOddSteps = grids.some(
