@@ -199,6 +199,7 @@ describe('roles', () => {
 
   test.each([
     ['Casper', 'shure-ulx-d-g50:4,shure-psm1000-g10:2'],
+    ['Los Angeles', 'shure-ulx-d-g50:3,shure-psm1000-g10:2'],
     ['Nashville', 'shure-ulx-d-g50:3,shure-psm1000-g10:1'],
   ])('in %s, IEMs keep 4 MHz from the mics', async (city, spec) => {
     expect(gapAt(planned(venues[city], await gearOf(spec)))).toBeGreaterThanOrEqual(4000);

@@ -50,7 +50,7 @@ function* completed(
   for (const [index, count] of keptCounts.entries()) {
     if (best.length === asked || !hasStages) break;
     const kept = rounds.slice(0, count).flat();
-    const solving = solveFor(scene, [...held, ...kept], unmet(demands, kept), effort);
+    const solving = solveFor(scene, [...held, ...kept], unmet(demands, kept), count > 1 ? 'quick' : effort);
     best = better(scene, best, [
       ...kept,
       ...(yield* asPart(solving, index / keptCounts.length, (index + 1) / keptCounts.length)),
@@ -66,6 +66,9 @@ export function* placeByReach(
   demands: readonly Demand[],
   effort: Effort,
 ): Steps<Placement[]> {
+  // Stages help only a search: a first pass, or a lone unit, takes the best frequency that is free anyway.
+  if (effort === 'glance' || countAsked(demands) === 1)
+    return yield* solveFor(scene, held, demands, 'glance');
   const presets = yield* placePresets(scene, held, demands);
   const fixed = [...held, ...presets];
   const free = demands.filter(({ group }) => group.dial.kind === 'steps');

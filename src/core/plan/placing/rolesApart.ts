@@ -1,15 +1,12 @@
-// Moves IEMs and hops away from the mics, where that costs no unit its place or its reach.
+// Moves IEMs and hops away from the mics.
 import type { RangeKhz } from '../../base/ranges';
 import type { Steps } from '../../base/steps';
 import { transmitsBesideReceivers } from '../../gear/roles';
 import { needGap, ROLE_GAP_KHZ, tooNear } from '../roleGap';
 import { without, type Group, type Placement, type Scene } from '../scene';
 import { countAsked, type Demand } from './demands';
-import { demandsFor, seatedAs } from './seats';
+import { demandsFor, seatedAs, withHalfReach } from './seats';
 import { solveFor, type Effort } from './solveFor';
-
-/** Where the whole gap can't be had, half of it is still worth having. */
-const GAPS_KHZ = [ROLE_GAP_KHZ, ROLE_GAP_KHZ / 2];
 
 const isBeside = ({ group }: { group: Group }): boolean => transmitsBesideReceivers(group.item);
 
@@ -40,7 +37,43 @@ function fromEnd(demand: Demand, direction: 1 | -1): Demand {
   return { ...demand, room: slices.sort((a, b) => direction * (a.rangesKhz[0][0] - b.rangesKhz[0][0])) };
 }
 
-/** `placed` again with the roles apart, if every unit can keep its class of reach. Otherwise `placed` itself. */
+interface Attempt {
+  held: readonly Placement[];
+  placed: Placement[];
+  seats: Demand[];
+  gapKhz: number;
+  effort: Effort;
+}
+
+/** One role goes first, where it is or else against an end, and the other keeps clear of it. */
+function* apart(scene: Scene, { held, placed, seats, gapKhz, effort }: Attempt): Steps<Placement[] | null> {
+  if (tooNear(placed, held, gapKhz).length === 0) return placed;
+  for (const direction of [0, 1, -1] as const) {
+    for (const besideFirst of direction === 0 ? [false, true] : [true, false]) {
+      const isFirst = (each: { group: Group }): boolean => isBeside(each) === besideFirst;
+      const leaders = clearOf(seats.filter(isFirst), held, gapKhz);
+      if (direction !== 0 && leaders.length === 0) continue;
+      const packed = direction === 0 ? null : leaders.map((demand) => fromEnd(demand, direction));
+      const first = packed ? yield* solveFor(scene, held, packed, 'glance') : placed.filter(isFirst);
+      const followers = clearOf(
+        seats.filter((seat) => !isFirst(seat)),
+        [...held, ...first],
+        gapKhz,
+      );
+      const isHopeless =
+        followers.some(({ room }) => room.length === 0) || tooNear(first, held, gapKhz).length > 0;
+      if (isHopeless || first.length < countAsked(leaders)) continue;
+      const second = yield* solveFor(scene, [...held, ...first], followers, effort);
+      if (second.length === countAsked(followers)) return [...first, ...second];
+    }
+  }
+  return null;
+}
+
+/**
+ * `placed` again with the roles apart, or else `placed` itself. The gap is worth going from full reach to half, but
+ * never a unit, its permission, a star's reach or a link that would then be short. Failing that, half the gap is tried.
+ */
 export function* withRoleGap(
   scene: Scene,
   held: readonly Placement[],
@@ -48,37 +81,15 @@ export function* withRoleGap(
   placed: Placement[],
   effort: Effort,
 ): Steps<Placement[]> {
-  const seats = demandsFor(seatedAs(scene, demands, placed));
-  const brief = effort === 'glance' ? effort : 'quick';
-  for (const gapKhz of GAPS_KHZ) {
-    if (tooNear(placed, held, gapKhz).length === 0) return placed;
-    // One role goes first, where it is or else against an end, and the other keeps clear of it.
-    for (const direction of [0, 1, -1] as const) {
-      for (const besideFirst of direction === 0 ? [false, true] : [true, false]) {
-        const isFirst = (each: { group: Group }): boolean => isBeside(each) === besideFirst;
-        const leaders = clearOf(seats.filter(isFirst), held, gapKhz);
-        if (direction !== 0 && leaders.length === 0) continue;
-        const first =
-          direction === 0
-            ? placed.filter(isFirst)
-            : yield* solveFor(
-                scene,
-                held,
-                leaders.map((demand) => fromEnd(demand, direction)),
-                brief,
-              );
-        const followers = clearOf(
-          seats.filter((seat) => !isFirst(seat)),
-          [...held, ...first],
-          gapKhz,
-        );
-        const isHopeless =
-          followers.some(({ room }) => room.length === 0) || tooNear(first, held, gapKhz).length > 0;
-        if (isHopeless || first.length < countAsked(leaders)) continue;
-        const second = yield* solveFor(scene, [...held, ...first], followers, brief);
-        if (second.length === countAsked(followers)) return [...first, ...second];
-      }
-    }
-  }
-  return placed;
+  const seated = seatedAs(scene, demands, placed);
+  const strict = { held, placed, seats: demandsFor(seated), gapKhz: ROLE_GAP_KHZ, effort: 'glance' } as const;
+  const eased = demandsFor(
+    seated.map((each) => (each.holder.starred ? each : { ...each, seat: withHalfReach(each.seat) })),
+  );
+  return (
+    (yield* apart(scene, strict)) ??
+    (yield* apart(scene, { ...strict, seats: eased, effort: effort === 'glance' ? effort : 'quick' })) ??
+    (yield* apart(scene, { ...strict, gapKhz: ROLE_GAP_KHZ / 2 })) ??
+    placed
+  );
 }

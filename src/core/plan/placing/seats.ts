@@ -1,7 +1,7 @@
 // A seat is a promise that some unit of a group gets a frequency at least this good. Plans that keep every seat of
 // another are as good as it, so seats are how a wish (old frequencies, a gap between roles) is granted at no cost.
 import { groupsOf } from '../../base/lists';
-import { RANK_COUNT, type Quality } from '../airwaves';
+import { FIRST_INSIDE_RANK, RANK_COUNT, type Quality } from '../airwaves';
 import type { Holder } from '../groups';
 import type { Placement, Scene } from '../scene';
 import type { Demand } from './demands';
@@ -24,6 +24,12 @@ const SEATS_BY_RANK = Array.from(
 /** No worse in permission or class of reach than this frequency. */
 export function seatAt({ airwaves }: Scene, frequencyKhz: number): Seat {
   return SEATS_BY_RANK[airwaves.spotAt(frequencyKhz).rank];
+}
+
+/** A seat for full reach becomes one for half. Any other stays. */
+export function withHalfReach(seat: Seat): Seat {
+  const rank = SEATS_BY_RANK.indexOf(seat);
+  return rank === 0 || rank === FIRST_INSIDE_RANK ? SEATS_BY_RANK[rank + 1] : seat;
 }
 
 export function seatedAs(scene: Scene, demands: readonly Demand[], placed: readonly Placement[]): Seated[] {
