@@ -27,7 +27,22 @@ export function QuestionDialog({
 }): ReactElement {
   const { title, message, drawback, moves, answers } = question;
   return (
-    <Dialog title={title} onClose={onClose}>
+    <Dialog
+      title={title}
+      onClose={onClose}
+      footer={answers.map(({ label, onPress }, index) => (
+        <Button
+          key={label}
+          grow
+          kind={index === 0 ? 'primary' : 'outline'}
+          label={label}
+          onPress={() => {
+            onClose();
+            return onPress();
+          }}
+        />
+      ))}
+    >
       {message && <Text>{message}</Text>}
       {drawback && <Notice kind="warning" message={drawback} />}
       <View>
@@ -37,17 +52,6 @@ export function QuestionDialog({
           </MoveRow>
         ))}
       </View>
-      {answers.map(({ label, onPress }, index) => (
-        <Button
-          key={label}
-          kind={index === 0 ? 'primary' : 'outline'}
-          label={label}
-          onPress={() => {
-            onClose();
-            return onPress();
-          }}
-        />
-      ))}
     </Dialog>
   );
 }

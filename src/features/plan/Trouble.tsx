@@ -109,7 +109,24 @@ export function TroubleDialog({ planner, onClose }: DialogProps): ReactElement {
   const { warnings, clashes } = planner.plan;
   const remedy = remedyOf(planner);
   return (
-    <Dialog title="What is wrong" closeLabel="Close" onClose={onClose}>
+    <Dialog
+      title="What is wrong"
+      closeLabel="Close"
+      onClose={onClose}
+      footer={
+        remedy && (
+          <Button
+            grow
+            kind="primary"
+            label={remedy.label}
+            onPress={() => {
+              onClose();
+              return remedy.onPress();
+            }}
+          />
+        )
+      }
+    >
       {warnings.map((warning) => (
         <Text key={warning}>{warning}</Text>
       ))}
@@ -118,16 +135,6 @@ export function TroubleDialog({ planner, onClose }: DialogProps): ReactElement {
           <ClashList clashes={clashes} />
           <NoteLink note="intermodulation" label="About clashes" onLeave={onClose} />
         </View>
-      )}
-      {remedy && (
-        <Button
-          kind="primary"
-          label={remedy.label}
-          onPress={() => {
-            onClose();
-            return remedy.onPress();
-          }}
-        />
       )}
     </Dialog>
   );

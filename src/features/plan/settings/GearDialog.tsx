@@ -80,8 +80,23 @@ export function GearDialog({ planner, onClose }: DialogProps): ReactElement {
   }
 
   return (
-    <Dialog title="Gear in this plan" onClose={onClose}>
-      <Working runner={planner} />
+    <Dialog
+      title="Gear in this plan"
+      onClose={onClose}
+      footer={
+        <Column grow>
+          <Working runner={planner} />
+          <Text variant="small" color={preview ? 'text' : 'muted'} aria-live="polite" style={styles.preview}>
+            {preview || 'Units that stay keep their frequencies.'}
+          </Text>
+          {preview ? (
+            <Button kind="primary" label="Change the plan" onPress={change} />
+          ) : (
+            <Button icon="plus" label="Add new gear" onPress={addGear} />
+          )}
+        </Column>
+      }
+    >
       <View>
         {after.map(({ item, numbers }) => (
           <ItemRow
@@ -92,14 +107,6 @@ export function GearDialog({ planner, onClose }: DialogProps): ReactElement {
           />
         ))}
       </View>
-      <Text variant="small" color={preview ? 'text' : 'muted'} aria-live="polite" style={styles.preview}>
-        {preview || 'Units that stay keep their frequencies.'}
-      </Text>
-      {preview ? (
-        <Button kind="primary" label="Change the plan" onPress={change} />
-      ) : (
-        <Button icon="plus" label="Add new gear" onPress={addGear} />
-      )}
     </Dialog>
   );
 }
