@@ -1,121 +1,124 @@
 import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import { scanCsv } from '../tests/support/scans';
-import { byId, control, download, fill, tap, text, upload } from './support/actions';
+import { byId, control, download, tap, text, upload } from './support/actions';
 import { seed } from './support/seed';
-import { expect, expectAccessible, test } from './support/test';
+import { expect, expectAccessible, photograph, test } from './support/test';
 
-const LAVS = 'lectrosonics-wideband-hybrid-a1';
-const NAMES = ['Lav 1', 'Lav 2', 'Lav 3', 'Lav 4', 'Boom 1', 'Boom 2'];
+const [A1, B1] = ['lectrosonics-wideband-hybrid-a1', 'lectrosonics-wideband-hybrid-b1'];
 
-const frequencies = (page: Page) =>
-  Promise.all(
-    NAMES.map(async (name) => (await byId(page, `unit-${name}`).innerText()).match(/\d{3}\.\d{3}/)[0]),
-  );
+const units = (page: Page) => page.getByTestId('unit').filter({ visible: true });
 
-async function planKit(page: Page) {
-  const [path] = await seed(page, {
-    gear: [
-      [LAVS, 'Lav', 4],
-      ['lectrosonics-single-block-block-21', 'Boom', 2],
-    ],
-    places: ['los angeles'],
-  });
-  await page.goto(path);
-  await tap(page, 'Plan');
-  await tap(page, 'Plan the rest on the quietest channels');
-  return frequencies(page);
+async function frequencies(page: Page) {
+  await expect(byId(page, 'unit')).toBeVisible();
+  return (await units(page).allInnerTexts()).map((line) => line.match(/\d{3}\.\d{3}/)?.[0]);
 }
+
+async function openAdvisory(page: Page, place: string, lavCount: number, hopCount: number) {
+  const gear = [
+    [A1, 'Lav', lavCount],
+    [B1, 'Hop', hopCount],
+  ];
+  const [path] = await seed(page, { gear, places: [place] });
+  await page.goto(path);
+}
+
+test('a bag in Burbank arrives at its options, shows ten units at once, and every sheet is accessible', async ({
+  page,
+  hasTouch,
+}) => {
+  if (hasTouch) await page.setViewportSize({ width: 390, height: 844 });
+  await openAdvisory(page, 'burbank ca', 8, 6);
+  await tap(page, /See options/);
+  await expect(byId(page, 'option')).toContainText('Swap 6 B1 for A1: 14 of 14');
+  await expectAccessible(page);
+  if (hasTouch) await tap(page, 'Close');
+  await expect(byId(page, 'plan-state')).toHaveText('8 of 14 tuned · 6 need a choice');
+  await expect(byId(page, 'plan-state')).toBeInViewport({ ratio: 1 });
+  await expect(units(page).nth(9)).toBeInViewport({ ratio: 1 });
+  await photograph(page, 'plan');
+
+  if (hasTouch) await tap(page, 'See options');
+  await tap(page, /^Swap 6 B1/);
+  await expect(byId(page, 'plan-state')).toContainText('14 of 14 tuned');
+  for (const [closer, ...openers] of [
+    ['Close', /^Lav 1,/],
+    ['Close', 'Share'],
+    ['Close', 'Settings', /^Spacing/],
+    ['Cancel', 'Settings', /^Gear in this plan/],
+    ['Back', 'Tune'],
+  ]) {
+    for (const opener of openers) {
+      await tap(page, opener);
+      await expectAccessible(page);
+    }
+    await tap(page, closer);
+  }
+  await tap(page, 'Undo the last edit');
+  await expect(byId(page, 'plan-state')).toHaveText('8 of 14 tuned · 6 need a choice');
+});
 
 const offline = test.extend({ serviceWorkers: 'allow' });
 
-offline(
-  'plans a kit, swaps one frequency, reloads offline and exports the plan',
-  async ({ page, context }) => {
-    await page.goto('/about');
-    test.skip(await page.evaluate('__DEV__'), 'Only an exported build has the offline copy');
-    await expect(text(page, /^Ready offline/)).toBeVisible({ timeout: 150_000 });
-    const before = await planKit(page);
-    await byId(page, 'unit-Lav 2').click();
-    await tap(page, 'Mark bad and replace');
-    await expect(text(page, /Tune Lav 2 to/)).toBeVisible();
-    const after = await frequencies(page);
-    expect(NAMES.filter((_, index) => after[index] !== before[index])).toEqual(['Lav 2']);
+offline('plans offline, replaces one frequency, restarts and exports the plan', async ({ page, context }) => {
+  await page.goto('/about');
+  test.skip(await page.evaluate('__DEV__'), 'Only an exported build has the offline copy');
+  await expect(text(page, /^Ready offline/)).toBeVisible({ timeout: 150_000 });
+  await openAdvisory(page, 'moab', 3, 2);
+  await context.setOffline(true);
+  await tap(page, 'Plan');
+  const before = await frequencies(page);
+  await tap(page, /^Lav 2,/);
+  await tap(page, 'Mark bad');
+  await expect(text(page, /Retune Lav 2 to/)).toBeVisible();
+  const after = await frequencies(page);
+  expect(before.filter((mhz, index) => mhz !== after[index])).toEqual([before[1]]);
 
-    await context.setOffline(true);
-    await page.reload();
-    expect(await frequencies(page)).toEqual(after);
-    await tap(page, 'Share');
-    const csv = readFileSync((await download(page, /^CSV/)).path, 'utf8');
-    NAMES.forEach((name, index) => expect(csv).toContain(`${name},${after[index]},Block `));
-    expect(csv).toMatch(/Boom 1,.*inside contour/);
-    expect(csv).not.toContain(before[1]);
-    const list = await download(page, /^Workbench frequencies/);
-    expect(list.name).toBe('los-angeles-ca-workbench-INSIDE-CONTOUR.txt');
-    expect(readFileSync(list.path, 'utf8').split('\r\n').slice(0, NAMES.length)).toEqual(after);
-  },
-);
+  await page.reload();
+  expect(await frequencies(page)).toEqual(after);
+  await tap(page, 'Share');
+  const csv = readFileSync((await download(page, 'CSV')).path, 'utf8');
+  expect(csv).toContain(`Lav 2,${after[1]},Block `);
+  expect(csv).not.toContain(before[1]);
+  const labels = await download(page, 'Labels');
+  expect(labels.name).toMatch(/^moab-ut-labels-rev2-.*\.pdf$/);
+  expect(readFileSync(labels.path, 'latin1')).toMatch(/^%PDF/);
+});
 
-test('a scan moves the plan off a busy channel and a narrow carrier, once the user agrees', async ({
-  page,
-}) => {
-  const before = await planKit(page);
-  const [lavKhz, boomKhz] = [before[0], before[4]].map((mhz) => Math.round(Number(mhz) * 1000));
-  const busyChannel = 14 + Math.floor((boomKhz - 470_000) / 6000);
+test('a signal in a scan marks its unit, which alone moves, once the user agrees', async ({ page }) => {
+  await openAdvisory(page, 'moab', 1, 2);
+  await tap(page, 'Plan');
+  const before = await frequencies(page);
   await tap(page, 'Back');
   await tap(page, 'On site');
-  const buffer = Buffer.from(scanCsv({ occupied: [busyChannel, 35], carriersKhz: [lavKhz] }));
+  const buffer = Buffer.from(
+    scanCsv({ occupied: [15], carriersKhz: [Math.round(Number(before[0]) * 1000)] }),
+  );
   await upload(page, 'Import scan', { name: 'site.csv', mimeType: 'text/csv', buffer });
-  await expect(text(page, 'Scan attached')).toBeVisible();
+  await expect(text(page, /^Plans avoid/)).toBeVisible();
   await tap(page, 'Back');
   await tap(page, 'Plan');
-  await expect(text(page, /^No longer safe: Lav 1, Boom 1 and Boom 2/)).toBeVisible();
+  await expect(byId(page, 'unit')).toContainText('Signal');
   expect(await frequencies(page)).toEqual(before);
+  await expectAccessible(page);
 
-  await tap(page, /^Move only/);
-  await expect(text(page, /^New frequencies for/)).toBeVisible();
-  await expect(byId(page, 'unit-Boom 1')).not.toContainText(`TV ${busyChannel}`);
+  await tap(page, 'Move 1 unit');
+  await expect(byId(page, 'plan-state')).toHaveText('3 of 3 tuned');
   const after = await frequencies(page);
-  expect(NAMES.filter((_, index) => after[index] !== before[index])).toEqual(['Lav 1', 'Boom 1', 'Boom 2']);
-  await expect(byId(page, 'unit-Boom 1')).toContainText('Clear in your scan');
+  expect(before.filter((mhz, index) => mhz !== after[index])).toEqual([before[0]]);
 });
 
-test('the tools of the day work, and are accessible', async ({ page }) => {
-  const before = await planKit(page);
-  await tap(page, 'Others');
-  await fill(page, 'Frequencies', `News crew ${before[0]}`);
-  await expectAccessible(page);
-  await tap(page, 'Add to the plan');
-  await expect(text(page, /on the same frequency/)).toBeVisible();
-  await expectAccessible(page);
-  await tap(page, 'Move only Lav 1');
-  await expect(text(page, /^Tune Lav 1 to/)).toBeVisible();
-  expect((await frequencies(page)).slice(1)).toEqual(before.slice(1));
-
-  for (const [opener, closer] of [
-    [/^Lav 3/, 'Done'],
-    ['Check', 'Close'],
-    ['Share', 'Close'],
-    ['Choose gear', 'Cancel'],
-  ]) {
-    await tap(page, opener);
-    await expect(control(page, closer)).toBeVisible();
-    await expectAccessible(page);
-    await tap(page, closer);
-  }
-});
-
-test('a long search shows progress and can be cancelled', async ({ page }) => {
-  const gear = Array.from({ length: 6 }, (_, index) => [LAVS, `Rack ${'ABCDEF'[index]}`, 64]);
-  const [path] = await seed(page, { gear, places: ['casper'] });
+test('a long search shows progress, takes taps and can be stopped', async ({ page }) => {
+  await openAdvisory(page, 'casper', 64, 64);
+  await tap(page, 'Plan');
+  const [first] = await frequencies(page);
   const session = await page.context().newCDPSession(page);
-  await page.goto(`${path}/plan`);
-  const first = await byId(page, 'unit-Rack A 1').innerText();
-  await session.send('Emulation.setCPUThrottlingRate', { rate: 12 });
-  await tap(page, /^Plan again/);
-  await expect(page.getByRole('progressbar')).toBeVisible();
-  await tap(page, 'Cancel');
-  await expect(page.getByRole('progressbar')).toBeHidden();
-  await expect(control(page, 'Undo')).toBeHidden();
-  expect(await byId(page, 'unit-Rack A 1').innerText()).toBe(first);
+  await session.send('Emulation.setCPUThrottlingRate', { rate: 8 });
+  await tap(page, 'Settings');
+  await tap(page, 'Plan again');
+  await expect(control(page, 'Finding frequencies', 'progressbar')).toBeVisible();
+  await tap(page, 'Stop');
+  await expect(control(page, 'Finding frequencies', 'progressbar')).toBeHidden();
+  await expect(text(page, /Rev 1,/)).toBeVisible();
+  expect((await frequencies(page))[0]).toBe(first);
 });

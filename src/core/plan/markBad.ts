@@ -1,7 +1,7 @@
 import { compareFigures, sortedBy, unique } from '../base/lists';
 import { asPart, type Steps } from '../base/steps';
 import { isInside } from './airwaves';
-import { drawbackOf, type Move } from './moves';
+import { drawbackOf, movesBetween, type Move } from './moves';
 import { stageOf } from './placing/byReach';
 import { demandsBeside, narrowed, type Demand } from './placing/demands';
 import { keepWhatFits } from './placing/keep';
@@ -122,21 +122,9 @@ export function* markBad(at: At, badKhz: number, holderId: string): Steps<Replac
     return { show: yield* withPlan(scene, scene.tuned), moves: [], drawback: null, needsAsking: false };
   const placed = yield* smallestMove(scene, unit);
   const newKhz = frequenciesOf(placed);
-  const others = apartFrom(scene, [unit]);
-  const moves = [
-    unit,
-    ...others.filter(({ holder, frequencyKhz }) => (newKhz[holder.id] ?? frequencyKhz) !== frequencyKhz),
-  ].map(({ holder: { id, name }, frequencyKhz }): Move => ({
-    unitId: id,
-    name,
-    fromKhz: frequencyKhz,
-    toKhz: newKhz[id] ?? null,
-  }));
+  const staying = apartFrom(scene, [unit]).filter(({ holder }) => !(holder.id in newKhz));
+  const show = yield* withPlan(scene, [...staying, ...placed]);
+  const moves = sortedBy(movesBetween(at, show), ({ unitId }) => [Number(unitId !== holderId)]);
   const drawback = drawbackOf(at, moves);
-  return {
-    show: yield* withPlan(scene, [...others.filter(({ holder }) => !(holder.id in newKhz)), ...placed]),
-    moves,
-    drawback,
-    needsAsking: drawback !== null || moves.length > 1 || placed.length === 0,
-  };
+  return { show, moves, drawback, needsAsking: drawback !== null || moves.length > 1 || placed.length === 0 };
 }

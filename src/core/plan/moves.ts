@@ -3,8 +3,8 @@ import { countOf, listOf } from '../base/format';
 import { groupsOf } from '../base/lists';
 import { REACHES, reachWords } from '../outlook/reach';
 import { isInside, type Spot } from './airwaves';
-import { castOf } from './groups';
 import { stageOf } from './placing/byReach';
+import { reviewGroups } from './review/lines';
 import { sceneOf } from './scene';
 import type { Show } from './show';
 import { stopOf, type At } from './today';
@@ -16,17 +16,25 @@ export interface Move {
   fromKhz: number | null;
   /** Null when nothing is left for it. */
   toKhz: number | null;
+  /** What the unit will then show beside MHz. */
+  display: string | null;
 }
 
 const MOST_NAMED = 2;
 
 /** The units of `after` whose frequency at this stop is not what it was. */
 export function movesBetween(at: At, after: Show): Move[] {
-  const [was, now] = [at.show, after].map((show) => stopOf({ ...at, show }).frequenciesKhz);
-  return castOf({ ...at, show: after })
-    .groups.flatMap(({ units }) => units)
-    .filter(({ id }) => was[id] !== now[id])
-    .map(({ id, name }) => ({ unitId: id, name, fromKhz: was[id] ?? null, toKhz: now[id] ?? null }));
+  const { frequenciesKhz } = stopOf(at);
+  return reviewGroups(sceneOf({ ...at, show: after }), [])
+    .flatMap(({ lines }) => lines)
+    .map(({ id, name, tuning }) => ({
+      unitId: id,
+      name,
+      fromKhz: frequenciesKhz[id] ?? null,
+      toKhz: tuning?.frequencyKhz ?? null,
+      display: tuning?.display ?? null,
+    }))
+    .filter(({ fromKhz, toKhz }) => fromKhz !== toKhz);
 }
 
 /** `Lav 1 and Boom`, or `5 units`. */

@@ -34,6 +34,8 @@ export interface PlanOption {
   reach: Reach | null;
   /** Those units by their reach, best first: `4 with half reach`. */
   reaches: Mark[];
+  /** How many of the units that it adds must find their own frequency. */
+  byHand: number;
   /** How many units that have a frequency now it retunes. */
   retuned: number;
   /** The result: storing it applies the option. */
@@ -155,6 +157,7 @@ function optionOf(before: Scene, { kind, title, detail, show }: Found): PlanOpti
       text: `${alike.length} with ${reachWords(alike[0])}`,
       tone: toneOf(alike[0]),
     })),
+    byHand: countLeftOut(before) - countLeftOut(after) - (after.tuned.length - before.tuned.length),
     retuned: before.tuned.filter(
       ({ holder, frequencyKhz }) => after.stop.frequenciesKhz[holder.id] !== frequencyKhz,
     ).length,

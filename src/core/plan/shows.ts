@@ -6,7 +6,6 @@ import { unitsOf } from '../gear/units';
 import {
   MAIN_ZONE,
   NO_CHOICES,
-  showSchema,
   unitIdOf,
   type Frequencies,
   type Post,
@@ -103,17 +102,15 @@ export function newShow({ id, createdAt, stops, gear, arrivals }: NewShow): Show
   return withUnits(empty, unitsFor(gear, { zone: MAIN_ZONE, actId: null }, arrivals));
 }
 
+function withSortedKeys(_: string, value: unknown): unknown {
+  if (typeof value !== 'object' || value === null || Array.isArray(value)) return value;
+  return Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)));
+}
+
 /** Ticks and the search's seed are on no sheet, so they make no difference. */
 export function isSamePlan(a: Show, b: Show): boolean {
-  // Parsing puts the keys in one order.
-  const content = (show: Show): string =>
-    JSON.stringify(
-      showSchema.parse({
-        ...show,
-        ...{ revision: a.revision, revisedAt: a.revisedAt, seed: a.seed },
-        stops: show.stops.map((stop) => ({ ...stop, dialledKhz: {} })),
-      }),
-    );
+  const content = ({ revision, revisedAt, seed, ...show }: Show): string =>
+    JSON.stringify({ ...show, stops: show.stops.map(({ dialledKhz, ...stop }) => stop) }, withSortedKeys);
   return a === b || content(a) === content(b);
 }
 

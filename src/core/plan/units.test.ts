@@ -16,6 +16,7 @@ import { planStop, repairStop } from './planStop';
 import { changeRoster, namesOnlyIn, rosterOf, withCount } from './roster';
 import { newStop, placeOfStop, revised, setDialled, setLocked, withTicksOf } from './shows';
 import { serveStar } from './star';
+import { withStop } from './today';
 
 let boise, burbank, moab;
 beforeAll(async () => {
@@ -96,5 +97,9 @@ test('a tick outlives an Undo, and a search that changed only its seed is no rev
     locked: false,
     dialled: true,
   });
-  expect(revised(at.show, { ...at.show, seed: 2 }, NOW)).toMatchObject({ revision: 1, seed: 2 });
+  const frequenciesKhz = Object.fromEntries(Object.entries(at.show.stops[0].frequenciesKhz).reverse());
+  expect(revised(at.show, { ...withStop(at, { frequenciesKhz }), seed: 2 }, NOW)).toMatchObject({
+    revision: 1,
+    seed: 2,
+  });
 });

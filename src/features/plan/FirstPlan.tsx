@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
+import { InputError } from '@/core/base/errors';
 import type { GearItem } from '@/core/gear/gearItem';
 import { planStop } from '@/core/plan/planStop';
 import { newShow, newStop, placeOfStop } from '@/core/plan/shows';
@@ -17,12 +18,10 @@ import type { VenueProps } from '../shared/VenueRoute';
 
 interface Props extends VenueProps {
   startsAtOnce: boolean;
-  /** False while the list of shows is being read again, and may yet hold one for this venue. */
-  isListFresh: boolean;
 }
 
 /** Plans all the user's gear at a venue, starting from what it was last tuned to. */
-export function FirstPlan({ venue, startsAtOnce, isListFresh }: Props): ReactElement {
+export function FirstPlan({ venue, startsAtOnce }: Props): ReactElement {
   const { items } = useGear();
   const { licensed } = useSettings();
   const { put, lastFrequencies } = useShowActions();
@@ -37,8 +36,7 @@ export function FirstPlan({ venue, startsAtOnce, isListFresh }: Props): ReactEle
       if (planned) await put(planned);
     },
   });
-  const starts =
-    useIsFocused() && startsAtOnce && isListFresh && isIdle && items.length > 0 && !venue.unsaved;
+  const starts = useIsFocused() && startsAtOnce && isIdle && items.length > 0 && !venue.unsaved;
   useEffect(() => {
     if (starts) mutate(items);
   }, [starts, mutate, items]);
@@ -59,14 +57,11 @@ export function FirstPlan({ venue, startsAtOnce, isListFresh }: Props): ReactEle
       </EmptyState>
     );
   }
+  if (!error) return <ProgressBar label="Finding frequencies" done={progress ?? 0} />;
   return (
     <>
-      {error ? (
-        <ErrorState title="Couldn’t make a plan" error={error} onRetry={() => mutate(items)} />
-      ) : (
-        <ProgressBar label="Finding frequencies" done={progress ?? 0} />
-      )}
-      <Button label="Choose less gear" onPress={() => mutate([])} />
+      <ErrorState title="Couldn’t make a plan" error={error} onRetry={() => mutate(items)} />
+      {error instanceof InputError && <Button label="Choose gear" onPress={() => mutate([])} />}
     </>
   );
 }

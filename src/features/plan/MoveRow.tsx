@@ -6,9 +6,7 @@ import { Column, Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import { TOUCH_SIZE, useColors } from '@/ui/theme';
 
-interface Props extends Pick<Move, 'fromKhz' | 'toKhz'> {
-  /** What the unit will show beside MHz. */
-  display?: string | null;
+interface Props extends Pick<Move, 'fromKhz' | 'toKhz' | 'display'> {
   /** Its name. */
   children: ReactNode;
 }

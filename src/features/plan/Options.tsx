@@ -41,7 +41,7 @@ function useOptions({ at, venue }: Planner): Search & { done: number; retry(): u
 }
 
 function OptionItem({ option, onPress }: { option: PlanOption; onPress: () => unknown }): ReactElement {
-  const { label, detail, reaches, retuned } = option;
+  const { label, detail, reaches, byHand, retuned } = option;
   return (
     <ListItem
       testID="option"
@@ -57,6 +57,7 @@ function OptionItem({ option, onPress }: { option: PlanOption; onPress: () => un
         {reaches.map((reach) => (
           <Verdict key={reach.text} {...reach} />
         ))}
+        {byHand > 0 && <Text variant="label">{`${byHand} to tune by hand`}</Text>}
         {retuned > 0 && <Text variant="label">{`Retunes ${retuned}`}</Text>}
       </Row>
       <Text variant="small" color="muted">

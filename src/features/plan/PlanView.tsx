@@ -20,18 +20,23 @@ export function PlanView({ planner }: PlannerProps): ReactElement {
   const { plan, venue, undo } = planner;
   const { tuned, byHand, needChoice } = plan.tally;
   const isWide = useIsWide();
+  const showsOptions = isWide || tuned === 0;
   const cameForOptions = useLocalSearchParams<{ options?: string }>().options !== undefined && needChoice > 0;
   const [dialog, setDialog] = useState<DialogName | 'menu' | 'options' | null>(
-    cameForOptions ? 'options' : null,
+    cameForOptions && !showsOptions ? 'options' : null,
   );
   const [memberId, setMemberId] = useState<string>();
   const member = memberOf(plan, memberId);
   const OpenDialog = dialog && dialog !== 'menu' && dialog !== 'options' && DIALOGS[dialog];
-  const showsOptions = isWide || tuned === 0;
 
   function close(): void {
     setDialog(null);
     if (cameForOptions) router.setParams({ options: undefined });
+  }
+
+  function openOptions(): void {
+    setMemberId(undefined);
+    if (!showsOptions) setDialog('options');
   }
 
   const head = (
@@ -39,7 +44,7 @@ export function PlanView({ planner }: PlannerProps): ReactElement {
       <Summary
         planner={planner}
         onRetunes={() => setDialog('retunes')}
-        onOptions={needChoice > 0 && !showsOptions ? () => setDialog('options') : undefined}
+        onOptions={needChoice > 0 && !showsOptions ? openOptions : undefined}
       />
       <Trouble planner={planner} onDetails={() => setDialog('trouble')} />
       {needChoice > 0 && showsOptions && <Options planner={planner} place="page" onClose={close} />}
@@ -101,7 +106,12 @@ export function PlanView({ planner }: PlannerProps): ReactElement {
       {dialog === 'menu' && <PlanMenu planner={planner} onOpen={setDialog} onClose={close} />}
       {OpenDialog && <OpenDialog planner={planner} onClose={close} />}
       {member && !planner.question && (
-        <UnitDialog planner={planner} {...member} onClose={() => setMemberId(undefined)} />
+        <UnitDialog
+          planner={planner}
+          {...member}
+          onOptions={openOptions}
+          onClose={() => setMemberId(undefined)}
+        />
       )}
     </Screen>
   );

@@ -71,8 +71,8 @@ export function Planning({ venue, view }: Props): ReactElement {
             />
           )}
         </>
-      ) : list.data && !showId ? (
-        <FirstPlan venue={venue} startsAtOnce={!hadPlan} isListFresh={!list.isFetching} />
+      ) : list.data && !list.isFetching && !showId ? (
+        <FirstPlan venue={venue} startsAtOnce={!hadPlan} />
       ) : (
         <LoadingState label="Opening the plan…" />
       )}

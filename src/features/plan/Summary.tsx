@@ -16,7 +16,7 @@ import { ReachStrip } from '../shared/ReachStrip';
 import type { PlannerProps } from './planner';
 
 /** Low enough to leave a phone room for ten units. */
-const PHONE_STRIP_HEIGHT = 40;
+const PHONE_STRIP_HEIGHT = 48;
 
 const Carriers = memo(function Carriers({
   venue,

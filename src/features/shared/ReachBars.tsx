@@ -13,6 +13,8 @@ const CROSS_INSET = 0.28;
 const MIN_BAR_HEIGHT = 3;
 const SIGN_HEIGHT = 8;
 const HATCH_PITCH = 4;
+/** Carriers have a lane of their own above the bars. */
+const CARRIER_LANE = 12;
 
 export interface StripCarrier {
   frequencyKhz: number;
@@ -34,18 +36,19 @@ export const ReachBars = memo(function ReachBars({ bars, height, carriers = [] }
   const colors = useColors();
   const hatchId = useId().replace(/\W/g, '');
   const floor = height - 1;
+  const ceiling = carriers.length > 0 ? CARRIER_LANE : 0;
 
   function draw({ channel, look, tone, ...bar }: Bar): ReactElement {
     const across = (share: number): string => percent((channel - tvChannels[0] + share) / tvChannels.length);
     const column = { x: across(BAR_INSET), width: percent((1 - 2 * BAR_INSET) / tvChannels.length) };
-    const barHeight = Math.max(MIN_BAR_HEIGHT, bar.height * floor);
+    const barHeight = Math.max(MIN_BAR_HEIGHT, bar.height * (floor - ceiling));
     const standing = { ...column, y: floor - barHeight, height: barHeight };
     const [top, bottom] = [floor - 3 - SIGN_HEIGHT, floor - 3];
     switch (look) {
       case 'allowed':
         return (
           <G key={channel}>
-            <Rect {...column} y={0} height={floor} fill={colors.panel} />
+            <Rect {...column} y={ceiling} height={floor - ceiling} fill={colors.panel} />
             <Rect {...standing} fill={colors[`${TONE_COLORS[tone]}Fill`]} />
           </G>
         );
@@ -97,7 +100,17 @@ export const ReachBars = memo(function ReachBars({ bars, height, carriers = [] }
       <Rect x={0} y={floor} width="100%" height={1} fill={colors.outline} />
       {carriers.map(({ frequencyKhz, tone }, index) => {
         const [x, ink] = [percent(positionOf(frequencyKhz)), colors[tone ? TONE_COLORS[tone] : 'text']];
-        return <Line key={index} x1={x} x2={x} y1={0} y2={tone ? floor : height / 4} stroke={ink} />;
+        return (
+          <Line
+            key={index}
+            x1={x}
+            x2={x}
+            y1={0}
+            y2={tone ? floor : ceiling - 2}
+            strokeWidth={1.25}
+            stroke={ink}
+          />
+        );
       })}
     </Svg>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatFrequency } from '@/core/base/format';
+import { presetTableOf } from '@/core/gear/presets';
 import type { Tuning } from '@/core/plan/review/lines';
 import { Column, Panel, Row } from '@/ui/Layout';
 import { Notice } from '@/ui/Notice';
@@ -61,6 +62,11 @@ export function UnitCard({ line: { name, tuning, fromKhz, kept, dialled }, group
             {tuning.permission === 'allowed' && <Text color="muted">{`Limit ${tuning.power}`}</Text>}
           </Row>
           <Text>{tuning.problem ? 'Go back to the plan and move it first.' : task}</Text>
+          {tuning.preset && presetTableOf(group.item)?.unconfirmed && (
+            <Text variant="small" color="muted">
+              This preset is unconfirmed: check its MHz in the manual.
+            </Text>
+          )}
           {group.tight?.mode && <Notice title={group.tight.mode} message={group.tight.cost} />}
         </>
       ) : (

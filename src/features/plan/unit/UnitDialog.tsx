@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatFrequency } from '@/core/base/format';
+import { needsWholeChannel } from '@/core/gear/profiles';
 import { changeRoster, rosterOf } from '@/core/plan/roster';
 import { setLocked } from '@/core/plan/shows';
 import { Button } from '@/ui/Button';
@@ -16,18 +17,27 @@ import { FrequencyField } from './FrequencyField';
 import { NameDialog } from './NameDialog';
 import { useUnitEdits } from './useUnitEdits';
 
+interface Props extends DialogProps, Member {
+  onOptions: () => void;
+}
+
 /** All that can be done to one unit, or to a spare. */
-export function UnitDialog({ planner, line, group, onClose }: DialogProps & Member): ReactElement {
+export function UnitDialog({ planner, line, group, onOptions, onClose }: Props): ReactElement {
   const { at, apply } = planner;
   const { id, name, unit, tuning, locked } = line;
   const edits = useUnitEdits(planner);
   const [typed, setTyped] = useState<string | null>(null);
   const [isNaming, setNaming] = useState(false);
 
-  function readNote(): void {
+  const { item, shortfall } = group;
+  const lacksPresets =
+    !tuning && !!shortfall?.channels.length && !needsWholeChannel(item.block) && at.today.gear.includes(item);
+
+  function leaveFor(href: string): void {
     onClose();
-    router.navigate(`${hrefOf(planner, 'cutting-out')}&unit=${encodeURIComponent(id)}`);
+    router.navigate(href);
   }
+  const readNote = (): void => leaveFor(`${hrefOf(planner, 'cutting-out')}&unit=${encodeURIComponent(id)}`);
 
   function drop(): Promise<boolean> {
     const roster = rosterOf(at).map(({ item, numbers }) => ({
@@ -61,6 +71,12 @@ export function UnitDialog({ planner, line, group, onClose }: DialogProps & Memb
           <Button grow icon="close" label="Mark bad" onPress={() => edits.markBad(line, onClose)} />
           {unit && <Button grow icon="book" label="Cutting out?" onPress={readNote} />}
         </Row>
+      )}
+      {typed === null && !tuning && shortfall?.needsChoice && (
+        <Button label="See options" onPress={onOptions} />
+      )}
+      {typed === null && lacksPresets && (
+        <Button label="Add its presets in Gear" onPress={() => leaveFor(`/gear/${item.id}`)} />
       )}
       {typed === null && unit && (
         <View>

@@ -31,9 +31,11 @@ export function useUnitEdits(planner: Planner): UnitEdits {
     if (!replacement) return;
     const { show, moves, drawback, needsAsking } = replacement;
     const bad = formatFrequency(tuning.frequencyKhz);
-    const toKhz = moves.at(0)?.toKhz;
+    const { toKhz, display } = moves.at(0) ?? {};
     const outcome =
-      moves.length === 1 && toKhz ? `Retune ${name} to ${formatFrequency(toKhz)}.` : describeMoves(moves);
+      moves.length === 1 && toKhz
+        ? `Retune ${name} to ${formatFrequency(toKhz)}${display ? `, ${display}` : ''}.`
+        : describeMoves(moves);
     async function agree(): Promise<void> {
       onDone();
       await apply(show, `Marked ${bad} bad. ${outcome}`.trim());
