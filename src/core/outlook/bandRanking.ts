@@ -1,10 +1,11 @@
-import { compareFigures, groupsOf, unique } from '../base/lists';
+import { listOf } from '../base/format';
+import { ascending, compareFigures, groupsOf, unique } from '../base/lists';
 import { intersectRanges, totalWidthKhz } from '../base/ranges';
 import { gearItemFrom, type CatalogBlock } from '../gear/catalogue';
 import { channelRangeKhz, isAboveTv, isVhf } from '../regions/channels';
 import { cautionsOf, VHF_CAVEAT } from './cautions';
 import { gearOutlookOf, type GearOutlook } from './gearOutlook';
-import { usableBy } from './lead';
+import { BEST_COUNT, tvPhrase, usableBy } from './lead';
 import type { Outlook } from './outlook';
 import { rankProspects } from './prospects';
 import { REACHES, reachWords, type Reach } from './reach';
@@ -27,22 +28,24 @@ function sameBands(catalogue: readonly CatalogBlock[]): CatalogBlock[][] {
   );
 }
 
-function allowedKhz({ blocks, allowed }: RankedBand, reach: Reach): number {
+/** In whole MHz, so that a few kHz at a band's edge decide nothing. */
+function allowedMHz({ blocks, allowed }: RankedBand, reach: Reach): number {
   const rangesKhz = allowed
     .filter((row) => row.reach === reach)
     .map(({ channel }) => channelRangeKhz(channel));
-  return totalWidthKhz(intersectRanges(blocks[0].rangesKhz, rangesKhz));
+  return Math.round(totalWidthKhz(intersectRanges(blocks[0].rangesKhz, rangesKhz)) / 1000);
 }
 
 /** In the order in which a plan takes spectrum: workable UHF, then VHF and the low-power pieces, then the rest. */
 function figuresOf(band: RankedBand): number[] {
   const uhf = { ...band, allowed: band.allowed.filter(({ channel }) => !isVhf(channel)) };
   return [
-    ...[uhf, band].flatMap((part) => [allowedKhz(part, 'full'), allowedKhz(part, 'half')]),
+    ...[uhf, band].flatMap((part) => [allowedMHz(part, 'full'), allowedMHz(part, 'half')]),
     totalWidthKhz(band.outlook.pieces?.rangesKhz ?? []),
-    allowedKhz(band, 'short'),
-    allowedKhz(band, 'none'),
+    allowedMHz(band, 'short'),
+    allowedMHz(band, 'none'),
     band.outlook.best.at(0)?.reachShare ?? 0,
+    Number(!band.isIem),
   ];
 }
 
@@ -66,30 +69,40 @@ export function rankBands(
     .map(({ band }) => band);
 }
 
-/** `12 MHz at full reach · 6 MHz at half reach`: the best two classes of what is allowed. Empty if nothing is. */
+/** `12 MHz with full reach · 6 MHz with half reach`: the best two classes of what is allowed. Empty if nothing is. */
 export function describeRoom(band: RankedBand): string {
   return REACHES.flatMap((reach) => {
-    const widthMHz = Number((allowedKhz(band, reach) / 1000).toFixed(1));
-    return widthMHz > 0 ? `${widthMHz} MHz at ${reachWords({ reach })}` : [];
+    const widthMHz = allowedMHz(band, reach);
+    return widthMHz > 0 ? `${widthMHz} MHz with ${reachWords({ reach })}` : [];
   })
     .slice(0, 2)
     .join(' · ');
+}
+
+/** `G50 and G57: full reach`: the first of one maker's ranked bands, and those as good. */
+export function bandAnswer(bands: readonly RankedBand[]): string {
+  const [best] = bands;
+  const { verdict } = best.outlook.line;
+  if (!verdict) return `No ${best.blocks[0].maker} band has room here`;
+  const room = describeRoom(best);
+  const asGood = bands.filter((band) => band.outlook.line.verdict === verdict && describeRoom(band) === room);
+  const names = groupsOf(asGood, ({ blocks }) => blocks[0].blockName).map(
+    (alike) => alike[0].blocks[0].blockName + (alike.every(({ isIem }) => isIem) ? ' (IEM)' : ''),
+  );
+  return `${listOf(names.slice(0, BEST_COUNT))}: ${verdict.toLowerCase()}`;
 }
 
 /** What the advisory would warn of, were these bands the user's gear. */
 export function cautionsFor(bands: readonly RankedBand[], outlook: Outlook, now: Date): string[] {
   const allowed = unique(bands.flatMap((band) => band.allowed));
   const named = allowed.filter((row) => bands.some((band) => band.outlook.best.includes(row)));
-  const permits = named
-    .sort((a, b) => a.channel - b.channel)
-    .flatMap(({ channel, cause }) =>
-      cause.kind === 'coChannel' && cause.permit
-        ? `${cause.callsign} holds a permit to build on TV ${channel}.`
-        : [],
-    );
+  const permits = named.flatMap(({ channel, cause }) =>
+    cause.kind === 'coChannel' && cause.permit ? channel : [],
+  );
   return [
     ...cautionsOf({ ...outlook, best: allowed }, now),
-    ...permits,
-    ...(named.some(({ channel }) => isVhf(channel)) ? [VHF_CAVEAT] : []),
-  ];
+    permits.length > 0 &&
+      `${permits.length === 1 ? 'A station holds a permit' : 'Stations hold permits'} to build on ${tvPhrase(ascending(permits))}.`,
+    named.some(({ channel }) => isVhf(channel)) && VHF_CAVEAT,
+  ].filter((caution) => caution !== false);
 }

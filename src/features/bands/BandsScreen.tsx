@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import { groupsOf } from '@/core/base/lists';
-import { cautionsFor, rankBands, type RankedBand } from '@/core/outlook/bandRanking';
+import { bandAnswer, cautionsFor, rankBands, type RankedBand } from '@/core/outlook/bandRanking';
 import { outlookOf } from '@/core/outlook/outlook';
 import { useCatalogue } from '@/state/useCatalogue';
 import { useGear } from '@/state/useGear';
@@ -78,9 +78,11 @@ function Bands({ venue }: VenueProps): ReactElement {
         {venue.name}
       </Text>
       <SurroundingsControl venue={venue} />
-      <Text variant="title" level={2} aria-live="polite">
-        {outlook.answer.sentence}
-      </Text>
+      {shown.length > 0 && (
+        <Text variant="title" level={2} aria-live="polite">
+          {bandAnswer(shown)}
+        </Text>
+      )}
       <ReachStrip hasKey prospects={outlook.rows} named={outlook.answer.channels} height={56} />
       {cautions.length > 0 && <Notice message={cautions.join('\n')} />}
       {catalogue && (
