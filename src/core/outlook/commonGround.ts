@@ -12,7 +12,6 @@ export function commonGround(outlooks: readonly Outlook[]): string {
   });
   const lead = leadOf(rankProspects(atWorst));
   const everywhere = outlooks.length === 2 ? 'both' : `all ${outlooks.length}`;
-  if (!lead)
-    return `No TV channel${outlooks[0].gear.length > 0 ? ' in your bands' : ''} is free at ${everywhere}`;
+  if (!lead) return `No one TV channel suits ${everywhere}`;
   return `Best at ${everywhere}: ${tvPhrase(lead.channels)}, ${reachWords(lead)}${lead.reach === 'full' ? '' : ' at worst'}`;
 }

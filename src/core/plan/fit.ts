@@ -11,7 +11,7 @@ import { newShow, newStop, placeOfStop } from './shows';
 export interface Fit {
   /** `12 of 14 units fit`. */
   text: string;
-  /** `8 at full reach · 4 at low power`. */
+  /** `8 with full reach · 4 at low power`. */
   detail: string;
   tone: Tone | null;
 }
@@ -29,7 +29,7 @@ export function* fitAt(venue: Venue, gear: readonly GearItem[], licensed: boolea
   const counts: [count: number, words: string][] = [
     ...REACHES.map((reach): [number, string] => [
       onTv.filter((tuning) => tuning.reach === reach).length,
-      `at ${reachWords({ reach })}`,
+      `with ${reachWords({ reach })}`,
     ]),
     [tuned - onTv.length, 'at low power'],
     [byHand, 'to tune by hand'],

@@ -41,6 +41,9 @@ export const ComparedVenue = memo(function ComparedVenue({ venue }: { venue: Ven
           <Icon name="next" size={16} />
         </Touchable>
         <Text variant="strong">{answer.sentence}</Text>
+        <Text variant="small" color="muted">
+          {answer.detail}
+        </Text>
         {gear.length > 0 && <UnitsThatFit outlook={outlook} />}
       </Column>
       <ReachStrip prospects={rows} named={answer.channels} height={STRIP_HEIGHT} />
