@@ -42,7 +42,7 @@ export function ScanImporter({ venueId, hasScan }: { venueId: string; hasScan: b
     <Column>
       {!hasScan && (
         <Text variant="small" color="muted">
-          A scan from Workbench, WSM, RF Explorer, tinySA or another analyser overrules the estimate.
+          From Workbench, WSM, RF Explorer, tinySA and others.
           {CAN_DROP_FILES && ' You can drop files here too.'}
         </Text>
       )}

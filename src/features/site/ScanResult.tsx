@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Outlook } from '@/core/outlook/outlook';
 import { formatFrequency } from '@/core/base/format';
-import { channelRuns } from '@/core/regions/channels';
 import type { Carrier } from '@/core/scans/reading';
 import { Panel } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
@@ -17,20 +16,19 @@ function describeCarriers(carriers: readonly Carrier[]): string {
 
 /** What the scans and marks say together. */
 export function ScanResult({ outlook }: { outlook: Outlook }): ReactElement {
-  const { rows, vhfRows, findings } = outlook;
-  const { clear, busy, estimated } = channelsFound(outlook);
-  const inside = [...vhfRows, ...rows].flatMap(({ channel, finding, permission }) =>
-    finding?.state === 'clear' && permission === 'inside' ? channel : [],
-  );
+  const { findings } = outlook;
+  const { clear, inside, busy, estimated } = channelsFound(outlook);
   const details = [
-    inside.length > 0 && `Clear, but inside a TV area: TV ${channelRuns(inside)}`,
+    inside && `Clear, but inside a TV area: ${inside}`,
     busy && `Occupied: ${busy}`,
     estimated && `Still estimated: ${estimated}`,
     findings.carriers.length > 0 && describeCarriers(findings.carriers),
   ];
   return (
     <Panel gap="xs">
-      <Text variant="heading">{clear ? `Found clear: ${clear}` : 'No channel found clear'}</Text>
+      <Text variant="heading">
+        {clear ? `Clear and allowed: ${clear}` : 'No allowed channel found clear'}
+      </Text>
       {details.map(
         (detail) =>
           detail && (

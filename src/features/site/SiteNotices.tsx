@@ -13,7 +13,7 @@ export function SiteNotices({ outlook: { venue, findings } }: { outlook: Outlook
   const doubted = scans.filter(({ id }) => findings.doubtedScanIds.includes(id));
   const neighbours = useNearbyOffers(venue);
   const offerCount = neighbours.flatMap(({ offers }) => offers).length;
-  const source = neighbours.length === 1 ? neighbours[0].venue.name : `${neighbours.length} venues`;
+  const source = neighbours.length === 1 ? 'a nearby venue' : 'nearby venues';
   return (
     <>
       {doubted.length > 0 && <DeafScanNotice venueId={venue.id} scans={doubted} />}
@@ -22,7 +22,7 @@ export function SiteNotices({ outlook: { venue, findings } }: { outlook: Outlook
         <Button
           kind="plain"
           icon="pin"
-          label={`${countOf(offerCount, 'finding')} nearby, at ${source}`}
+          label={`${countOf(offerCount, 'finding')} from ${source}`}
           onPress={() => router.navigate(`/advisory/${venue.id}/site?at=nearby`)}
         />
       )}

@@ -38,6 +38,7 @@ export function VenueNote({ venueId, note, ref }: Props): ReactElement {
   const [typed, setTyped] = useState({ text: recovered ?? stored, isSaved: recovered === undefined });
   const [error, setError] = useState<string>();
   const unsent = useRef(recovered);
+  const lastWrite = useRef(Promise.resolve());
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   const [seen, setSeen] = useState(stored);
@@ -46,11 +47,7 @@ export function VenueNote({ venueId, note, ref }: Props): ReactElement {
     if (typed.isSaved && typed.text.trim() !== stored) setTyped({ text: stored, isSaved: true });
   }
 
-  async function save(): Promise<void> {
-    clearTimeout(timer.current);
-    timer.current = undefined;
-    const sent = unsent.current;
-    if (sent === undefined) return;
+  async function write(sent: string): Promise<void> {
     unsent.current = undefined;
     const text = sent.trim();
     const next = text ? { text, writtenAt: new Date().toISOString() } : null;
@@ -66,6 +63,13 @@ export function VenueNote({ venueId, note, ref }: Props): ReactElement {
     if (readDraft(draftKey) === sent) keepDraft(draftKey, undefined);
     setTyped((now) => (now.text === sent ? { ...now, isSaved: true } : now));
     setError(undefined);
+  }
+
+  function save(): Promise<void> {
+    clearTimeout(timer.current);
+    timer.current = undefined;
+    if (unsent.current !== undefined) lastWrite.current = write(unsent.current);
+    return lastWrite.current;
   }
 
   function type(text: string): void {
