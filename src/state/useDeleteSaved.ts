@@ -33,6 +33,7 @@ export function useDeleteSaved(): { deleteVenue: Delete; deleteShow: Delete } {
       for (const { id } of venues) void client.resetQueries(venueQuery(store, id));
       for (const { id } of shows) void client.resetQueries(showQuery(store, id));
     }
+    void client.invalidateQueries({ queryKey: ['show'] });
     await Promise.all([SAVED_KEY, SHOWS_KEY].map((queryKey) => client.invalidateQueries({ queryKey })));
   }
 

@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { reviewOf, type StopReview } from '@/core/plan/review/review';
 import { useGear } from './useGear';
+import { useHeld } from './useHeld';
 import { useSettings } from './useSettings';
 import { showQuery } from './useShow';
 import { useStore } from './useStore';
@@ -30,8 +31,7 @@ export function useStopReview(
     () => show && venue && { show, today: { venues: [venue], gear, licensed } },
     [show, venue, gear, licensed],
   );
-  const [shown, setShown] = useState<typeof latest>();
-  if (isWanted && shown !== latest) setShown(latest);
+  const shown = useHeld(latest, isWanted);
   const review = useMemo(
     () => shown && reviewOf(shown.show, shown.today).stops.find(({ stop }) => stop.id === stopId),
     [shown, stopId],

@@ -1,5 +1,14 @@
-import { deleteShow, listShows, readShowRow, writeShowRow, type ShowEntry, type ShowRow } from './shows';
-import type { Database } from './store';
+import { showSchema } from '@/core/plan/show';
+import {
+  deleteShow,
+  listShows,
+  readShowRow,
+  writeShow,
+  writeShowRow,
+  type ShowEntry,
+  type ShowRow,
+} from './shows';
+import { parseColumn, type Database } from './store';
 import { addVenueRow, deleteVenue, readVenueRow, type VenueRow } from './venues';
 
 /** All that a delete took, as it was stored. */
@@ -29,11 +38,22 @@ export async function takeOutShow(db: Database, id: string): Promise<Deleted> {
   return { venues: [], shows: row ? [row] : [] };
 }
 
+/** A stop that loses its venue goes by its label, which may date from before a rename. */
+async function relabelStops(db: Database, showId: string, { id, name }: VenueRow): Promise<void> {
+  const show = parseColumn(showSchema, (await readShowRow(db, showId))?.show ?? '');
+  if (!show?.stops.some(({ venueId, label }) => venueId === id && label !== name)) return;
+  await writeShow(db, {
+    ...show,
+    stops: show.stops.map((stop) => (stop.venueId === id ? { ...stop, label: name } : stop)),
+  });
+}
+
 export async function takeOutVenue(db: Database, id: string): Promise<Deleted> {
   const row = await readVenueRow(db, id);
   const shows: ShowRow[] = [];
   for (const { show, goesToo } of await showsAtStake(db, id)) {
     if (goesToo) shows.push(...(await takeOutShow(db, show.id)).shows);
+    else if (row) await relabelStops(db, show.id, row);
   }
   await deleteVenue(db, id);
   return { venues: row ? [row] : [], shows };

@@ -25,6 +25,7 @@ export function SavedRow({ name, href, actions, onRename, onDelete, children }: 
   const [hasMenu, setHasMenu] = useState(false);
   return (
     <>
+      {/* It keeps its first onDelete, which knows the name. */}
       <SwipeActions key={name} onRename={onRename} onDelete={() => void onDelete().catch(notifyError)}>
         <View style={[styles.row, { borderColor: rule }]} testID={`saved-${name}`}>
           <Touchable style={styles.summary} onPress={() => router.navigate(href)}>

@@ -1,7 +1,8 @@
 import { router, useIsFocused } from 'expo-router';
-import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
-import { FlatList, type ListRenderItemInfo, type ViewToken } from 'react-native';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { FlatList, type ListRenderItemInfo } from 'react-native';
 import { ESTIMATE_NAMES } from '@/core/advisory/advisory';
+import { useHeld } from '@/state/useHeld';
 import { useRunAdvisory } from '@/state/useRunAdvisory';
 import { useSettings } from '@/state/useSettings';
 import { useShowList } from '@/state/useShow';
@@ -24,38 +25,33 @@ import { EvictionNotice } from '../shared/EvictionNotice';
 import { describeEntry } from '../shared/savedWords';
 import { matching, savedItemsOf, type SavedItem } from './savedItems';
 import { ShowRow } from './ShowRow';
+import { useRowsInView } from './useRowsInView';
 import { VenueRow } from './VenueRow';
-
-const FIRST_ROWS = 6;
-/** Rows that only fly past load nothing. */
-const VIEWABILITY = { minimumViewTime: 120, itemVisiblePercentThreshold: 1 };
 
 const keyOf = ({ kind, id }: SavedItem): string => `${kind} ${id}`;
 
 export function SavedScreen(): ReactElement {
-  const { data: entries, error, refetch } = useSavedList();
+  const isFocused = useIsFocused();
+  const { data, error, refetch } = useSavedList();
   const shows = useShowList();
+  const entries = useHeld(data, isFocused);
+  const showEntries = useHeld(shows.data, isFocused);
   const { model } = useSettings();
   const snapshot = useSnapshotDate();
-  const isFocused = useIsFocused();
   const run = useRunAdvisory();
   const { progress, backUp, importFile, dialog } = useBackup();
   const [filter, setFilter] = useState('');
   const [hasMenu, setHasMenu] = useState(false);
   /** The ids ticked for Compare, or null when not choosing. */
   const [chosen, setChosen] = useState<string[] | null>(null);
-  const [keysInView, setKeysInView] = useState<string[]>();
-  const noteInView = useCallback(
-    ({ viewableItems }: { viewableItems: ViewToken[] }) => setKeysInView(viewableItems.map(({ key }) => key)),
-    [],
-  );
-  const items = useMemo(() => savedItemsOf(entries ?? [], shows.data ?? []), [entries, shows.data]);
+  const items = useMemo(() => savedItemsOf(entries ?? [], showEntries ?? []), [entries, showEntries]);
   const shown = matching(items, useDeferredValue(filter)).filter(({ kind }) => !chosen || kind === 'venue');
+  const inView = useRowsInView(shown.length);
 
   function renderItem({ item, index }: ListRenderItemInfo<SavedItem>): ReactElement {
     if (item.kind === 'show') return <ShowRow item={item} />;
     if (!chosen) {
-      const isInView = isFocused && (keysInView?.includes(keyOf(item)) ?? index < FIRST_ROWS);
+      const isInView = isFocused && inView.includes(index);
       return <VenueRow item={item} isInView={isInView} snapshot={snapshot} onRunAgain={run.start} />;
     }
     const ticked = chosen.includes(item.id);
@@ -88,6 +84,13 @@ export function SavedScreen(): ReactElement {
         message="Every run is kept here, and opens with no signal."
       >
         <Button label="Go to Scout" icon="search" onPress={() => router.navigate('/')} />
+        <Button
+          kind="plain"
+          icon="import"
+          label="Import"
+          style={{ alignSelf: 'center' }}
+          onPress={importFile}
+        />
       </EmptyState>
     );
   }
@@ -141,7 +144,7 @@ export function SavedScreen(): ReactElement {
     >
       {/* Above the list, so that they show however far it is scrolled. */}
       <Column style={[CONTENT_STYLE, { paddingBottom: 0 }]}>
-        {progress !== null && <ProgressBar label="Checking the file" done={progress} />}
+        {progress !== null && <ProgressBar label="Working on the file" done={progress} />}
         {run.isPending && <Notice message={`Rating channels at ${run.variables.place.label}…`} />}
         {run.isError && (
           <Notice kind="warning" message={run.error.message}>
@@ -162,11 +165,10 @@ export function SavedScreen(): ReactElement {
         ListEmptyComponent={whenEmpty()}
         contentContainerStyle={CONTENT_STYLE}
         keyboardShouldPersistTaps="handled"
-        initialNumToRender={FIRST_ROWS}
+        initialNumToRender={6}
         maxToRenderPerBatch={2}
         windowSize={5}
-        viewabilityConfig={VIEWABILITY}
-        onViewableItemsChanged={noteInView}
+        {...inView.listProps}
       />
       {hasMenu && (
         <Menu

@@ -11,6 +11,7 @@ import { useSettings } from '@/state/useSettings';
 import { useStopReview, type StopIds } from '@/state/useStopReview';
 import { useStore } from '@/state/useStore';
 import { venueQuery } from '@/state/useVenue';
+import { Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import { FONTS, SPACE } from '@/ui/theme';
 import { Verdict } from '@/ui/Verdict';
@@ -27,7 +28,9 @@ const STRIP_HEIGHT = 20;
 function PlanState({ plan, isInView }: { plan: StopIds; isInView: boolean }): ReactElement {
   const { review, error } = useStopReview(plan, isInView);
   if (!review) return <Verdict text={error ? 'Plan unreadable' : 'Checking plan…'} tone={null} />;
-  return review.tally.unsafe > 0 ? <Verdict text={review.state} tone="poor" /> : <>{review.state}</>;
+  // A line breaks only between its parts.
+  const state = review.state.replace(/([^·]) /g, '$1\u00a0');
+  return review.tally.unsafe > 0 ? <Verdict text={state} tone="poor" /> : <>{state}</>;
 }
 
 interface Props {
@@ -92,14 +95,16 @@ export const VenueRow = memo(function VenueRow({
             </View>
           </>
         )}
-        <Text variant="label" color="muted" style={styles.smallPrint}>
-          {whereAndWhen(entry) + (isOutdated ? ' · older FCC data' : '')}
-        </Text>
-        {summary && (
+        <Row wrap gap="md" style={{ rowGap: 0 }}>
           <Text variant="label" color="muted" style={styles.smallPrint}>
-            {describeCounts(summary.counts[model])}
+            {whereAndWhen(entry) + (isOutdated ? ' · older FCC data' : '')}
           </Text>
-        )}
+          {summary && (
+            <Text variant="label" color="muted" style={styles.smallPrint}>
+              {describeCounts(summary.counts[model])}
+            </Text>
+          )}
+        </Row>
       </SavedRow>
       {renaming && <RenameDialog id={id} name={name} onClose={() => setRenaming(false)} />}
       {deletion.dialog}
