@@ -4,6 +4,8 @@ import { diskData } from '../../src/cli/diskData';
 import { runAdvisory } from '../../src/core/advisory/runAdvisory';
 import { writeBackup } from '../../src/core/exchange/backup/backup';
 import { gearItemFrom, loadCatalogue } from '../../src/core/gear/catalogue';
+import type { GearItem } from '../../src/core/gear/gearItem';
+import type { Show } from '../../src/core/plan/show';
 import { gazetteerGeocoder } from '../../src/core/places/gazetteerGeocoder';
 import { venueOf, type Venue } from '../../src/core/advisory/venue';
 import { tap, text, upload } from './actions';
@@ -16,9 +18,10 @@ export interface Seed {
   /** What to search for, and optionally what the user added to the venue. */
   places?: (string | ({ query: string } & Partial<Pick<Venue, 'name' | 'surroundings' | 'survey'>>))[];
   settings?: object;
+  shows?: (venues: Venue[], gear: GearItem[]) => Show[];
 }
 
-export async function backupOf({ gear = [], places = [], settings = {} }: Seed) {
+export async function backupOf({ gear = [], places = [], settings = {}, shows = () => [] }: Seed) {
   let clock = Date.now() - 86_400_000;
   const identity = () => ({ id: randomUUID(), createdAt: new Date((clock += 1000)).toISOString() });
   const catalogue = await loadCatalogue(data);
@@ -33,7 +36,10 @@ export async function backupOf({ gear = [], places = [], settings = {} }: Seed) 
     const [place] = await gazetteerGeocoder(data).search(query, 'US');
     venues.push({ ...venueOf(await runAdvisory(data, place, identity())), ...fields });
   }
-  const content = writeBackup({ settings, gear: items, venues, shows: [] }, new Date().toISOString());
+  const content = writeBackup(
+    { settings, gear: items, venues, shows: shows(venues, items) },
+    new Date().toISOString(),
+  );
   return { content, paths: venues.map(({ id }) => `/advisory/${id}`) };
 }
 

@@ -22,7 +22,8 @@ test('a full disk shows the result unsaved, loses nothing, and saves once there 
 test('a failed write is shown, and keeps both the typed text and the old value', async () => {
   await seedVenue('Marfa');
   await openApp('/saved');
-  await tap('Rename Marfa, TX');
+  await tap('More for Marfa, TX');
+  await tap('Rename');
   await type('Name', 'Ranch');
   disk.beforeStatement = (sql) => {
     if (sql === 'COMMIT') throw new Error('disk I/O error');

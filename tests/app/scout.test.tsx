@@ -1,8 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { geocoder } from '@/services/geocoder';
 import { bundledFiles } from '@generated/bundledFiles';
-import { openApp, savedNames, scout, tap, type, wait } from './support/app';
+import { showAt } from '../support/shows';
+import { openApp, savedNames, scout, seedShow, seedVenue, tap, type, wait } from './support/app';
 import { device } from './support/device';
+import { disk } from './support/sqlite';
 
 const pressSearch = () => fireEvent(screen.getByLabelText('Where is the job?'), 'submitEditing');
 
@@ -99,4 +101,63 @@ test('offline, "Search on this device" is remembered and the message stays', asy
   expect(screen.getByText('No connection — saved advisories are in Saved')).toBeTruthy();
   await scout('Nashville', 'Nashville, TN');
   expect(savedNames()).toEqual(['Nashville, TN']);
+});
+
+test('saved venues are suggested at once, by name before place, and Search opens one only when it is meant', async () => {
+  const search = jest.spyOn(geocoder, 'search');
+  await seedVenue('Boise', { name: 'Nash wedding' });
+  const ryman = await seedVenue('Ryman Auditorium', { name: 'Café stage' });
+  await openApp();
+  await wait();
+  await type('Where is the job?', 'nash');
+  expect(screen.getByTestId('venue-suggestions')).toHaveTextContent(/Nash wedding.*Café stage/);
+  expect(search).not.toHaveBeenCalled();
+
+  for (const text of ['CAFE STAGE', 'Ryman Auditorium']) {
+    await type('Where is the job?', text);
+    pressSearch();
+    await screen.findByText('My gear only');
+    expect(screen).toHavePathname(`/advisory/${ryman.id}`);
+    await tap('Back');
+  }
+  await type('Where is the job?', 'Nashville');
+  pressSearch();
+  await screen.findByText('My gear only');
+  expect(savedNames()).toEqual(['Café stage', 'Nash wedding', 'Nashville, TN']);
+});
+
+test('offline, a saved venue is still found by name, with no search', async () => {
+  const search = jest.spyOn(geocoder, 'search');
+  const { id } = await seedVenue('Boise', { name: 'Main stage' });
+  device.online = false;
+  await openApp();
+  await wait();
+  await type('Where is the job?', 'stage');
+  await wait(1000);
+  expect(screen.getByText('No connection — saved advisories are in Saved')).toBeTruthy();
+  await tap(/^Main stage/);
+  expect(screen).toHavePathname(`/advisory/${id}`);
+  expect(search).not.toHaveBeenCalled();
+});
+
+test('picking a place afresh reuses a venue there only if nothing was added to it', async () => {
+  const note = { text: 'Dock 2', writtenAt: '2026-12-01T12:00:00.000Z' };
+  for (const added of [
+    { name: 'Ranch' },
+    { surroundings: 'street' },
+    { survey: { scans: [], marks: [], note } },
+  ])
+    await seedVenue('Marfa', added);
+  await seedShow(showAt([await seedVenue('Marfa')], []));
+  const stored = () => disk.rows('SELECT * FROM venues JOIN advisories USING (id)');
+  const before = stored();
+  await openApp();
+  for (let picks = 0; picks < 2; picks++) {
+    await type('Where is the job?', 'Marfa');
+    await wait(400);
+    await tap(/^Town centre/);
+    await tap('Back');
+    expect(stored()).toHaveLength(5);
+  }
+  expect(stored()).toEqual(expect.arrayContaining(before));
 });
