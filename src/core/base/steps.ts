@@ -15,3 +15,16 @@ export function* asPart<Result>(steps: Steps<Result>, from: number, to: number):
   for (; !step.done; step = steps.next()) yield from + step.value * (to - from);
   return step.value;
 }
+
+/** Does the same work for each item, each as an equal part of the whole. */
+export function* inTurn<Item, Result>(
+  items: readonly Item[],
+  work: (item: Item, index: number) => Steps<Result>,
+): Steps<Result[]> {
+  const results: Result[] = [];
+  for (const [index, item] of items.entries()) {
+    results.push(yield* asPart(work(item, index), index / items.length, (index + 1) / items.length));
+    yield (index + 1) / items.length;
+  }
+  return results;
+}

@@ -82,7 +82,7 @@ function* reshuffled(scene: Scene, movers: Placement[]): Steps<Placement[]> {
     demands,
     fresh,
     tunedKhz,
-    seatOf: (khz) => seatAt(scene, khz),
+    seatOf: ({ frequencyKhz }) => seatAt(scene, frequencyKhz),
     effort: 'quick',
   });
 }

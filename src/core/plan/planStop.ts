@@ -68,7 +68,7 @@ export function* planAround(scene: Scene, held: readonly Placement[]): Steps<Pla
     held,
     demands: demandsBeside(scene, held),
     fresh: yield* asPart(freshPlan(scene, held), 0, 0.7),
-    seatOf: (khz) => seatAt(scene, khz),
+    seatOf: ({ frequencyKhz }) => seatAt(scene, frequencyKhz),
     tunedKhz: { ...arrivalsAt(scene), ...scene.stop.frequenciesKhz },
     effort: 'quick',
   });

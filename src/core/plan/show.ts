@@ -115,6 +115,8 @@ export const showSchema = z.object({
   ownGear: z.array(gearItemSchema),
   units: z.array(unitSchema),
   stops: z.array(stopSchema).min(1),
+  /** Every stop gets the same frequencies, whatever that costs. */
+  oneSet: z.boolean().optional(),
   zones: z.array(partNameSchema).min(1),
   /** Pairs of zones so far apart that they may share frequencies. */
   apart: z.array(z.tuple([partNameSchema, partNameSchema])),

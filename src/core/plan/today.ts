@@ -35,12 +35,18 @@ export function gearItemOf(gearId: string, show: Show, today: Pick<Today, 'gear'
   return [...today.gear, ...show.ownGear].find(({ id }) => id === gearId);
 }
 
-/** What each unit is tuned to as it arrives: its frequency at the last stop that gave it one. */
+/** What each unit is tuned to as it arrives: its frequency at the last stop that gave it one. A stand-in has its own. */
 export function arrivalsAt({ show, stopId }: Pick<At, 'show' | 'stopId'>): Frequencies {
   const first = show.units.flatMap((unit) => (unit.arrivesKhz ? [[unitIdOf(unit), unit.arrivesKhz]] : []));
   const earlier = show.stops.slice(
     0,
     show.stops.findIndex(({ id }) => id === stopId),
   );
-  return Object.assign(Object.fromEntries(first), ...earlier.map(({ frequenciesKhz }) => frequenciesKhz));
+  const { standIns } = stopOf({ show, stopId }).choices;
+  return Object.fromEntries([
+    ...first.filter(([id]) => !standIns[id]),
+    ...earlier.flatMap(({ frequenciesKhz, choices }) =>
+      Object.entries(frequenciesKhz).filter(([id]) => choices.standIns[id] === standIns[id]),
+    ),
+  ]);
 }

@@ -24,7 +24,7 @@ export interface Keeping {
   /** A plan for the same demands, made with no regard to what is tuned. */
   fresh: readonly Placement[];
   /** What each of the fresh plan's frequencies promises. */
-  seatOf(frequencyKhz: number): Seat;
+  seatOf(placement: Placement): Seat;
   /** What the units are tuned to. */
   tunedKhz: Frequencies;
   effort: Effort;
@@ -40,10 +40,8 @@ function seat(
 ): { kept: Placement[]; open: Seated[] } {
   const [kept, open]: [Placement[], Seated[]] = [[], []];
   for (const demand of demands) {
-    const ofGroup = ({ group }: Placement): boolean => group === demand.group;
-    const seats = sortedBy(fresh.filter(ofGroup), (each) => [spotOf(scene, each).rank]).map((each) =>
-      seatOf(each.frequencyKhz),
-    );
+    const own = fresh.filter(({ holder }) => demand.holders.includes(holder));
+    const seats = sortedBy(own, (each) => [spotOf(scene, each).rank]).map(seatOf);
     // The best seats are the stars' own.
     for (const starred of [true, false]) {
       const holders = demand.holders.filter((holder) => holder.starred === starred);

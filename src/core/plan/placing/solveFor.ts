@@ -18,7 +18,7 @@ const STEPS_PER_PLACED_UNIT = { nearlyWhole: 6, otherwise: 2 };
 
 const isBrief = (effort: Effort): boolean => effort === 'glance' || effort === 'quick';
 
-function solverGroupOf({ group, holders, room }: Demand): SolverGroup | [] {
+export function solverGroupOf({ group, holders, room }: Demand): SolverGroup | [] {
   const { item, dial, profile, zone, slots } = group;
   if (dial.kind !== 'steps') return [];
   return {

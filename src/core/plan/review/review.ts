@@ -2,6 +2,7 @@
 // command line draw this value and work nothing out for themselves, so they cannot disagree.
 import type { Venue } from '../../advisory/venue';
 import { countOf, formatDateTime } from '../../base/format';
+import { finish, inTurn, type Steps } from '../../base/steps';
 import { clashesOf } from '../clashes';
 import { soundUnits } from '../sound';
 import { sceneOf } from '../scene';
@@ -102,10 +103,10 @@ export function showTitle<Each>(
   return name ?? nameOf(stops[0]) + (stops.length > 1 ? ` + ${countOf(stops.length - 1, 'stop')}` : '');
 }
 
-export function reviewOf(show: Show, today: Today, whose: Whose = () => true): Review {
+export function* reviewInSteps(show: Show, today: Today, whose: Whose = () => true): Steps<Review> {
   const revision = `Rev ${show.revision}, ${formatDateTime(show.revisedAt)}`;
   const titleOf = (stop: Stop): string => venueAt(stop, today)?.name ?? stop.label;
-  const stops = show.stops.map((stop): StopReview => {
+  const stops = yield* inTurn(show.stops, function* (stop): Steps<StopReview> {
     const venue = venueAt(stop, today) ?? null;
     return {
       stop,
@@ -133,4 +134,8 @@ export function reviewOf(show: Show, today: Today, whose: Whose = () => true): R
     title: showTitle(show, titleOf),
     stops: stops.map((here) => ({ ...here, warnings: [...here.warnings, ...elsewhere(here)] })),
   };
+}
+
+export function reviewOf(show: Show, today: Today, whose?: Whose): Review {
+  return finish(reviewInSteps(show, today, whose));
 }

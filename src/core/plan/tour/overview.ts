@@ -1,0 +1,121 @@
+// What a show of several stops says of itself, worded once for the screen, the exports and the command line.
+import { countOf, listOf } from '../../base/format';
+import { asPart, type Steps } from '../../base/steps';
+import type { CatalogBlock } from '../../gear/catalogue';
+import type { Tone } from '../../outlook/prospects';
+import { isWorkable, REACHES } from '../../outlook/reach';
+import { changeChoices } from '../choices';
+import { planOptions } from '../options';
+import type { Line } from '../review/lines';
+import type { Review, StopReview } from '../review/review';
+import { stopOf, type At } from '../today';
+
+const linesOf = ({ groups }: StopReview): Line[] => groups.flatMap(({ lines }) => lines);
+
+export const retunedAt = (stop: StopReview): Line[] => linesOf(stop).filter(({ fromKhz }) => fromKhz);
+
+export const retunesIn = ({ stops }: Review): number => stops.flatMap(retunedAt).length;
+
+/** Its gear does not all fit in allowed spectrum. */
+export const isHard = ({ tally }: StopReview): boolean => tally.needChoice + tally.inside > 0;
+
+/** That of its worst unit. Null where nothing is planned. */
+export function toneAt(stop: StopReview): Tone | null {
+  const tones = linesOf(stop).map(({ tuning }) => tuning?.tone);
+  if (stop.tally.needChoice > 0) return 'poor';
+  return (['poor', 'fair', 'good'] as const).find((tone) => tones.includes(tone)) ?? null;
+}
+
+/** `5 stops, 6 retunes`, and then what is not well. */
+export function summaryOf(review: Review): { sentence: string; detail: string } {
+  const { stops } = review;
+  const retunes = retunesIn(review);
+  const at = (words: string, holds: (stop: StopReview) => unknown): string[] => {
+    const count = stops.filter(holds).length;
+    return count === 0
+      ? []
+      : [`${words} at ${count === stops.length ? 'every stop' : countOf(count, 'stop')}`];
+  };
+  const troubles = [
+    ...at('not safe', ({ tally }) => tally.unsafe),
+    ...at('left out', ({ tally }) => tally.needChoice),
+    ...at('inside TV areas', ({ tally }) => tally.inside),
+    ...at('short of reach', ({ tally }) => tally.weak),
+    ...at('to tune by hand', ({ tally }) => tally.byHand),
+  ];
+  const sentences = [
+    ...(troubles.length > 0 ? [`Units are ${listOf(troubles)}`] : []),
+    ...at('Nothing is planned', ({ tally }) => tally.total === 0),
+  ];
+  return {
+    sentence: `${countOf(stops.length, 'stop')}, ${retunes === 0 ? 'no retunes' : countOf(retunes, 'retune')}`,
+    detail: `${sentences.join('. ') || 'Every unit has an allowed frequency at every stop'}.`,
+  };
+}
+
+const worstReachAt = (stop: StopReview): number =>
+  Math.max(...linesOf(stop).flatMap(({ tuning }) => (tuning ? REACHES.indexOf(tuning.reach) : [])));
+
+/** What one set gives up against the plan with the fewest retunes. Both are of the same stops. */
+export function costOfOneSet(fewest: Review, oneSet: Review): string {
+  const lossOf = (figureOf: (stop: StopReview) => number, say: (units: string) => string): string[] => {
+    const losses = oneSet.stops
+      .map((stop, index) => figureOf(stop) - figureOf(fewest.stops[index]))
+      .filter((loss) => loss > 0);
+    const [least, most] = [Math.min(...losses), Math.max(...losses)];
+    const units = `${least < most ? 'up to ' : ''}${countOf(most, 'more unit')}`;
+    return losses.length === 0 ? [] : [`${say(units)} at ${countOf(losses.length, 'stop')}`];
+  };
+  const weaker = lossOf(
+    ({ tally }) => tally.weak,
+    (units) => `leaves ${units} short of reach`,
+  );
+  const losses = [
+    ...lossOf(
+      ({ tally }) => -tally.tuned,
+      (units) => `leaves out ${units}`,
+    ),
+    ...lossOf(
+      ({ tally }) => tally.inside,
+      (units) => `puts ${units} inside TV areas`,
+    ),
+    ...(weaker.length > 0 ? weaker : lossOf(worstReachAt, () => 'has less reach')),
+  ];
+  const saved = retunesIn(fewest) - retunesIn(oneSet);
+  const saves = saved > 0 ? `saves ${countOf(saved, 'retune')}` : 'saves no retunes';
+  return losses.length === 0
+    ? `One set ${saves}, and loses no units or reach.`
+    : `One set ${saves}, ${saved > 0 ? 'but' : 'and'} ${listOf(losses)}.`;
+}
+
+export interface GridRow extends Pick<Line, 'id' | 'name'> {
+  /** One for each of the stops. */
+  lines: (Line | undefined)[];
+}
+
+/** Units by stops. */
+export function gridOf(stops: readonly StopReview[]): GridRow[] {
+  const byStop = stops.map((stop) => new Map(linesOf(stop).map((line) => [line.id, line])));
+  const units = new Map(byStop.flatMap((lines) => [...lines]));
+  return [...units.values()].map(({ id, name }) => ({
+    id,
+    name,
+    lines: byStop.map((lines) => lines.get(id)),
+  }));
+}
+
+/** The bands that would place more of a hard stop's units outside the service areas. It really plans them, so it is slow. */
+export function* whatToRent(start: At, catalogue: readonly CatalogBlock[]): Steps<string> {
+  const { choices } = stopOf(start);
+  const lawful = { choices: { ...choices, insideContours: false } };
+  const at = choices.insideContours
+    ? { ...start, show: yield* asPart(changeChoices(start, lawful), 0, 0) }
+    : start;
+  const options = yield* planOptions(at, catalogue, function* rentalsOnly(change) {
+    return change.rentals ? yield* changeChoices(at, change) : at.show;
+  });
+  const rental = options.find(({ kind }) => kind === 'otherBand');
+  if (!rental) return 'Renting another band adds no allowed frequencies.';
+  const reach = rental.reach && !isWorkable(rental.reach) ? ', some short of reach' : '';
+  return `Renting helps. ${rental.label} allowed${reach}.`;
+}
