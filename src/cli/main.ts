@@ -7,12 +7,14 @@ import { addPlacesCommand } from './commands/places';
 import { addPlanCommand } from './commands/plan';
 import { addScanCommand } from './commands/scan';
 import { addScoutCommand } from './commands/scout';
+import { addTourCommand } from './commands/tour';
 import { diskData } from './diskData';
 
 const data = diskData(fileURLToPath(new URL('../../public/data', import.meta.url)));
 const program = new Command('micplan').description(description).version(version);
 
 addScoutCommand(program, data);
+addTourCommand(program, data);
 addPlacesCommand(program, data);
 addGearCommand(program, data);
 addPlanCommand(program, data);
