@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { countOf, formatFrequency, listOf, shortListOf } from '@/core/base/format';
 import { groupsOf, unique } from '@/core/base/lists';
@@ -69,6 +70,12 @@ export function PlanMenu({
           label: 'Marked bad',
           detail: shortListOf(badKhz.map(formatFrequency)),
           onPress: () => onOpen('badMarks'),
+        },
+        {
+          icon: 'map',
+          label: 'Add more stops',
+          detail: 'One plan for several places, with the fewest retunes',
+          onPress: () => router.navigate(`/show/new?show=${encodeURIComponent(at.show.id)}`),
         },
         { icon: 'refresh', label: 'Plan again', onPress: () => apply(planAgain(at), sayPlannedAgain) },
         {

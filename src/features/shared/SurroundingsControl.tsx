@@ -4,7 +4,10 @@ import { useChangeVenue } from '@/state/useVenue';
 import { Segmented } from '@/ui/Segmented';
 import { notifyError } from '@/ui/toast';
 
-const OPTIONS = SURROUNDINGS.map((value) => ({ value, label: SURROUNDINGS_NAMES[value] }));
+export const SURROUNDINGS_OPTIONS = SURROUNDINGS.map((value) => ({
+  value,
+  label: SURROUNDINGS_NAMES[value],
+}));
 
 interface Props {
   venue: Venue;
@@ -18,7 +21,7 @@ export function SurroundingsControl({ venue, onChange }: Props): ReactElement {
   return (
     <Segmented
       label="Surroundings"
-      options={OPTIONS}
+      options={SURROUNDINGS_OPTIONS}
       value={venue.surroundings}
       onChange={(surroundings) =>
         void (surroundings !== venue.surroundings && change(surroundings).catch(notifyError))

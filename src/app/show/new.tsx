@@ -1,0 +1,1 @@
+export { AddStopsScreen as default } from '@/features/show/routes';

@@ -1,0 +1,2 @@
+export { AddStops } from './adding/AddStops';
+export { Overview } from './overview/Overview';
