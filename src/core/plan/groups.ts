@@ -7,14 +7,17 @@ import { profileOf, tightProfileOf, type TightProfile } from '../gear/profiles';
 import { unitName, unitsOf } from '../gear/units';
 import type { SpacingProfile } from '../solver/spacingProfile';
 import { dialOf, type Dial } from './dial';
-import { unitIdOf, type Post, type ShowUnit } from './show';
+import { unitIdOf, type Post, type Show, type ShowUnit } from './show';
 import { slotsByAct } from './slots';
 import { gearItemOf, stopOf, type At } from './today';
 
 /** Whatever has a frequency of ours: a unit or a spare. */
 export interface Holder {
   id: string;
+  /** No other in the show has it, so a guest's names the act: `Vocal (The Rivets)`. */
   name: string;
+  /** Under its act's heading: `Vocal`. */
+  shortName: string;
   starred: boolean;
 }
 
@@ -41,6 +44,15 @@ export function groupIdOf({ gearId, zone, actId }: Post & { gearId: string }): s
   return JSON.stringify([gearId, zone, actId]);
 }
 
+export function namesOf(
+  { acts }: Show,
+  actId: string | null,
+  shortName: string,
+): Pick<Holder, 'name' | 'shortName'> {
+  const act = acts.find(({ id }) => id === actId);
+  return { shortName, name: act ? `${shortName} (${act.name})` : shortName };
+}
+
 export interface Cast {
   groups: UnitGroup[];
   /** Units that the gear no longer has. */
@@ -53,7 +65,7 @@ export function castOf(at: At): Cast {
   const slots = slotsByAct(show);
   const unitsByItem = new Map<GearItem, GearUnit[]>();
   const gone: Cast['gone'] = [];
-  const names: string[] = [];
+  const namesByAct = new Map<string | null, string[]>();
   const members = show.units.flatMap((member) => {
     const { gearId, number, zone, actId } = member;
     const owner = gearItemOf(gearId, show, today);
@@ -64,10 +76,11 @@ export function castOf(at: At): Cast {
       return [];
     }
     const id = unitIdOf(member);
+    const names = remembered(namesByAct, actId, () => []);
     const name = unusedNickname(unitName(owner, own), names);
     names.push(name);
     const item = gearItemOf(standIns[id] ?? gearId, show, today) ?? owner;
-    const unit: Unit = { id, name, starred: own.starred, owner, number };
+    const unit: Unit = { id, ...namesOf(show, actId, name), starred: own.starred, owner, number };
     return { id: groupIdOf({ gearId: item.id, zone, actId }), item, zone, actId, unit };
   });
   const groups = groupsOf(members, ({ id }) => id).map((alike): UnitGroup => {

@@ -13,6 +13,7 @@ import { lockedIn, soundSpares } from './sound';
 import { frequenciesOf, withPlan } from './planStop';
 import { sceneOf, type Placement, type Scene } from './scene';
 import type { Show } from './show';
+import { meet } from './slots';
 import { stopOf, withStop, type At } from './today';
 
 /** How many pairs of other units are tried, once no single one makes room. */
@@ -102,7 +103,10 @@ function* smallestMove(scene: Scene, unit: Placement): Steps<Placement[]> {
   };
   const single = yield* asPart(alone(scene, unit), 0, 0.1);
   if (!harmOf(single).some(Boolean)) return single;
-  const helpers = sortedBy(apartFrom(scene, [unit, ...lockedIn(scene)]), ({ holder, frequencyKhz }) => [
+  const inTheWay = apartFrom(scene, [unit, ...lockedIn(scene)]).filter(({ group }) =>
+    meet(scene.show, group, unit.group),
+  );
+  const helpers = sortedBy(inTheWay, ({ holder, frequencyKhz }) => [
     Number(holder.starred),
     Math.abs(frequencyKhz - unit.frequencyKhz),
   ]);
@@ -110,7 +114,8 @@ function* smallestMove(scene: Scene, unit: Placement): Steps<Placement[]> {
   if (few.length > 0) return few;
   // Less reach for one unit is no reason to retune many; no frequency, or an unlawful one, is.
   if (!harmOf(single).slice(0, 2).some(Boolean)) return single;
-  const many = yield* asPart(reshuffled(scene, [unit, ...helpers]), 0.5, 1);
+  const ownZone = helpers.filter(({ group }) => group.zone === unit.group.zone);
+  const many = yield* asPart(reshuffled(scene, [unit, ...ownZone]), 0.5, 1);
   return compareFigures(harmOf(many), harmOf(single)) < 0 ? many : single;
 }
 

@@ -15,6 +15,7 @@ import type { Mark } from './review/lines';
 import { shortfallOf } from './review/shortfall';
 import { sceneOf, type Group, type Scene } from './scene';
 import type { Show } from './show';
+import { meet } from './slots';
 import type { At } from './today';
 
 const MAX_GROUPS_SWAPPED = 4;
@@ -56,10 +57,13 @@ function leftOut(scene: Scene): { group: Group; unitIds: string[] }[] {
 const countLeftOut = (scene: Scene): number => leftOut(scene).flatMap(({ unitIds }) => unitIds).length;
 
 function* tighter(scene: Scene, attempt: Try): Steps<Found | null> {
-  const crowded = leftOut(scene).flatMap(({ group }) => group.room.map(({ channel }) => channel));
-  const able = scene.groups.flatMap(({ item, tight, room }) => {
-    const profile = !tight && room.some(({ channel }) => crowded.includes(channel)) && tightProfileOf(item);
-    return profile ? { id: item.id, ...profile } : [];
+  const crowded = leftOut(scene).map(({ group }) => group);
+  const compete = (a: Group, b: Group): boolean =>
+    meet(scene.show, a, b) && a.room.some(({ channel }) => b.room.some((each) => each.channel === channel));
+  const able = scene.groups.flatMap((group) => {
+    const profile =
+      !group.tight && crowded.some((each) => compete(group, each)) && tightProfileOf(group.item);
+    return profile ? { id: group.item.id, ...profile } : [];
   });
   if (able.length === 0) return null;
   const { choices } = scene.stop;

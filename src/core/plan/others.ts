@@ -34,17 +34,13 @@ export interface Impact {
 }
 
 /** One frequency is two entries if two acts, or two zones, use it. */
-const keyOf = ({ frequencyKhz, zone, actId }: Other): string => JSON.stringify([frequencyKhz, zone, actId]);
+export const otherKeyOf = ({ frequencyKhz, zone, actId }: Other): string =>
+  JSON.stringify([frequencyKhz, zone, actId]);
 
-function withOthers(at: At, added: readonly Other[]): Show {
-  const others = [
-    ...new Map([...stopOf(at).others, ...added].map((other) => [keyOf(other), other])).values(),
-  ];
+export function checkOthers({ units }: Show, others: readonly Other[]): void {
   if (others.length > MAX_OTHERS)
     throw new InputError(`That makes ${others.length} frequencies, and the limit is ${MAX_OTHERS}.`);
-  const mixing = others.filter(
-    ({ zone, backup }) => !backup && at.show.units.some((unit) => unit.zone === zone),
-  );
+  const mixing = others.filter(({ zone, backup }) => !backup && units.some((unit) => unit.zone === zone));
   const crowd = groupsOf(mixing, ({ zone, actId }) => `${actId} ${zone}`).find(
     ({ length }) => length > MAX_OTHERS_IN_OUR_ZONE,
   );
@@ -53,6 +49,13 @@ function withOthers(at: At, added: readonly Other[]): Show {
       `That makes ${crowd.length} frequencies beside your units in ${crowd[0].zone}, and the limit is ${MAX_OTHERS_IN_OUR_ZONE}. Put the rest in another zone.`,
     );
   }
+}
+
+function withOthers(at: At, added: readonly Other[]): Show {
+  const others = [
+    ...new Map([...stopOf(at).others, ...added].map((other) => [otherKeyOf(other), other])).values(),
+  ];
+  checkOthers(at.show, others);
   return withStop(at, { others: others.sort((a, b) => a.frequencyKhz - b.frequencyKhz) });
 }
 
@@ -105,6 +108,6 @@ export function* addOthers(at: At, added: readonly Other[]): Steps<Show> {
 }
 
 export function removeOthers(at: At, removed: readonly Other[]): Show {
-  const keys = removed.map(keyOf);
-  return withStop(at, { others: stopOf(at).others.filter((other) => !keys.includes(keyOf(other))) });
+  const keys = removed.map(otherKeyOf);
+  return withStop(at, { others: stopOf(at).others.filter((other) => !keys.includes(otherKeyOf(other))) });
 }

@@ -1,15 +1,15 @@
 // An IEM or a camera hop transmits beside the mics' receivers, and can deafen them.
 import { transmitsBesideReceivers } from '../gear/roles';
 import type { Group, Placement } from './scene';
+import { areOnTogether } from './slots';
 
 export const ROLE_GAP_KHZ = 4000;
 
 export function needGap(a: Group, b: Group): boolean {
-  const areOnTogether = !a.slots || a.slots.some((slot) => b.slots?.includes(slot) ?? true);
   return (
     transmitsBesideReceivers(a.item) !== transmitsBesideReceivers(b.item) &&
     a.zone === b.zone &&
-    areOnTogether
+    areOnTogether(a, b)
   );
 }
 

@@ -62,7 +62,9 @@ export function* changeRoster(
 ): Steps<Show> {
   const units = roster.flatMap(({ item, numbers }) => {
     const had = before.units.filter(({ gearId }) => gearId === item.id);
-    const { zone, actId } = had.at(-1) ?? { zone: before.zones[0], actId: null };
+    // One unit on loan to an act doesn't make the next one theirs.
+    const { zone, actId } = had.find((unit) => unit.actId === null) ??
+      had.at(-1) ?? { zone: before.zones[0], actId: null };
     return unitsFor([item], { zone, actId }, arrivals)
       .filter(({ number }) => numbers.includes(number))
       .map((unit) => had.find(({ number }) => number === unit.number) ?? unit);

@@ -12,7 +12,7 @@ import type { Carrier } from '../solver/problem';
 import { NO_PRODUCTS } from '../solver/spacingProfile';
 import { airwavesAt, isInside, type Airwaves, type Stretch } from './airwaves';
 import { tunesAnyOf } from './dial';
-import { castOf, groupIdOf, type Cast, type Holder, type UnitGroup } from './groups';
+import { castOf, groupIdOf, namesOf, type Cast, type Holder, type UnitGroup } from './groups';
 import type { Other, Spare, Stop } from './show';
 import { slotsByAct } from './slots';
 import { stopOf, venueAt, type At } from './today';
@@ -139,10 +139,14 @@ export function zonesApart({ show }: At): [string, string][] {
   ]);
 }
 
-export function spareHolder(spare: Omit<Spare, 'frequencyKhz'>, group: UnitGroup): Holder {
+function spareHolder({ show }: At, spare: Spare, group: UnitGroup): Holder {
   const owner = group.units.find(({ id, starred }) => starred && id === spare.unitId);
-  const name = `${owner?.name ?? group.item.nickname} spare ${spare.number}`;
-  return { id: `${spare.gearId}:spare ${spare.number}`, name, starred: owner !== undefined };
+  const names = namesOf(
+    show,
+    group.actId,
+    `${owner?.shortName ?? group.item.nickname} spare ${spare.number}`,
+  );
+  return { id: `${spare.gearId}:spare ${spare.number}`, ...names, starred: owner !== undefined };
 }
 
 export function sceneOf(at: At): Scene {
@@ -172,7 +176,9 @@ export function sceneOf(at: At): Scene {
   );
   const spares = stop.spares.flatMap((spare) => {
     const group = groups.find(({ id }) => id === groupIdOf(spare));
-    return group ? { group, holder: spareHolder(spare, group), frequencyKhz: spare.frequencyKhz, spare } : [];
+    return group
+      ? { group, holder: spareHolder(at, spare, group), frequencyKhz: spare.frequencyKhz, spare }
+      : [];
   });
   const others = otherCarriers(at, stop, groups);
   return { ...at, stop, venue, airwaves, groups, gone: cast.gone, tuned, spares, others, reservedChannels };

@@ -98,6 +98,7 @@ export type Stop = z.infer<typeof stopSchema>;
 const actSchema = z.object({
   id: z.string(),
   name: partNameSchema,
+  zone: partNameSchema,
   /** Minutes from the midnight before the first day. Null is on air all day. */
   set: z.object({ fromMinute: z.int().nonnegative(), toMinute: z.int().positive() }).nullable(),
 });

@@ -67,8 +67,11 @@ export function withUnits(show: Show, units: ShowUnit[]): Show {
   const ids = new Set(units.map(unitIdOf));
   const staying = <Value>(byUnit: Record<string, Value>): Record<string, Value> =>
     Object.fromEntries(Object.entries(byUnit).filter(([id]) => ids.has(id)));
+  const hasNewcomers = show.units.filter((unit) => ids.has(unitIdOf(unit))).length < units.length;
   const stops = show.stops.map((stop) => ({
     ...stop,
+    // Going back to a plan from before they came would take their frequencies away.
+    trials: hasNewcomers ? [] : stop.trials,
     choices: { ...stop.choices, standIns: staying(stop.choices.standIns) },
     frequenciesKhz: staying(stop.frequenciesKhz),
     dialledKhz: staying(stop.dialledKhz),

@@ -1,4 +1,22 @@
+import type { Presence } from '../solver/problem';
 import type { Show } from './show';
+
+export function areOnTogether(a: Presence, b: Presence): boolean {
+  return !a.slots || a.slots.some((slot) => b.slots?.includes(slot) ?? true);
+}
+
+export function areApart(
+  { apart }: Pick<Show, 'apart'>,
+  a: string | undefined,
+  b: string | undefined,
+): boolean {
+  return apart.some(([first, second]) => (first === a && second === b) || (first === b && second === a));
+}
+
+/** Whether one's frequency can be in the other's way. */
+export function meet(show: Pick<Show, 'apart'>, a: Presence, b: Presence): boolean {
+  return areOnTogether(a, b) && !areApart(show, a.zone, b.zone);
+}
 
 /** For each act that has a set time, the moments at which it is on air. Acts that share none may reuse frequencies. */
 export function slotsByAct({

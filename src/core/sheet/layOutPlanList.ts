@@ -1,6 +1,5 @@
 import { SURROUNDINGS_NAMES } from '../advisory/venue';
 import { formatDate } from '../base/format';
-import { unique } from '../base/lists';
 import type { StopReview } from '../plan/review/review';
 import type { Masthead } from './frame';
 import { listPages } from './listPages';
@@ -12,14 +11,11 @@ const MAX_COLUMNS = 2;
 /** A list that fits one page at this size is a card, to be read at arm's length. */
 const CARD_SCALE = 1.4;
 
-/** The plan of one act or zone goes under that name. */
-export function planMasthead(kind: string, { title, stop, venue, groups }: StopReview): Masthead {
-  const posts = unique(groups.map(({ post }) => post));
-  const whose = posts.length === 1 && posts[0];
+export function planMasthead(kind: string, { title, stop, venue }: StopReview): Masthead {
   return {
     kind,
-    name: whose || title,
-    subtitle: [whose && title, venue && SURROUNDINGS_NAMES[venue.surroundings]].filter(Boolean).join(' · '),
+    name: title,
+    subtitle: venue ? SURROUNDINGS_NAMES[venue.surroundings] : '',
     dates: stop.date ? [formatDate(stop.date)] : [],
   };
 }

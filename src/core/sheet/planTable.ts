@@ -95,7 +95,7 @@ function groupHead({ title, post, shared, lines }: GroupReview, width: number, a
 
 function shortfallRows({ lines, shortfall }: GroupReview, width: number, air: number): Box[] {
   if (!shortfall) return [];
-  const names = listOf(lines.flatMap(({ name, tuning }) => (tuning ? [] : name)));
+  const names = listOf(lines.flatMap(({ shortName, tuning }) => (tuning ? [] : shortName)));
   const words = [
     paragraph(`No frequency: ${names}`, HEAD_STYLE, width),
     paragraph(shortfall.text, TYPE.small, width),
@@ -107,14 +107,14 @@ function shortfallRows({ lines, shortfall }: GroupReview, width: number, air: nu
 export function planTable(plan: StopReview, fullWidth: number, most: number, air: number): List {
   const lines = linesOf(plan).filter(({ tuning }) => tuning);
   const figures = figureColumns(lines);
-  const names = lines.map(({ name }) => name);
+  const names = lines.map(({ shortName }) => shortName);
   const figuresWidth = figures.reduce((sum, column) => sum + column.width, 0);
   const needed = figuresWidth + roomFor(names, TYPE.body, MAX_NAME_WIDTH);
   let count = most;
   while (count > 1 && columnWidth(fullWidth, count) < needed) count--;
   const width = columnWidth(fullWidth, count);
-  const nameCell = ({ name, unit }: Line, room: number): Box =>
-    paragraph(name, { ...TYPE.body, color: unit ? INK.text : INK.muted }, room);
+  const nameCell = ({ shortName, unit }: Line, room: number): Box =>
+    paragraph(shortName, { ...TYPE.body, color: unit ? INK.text : INK.muted }, room);
   // A name stays near its frequency, however wide the page.
   const nameWidth = Math.min(roomFor(names, TYPE.body), width - figuresWidth);
   const columns = spread<Line>([{ title: 'Unit', width: nameWidth, cell: nameCell }, ...figures], width);

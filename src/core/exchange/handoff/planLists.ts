@@ -12,7 +12,7 @@ const CSV_HEADER = [
   'Name', 'Frequency (MHz)', 'Display', 'Gear', 'Zone', 'Use', 'TV channel', 'Reach', 'Permission', 'Power limit', 'Note',
 ];
 
-function messageLine({ name, unit, tuning, mark }: Line, { namedZone }: GroupReview): string[] {
+function messageLine({ shortName, unit, tuning, mark }: Line, { namedZone }: GroupReview): string[] {
   if (!tuning) return [];
   const { frequencyKhz, channel, power, display } = tuning;
   const notes = [
@@ -22,12 +22,14 @@ function messageLine({ name, unit, tuning, mark }: Line, { namedZone }: GroupRev
     !unit && 'spare',
     namedZone && `zone ${namedZone}`,
   ].filter(Boolean);
-  return [`${name}: ${formatFrequency(frequencyKhz)} MHz${notes.length > 0 ? ` (${notes.join(', ')})` : ''}`];
+  return [
+    `${shortName}: ${formatFrequency(frequencyKhz)} MHz${notes.length > 0 ? ` (${notes.join(', ')})` : ''}`,
+  ];
 }
 
 function messageGroup(group: GroupReview): string[] {
   const { title, post, shared, lines, spares, shortfall } = group;
-  const untuned = listOf(lines.flatMap(({ name, tuning }) => (tuning ? [] : name)));
+  const untuned = listOf(lines.flatMap(({ shortName, tuning }) => (tuning ? [] : shortName)));
   return [
     '',
     `${[post, title, shared?.text].filter(Boolean).join(' · ')}:`,

@@ -18,7 +18,13 @@ export interface WantedSpare extends Holder {
 
 export function wantedSpare({ id }: Group, key: string | number): WantedSpare {
   const unitId = typeof key === 'string' ? key : null;
-  return { id: `${id} spare for ${key}`, name: 'A spare', starred: unitId !== null, unitId };
+  return {
+    id: `${id} spare for ${key}`,
+    name: 'A spare',
+    shortName: 'A spare',
+    starred: unitId !== null,
+    unitId,
+  };
 }
 
 function demandOf(scene: Scene, group: Group, units: readonly Placement[], kept: Scene['spares']): Demand[] {

@@ -11,6 +11,7 @@ import type { Holder, Unit } from '../groups';
 import { soundSpares } from '../sound';
 import { problemAt, type Problem } from '../problems';
 import type { Group, Placement, Scene } from '../scene';
+import { describeSet } from '../festival/setTimes';
 import type { Act } from '../show';
 import { arrivalsAt } from '../today';
 import { shortfallOf, type Shortfall } from './shortfall';
@@ -52,14 +53,14 @@ export interface Line extends Holder {
   dialled: boolean;
 }
 
-export interface GroupReview extends Pick<Group, 'id' | 'zone' | 'profile' | 'tight'> {
+export interface GroupReview extends Pick<Group, 'id' | 'zone' | 'actId' | 'profile' | 'tight'> {
   item: GearItem;
   /** `Lavs · Lectro A1`. */
   title: string;
   act: Act | null;
   /** Its zone, where the show's units are in several. */
   namedZone: string | null;
-  /** That zone and its act, if it has either: `Second stage · The Rivets`. */
+  /** That zone and its act, if it has either: `Second stage · The Rivets · 19:30–20:15`. */
   post: string;
   /** The verdict that all its tuned units share, if they do. */
   shared: Mark | null;
@@ -128,11 +129,11 @@ export function reviewGroups(scene: Scene, clashes: readonly Clash[]): GroupRevi
   );
   const arrivals = arrivalsAt(scene);
   return scene.groups.map((group) => {
-    const { id, item, zone, profile, tight, units } = group;
-    const act = scene.show.acts.find((each) => each.id === group.actId) ?? null;
+    const { id, item, zone, actId, profile, tight, units } = group;
+    const act = scene.show.acts.find((each) => each.id === actId) ?? null;
     const namedZone = scene.groups.some((other) => other.zone !== zone) ? zone : null;
     const shared = sharedBy(units.flatMap((unit) => tunings.get(unit.id) ?? []));
-    const lineOf = ({ id, name, starred }: Holder, unit: Unit | null): Line => {
+    const lineOf = ({ id, name, shortName, starred }: Holder, unit: Unit | null): Line => {
       const tuning = tunings.get(id) ?? null;
       const dialled = tuning !== null && stop.dialledKhz[id] === tuning.frequencyKhz;
       const lastKhz: number | undefined = dialled ? arrivals[id] : (stop.dialledKhz[id] ?? arrivals[id]);
@@ -141,6 +142,7 @@ export function reviewGroups(scene: Scene, clashes: readonly Clash[]): GroupRevi
       return {
         id,
         name,
+        shortName,
         starred,
         unit,
         tuning,
@@ -152,9 +154,9 @@ export function reviewGroups(scene: Scene, clashes: readonly Clash[]): GroupRevi
       };
     };
     return {
-      ...{ id, item, zone, profile, tight, shared, act, namedZone },
+      ...{ id, item, zone, actId, profile, tight, shared, act, namedZone },
       title: titleOf(group),
-      post: [namedZone, act?.name].filter(Boolean).join(' · '),
+      post: [namedZone, act?.name, act?.set && describeSet(act.set)].filter(Boolean).join(' · '),
       lines: units.map((unit) => lineOf(unit, unit)),
       spares: spares.filter((spare) => spare.group === group).map(({ holder }) => lineOf(holder, null)),
       shortfall: shortfallOf(scene, group),

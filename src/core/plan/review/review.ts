@@ -6,7 +6,7 @@ import { finish, inTurn, type Steps } from '../../base/steps';
 import { clashesOf } from '../clashes';
 import { soundUnits } from '../sound';
 import { sceneOf } from '../scene';
-import type { Show, Stop } from '../show';
+import type { Post, Show, Stop } from '../show';
 import { venueAt, type Today } from '../today';
 import { groupClashes, type ClashGroup } from './clashGroups';
 import { reviewGroups, type GroupReview } from './lines';
@@ -45,7 +45,7 @@ export interface Review {
 }
 
 /** Picks the groups of one act or zone, for a card of their own. */
-export type Whose = (group: GroupReview) => boolean;
+export type Whose = (post: Post) => boolean;
 
 type Findings = Omit<StopReview, 'stop' | 'venue' | 'title' | 'revision'>;
 
@@ -67,7 +67,8 @@ function withoutVenue({ venueId, country, label }: Stop): Findings {
 
 function atVenue(show: Show, today: Today, stop: Stop, whose: Whose): Findings {
   const scene = sceneOf({ show, today, stopId: stop.id });
-  const clashes = clashesOf(scene, scene.tuned);
+  const clashes = clashesOf(scene, scene.tuned).filter(({ ours }) => ours.some(({ group }) => whose(group)));
+  const gone = scene.gone.filter(whose);
   const groups = reviewGroups(scene, clashes).filter(whose);
   const lines = groups.flatMap((group) => group.lines);
   const tally = tallyOf(groups);
@@ -85,13 +86,15 @@ function atVenue(show: Show, today: Today, stop: Stop, whose: Whose): Findings {
     state: stateOf(tally),
     clashes: groupClashes(scene, clashes),
     retunes: retuneSummary(lines),
-    warnings: warningsOf(scene, groups),
+    warnings: warningsOf(gone, groups),
     trouble: lines.flatMap(({ tuning }) => tuning?.problem?.text ?? []).at(0) ?? null,
     notes: notesOf(scene, groups),
     repair: {
-      moving: scene.tuned.flatMap((unit) => (sound.includes(unit) ? [] : unit.holder.name)),
+      moving: scene.tuned.flatMap((unit) =>
+        sound.includes(unit) || !whose(unit.group) ? [] : unit.holder.name,
+      ),
       heldByLock: lines.filter(isHeld).map(({ name }) => name),
-      gone: scene.gone.map(({ name }) => name),
+      gone: gone.map(({ name }) => name),
     },
   };
 }

@@ -68,7 +68,7 @@ export function retuneSummary(lines: readonly Line[]): string | null {
 }
 
 /** What is wrong, which whoever gets a copy must know. */
-export function warningsOf({ gone }: Scene, groups: readonly GroupReview[]): string[] {
+export function warningsOf(gone: Scene['gone'], groups: readonly GroupReview[]): string[] {
   const troubled = groups.flatMap(({ lines }) =>
     lines.flatMap(({ name, tuning }) => (tuning?.problem ? { name, ...tuning.problem } : [])),
   );

@@ -1,0 +1,59 @@
+// A guest's crew has minutes to retune, so a frequency that will do is kept even where a better one is free.
+import { sortedBy } from '../../base/lists';
+import { asPart, type Steps } from '../../base/steps';
+import { isWorkable } from '../../outlook/reach';
+import { clashesOf, compatibleOf } from '../clashes';
+import { better } from '../placing/demands';
+import { planAround, withPlan } from '../planStop';
+import { problemAt } from '../problems';
+import { sceneOf, type Placement, type Scene } from '../scene';
+import type { Show } from '../show';
+import { meet } from '../slots';
+import { soundSpares } from '../sound';
+import { arrivalsAt, type At } from '../today';
+
+/** Sound, allowed and workable. */
+function willDo(scene: Scene, { group, frequencyKhz }: Placement): boolean {
+  const { permission, reach } = scene.airwaves.spotAt(frequencyKhz);
+  return permission === 'allowed' && isWorkable(reach) && !problemAt(scene, group, frequencyKhz);
+}
+
+function* keepers(scene: Scene, held: readonly Placement[]): Steps<Placement[]> {
+  const arrivals = arrivalsAt(scene);
+  const arriving = scene.groups.flatMap((group) =>
+    group.units.flatMap((holder) =>
+      arrivals[holder.id] && !scene.stop.frequenciesKhz[holder.id]
+        ? { group, holder, frequencyKhz: arrivals[holder.id] }
+        : [],
+    ),
+  );
+  const candidates = sortedBy(
+    arriving.filter((unit) => willDo(scene, unit)),
+    ({ holder }) => [Number(!holder.starred)],
+  );
+  const kept = compatibleOf(scene, held, candidates);
+  // One that was blamed early may clash only with those that were blamed after it.
+  for (const unit of candidates.filter((each) => !kept.includes(each))) {
+    yield 0;
+    if (!clashesOf(scene, [...held, ...kept, unit]).some(({ ours }) => ours.includes(unit))) kept.push(unit);
+  }
+  return kept;
+}
+
+/** Tunes those of an act's units that have no frequency. Other people's spares give way only where that gains something. */
+export function* admit(at: At, actId: string): Steps<Show> {
+  const whole = sceneOf(at);
+  const scene = { ...whole, groups: whole.groups.filter((group) => group.actId === actId) };
+  const isNear = ({ group }: Placement): boolean => scene.groups.some((own) => meet(at.show, own, group));
+  const near = whole.tuned.filter(isNear);
+  const held = [...near, ...(yield* keepers(scene, near))];
+  const spares = soundSpares({ ...whole, spares: whole.spares.filter(isNear) }, held);
+  const addedTo = (fixed: Placement[], plan: Placement[]): Placement[] =>
+    plan.filter((each) => !fixed.includes(each));
+  let placed = addedTo(held, yield* asPart(planAround(scene, held), 0, 0.5));
+  if (compatibleOf(scene, [...held, ...placed], spares).length < spares.length) {
+    const fixed = [...held, ...spares];
+    placed = better(scene, addedTo(fixed, yield* asPart(planAround(scene, fixed), 0.5, 1)), placed);
+  }
+  return yield* withPlan(whole, [...whole.tuned.filter((unit) => !isNear(unit)), ...held, ...placed]);
+}

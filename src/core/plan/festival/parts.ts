@@ -1,0 +1,56 @@
+// Whose frequencies: each act, the house in each zone, and each zone whole. Any of them can have a card of its own.
+import { sortedBy } from '../../base/lists';
+import { reviewOf, type StopReview, type Whose } from '../review/review';
+import type { Act, Post, Show } from '../show';
+import { stopOf, type At } from '../today';
+import { describeSet } from './setTimes';
+
+export interface Part extends Post {
+  key: string;
+  kind: 'zone' | 'house' | 'act';
+  name: string;
+  detail: string;
+  whose: Whose;
+}
+
+export function inRunningOrder(acts: readonly Act[]): Act[] {
+  return sortedBy(acts, ({ set }) => [set?.fromMinute ?? -1]);
+}
+
+export function partOfAct({ id, name, zone, set }: Act): Part {
+  const whose: Whose = ({ actId }) => actId === id;
+  return { key: `act ${id}`, kind: 'act', zone, actId: id, name, detail: describeSet(set), whose };
+}
+
+/** Where a transmitter can be put: zone by zone, the house and then its acts. Each is in exactly one. */
+export function postsOf({ zones, acts }: Show): Part[] {
+  return zones.flatMap((zone): Part[] => {
+    const own = inRunningOrder(acts.filter((act) => act.zone === zone));
+    const name = own.length === 0 ? zone : zones.length === 1 ? 'House' : `${zone} house`;
+    const whose: Whose = (post) => post.zone === zone && post.actId === null;
+    return [
+      { key: `house ${zone}`, kind: 'house', zone, actId: null, name, detail: describeSet(null), whose },
+      ...own.map(partOfAct),
+    ];
+  });
+}
+
+/** The parts that have units. A zone is one too, where it is more than one post and less than everything. */
+export function partsOf(show: Show): Part[] {
+  const posts = postsOf(show).filter(({ whose }) => show.units.some(whose));
+  return show.zones.flatMap((zone): Part[] => {
+    const own = posts.filter((post) => post.zone === zone);
+    if (own.length < 2 || own.length === posts.length) return own;
+    const whose: Whose = (post) => post.zone === zone;
+    return [
+      { key: `zone ${zone}`, kind: 'zone', zone, actId: null, name: zone, detail: 'The whole zone', whose },
+      ...own,
+    ];
+  });
+}
+
+/** The stop's review, of this part alone and under its name. */
+export function cardOf(at: At, { name, whose }: Part): StopReview {
+  const card = reviewOf(at.show, at.today, whose).stops[at.show.stops.indexOf(stopOf(at))];
+  return { ...card, title: `${name} · ${card.title}` };
+}
