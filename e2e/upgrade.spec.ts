@@ -1,5 +1,6 @@
+import { readFileSync } from 'node:fs';
 import { fixture } from '../tests/support/fixtures';
-import { control, tap, text, upload } from './support/actions';
+import { control, download, tap, text, upload } from './support/actions';
 import { expect, expectAccessible, photograph, test } from './support/test';
 
 const restore = (page, buffer) =>
@@ -28,10 +29,13 @@ test('a browser that ran version 1 opens with everything, and loads the upgrade 
   await page.goto('/saved');
   for (const name of ['Canyon shoot', 'Marfa, TX', 'Tonopah, NV', 'Havre, MT'])
     await expect(text(page, name)).toBeVisible();
-  await tap(page, /^Canyon shoot/);
+  await tap(page, /^Canyon shoot.*Indoors/);
   await expect(text(page, /LED wall/)).toBeVisible();
   await expect(control(page, 'Indoors', 'radio')).toBeChecked();
   expect(await loadsUpgrade()).toBe(true);
+  await tap(page, 'Plan');
+  await expect(control(page, /^Anna, 512.250 MHz.*locked/)).toBeVisible();
+  await photograph(page, 'plan');
 
   await page.goto('/about');
   await expect(control(page, /Part 74/, 'switch')).toBeChecked();
@@ -52,4 +56,17 @@ test('a browser that ran version 1 opens with everything, and loads the upgrade 
   await photograph(page, 'preview-dark');
   await tap(page, 'Import now');
   await expect(text(page, 'Imported 3 venues and 2 plans')).toBeVisible();
+});
+
+test('a backup goes through the browser’s database and comes out the same', async ({ page }) => {
+  const backup = fixture('backup-v2.json.gz');
+  await page.goto('/about');
+  await restore(page, backup);
+  await tap(page, 'Import now');
+  await expect(text(page, /^Imported/)).toBeVisible();
+  await page.reload();
+  const { createdAt, lineage, ...records } = JSON.parse(String(backup));
+  expect(JSON.parse(readFileSync((await download(page, 'Back up')).path, 'utf8'))).toMatchObject(records);
+  await page.goto(`/advisory/${records.venues[0].id}`);
+  await expect(control(page, 'Indoors', 'radio')).toBeChecked();
 });

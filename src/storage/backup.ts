@@ -1,8 +1,9 @@
 // What leaves the device: everything for a backup, or some venues and shows for a colleague.
-import * as z from 'zod';
-import { advisorySchema } from '@/core/advisory/advisory';
+import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { venueSchema, type Venue } from '@/core/advisory/venue';
-import { knownSettings, type OutgoingBackup } from '@/core/exchange/backup/backup';
+import { unique } from '@/core/base/lists';
+import { knownSettings, type Backup } from '@/core/exchange/backup/backup';
+import { runAtOf, type FileVenue, type PackedVenue } from '@/core/exchange/backup/venueLines';
 import {
   gearVersion,
   lineageFinder,
@@ -13,45 +14,47 @@ import {
 import { withGearEdits, withOwnGear } from '@/core/plan/shows';
 import { listGear } from './gear';
 import { listLineage } from './lineage';
-import { batchesOf, readRows } from './rows';
+import { batchesOf } from './rows';
 import { readChangedSettings } from './settings';
 import { readAllShows, readShow } from './shows';
-import { parseColumn, type Database } from './store';
-import { ownPartFromRow, type OwnRow, type VenueRow } from './venues';
+import type { Database } from './store';
+import { ownPartFromRow, type VenueRow } from './venues';
 
 export type OnProgress = (share: number) => void;
-export type Outgoing = Required<OutgoingBackup>;
-type Leaving = OutgoingBackup['venues'][number] & { runAt: string; surveyDamaged?: boolean };
+export type Outgoing = Required<Backup>;
 
-const quickAdvisorySchema = z.compile(advisorySchema);
-
-/** Each advisory goes as its stored text. It is checked first, as one bad record would get the whole file refused. */
-async function withAdvisories(db: Database, rows: OwnRow[], onProgress?: OnProgress): Promise<Leaving[]> {
-  const venues: Leaving[] = [];
-  for (const batch of batchesOf(rows)) {
-    onProgress?.(venues.length / rows.length);
-    const stored = await readRows<Pick<VenueRow, 'id' | 'advisory'>>(
-      db,
-      'advisories',
-      batch.map(({ id }) => id),
+/** Those whose advisory is still JSON, and so can't spoil the file. */
+async function readPacked(
+  db: Database,
+  ids: readonly string[],
+  onProgress?: OnProgress,
+): Promise<(PackedVenue & { surveyDamaged: boolean })[]> {
+  const venues = [];
+  for (const batch of batchesOf(ids)) {
+    onProgress?.(venues.length / ids.length);
+    const rows = await db.getAllAsync<VenueRow>(
+      `SELECT venues.*, advisory FROM json_each(?) AS wanted
+       CROSS JOIN venues ON venues.id = wanted.value CROSS JOIN advisories ON advisories.id = venues.id
+       WHERE json_valid(advisory)`,
+      JSON.stringify(batch),
     );
-    for (const row of batch) {
-      const advisory = stored.find(({ id }) => id === row.id)?.advisory ?? '';
-      if (parseColumn(quickAdvisorySchema, advisory))
-        venues.push({ ...ownPartFromRow(row), advisory, runAt: row.run_at });
+    for (const row of rows) {
+      venues.push({
+        ...ownPartFromRow(row),
+        // Read as text: on the web, expo-sqlite gives a blob as a view of memory that SQLite goes on to reuse.
+        advisory: utf8fromStringLoose(row.advisory),
+        index: { runAt: row.run_at, summary: row.summary },
+      });
     }
   }
   return venues;
 }
 
-async function withLineage(
-  db: Database,
-  backup: Omit<OutgoingBackup, 'venues'> & { venues: Leaving[] },
-): Promise<Outgoing> {
+async function withLineage(db: Database, backup: Backup): Promise<Outgoing> {
   const lineageOf = lineageFinder(await listLineage(db));
   const lineage = [
     ...backup.gear.map((item) => withVersion(lineageOf(item.id), gearVersion(item))),
-    ...backup.venues.map((venue) => withVersion(lineageOf(venue.id), venueVersion(venue, venue.runAt))),
+    ...backup.venues.map((venue) => withVersion(lineageOf(venue.id), venueVersion(venue, runAtOf(venue)))),
     ...backup.shows.map((show) => withVersion(lineageOf(show.id), showVersion(show, backup.gear))),
   ];
   return { ...backup, lineage };
@@ -65,8 +68,12 @@ export async function collectBackup(
   const settings = knownSettings(await readChangedSettings(db));
   const { items: gear, damagedIds: damagedGearIds } = await listGear(db);
   const { shows, damagedIds: damagedShowIds } = await readAllShows(db, gear);
-  const rows = await db.getAllAsync<OwnRow>('SELECT * FROM venues ORDER BY run_at DESC, id');
-  const venues = await withAdvisories(db, rows, onProgress);
+  const rows = await db.getAllAsync<{ id: string }>('SELECT id FROM venues ORDER BY run_at DESC, id');
+  const venues = await readPacked(
+    db,
+    rows.map(({ id }) => id),
+    onProgress,
+  );
   const wholeCount = venues.filter(({ surveyDamaged }) => !surveyDamaged).length;
   return {
     backup: await withLineage(db, { settings, gear, shows, venues }),
@@ -84,14 +91,10 @@ export async function collectParcel(
   const shows = [];
   for (const id of showIds) shows.push(withOwnGear(withGearEdits(await readShow(db, id), items), items));
   const ids = shows.flatMap(({ stops }) => stops.flatMap(({ venueId }) => venueId ?? []));
-  const venues = await withAdvisories(
+  const venues: FileVenue[] = await readPacked(
     db,
-    await readRows<OwnRow>(
-      db,
-      'venues',
-      ids.filter((id) => id !== open?.id),
-    ),
+    unique(ids).filter((id) => id !== open?.id),
   );
-  if (open) venues.unshift({ ...venueSchema.parse(open), runAt: open.advisory.createdAt });
+  if (open) venues.unshift(venueSchema.parse(open));
   return withLineage(db, { settings: {}, gear: [], shows, venues });
 }

@@ -7,7 +7,7 @@ import { batchesOf, putRows } from './rows';
 import { readChangedSettings } from './settings';
 import { rowFromShow, type ShowRow } from './shows';
 import { parseColumn, type Database } from './store';
-import { rowFromVenue, writeVenueRows, type VenueRow } from './venues';
+import { ownRowOf, rowFromVenue, writeVenueRows, type VenueRow } from './venues';
 
 type JobRow = Record<'id' | 'name' | 'created_at' | 'survey' | 'advisory', string> & { plan: string | null };
 
@@ -23,11 +23,10 @@ export async function moveRows(db: Database): Promise<void> {
     const advisory = parseColumn(advisorySchema, job.advisory);
     const survey = parseColumn(v1.upgradedSurveySchema, job.survey);
     const venue = v1.upgradeVenue({ id, name, createdAt }, survey ?? EMPTY_SURVEY, settings);
-    return {
-      ...{ id, name, surroundings: venue.surroundings, run_at: createdAt, edited_at: venue.editedAt },
-      ...(advisory ? rowFromVenue({ ...venue, advisory }) : { summary: '', advisory: job.advisory }),
-      survey: survey ? JSON.stringify(survey) : job.survey,
-    };
+    const row = advisory
+      ? rowFromVenue({ ...venue, advisory })
+      : { ...ownRowOf(venue, createdAt, ''), advisory: job.advisory };
+    return survey ? row : { ...row, survey: job.survey };
   }
 
   function notePlan({ id, name, created_at, plan: text }: JobRow): void {

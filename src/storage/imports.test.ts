@@ -8,7 +8,7 @@ import { newDevice, readFile } from '../../tests/support/devices';
 import { fixture } from '../../tests/support/fixtures';
 import { planned } from '../../tests/support/plan';
 import { deleteGear } from './gear';
-import { deleteShow } from './shows';
+import { deleteShow, listShows } from './shows';
 
 jest.mock('expo-sqlite', () => ({}));
 
@@ -64,7 +64,7 @@ test('a renamed copy without its plan survives a backup as a venue of its own', 
   ]);
   await device.save(surveyed(venue, {}));
   const { changes } = await device.take(backup);
-  await device.save({ ...changes.venues[0], name: 'Day two' });
+  await device.save({ ...venue, id: changes.venues[0].id, name: 'Day two' });
   await device.run((db) => deleteShow(db, changes.shows[0].id));
 
   const empty = await newDevice();
@@ -150,6 +150,7 @@ test('an old backup brings no removed scan back, unless the user says to replace
   const { did, undo } = await device.take(backup);
   expect(did[0]).toBe('venue older: both');
   expect(await scanCounts()).toEqual({ ours: 0, copy: 1 });
+  expect((await device.run(listShows)).map(({ id }) => id === show.id)).toEqual([true, false]);
   await undo();
   expect((await device.take(backup, { [venue.id]: 'mine' })).did).toEqual([
     'venue older: mine',
@@ -219,6 +220,17 @@ test('whatever two devices edit and swap, no edit is lost, shows come whole, rep
   );
 });
 
+test('an advisory travels as its stored text, unparsed, and a summary that is damaged is remade', async () => {
+  const [device, empty] = [await mine(), await newDevice()];
+  const [[{ summary }], advisories] = await device.rows();
+  await device.run((db) => db.execAsync(`UPDATE venues SET summary = '{'`));
+  const backup = (await device.backUp()).replace(/\n/g, '\r\n');
+  expect(Buffer.from((await readFile(backup)).venues[0].advisory).toString()).toBe(advisories[0].advisory);
+  await empty.take(backup);
+  const [[restored], restoredAdvisories] = await empty.rows();
+  expect([JSON.parse(restored.summary), restoredAdvisories]).toEqual([JSON.parse(summary), advisories]);
+});
+
 describe('a bad file is refused whole, with the cause', () => {
   const edited = (change) => (text) => {
     const json = JSON.parse(text);
@@ -228,6 +240,7 @@ describe('a bad file is refused whole, with the cause', () => {
   test.each([
     [(text) => text.slice(0, -100), 'cut short'],
     [() => '{"name":"something else"}', 'This file is not a Mic Planner backup.'],
+    [(text) => text.replace('"radiusKm"', '"radiusKn"'), 'venue 1 has a bad “advisory.radiusKm”'],
     [edited((json) => json.version++), 'newer version'],
     [
       edited((json) => (json.venues[0].advisory.terrain.channels[3].rating = 'Fine')),

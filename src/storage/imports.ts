@@ -1,5 +1,7 @@
 // What comes to the device from a file.
+import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import type { Holdings, ImportPlan } from '@/core/exchange/backup/importPlan';
+import { isPacked, type FileVenue } from '@/core/exchange/backup/venueLines';
 import { venueVersion } from '@/core/exchange/backup/versions';
 import type { OnProgress } from './backup';
 import { listGear, rowFromGear } from './gear';
@@ -9,7 +11,16 @@ import { readSettings, writeSettings } from './settings';
 import { readAllShows, rowFromShow } from './shows';
 import type { Database } from './store';
 import { parseSummary } from './summaries';
-import { checkSavedCount, ownPartFromRow, rowFromVenue, writeVenueRows, type OwnRow } from './venues';
+import {
+  checkSavedCount,
+  ownPartFromRow,
+  ownRowOf,
+  rowFromVenue,
+  writeVenueRows,
+  type OwnRow,
+  type NewVenueRow,
+  venueFromRow,
+} from './venues';
 
 /** It loads no advisory: SQLite says whether each is still JSON. */
 export async function readHoldings(db: Database): Promise<Holdings> {
@@ -29,6 +40,16 @@ export async function readHoldings(db: Database): Promise<Holdings> {
   });
   const [settings, lineage] = [await readSettings(db), await listLineage(db)];
   return { settings, gear, venues, shows, lineage, damagedGearIds, damagedShowIds };
+}
+
+/** A summary takes long to work out from scans, so the file's serves unless it can't be read. */
+function rowOf(venue: FileVenue): NewVenueRow {
+  if (!isPacked(venue)) return rowFromVenue(venue);
+  const row = ownRowOf(venue, venue.index.runAt, venue.index.summary);
+  const unpacked =
+    !parseSummary(row.summary) && venueFromRow({ ...row, advisory: utf8toStringLoose(venue.advisory) });
+  // A copy, since a view would take the whole file with it to the database's thread.
+  return { ...(unpacked ? rowFromVenue(unpacked) : row), advisory: venue.advisory.slice() };
 }
 
 export type Undo = (db: Database) => Promise<void>;
@@ -63,7 +84,7 @@ export async function applyImport(
   const batches = batchesOf(changes.venues);
   for (const [index, venues] of batches.entries()) {
     onProgress?.(index / batches.length);
-    await writeVenueRows(db, venues.map(rowFromVenue));
+    await writeVenueRows(db, venues.map(rowOf));
   }
   await checkSavedCount(db);
   await putRows(db, 'gear_items', changes.gear.map(rowFromGear));

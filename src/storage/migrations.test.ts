@@ -41,6 +41,16 @@ test.each([
   },
 );
 
+test('version 2’s database and backup open whole, and hold the same', async () => {
+  const text = String(fixture('backup-v2.json.gz'));
+  const [opened, restored] = [await newDevice(databaseIn('database-v2.sqlite.gz')), await newDevice()];
+  await restored.take(text);
+  const { settings, gear, shows, venues } = JSON.parse(text);
+  const records = { settings, gear, shows, venues: venues.map(({ index, checksum, ...venue }) => venue) };
+  expect([await opened.all(), await restored.all()]).toMatchObject([records, records]);
+  expect(standings(await opened.take(text))).toEqual(['same']);
+});
+
 /** A unit that never had a frequency takes today's spacing. */
 const comparable = (lines) => lines.map((line) => line.replace(/(none.*) \| [\d/]+$/, '$1')).sort();
 

@@ -2,7 +2,8 @@
 import type { Database } from './store';
 
 export type Table = 'venues' | 'advisories' | 'shows' | 'gear_items' | 'lineage' | 'settings';
-export type Row = Record<string, string>;
+/** Every column is text, which may be given as UTF-8. */
+export type Row = Record<string, string | Uint8Array>;
 
 /** A few megabytes of advisories, and far below SQLite's limit on values. */
 const BATCH_SIZE = 25;
@@ -17,7 +18,7 @@ export function batchesOf<Item>(items: readonly Item[]): Item[][] {
 export async function putRows(db: Database, table: Table, rows: readonly Row[]): Promise<void> {
   for (const batch of batchesOf(rows)) {
     const columns = Object.keys(batch[0]);
-    const values = batch.map(() => `(${columns.map(() => '?').join()})`).join();
+    const values = batch.map(() => `(${columns.map(() => 'CAST(? AS TEXT)').join()})`).join();
     await db.runAsync(
       `INSERT OR REPLACE INTO ${table} (${columns.join()}) VALUES ${values}`,
       batch.flatMap((row) => columns.map((column) => row[column])),

@@ -25,10 +25,11 @@ export function entryOf(show: Show): ShowEntry {
   return { id, revisedAt, ...summarySchema.parse({ ...show, gearIds: [...gearIdsOf(show)] }) };
 }
 
-/** The latest revised first. */
+/** The latest revised first, and a show before its imported copy of the same age. */
 export async function listShows(db: Database): Promise<ShowEntry[]> {
   const rows = await db.getAllAsync<Omit<ShowRow, 'show'>>(
-    'SELECT id, revised_at, summary FROM shows ORDER BY revised_at DESC, rowid DESC',
+    `SELECT id, revised_at, summary FROM shows LEFT JOIN lineage USING (id)
+     ORDER BY revised_at DESC, iif(json_valid(lineage), lineage ->> 'copyOf', NULL) IS NOT NULL, shows.rowid DESC`,
   );
   return rows.flatMap((row) => {
     const summary = parseColumn(summarySchema, row.summary);

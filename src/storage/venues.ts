@@ -16,6 +16,8 @@ export type VenueRow = Record<
 /** All but its advisory, which is large and has a table of its own. */
 export type OwnRow = Omit<VenueRow, 'advisory'>;
 
+export type NewVenueRow = OwnRow & { advisory: string | Uint8Array };
+
 export interface StoredVenue extends Venue {
   /** Its survey could not be read, and stands empty here. */
   surveyDamaged: boolean;
@@ -26,7 +28,7 @@ export function readVenueRow(db: Database, id: string): Promise<VenueRow | null>
 }
 
 /** Adds the venues, or replaces those with their ids, with no regard to the limit. */
-export async function writeVenueRows(db: Database, rows: readonly VenueRow[]): Promise<void> {
+export async function writeVenueRows(db: Database, rows: readonly NewVenueRow[]): Promise<void> {
   await putRows(
     db,
     'venues',
@@ -72,17 +74,20 @@ export async function countSaved(db: Database): Promise<number> {
   return (await db.getFirstAsync<{ count: number }>('SELECT count(*) AS count FROM venues'))?.count ?? 0;
 }
 
-function ownPartOf(venue: Venue): OwnRow {
+export function ownRowOf(venue: Omit<Venue, 'advisory'>, runAt: string, summary: string): OwnRow {
   return {
     id: venue.id,
     name: venue.name,
     surroundings: venue.surroundings,
-    run_at: venue.advisory.createdAt,
+    run_at: runAt,
     edited_at: venue.editedAt,
-    summary: JSON.stringify(summarise(venue)),
+    summary,
     survey: JSON.stringify(surveySchema.parse(venue.survey)),
   };
 }
+
+const ownPartOf = (venue: Venue): OwnRow =>
+  ownRowOf(venue, venue.advisory.createdAt, JSON.stringify(summarise(venue)));
 
 export function rowFromVenue(venue: Venue): VenueRow {
   return { ...ownPartOf(venue), advisory: JSON.stringify(venue.advisory) };

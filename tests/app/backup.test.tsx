@@ -19,7 +19,7 @@ async function share(url, button) {
   await openApp(url);
   await tap(button);
   await wait(1000);
-  return device.shared.pop().content as string;
+  return Buffer.from(device.shared.pop().content).toString();
 }
 
 async function pick(content, url = '/about', buttons = ['Restore']) {
@@ -108,7 +108,7 @@ test('a sent venue opens at the colleague’s with its plan, and none of the sen
 test('a device that can’t write still backs up, and leaves out what is damaged', async () => {
   await seedVenue('Marfa');
   const { id } = await seedVenue('Boise');
-  disk.db.run(`UPDATE advisories SET advisory = '{}' WHERE id = ?`, [id]);
+  disk.db.run(`UPDATE advisories SET advisory = '{' WHERE id = ?`, [id]);
   disk.db.exec('PRAGMA query_only = 1');
   expect(JSON.parse(await share('/about', 'Back up')).venues).toMatchObject([{ name: 'Marfa, TX' }]);
   expect(screen.getByText(/1 damaged record/)).toBeTruthy();

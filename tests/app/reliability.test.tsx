@@ -72,7 +72,7 @@ test('damaged rows and parts do not take the others with them', async () => {
   expect((await channel(20)).getByText(/\d mi,/)).toBeTruthy();
   await openApp(`/advisory/${survey.id}`);
   expect(await screen.findByText(/couldn’t be read/)).toBeTruthy();
-  expect(screen.getByText(/without a licence/)).toBeTruthy();
+  expect(screen.getByText(/unlicensed\./)).toBeTruthy();
   expect(disk.rows('SELECT * FROM venues JOIN advisories USING (id)')).toEqual(before);
 });
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { databaseIn, fixture } from '../support/fixtures';
 import { openApp, tap } from './support/app';
 import { device } from './support/device';
@@ -6,10 +6,10 @@ import { disk } from './support/sqlite';
 
 async function expectBoardwalk() {
   await openApp('/saved');
-  await tap(/^Boardwalk shoot/);
+  fireEvent.press(await screen.findByText('Boardwalk shoot'));
   expect(await screen.findByText(/Power is stage left/)).toBeTruthy();
   await tap('Plan');
-  expect(await screen.findByTestId('unit-Lav 1')).toHaveTextContent(/Locked/);
+  expect(await screen.findByLabelText(/^Lav 1, .*locked/)).toBeTruthy();
 }
 
 test('a version 1 database opens on its venue and plan', async () => {

@@ -15,7 +15,13 @@ import { disk, openDatabaseAsync } from '../app/support/sqlite';
 let clock = Date.parse('2027-02-01T09:00:00Z');
 const tick = () => new Date((clock += 60_000)).toISOString();
 
-export const readFile = async (text) => finish(await openBackup(text, MAX_SAVED));
+const textOf = (backup) => Buffer.from(writeBackup(backup, tick())).toString();
+
+export const readFile = async (text) =>
+  finish(await openBackup(new Uint8Array(Buffer.from(text)), MAX_SAVED));
+
+/** Laid out afresh, a file has no checksums that hold, so every advisory comes parsed. */
+export const readWhole = (text) => readFile(JSON.stringify(JSON.parse(text)));
 
 /** Opens, and so migrates, whatever is on the disk. */
 export async function openDevice() {
@@ -27,7 +33,7 @@ export async function openDevice() {
   };
   const asFile = async (backup) => {
     await run((db) => writeLineage(db, backup.lineage));
-    return writeBackup(backup, tick());
+    return textOf(backup);
   };
   return {
     run,
@@ -38,7 +44,7 @@ export async function openDevice() {
           ? writeShow(db, { ...record, revisedAt: tick() })
           : (record.block ? writeGear : writeVenue)(db, { ...record, editedAt: tick() }),
       ),
-    all: async () => readFile(writeBackup((await run(collectBackup)).backup, tick())),
+    all: async () => readWhole(textOf((await run(collectBackup)).backup)),
     rows: () =>
       run(async () =>
         ['venues', 'advisories', 'shows', 'gear_items', 'lineage'].map((table) =>

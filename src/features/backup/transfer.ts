@@ -52,8 +52,7 @@ export async function previewOf(
   run: StepRunner['run'],
 ): Promise<Preview | undefined> {
   checkBackupSize(file.size);
-  const { legacyHookDecode } = await import('@exodus/bytes/encoding-lite.js');
-  const backup = await run(await openBackup(legacyHookDecode(await file.bytes()), MAX_SAVED));
+  const backup = await run(await openBackup(await file.bytes(), MAX_SAVED));
   if (!backup) return undefined;
   const device = await store.read(readHoldings);
   return { planFor: importPlanner(backup, device), isDeviceEmpty: isEmptyDevice(device) };

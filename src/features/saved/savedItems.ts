@@ -73,8 +73,11 @@ function venueItemOf(entry: SavedEntry, shows: readonly ShowEntry[]): VenueItem 
 
 /** Newest first. */
 export function savedItemsOf(venues: readonly SavedEntry[], shows: readonly ShowEntry[]): SavedItem[] {
+  // An import or an upgrade can leave two shows at one venue, where Plan opens only the latest.
+  const isHidden = (show: ShowEntry): boolean =>
+    showsAt(shows, show.stops[0].venueId ?? '').at(0)?.entry !== show;
   return [
-    ...shows.filter(standsAlone).map((show) => showItemOf(show, venues)),
+    ...shows.filter((show) => standsAlone(show) || isHidden(show)).map((show) => showItemOf(show, venues)),
     ...venues.map((entry) => venueItemOf(entry, shows)),
   ].sort((a, b) => Date.parse(b.listedAt) - Date.parse(a.listedAt));
 }

@@ -1,8 +1,7 @@
-import type { Advisory } from '../../advisory/advisory';
-import type { Venue } from '../../advisory/venue';
 import type { GearItem } from '../../gear/gearItem';
 import { settingsSchema, type Settings } from '../../outlook/settings';
 import type { Show } from '../../plan/show';
+import { joinBytes, venueLines, type FileVenue } from './venueLines';
 import type { Lineage } from './versions';
 
 export const FORMAT = 'micplan';
@@ -12,15 +11,10 @@ export const VERSION = 2;
 export interface Backup {
   settings: Partial<Settings>;
   gear: GearItem[];
-  venues: Venue[];
+  venues: FileVenue[];
   shows: Show[];
   /** A record that has none never replaces another unasked. */
   lineage?: Lineage[];
-}
-
-/** Advisories are nearly all of a file, so they may come as the JSON that was stored. */
-export interface OutgoingBackup extends Omit<Backup, 'venues'> {
-  venues: (Omit<Venue, 'advisory'> & { advisory: Advisory | string })[];
 }
 
 /** The settings that are both known and given, each validated. */
@@ -28,17 +22,8 @@ export function knownSettings(given: Record<string, unknown>): Partial<Settings>
   return Object.fromEntries(Object.entries(settingsSchema.parse(given)).filter(([key]) => key in given));
 }
 
-const withField = (object: object, key: string, json: string): string =>
-  `${JSON.stringify(object).slice(0, -1)},"${key}":${json}}`;
-
-export function writeBackup({ venues, ...rest }: OutgoingBackup, createdAt: string): string {
-  const lines = venues.map(({ id, name, surroundings, editedAt, survey, advisory }) =>
-    withField(
-      { id, name, surroundings, editedAt, survey },
-      'advisory',
-      typeof advisory === 'string' ? advisory : JSON.stringify(advisory),
-    ),
-  );
-  const head = { format: FORMAT, version: VERSION, createdAt, ...rest };
-  return `${withField(head, 'venues', `[\n${lines.join(',\n')}\n]`)}\n`;
+export function writeBackup({ venues, ...rest }: Backup, createdAt: string): Uint8Array {
+  const head = JSON.stringify({ format: FORMAT, version: VERSION, createdAt, ...rest });
+  const lines = venues.flatMap((venue, index) => [index === 0 ? '' : ',\n', ...venueLines(venue), '\n']);
+  return joinBytes([`${head.slice(0, -1)},"venues":[\n`, ...lines, ']}\n']);
 }

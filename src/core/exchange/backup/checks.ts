@@ -11,10 +11,14 @@ export function checked<T>(schema: z.ZodType<T>, value: unknown, part: string): 
   throw damaged(field ? `${part} has a bad “${field}”` : `${part} can’t be read`);
 }
 
-export function* checkedEach<T>(schema: z.ZodType<T>, values: unknown[], noun: string): Steps<T[]> {
+export function* checkedEach<T>(
+  schemaFor: (value: unknown) => z.ZodType<T>,
+  values: unknown[],
+  noun: string,
+): Steps<T[]> {
   const records: T[] = [];
   for (const value of values) {
-    yield records.push(checked(schema, value, `${noun} ${records.length + 1}`)) / values.length;
+    yield records.push(checked(schemaFor(value), value, `${noun} ${records.length + 1}`)) / values.length;
   }
   return records;
 }

@@ -1,20 +1,23 @@
 import { crc32 } from '@exodus/bytes/crc.js';
-import { utf8fromString } from '@exodus/bytes/utf8.js';
+import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import type { Show, Stop } from '../../plan/show';
 
 export const DIGEST_LENGTH = 8;
 
-function inKeyOrder(_key: string, value: unknown): unknown {
-  if (typeof value !== 'object' || value === null || Array.isArray(value)) return value;
-  return Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)));
+/** Enough to notice damage, and to tell apart the few versions of one record. It is no guard against forgery. */
+export function checksumOf(bytes: Uint8Array): string {
+  return crc32(bytes).toString(16).padStart(DIGEST_LENGTH, '0');
 }
 
-/** Enough to tell apart the few versions of one record. It is no guard against forgery. */
-export function digestOf(value: unknown): string {
-  return crc32(utf8fromString(JSON.stringify(value, inKeyOrder)))
-    .toString(16)
-    .padStart(DIGEST_LENGTH, '0');
+function inKeyOrder(value: unknown): unknown {
+  if (typeof value !== 'object' || value === null) return value;
+  if (Array.isArray(value)) return value.map(inKeyOrder);
+  const keys = Object.keys(value).sort();
+  return [keys, keys.map((key) => inKeyOrder((value as Record<string, unknown>)[key]))];
 }
+
+export const digestOf = (value: unknown): string =>
+  checksumOf(utf8fromStringLoose(JSON.stringify(inKeyOrder(value))));
 
 /** An id for something made from a record, the same on every device. A UUID stays one, and keeps most of its randomness. */
 export function derivedId(id: string, purpose: string): string {

@@ -1,5 +1,5 @@
 // What importing a file would do. Each record is taken whole or not at all: two versions are never blended.
-import { MAX_NAME_LENGTH, type Venue } from '../../advisory/venue';
+import { MAX_NAME_LENGTH } from '../../advisory/venue';
 import { MAX_NICKNAME_LENGTH, type GearItem } from '../../gear/gearItem';
 import type { Settings } from '../../outlook/settings';
 import { showTitle } from '../../plan/review/review';
@@ -9,6 +9,7 @@ import type { Backup } from './backup';
 import { derivedId, withGearIds } from './ids';
 import { settle, type Arrival, type Choices, type Entry, type Kind } from './settle';
 import type { Held, Relative } from './standing';
+import { runAtOf, type FileVenue } from './venueLines';
 import { gearVersion, lineageFinder, saySame, showVersion, venueVersion, type Lineage } from './versions';
 
 /** What an import needs to know of the device. */
@@ -37,12 +38,12 @@ const GEAR: Kind<GearItem> = {
   versionOf: gearVersion,
 };
 
-const VENUES: Kind<Venue> = {
+const VENUES: Kind<FileVenue> = {
   name: 'venue',
   maxNameLength: MAX_NAME_LENGTH,
   nameOf: ({ name }) => name,
   renamed: (venue, name) => ({ ...venue, name }),
-  versionOf: (venue) => venueVersion(venue, venue.advisory.createdAt),
+  versionOf: (venue) => venueVersion(venue, runAtOf(venue)),
 };
 
 const showsWith = (gear: readonly GearItem[]): Kind<Show> => ({

@@ -1,11 +1,11 @@
 import * as z from 'zod';
-import { venueSchema } from '../../advisory/venue';
 import { InputError } from '../../base/errors';
 import type { Steps } from '../../base/steps';
 import { gearItemSchema } from '../../gear/gearItem';
 import { showSchema } from '../../plan/show';
 import { FORMAT, knownSettings, VERSION, type Backup } from './backup';
 import { checked, checkedEach, damaged } from './checks';
+import { liftAdvisories, type FileVenue } from './venueLines';
 import { lineageSchema } from './versions';
 
 /** Two hundred of the densest places, each with a scan and a plan, come to under half of this. */
@@ -43,14 +43,14 @@ function parseJson(text: string): unknown {
   }
 }
 
-function* readContents(json: unknown): Steps<Backup> {
+function* readContents(json: unknown, schemaFor: (venue: unknown) => z.ZodType<FileVenue>): Steps<Backup> {
   const { settings, gear, shows, venues, lineage } = checked(contentsSchema, json, 'the file');
   const quickShowSchema = z.compile(showSchema);
   return {
     settings: knownSettings(settings),
     gear: gear.map((item, index) => checked(gearItemSchema, item, `gear item ${index + 1}`)),
     shows: shows.map((show, index) => checked(quickShowSchema, show, `plan ${index + 1}`)),
-    venues: yield* checkedEach(z.compile(venueSchema), venues, 'venue'),
+    venues: yield* checkedEach(schemaFor, venues, 'venue'),
     lineage,
   };
 }
@@ -66,7 +66,10 @@ function* withDistinctIds(reading: Steps<Backup>): Steps<Backup> {
 }
 
 /** Gives the steps that validate a whole file, of either version. Nothing is touched, so a bad file loses nothing. */
-export async function openBackup(text: string, maxVenues: number): Promise<Steps<Backup>> {
+export async function openBackup(file: Uint8Array, maxVenues: number): Promise<Steps<Backup>> {
+  const { legacyHookDecode } = await import('@exodus/bytes/encoding-lite.js');
+  const { rest, schemaFor } = liftAdvisories(file);
+  const text = legacyHookDecode(rest);
   checkVenueCount(text, maxVenues);
   const json = parseJson(text);
   const header = headerSchema.safeParse(json).data;
@@ -74,5 +77,5 @@ export async function openBackup(text: string, maxVenues: number): Promise<Steps
   if (header.version > VERSION)
     throw new InputError('This backup is from a newer version. Update the app to open it.');
   const read = header.version === 1 ? (await import('./version1/upgrade')).upgradeBackup : readContents;
-  return withDistinctIds(read(json));
+  return withDistinctIds(read(json, schemaFor));
 }

@@ -19,11 +19,13 @@ const fileSchema = z.object({
   jobs: z.array(z.unknown()),
 });
 
-const jobSchema = z.object({
-  advisory: advisorySchema.extend({ name: recordNameSchema }),
-  survey: upgradedSurveySchema,
-  plan: planSchema.nullable(),
-});
+const jobSchema = z.compile(
+  z.object({
+    advisory: advisorySchema.extend({ name: recordNameSchema }),
+    survey: upgradedSurveySchema,
+    plan: planSchema.nullable(),
+  }),
+);
 
 /** Version 1 had one Indoors switch for all places, and kept no time of editing, so the latest finding gives it. */
 export function upgradeVenue(
@@ -41,7 +43,7 @@ export function upgradeVenue(
 
 export function* upgradeBackup(json: unknown): Steps<Backup> {
   const { settings, gear, jobs: unchecked } = checked(fileSchema, json, 'the file');
-  const jobs = yield* checkedEach(z.compile(jobSchema), unchecked, 'advisory');
+  const jobs = yield* checkedEach(() => jobSchema, unchecked, 'advisory');
   const planned = jobs.flatMap(({ advisory: { id, name }, plan }) => (plan ? { id, name, plan } : []));
   return {
     settings: knownSettings(settings),

@@ -53,7 +53,7 @@ export interface PlannedVenue {
 
 /** Version 1 had no maker's margins for these series, and planned them by its own. */
 const RESPACED_SERIES = [
-  ...['Shure SLX-D', 'Shure PSM1000', 'Shure PSM900'],
+  ...['Shure SLX', 'Shure SLX-D', 'Shure PSM1000', 'Shure PSM900'],
   ...['Sennheiser ew IEM G4', 'Sennheiser 2000', 'Sennheiser 3000/5000-II'],
 ];
 
