@@ -36,11 +36,11 @@ export async function backupOf({ gear = [], places = [], settings = {}, shows = 
     const [place] = await gazetteerGeocoder(data).search(query, 'US');
     venues.push({ ...venueOf(await runAdvisory(data, place, identity())), ...fields });
   }
-  const content = writeBackup(
+  const bytes = writeBackup(
     { settings, gear: items, venues, shows: shows(venues, items) },
     new Date().toISOString(),
   );
-  return { content, paths: venues.map(({ id }) => `/advisory/${id}`) };
+  return { content: Buffer.from(bytes).toString(), paths: venues.map(({ id }) => `/advisory/${id}`) };
 }
 
 /** Fills a fresh app by restoring a backup, as a user would. Returns each advisory's path. */
