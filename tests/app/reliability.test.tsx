@@ -22,7 +22,8 @@ test('a full disk shows the result unsaved, loses nothing, and saves once there 
 test('a failed write is shown, and keeps both the typed text and the old value', async () => {
   await seedVenue('Marfa');
   await openApp('/saved');
-  await tap('Rename Marfa, TX');
+  await tap('More for Marfa, TX');
+  await tap('Rename');
   await type('Name', 'Ranch');
   disk.beforeStatement = (sql) => {
     if (sql === 'COMMIT') throw new Error('disk I/O error');
@@ -71,7 +72,7 @@ test('damaged rows and parts do not take the others with them', async () => {
   expect((await channel(20)).getByText(/\d mi,/)).toBeTruthy();
   await openApp(`/advisory/${survey.id}`);
   expect(await screen.findByText(/couldn’t be read/)).toBeTruthy();
-  expect(screen.getByText(/without a licence/)).toBeTruthy();
+  expect(screen.getByText(/unlicensed\./)).toBeTruthy();
   expect(disk.rows('SELECT * FROM venues JOIN advisories USING (id)')).toEqual(before);
 });
 

@@ -1,7 +1,7 @@
 import { compareFigures, sortedBy, unique } from '../base/lists';
 import { asPart, type Steps } from '../base/steps';
 import { isInside } from './airwaves';
-import { drawbackOf, type Move } from './moves';
+import { drawbackOf, movesBetween, type Move } from './moves';
 import { stageOf } from './placing/byReach';
 import { demandsBeside, narrowed, type Demand } from './placing/demands';
 import { keepWhatFits } from './placing/keep';
@@ -13,6 +13,7 @@ import { lockedIn, soundSpares } from './sound';
 import { frequenciesOf, withPlan } from './planStop';
 import { sceneOf, type Placement, type Scene } from './scene';
 import type { Show } from './show';
+import { meet } from './slots';
 import { stopOf, withStop, type At } from './today';
 
 /** How many pairs of other units are tried, once no single one makes room. */
@@ -82,7 +83,7 @@ function* reshuffled(scene: Scene, movers: Placement[]): Steps<Placement[]> {
     demands,
     fresh,
     tunedKhz,
-    seatOf: (khz) => seatAt(scene, khz),
+    seatOf: ({ frequencyKhz }) => seatAt(scene, frequencyKhz),
     effort: 'quick',
   });
 }
@@ -102,7 +103,10 @@ function* smallestMove(scene: Scene, unit: Placement): Steps<Placement[]> {
   };
   const single = yield* asPart(alone(scene, unit), 0, 0.1);
   if (!harmOf(single).some(Boolean)) return single;
-  const helpers = sortedBy(apartFrom(scene, [unit, ...lockedIn(scene)]), ({ holder, frequencyKhz }) => [
+  const inTheWay = apartFrom(scene, [unit, ...lockedIn(scene)]).filter(({ group }) =>
+    meet(scene.show, group, unit.group),
+  );
+  const helpers = sortedBy(inTheWay, ({ holder, frequencyKhz }) => [
     Number(holder.starred),
     Math.abs(frequencyKhz - unit.frequencyKhz),
   ]);
@@ -110,7 +114,8 @@ function* smallestMove(scene: Scene, unit: Placement): Steps<Placement[]> {
   if (few.length > 0) return few;
   // Less reach for one unit is no reason to retune many; no frequency, or an unlawful one, is.
   if (!harmOf(single).slice(0, 2).some(Boolean)) return single;
-  const many = yield* asPart(reshuffled(scene, [unit, ...helpers]), 0.5, 1);
+  const ownZone = helpers.filter(({ group }) => group.zone === unit.group.zone);
+  const many = yield* asPart(reshuffled(scene, [unit, ...ownZone]), 0.5, 1);
   return compareFigures(harmOf(many), harmOf(single)) < 0 ? many : single;
 }
 
@@ -122,21 +127,9 @@ export function* markBad(at: At, badKhz: number, holderId: string): Steps<Replac
     return { show: yield* withPlan(scene, scene.tuned), moves: [], drawback: null, needsAsking: false };
   const placed = yield* smallestMove(scene, unit);
   const newKhz = frequenciesOf(placed);
-  const others = apartFrom(scene, [unit]);
-  const moves = [
-    unit,
-    ...others.filter(({ holder, frequencyKhz }) => (newKhz[holder.id] ?? frequencyKhz) !== frequencyKhz),
-  ].map(({ holder: { id, name }, frequencyKhz }): Move => ({
-    unitId: id,
-    name,
-    fromKhz: frequencyKhz,
-    toKhz: newKhz[id] ?? null,
-  }));
+  const staying = apartFrom(scene, [unit]).filter(({ holder }) => !(holder.id in newKhz));
+  const show = yield* withPlan(scene, [...staying, ...placed]);
+  const moves = sortedBy(movesBetween(at, show), ({ unitId }) => [Number(unitId !== holderId)]);
   const drawback = drawbackOf(at, moves);
-  return {
-    show: yield* withPlan(scene, [...others.filter(({ holder }) => !(holder.id in newKhz)), ...placed]),
-    moves,
-    drawback,
-    needsAsking: drawback !== null || moves.length > 1 || placed.length === 0,
-  };
+  return { show, moves, drawback, needsAsking: drawback !== null || moves.length > 1 || placed.length === 0 };
 }

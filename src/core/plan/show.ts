@@ -98,6 +98,7 @@ export type Stop = z.infer<typeof stopSchema>;
 const actSchema = z.object({
   id: z.string(),
   name: partNameSchema,
+  zone: partNameSchema,
   /** Minutes from the midnight before the first day. Null is on air all day. */
   set: z.object({ fromMinute: z.int().nonnegative(), toMinute: z.int().positive() }).nullable(),
 });
@@ -115,6 +116,8 @@ export const showSchema = z.object({
   ownGear: z.array(gearItemSchema),
   units: z.array(unitSchema),
   stops: z.array(stopSchema).min(1),
+  /** Every stop gets the same frequencies, whatever that costs. */
+  oneSet: z.boolean().optional(),
   zones: z.array(partNameSchema).min(1),
   /** Pairs of zones so far apart that they may share frequencies. */
   apart: z.array(z.tuple([partNameSchema, partNameSchema])),
