@@ -75,6 +75,7 @@ test('a day of edits is undone step by step, in Gear too, and each step is a rev
 
   const { revision } = shows()[0];
   for (const words of ['Plan updated', 'Locked', 'Starred', 'Renamed']) await undo(words);
+  await wait();
   expect(screen.queryByRole('button', { name: 'Undo the last edit' })).toBeNull();
   expect(shows()[0].revision).toBeGreaterThanOrEqual(revision + 4);
   await openApp(url);
