@@ -20,6 +20,11 @@ test('in Los Angeles the bands to bring are those that hold TV 17 and 19', async
   expect(hasRoom.join('')).toMatch(/^1+0+$/);
 });
 
+test('a wider IEM band does not keep the mics out of the sentence', async () => {
+  const bands = await bandsOf('Shure', view(await venueAt('Marfa')));
+  expect(bandAnswer([named(bands, 'G10'), named(bands, 'G50')])).toBe('G50: full reach');
+});
+
 test('a band whose channels are all busy stays in the list, with nothing allowed', async () => {
   const venue = surveyed(await venueAt('Moab'), { marks: marked('busy', ...channelsBetween(7, 51)) });
   const bands = await bandsOf('Shure', view(venue));

@@ -79,9 +79,9 @@ export function describeRoom(band: RankedBand): string {
     .join(' · ');
 }
 
-/** `G50 and G57: full reach`: the first of one maker's ranked bands, and those as good. */
+/** `G50 and G57: full reach`: one maker's best mic band, or else its best IEM band, and those as good. */
 export function bandAnswer(bands: readonly RankedBand[]): string {
-  const [best] = bands;
+  const best = bands.find(({ isIem, outlook }) => !isIem && outlook.line.verdict) ?? bands[0];
   const { verdict } = best.outlook.line;
   if (!verdict) return `No ${best.blocks[0].maker} band has room here`;
   const room = describeRoom(best);
