@@ -37,6 +37,28 @@ test('a short swipe uncovers Rename and Delete, and a tap on the row only closes
   await expectAccessible(page);
 });
 
+test('a finger swipes a row open, shut and away', async ({ page, hasTouch }) => {
+  test.skip(!hasTouch, 'It needs a touch screen');
+  await seed(page, { places: ['Moab'] });
+  await page.goto('/saved');
+  const session = await page.context().newCDPSession(page);
+  const y = (await byId(page, 'saved-Moab, UT').boundingBox()).y + 40;
+  const touch = (type, ...xs) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints: xs.map((x) => ({ x, y })) });
+  async function swipe(from, to) {
+    await touch('touchStart', from);
+    for (let step = 1; step <= 10; step++) await touch('touchMove', from + ((to - from) * step) / 10);
+    await touch('touchEnd');
+  }
+  await swipe(280, 180);
+  await expect(control(page, 'Rename')).toBeVisible();
+  await swipe(80, 170);
+  await expect(control(page, 'Delete')).toBeHidden();
+  await swipe(330, 60);
+  await expect(text(page, 'Deleted “Moab, UT”')).toBeVisible();
+  await expect(page).toHaveURL('/saved');
+});
+
 test('Saved reviews only the plans of the rows in view', async ({ page }) => {
   await seed(page, {
     gear: [['shure-ulx-d-g50', 'Vocals', 2]],

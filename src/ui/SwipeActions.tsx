@@ -1,6 +1,6 @@
 // Built on the core Animated API: the gesture library's swipeable rows made a long list stall as it scrolled.
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, PanResponder, Pressable, StyleSheet, View } from 'react-native';
+import { Animated, PanResponder, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { Button } from './Button';
 import { useColors } from './theme';
 
@@ -87,7 +87,12 @@ export function SwipeActions({ onRename, onDelete, children }: Props): ReactElem
 }
 
 const styles = StyleSheet.create({
-  frame: { overflow: 'hidden', userSelect: 'none' },
+  // A browser that takes the swipe for a scroll holds moves back, and delivers them during the next one.
+  frame: {
+    overflow: 'hidden',
+    userSelect: 'none',
+    ...(Platform.OS === 'web' && { touchAction: 'pan-y pinch-zoom' }),
+  },
   behind: { flexDirection: 'row', justifyContent: 'flex-end' },
   button: { width: BUTTON_WIDTH },
 });

@@ -144,7 +144,7 @@ export function SavedScreen(): ReactElement {
     >
       {/* Above the list, so that they show however far it is scrolled. */}
       <Column style={[CONTENT_STYLE, { paddingBottom: 0 }]}>
-        {progress !== null && <ProgressBar label="Working on the file" done={progress} />}
+        {progress !== null && <ProgressBar label="Working through the venues" done={progress} />}
         {run.isPending && <Notice message={`Rating channels at ${run.variables.place.label}…`} />}
         {run.isError && (
           <Notice kind="warning" message={run.error.message}>
