@@ -73,6 +73,11 @@ export function showVersion(show: Show, gear: readonly GearItem[]): Version {
     return [content, units.filter(({ number }) => unitIds.has(unitIdOf({ gearId, number })))];
   });
   const numbered = withGearIds({ ...show, ownGear: [] }, (id) => String(gearIds.indexOf(id)));
-  const stops = numbered.stops.map((stop) => ({ ...stop, venueId: stop.venueId !== null, dialledKhz: null }));
+  const stops = numbered.stops.map((stop) => ({
+    ...stop,
+    venueId: null,
+    label: stop.venueId ? null : stop.label,
+    dialledKhz: null,
+  }));
   return `${show.revisedAt} ${digestOf([items, { ...numbered, stops, id: '', revision: 0, revisedAt: '' }])}`;
 }
