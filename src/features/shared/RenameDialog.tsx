@@ -1,56 +1,26 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { recordNameSchema } from '@/core/advisory/venue';
+import { InputError } from '@/core/base/errors';
 import { useChangeVenue } from '@/state/useVenue';
-import { Button } from '@/ui/Button';
-import { Dialog } from '@/ui/Dialog';
-import { Field } from '@/ui/Field';
-import { messageOf, notify } from '@/ui/toast';
+import { notify } from '@/ui/toast';
+import { NamePrompt, type NamePromptProps } from './NamePrompt';
 
-interface Props {
-  title: string;
-  name: string;
-  onSave: (name: string) => Promise<void>;
-  onClose: () => void;
-}
-
-/** Names a venue or a show. If saving fails, it says why and keeps the text. */
-export function NameDialog({ title, name, onSave, onClose }: Props): ReactElement {
-  const [text, setText] = useState(name);
-  const [error, setError] = useState<string>();
-
-  async function save(): Promise<void> {
-    const parsed = recordNameSchema.safeParse(text);
-    if (!parsed.success) return setError(parsed.error.issues[0].message);
-    try {
-      await onSave(parsed.data);
-    } catch (failure) {
-      return setError(messageOf(failure));
-    }
-    onClose();
-    notify(`Saved as “${parsed.data}”`);
+/** Names a venue or a show. */
+export function NameDialog({ onSave, ...rest }: NamePromptProps): ReactElement {
+  async function save(text: string): Promise<void> {
+    const { data: name, error } = recordNameSchema.safeParse(text);
+    if (error) throw new InputError(error.issues[0].message);
+    await onSave(name);
+    notify(`Saved as “${name}”`);
   }
-
-  return (
-    <Dialog title={title} onClose={onClose}>
-      <Field
-        label="Name"
-        value={text}
-        onChangeText={setText}
-        error={error}
-        onSubmitEditing={save}
-        autoFocus
-        selectTextOnFocus
-      />
-      <Button kind="primary" label="Save name" onPress={save} />
-    </Dialog>
-  );
+  return <NamePrompt onSave={save} {...rest} />;
 }
 
 /** Names the venue with this id. */
 export function RenameDialog({
   id,
   ...rest
-}: Pick<Props, 'name' | 'onClose'> & { id: string }): ReactElement {
+}: Pick<NamePromptProps, 'name' | 'onClose'> & { id: string }): ReactElement {
   const changeVenue = useChangeVenue();
   return (
     <NameDialog title="Name this advisory" onSave={(name) => changeVenue(id, () => ({ name }))} {...rest} />

@@ -11,10 +11,10 @@ import { Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import { Toggle } from '@/ui/Toggle';
 import { Verdict } from '@/ui/Verdict';
+import { NamePrompt } from '../../shared/NamePrompt';
 import { hrefOf, type DialogProps, type Member } from '../planner';
 import { Working } from '../Working';
 import { FrequencyField } from './FrequencyField';
-import { NameDialog } from './NameDialog';
 import { useUnitEdits } from './useUnitEdits';
 
 interface Props extends DialogProps, Member {
@@ -50,7 +50,12 @@ export function UnitDialog({ planner, line, group, onOptions, onClose }: Props):
 
   if (unit && isNaming) {
     return (
-      <NameDialog name={name} onSave={(text) => edits.rename(unit, text)} onClose={() => setNaming(false)} />
+      <NamePrompt
+        title="Rename"
+        name={name}
+        onSave={(text) => edits.rename(unit, text)}
+        onClose={() => setNaming(false)}
+      />
     );
   }
   return (

@@ -74,6 +74,7 @@ export function useUnitEdits(planner: Planner): UnitEdits {
   }
 
   async function rename({ name, owner, number }: Unit, text: string): Promise<void> {
+    if (text.trim() === name) return;
     const given = owner.units.find((unit) => unit.number === number)?.name ?? '';
     const edit = editItem(
       owner,

@@ -4,22 +4,22 @@ import { Dialog } from '@/ui/Dialog';
 import { Field } from '@/ui/Field';
 import { messageOf } from '@/ui/toast';
 
-interface Props {
+export interface NamePromptProps {
+  title: string;
   name: string;
   /** Rejects with the reason if the name won't do. */
   onSave: (name: string) => Promise<unknown>;
   onClose: () => void;
 }
 
-export function NameDialog({ name, onSave, onClose }: Props): ReactElement {
+/** Asks for a name. If saving fails, it says why and keeps the text. */
+export function NamePrompt({ title, name, onSave, onClose }: NamePromptProps): ReactElement {
   const [text, setText] = useState(name);
   const [error, setError] = useState<string>();
-  const save = async (): Promise<void> =>
-    text === name
-      ? onClose()
-      : onSave(text).then(onClose, (failure: unknown) => setError(messageOf(failure)));
+  const save = (): Promise<void> =>
+    onSave(text).then(onClose, (failure: unknown) => setError(messageOf(failure)));
   return (
-    <Dialog title="Rename" onClose={onClose}>
+    <Dialog title={title} onClose={onClose}>
       <Field
         label="Name"
         value={text}
