@@ -3,11 +3,19 @@ import { SURROUNDINGS, type Surroundings } from '../advisory/venue';
 import { listOf } from '../base/format';
 import { isWithin } from '../base/ranges';
 import { isBarredInUs } from '../gear/usStanding';
-import { channelRangeKhz, isVhf } from '../regions/channels';
+import { isVhf } from '../regions/channels';
 import { describePieces, type GearOutlook } from './gearOutlook';
-import { EDGE_GUARD_KHZ, leadOf, tvList, tvPhrase, usableByAny, type Lead, type Tuner } from './lead';
-import { prospectOf, rankProspects, toneOf, type Condition, type Prospect, type Tone } from './prospects';
-import { isWorkable, LEAST_SHARE, reachOf, reachShareOf, reachWords } from './reach';
+import { leadOf, tvList, tvPhrase, usableByAny, type Lead, type Tuner } from './lead';
+import {
+  bestShareOf,
+  prospectOf,
+  rankProspects,
+  toneOf,
+  type Condition,
+  type Prospect,
+  type Tone,
+} from './prospects';
+import { isWorkable, LEAST_SHARE, reachOf, reachWords } from './reach';
 
 export interface Answer {
   sentence: string;
@@ -100,21 +108,17 @@ function withNothingAllowed(
   };
 }
 
-/** A channel is judged near both its edges, so beside one strong station its far side can be much better. */
 function betterPart(
   lead: Lead,
   conditions: Condition[],
   gear: Tuner[],
   surroundings: Surroundings,
 ): string | false {
-  const shares = conditions
-    .filter(({ channel }) => lead.channels.includes(channel))
-    .flatMap(({ channel, television }) => {
-      const [low, high] = channelRangeKhz(channel);
-      return [low + EDGE_GUARD_KHZ, (low + high) / 2, high - EDGE_GUARD_KHZ]
-        .filter((khz) => gear.length === 0 || gear.some(({ block }) => isWithin(block.rangesKhz, khz)))
-        .map((khz) => reachShareOf(television, surroundings, khz - low, high - khz));
-    });
+  const tunes = (khz: number): boolean =>
+    gear.length === 0 || gear.some(({ block }) => isWithin(block.rangesKhz, khz));
+  const shares = conditions.flatMap((each) =>
+    lead.channels.includes(each.channel) ? bestShareOf(each, surroundings, tunes) : [],
+  );
   const reach = reachOf(Math.max(...shares));
   return (
     LEAST_SHARE[reach] > LEAST_SHARE[lead.reach] &&

@@ -5,11 +5,9 @@ import { coverage } from '../gear/coverage';
 import type { GearItem } from '../gear/gearItem';
 import { needsWholeChannel, profileOf } from '../gear/profiles';
 import { isBarredInUs } from '../gear/usStanding';
-import { channelRangeKhz, isVhf } from '../regions/channels';
+import { channelRangeKhz, EDGE_GUARD_KHZ, isVhf } from '../regions/channels';
 import type { Prospect } from './prospects';
 
-/** Carriers keep this far from the edge of a channel or a band. */
-export const EDGE_GUARD_KHZ = 250;
 /** How many channels a screen or sheet suggests. */
 export const BEST_COUNT = 3;
 

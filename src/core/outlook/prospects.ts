@@ -9,7 +9,7 @@ import {
 } from '../advisory/advisory';
 import type { Surroundings, Venue } from '../advisory/venue';
 import { toMilliwatts } from '../base/decibels';
-import { adjacentChannels, isAboveTv, isVhf } from '../regions/channels';
+import { adjacentChannels, channelRangeKhz, EDGE_GUARD_KHZ, isAboveTv, isVhf } from '../regions/channels';
 import { findingsOf, type Finding, type Findings } from '../survey/findings';
 import {
   isWorkable,
@@ -113,6 +113,19 @@ export function prospectOf(
 ): Prospect {
   const reachShare = shareAsFound(reachShareOf(television, surroundings), finding);
   return { channel, reach: reachOf(reachShare), reachShare, permission, busy: finding?.state === 'busy' };
+}
+
+/** A channel is judged near both its edges, so beside one strong station its far side can be much better. */
+export function bestShareOf(
+  { channel, television, finding }: Condition,
+  surroundings: Surroundings,
+  tunes: (frequencyKhz: number) => boolean = () => true,
+): number {
+  const [low, high] = channelRangeKhz(channel);
+  const shares = [low + EDGE_GUARD_KHZ, (low + high) / 2, high - EDGE_GUARD_KHZ]
+    .filter(tunes)
+    .map((khz) => reachShareOf(television, surroundings, khz - low, high - khz));
+  return shareAsFound(Math.max(0, ...shares), finding);
 }
 
 /** Channels 7 to 36: all that a list of venues needs to know of each. */

@@ -6,6 +6,7 @@ import { isBarredInUs } from '../gear/usStanding';
 import { US_BAND_PLAN } from '../regions/bandPlans';
 import { isUhfTv } from '../regions/channels';
 import { toneOf, verdictOf, type Permission, type Prospect, type Tone } from './prospects';
+import { LEAST_SHARE, reachOf } from './reach';
 
 const [LOW_KHZ, HIGH_KHZ] = US_BAND_PLAN.tvKhz;
 
@@ -15,6 +16,8 @@ export interface Bar {
   /** `allowed` is filled in its tone, `inside` is hatched, `barred` is a cross and `busy` a dot. */
   look: Permission | 'busy';
   tone: Tone;
+  /** Drawn pale above the bar, where part of an allowed channel has a better class of reach than the whole. */
+  atBest: { height: number; tone: Tone } | null;
   /** `TV 17: Full reach`. */
   label: string;
 }
@@ -31,13 +34,23 @@ export function positionOf(frequencyKhz: number): number {
   return (frequencyKhz - LOW_KHZ) / (HIGH_KHZ - LOW_KHZ);
 }
 
+/** The root gives each class of reach a like part of the height, and tells a loud channel from a very loud one. */
+const heightOf = Math.sqrt;
+
+function atBest({ bestShare = 0, ...prospect }: Prospect & { bestShare?: number }): Bar['atBest'] {
+  const reach = reachOf(bestShare);
+  const isBetter =
+    prospect.permission === 'allowed' && !prospect.busy && LEAST_SHARE[reach] > LEAST_SHARE[prospect.reach];
+  return isBetter ? { height: heightOf(bestShare), tone: toneOf({ ...prospect, reach }) } : null;
+}
+
 export function barsOf(prospects: readonly Prospect[]): Bar[] {
   return prospects
     .filter(({ channel }) => isUhfTv(channel))
     .map((prospect) => ({
       channel: prospect.channel,
-      // The root gives each class of reach a like part of the height, and tells a loud channel from a very loud one.
-      height: Math.sqrt(prospect.reachShare),
+      height: heightOf(prospect.reachShare),
+      atBest: atBest(prospect),
       look: prospect.busy && prospect.permission !== 'barred' ? 'busy' : prospect.permission,
       tone: toneOf(prospect),
       label: `TV ${prospect.channel}: ${verdictOf(prospect)}`,

@@ -230,6 +230,11 @@ describe('preset gear', () => {
     expect(linesAt(at)[0].tuning.display).toMatch(/^Group \w Ch \w$/);
   });
 
+  test('two bands share a shortage', async () => {
+    const { groups } = reviewAt(planned(venues.Nashville, await gearOf('shure-blx-h9:3,shure-slx-h5:2')));
+    expect(groups.map(({ lines }) => lines.some(({ tuning }) => tuning))).toEqual([true, true]);
+  });
+
   test('with no table it gets channels, which other gear leaves to it, until a table is pasted', async () => {
     const [blx, ulx] = await gearOf('shure-blx-h10:2,shure-ulx-d-h50:6');
     const at = planned(venues.Boise, [blx, ulx]);

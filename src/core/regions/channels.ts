@@ -4,6 +4,9 @@ import type { Country } from './countries';
 
 const { vhfChannels, uhfChannels, reservedChannel, channelWidthKhz } = US_BAND_PLAN;
 
+/** Carriers keep this far from the edge of a channel or a band. */
+export const EDGE_GUARD_KHZ = 250;
+
 export const isVhf = (channel: number): boolean => channel < uhfChannels[0];
 export const isAboveTv = (channel: number): boolean => channel >= reservedChannel;
 export const isUhfTv = (channel: number): boolean => !isVhf(channel) && !isAboveTv(channel);

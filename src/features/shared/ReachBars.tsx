@@ -38,7 +38,7 @@ export const ReachBars = memo(function ReachBars({ bars, height, carriers = [] }
   const floor = height - 1;
   const ceiling = carriers.length > 0 ? CARRIER_LANE : 0;
 
-  function draw({ channel, look, tone, ...bar }: Bar): ReactElement {
+  function draw({ channel, look, tone, atBest, ...bar }: Bar): ReactElement {
     const across = (share: number): string => percent((channel - tvChannels[0] + share) / tvChannels.length);
     const column = { x: across(BAR_INSET), width: percent((1 - 2 * BAR_INSET) / tvChannels.length) };
     const barHeight = Math.max(MIN_BAR_HEIGHT, bar.height * (floor - ceiling));
@@ -49,6 +49,15 @@ export const ReachBars = memo(function ReachBars({ bars, height, carriers = [] }
         return (
           <G key={channel}>
             <Rect {...column} y={ceiling} height={floor - ceiling} fill={colors.panel} />
+            {atBest && (
+              <Rect
+                {...column}
+                y={floor * (1 - atBest.height)}
+                height={floor * atBest.height}
+                fill={colors[`${TONE_COLORS[atBest.tone]}Fill`]}
+                opacity={0.4}
+              />
+            )}
             <Rect {...standing} fill={colors[`${TONE_COLORS[tone]}Fill`]} />
           </G>
         );

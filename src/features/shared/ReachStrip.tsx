@@ -89,6 +89,7 @@ export function ReachStrip({
   const key = Object.entries(KEY).flatMap(([look, words]) =>
     look === 'allowed' || bars.some((bar) => bar.look === look) ? words : [],
   );
+  if (bars.some(({ atBest }) => atBest)) key.splice(1, 0, 'pale is its best part');
   return (
     <Column gap="xs" testID="spectrum-strip">
       <View style={styles.plot}>

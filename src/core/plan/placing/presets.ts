@@ -6,7 +6,7 @@ import { groupsHolding, type PresetTable } from '../../gear/presets';
 import { clashesOf, factoryKeyOf } from '../clashes';
 import { isWithin } from '../../base/ranges';
 import type { Placement, Scene } from '../scene';
-import { better, type Demand } from './demands';
+import { better, countAsked, type Demand } from './demands';
 
 function* placeInGroup(
   scene: Scene,
@@ -56,17 +56,31 @@ function* placeBand(
   return best;
 }
 
-/** Meets those of the demands that are for preset gear. */
-export function* placePresets(
-  scene: Scene,
-  held: readonly Placement[],
-  demands: readonly Demand[],
-): Steps<Placement[]> {
+function* placeBands(scene: Scene, held: readonly Placement[], bands: Demand[][]): Steps<Placement[]> {
   const placed: Placement[] = [];
-  for (const band of groupsOf(demands, ({ group }) => factoryKeyOf(group))) {
+  for (const band of bands) {
     const { dial } = band[0].group;
     if (dial.kind === 'presets')
       placed.push(...(yield* placeBand(scene, [...held, ...placed], band, dial.table)));
   }
   return placed;
+}
+
+/** Meets those of the demands that are for preset gear. While units are left out, each band has a turn at going first. */
+export function* placePresets(
+  scene: Scene,
+  held: readonly Placement[],
+  demands: readonly Demand[],
+): Steps<Placement[]> {
+  const wanted = demands.filter(({ group }) => group.dial.kind === 'presets');
+  const bands = groupsOf(wanted, ({ group }) => factoryKeyOf(group));
+  let best: Placement[] = [];
+  for (let first = 0; first < bands.length && best.length < countAsked(wanted); first++) {
+    best = better(
+      scene,
+      best,
+      yield* placeBands(scene, held, [...bands.slice(first), ...bands.slice(0, first)]),
+    );
+  }
+  return best;
 }

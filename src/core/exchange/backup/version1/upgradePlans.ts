@@ -5,7 +5,6 @@ import { GEAR_DEFAULTS, gearItemSchema, unitNameSchema, type GearItem } from '..
 import { unitName, unitsOf } from '../../../gear/units';
 import { MAIN_ZONE, NO_CHOICES, unitIdOf, type Show, type Stop } from '../../../plan/show';
 import { newShow, newStop, unitsFor } from '../../../plan/shows';
-import { NO_PRODUCTS, type SpacingProfile } from '../../../solver/spacingProfile';
 import { derivedId, withGearIds } from '../ids';
 
 const FAR_ZONE = 'Far away';
@@ -51,28 +50,14 @@ export interface PlannedVenue {
   plan: Plan;
 }
 
-/** Version 1 had no maker's margins for these series, and planned them by its own. */
-const RESPACED_SERIES = [
-  ...['Shure SLX', 'Shure SLX-D', 'Shure PSM1000', 'Shure PSM900'],
-  ...['Sennheiser ew IEM G4', 'Sennheiser 2000', 'Sennheiser 3000/5000-II'],
-];
-
-function formerProfile({ block, kind }: GearItem): SpacingProfile | null {
-  if (!RESPACED_SERIES.includes(`${block.maker} ${block.series}`)) return null;
-  const [spacingKhz, im3TwoKhz, im3ThreeKhz] =
-    block.series === 'SLX-D' ? [600, 75, 0] : kind === 'iem' ? [500, 150, 50] : [400, 100, 50];
-  return { spacingKhz, ...NO_PRODUCTS, im3TwoKhz, im3ThreeKhz };
-}
-
-/** The plan's copy of an item, with its units' names, and the spacing by which they got their frequencies. */
+/** The plan's copy of an item, with its units' names. It follows today's spacing, so the review flags what now clashes. */
 function asPlanned(item: GearItem, plan: Plan): GearItem {
   const planned = plan.units.filter(({ gearId }) => gearId === item.id);
   const units = unitsOf(item).map((unit) => {
     const name = planned.find(({ id }) => id === unitIdOf({ gearId: item.id, ...unit }))?.name ?? null;
     return name === unitName(item, unit) ? unit : { ...unit, name };
   });
-  const isTuned = planned.some(({ tuning }) => tuning);
-  return { ...item, units, profile: item.profile ?? (isTuned ? formerProfile(item) : null) };
+  return { ...item, units };
 }
 
 /** Whether a plan would show the same if it pointed at the user's item. It may use fewer of the units. */
