@@ -88,7 +88,7 @@ test('renames, keeps any text as text, filters without regard to accents, and se
   expect(savedNames()).toEqual(['Denver, CO', name]);
   await choose(/^Send/, name);
   await waitFor(() => expect(device.shared).toHaveLength(1));
-  expect(device.shared[0].content).toContain(JSON.stringify(name));
+  expect(Buffer.from(device.shared[0].content).toString()).toContain(JSON.stringify(name));
 });
 
 test('a venue’s own plan is not listed, goes with it unasked, and comes back on Undo', async () => {
