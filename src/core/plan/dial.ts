@@ -3,7 +3,7 @@ import { isWithin, type RangeKhz } from '../base/ranges';
 import type { Block, GearItem } from '../gear/gearItem';
 import { presetIn, presetTableOf, type PresetTable } from '../gear/presets';
 import { needsWholeChannel } from '../gear/profiles';
-import { EDGE_GUARD_KHZ } from '../outlook/lead';
+import { EDGE_GUARD_KHZ } from '../regions/channels';
 import { US_BAND_PLAN } from '../regions/bandPlans';
 
 export type Dial =
