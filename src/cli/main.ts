@@ -20,7 +20,18 @@ addGearCommand(program, data);
 addPlanCommand(program, data);
 addCheckCommand(program, data);
 addScanCommand(program, data);
-for (const command of program.commands) command.option('--json', 'print one JSON value');
+for (const command of program.commands) {
+  // Commander would take the next flag for an option's value.
+  for (const option of command.options.filter(({ required }) => required)) {
+    command.on(`option:${option.name()}`, (value: string) => {
+      if (value.startsWith('--'))
+        command.error(
+          `micplan: ${option.flags} is missing its ${/<file/.test(option.flags) ? 'file name' : 'value'}.`,
+        );
+    });
+  }
+  command.option('--json', 'print one JSON value');
+}
 
 // A reader such as `head` may close the pipe early.
 process.stdout.on('error', (error: NodeJS.ErrnoException) => process.exit(error.code === 'EPIPE' ? 0 : 1));

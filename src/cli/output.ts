@@ -1,4 +1,6 @@
+import { writeFile } from 'node:fs/promises';
 import Table from 'cli-table3';
+import { inPlainWords } from './fileErrors';
 
 export interface OutputOptions {
   json?: boolean;
@@ -7,6 +9,10 @@ export interface OutputOptions {
 /** Prints one JSON value with `--json`, and otherwise the text for people. */
 export function print(options: OutputOptions, value: unknown, text: () => string): void {
   process.stdout.write(`${options.json ? JSON.stringify(value) : text()}\n`);
+}
+
+export function writeOutput(path: string, content: string | Uint8Array): Promise<void> {
+  return writeFile(path, content).catch((error) => Promise.reject(inPlainWords(error, path, 'written')));
 }
 
 const BORDER_PARTS = ['top', 'bottom', 'left', 'right', 'mid', 'top-mid', 'top-left', 'top-right'].concat([

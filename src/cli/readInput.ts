@@ -1,8 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { basename } from 'node:path';
-import { getSystemErrorMap } from 'node:util';
-import { InputError } from '@/core/base/errors';
+import { inPlainWords } from './fileErrors';
 
 const STANDARD_INPUT = '-';
 
@@ -16,14 +15,6 @@ export interface Input {
 
 /** Throws if that many bytes are too many. */
 export type SizeCheck = (byteLength: number, name: string) => void;
-
-function inPlainWords(error: NodeJS.ErrnoException, path: string): Error {
-  if (error.errno === undefined) return error;
-  if (error.code === 'ENOENT' || error.code === 'ENOTDIR')
-    return new InputError(`There is no file at ${path}.`);
-  if (error.code === 'EISDIR') return new InputError(`${path} is a folder, and not a file.`);
-  return new InputError(`${path} can't be read: ${getSystemErrorMap().get(error.errno)?.[1] ?? error.code}.`);
-}
 
 async function read(path: string, checkSize: SizeCheck): Promise<Input> {
   const stats = path === STANDARD_INPUT ? undefined : await stat(path);
@@ -41,5 +32,5 @@ async function read(path: string, checkSize: SizeCheck): Promise<Input> {
 
 /** Reads a file, or standard input for `-`, and stops as soon as it is too large. */
 export function readInput(path: string, checkSize: SizeCheck): Promise<Input> {
-  return read(path, checkSize).catch((error) => Promise.reject(inPlainWords(error, path)));
+  return read(path, checkSize).catch((error) => Promise.reject(inPlainWords(error, path, 'read')));
 }

@@ -6,7 +6,7 @@ import { venueOf } from '@/core/advisory/venue';
 import type { DataSource } from '@/core/base/dataSource';
 import type { Place } from '@/core/places/place';
 import { findUntouchedAt } from '@/storage/summaries';
-import { messageOf } from '@/ui/toast';
+import { messageOf } from '@/core/base/errors';
 import { newIdentity } from './identity';
 import { useData } from './useData';
 import { useStore } from './useStore';
@@ -45,11 +45,13 @@ export function useRunAdvisory(onSuccess?: (request: RunRequest) => void): Runne
   async function run({ place, venueId }: RunRequest): Promise<void> {
     const rating = prepared.current?.place === place ? prepared.current.advisory : rate(data, place);
     prepared.current = null;
-    const rated = await withDeadline(rating, TIMEOUT_MS, 'The transmitter data gave no answer in 15 s').catch(
-      (error: unknown) => {
-        throw new Error(`${messageOf(error)}. Nothing was saved.`);
-      },
-    );
+    const rated = await withDeadline(
+      rating,
+      TIMEOUT_MS,
+      'The transmitter data gave no answer in 15 s.',
+    ).catch((error: unknown) => {
+      throw new Error(`${messageOf(error)} Nothing was saved.`);
+    });
     const advisory = { ...rated, ...newIdentity() };
     const id = venueId ?? (await store.read((db) => findUntouchedAt(db, place))) ?? advisory.id;
     const saving = venueId ? changeVenue(id, () => ({ advisory })) : addVenue({ ...venueOf(advisory), id });

@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { DataError } from '@/core/base/dataSource';
-import { InputError } from '@/core/base/errors';
+import { InputError, isCodeMissing, messageOf } from '@/core/base/errors';
 import type { Place } from '@/core/places/place';
 import { PLACE_NOT_FOUND } from '@/core/places/searchErrors';
 import { geocoder } from '@/services/geocoder';
@@ -19,8 +19,8 @@ interface Suggestions {
 }
 
 function describe(error: Error): string {
-  if (error instanceof InputError) return error.message;
-  return error instanceof DataError ? `${PLACE_NOT_FOUND}\n${error.message}.` : PLACE_NOT_FOUND;
+  const isExplained = error instanceof InputError || error instanceof DataError || isCodeMissing(error);
+  return isExplained ? messageOf(error) : PLACE_NOT_FOUND;
 }
 
 function searchFor(text: string): { queryKey: string[]; queryFn: () => Promise<Place[]> } {

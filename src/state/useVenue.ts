@@ -10,7 +10,8 @@ import {
   updateVenue,
   type StoredVenue,
 } from '@/storage/venues';
-import { messageOf, notify } from '@/ui/toast';
+import { notify } from '@/ui/toast';
+import { messageOf } from '@/core/base/errors';
 import type { Query } from './query';
 import { useStore } from './useStore';
 

@@ -5,7 +5,7 @@ import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
 import { SPACE, useColors } from './theme';
-import { messageOf } from './toast';
+import { messageOf } from '@/core/base/errors';
 import type { Action } from './Touchable';
 
 interface EmptyProps {

@@ -1,4 +1,5 @@
 // What the toasts say. It is kept apart from their hosts, which come and go with dialogs.
+import { messageOf } from '@/core/base/errors';
 import { observable } from '@/core/base/observable';
 
 const BRIEF_MS = 2500;
@@ -68,10 +69,6 @@ export function notifyWithUndo(text: string, undo: () => Promise<unknown>, topic
     { kind: 'success', text, showMs: UNDO_MS, undo, topic },
     (older) => topic !== undefined && older.topic === topic,
   );
-}
-
-export function messageOf(error: unknown): string {
-  return error instanceof Error ? error.message : String(error);
 }
 
 export function notifyError(error: unknown): void {

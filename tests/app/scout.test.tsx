@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DataError } from '@/core/base/dataSource';
 import { geocoder } from '@/services/geocoder';
 import { bundledFiles } from '@generated/bundledFiles';
 import { showAt } from '../support/shows';
@@ -74,8 +75,8 @@ test('a foreign place prompts to switch country and gets no ratings', async () =
 });
 
 test.each([
-  ['missing', () => Promise.reject(new Error('No such file')), /missing or damaged/],
-  ['invalid', async () => ({ not: 'a tile' }), /missing or damaged/],
+  ['missing', () => Promise.reject(new Error('No such file')), /transmitter data didn’t load/],
+  ['invalid', async () => ({ not: 'a tile' }), /transmitter data didn’t load/],
   ['silent for 15 s', () => new Promise(() => {}), /no answer in 15 s/],
 ])('a tile that is %s gives an error with Retry and saves nothing', async (_, serve, message) => {
   device.data = async (name) => (name === 'stations/33_-85' ? serve() : bundledFiles[name]());
@@ -160,4 +161,17 @@ test('picking a place afresh reuses a venue there only if nothing was added to i
     expect(stored()).toHaveLength(5);
   }
   expect(stored()).toEqual(expect.arrayContaining(before));
+});
+
+test.each([
+  [new DataError('places/names-at', undefined), /^Part of the list of places didn’t load/],
+  [
+    Object.assign(new Error('Loading module /chunk-1a2b.js failed.'), { name: 'AsyncRequireError' }),
+    /^Part of the app didn’t load/,
+  ],
+])('a search that fails with %s is not blamed on the place', async (error, words) => {
+  jest.spyOn(geocoder, 'search').mockRejectedValueOnce(error);
+  await openApp();
+  await type('Where is the job?', 'Atlanta');
+  expect(await screen.findByText(words)).toBeTruthy();
 });

@@ -1,4 +1,3 @@
-import { writeFile } from 'node:fs/promises';
 import type { Command } from 'commander';
 import type { DataSource } from '@/core/base/dataSource';
 import { countOf, formatDate, formatFrequency, formatLevel, formatRanges } from '@/core/base/format';
@@ -6,7 +5,7 @@ import type { Doubt } from '@/core/scans/reading';
 import type { ScanSummary } from '@/core/scans/summariseScan';
 import type { PickedTrace } from '@/core/scans/toScanFiles';
 import { channelRangeKhz } from '@/core/regions/channels';
-import { print, table, type OutputOptions } from '../output';
+import { print, table, writeOutput, type OutputOptions } from '../output';
 
 interface ScanOptions extends OutputOptions {
   workbench?: string;
@@ -67,8 +66,8 @@ async function writeExports(
   const { mergedTrace } = await import('@/core/scans/mergedTrace');
   const { workbenchScanCsv, wsmScanCsv } = await import('@/core/scans/exportScan');
   const trace = mergedTrace(toScanFiles(traces, now).scans);
-  if (workbench) await writeFile(workbench, workbenchScanCsv(trace));
-  if (wsm) await writeFile(wsm, wsmScanCsv(trace));
+  if (workbench) await writeOutput(workbench, workbenchScanCsv(trace));
+  if (wsm) await writeOutput(wsm, wsmScanCsv(trace));
 }
 
 export function addScanCommand(program: Command, _data: DataSource): void {

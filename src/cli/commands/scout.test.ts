@@ -110,7 +110,8 @@ test.each([
   [['zzzzqqq'], /Couldn't find that place/],
   [[LA, '--gear', 'g50'], /Did you mean/],
   [[LA, '--plan'], /needs --gear/],
-  [[LA, '--pdf'], /name is missing/],
+  [[LA, '--pdf'], /missing its file name/],
+  [[LA, '--pdf', 'absent/sheet.pdf'], /no folder at absent/],
   [[LA, '--model', 'worst-case', '--indoors'], /needs --model terrain/],
   [[LA, '--scan', 'absent.csv'], /no file at absent\.csv/],
 ])('%j fails on standard error', (args, message) => {

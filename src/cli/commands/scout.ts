@@ -1,10 +1,10 @@
 import { Option, type Command } from 'commander';
 import type { DataSource } from '@/core/base/dataSource';
-import { addPlanningFlags, fileName } from '../planning/flags';
+import { addPlanningFlags } from '../planning/flags';
 import type { ScoutOptions } from '../scout/runScout';
 
 function collectFiles(value: string, earlier: string[] = []): string[] {
-  return [...earlier, fileName(value)];
+  return [...earlier, value];
 }
 
 export function addScoutCommand(program: Command, data: DataSource): void {

@@ -1,4 +1,4 @@
-import { InvalidArgumentError, Option, type Command } from 'commander';
+import { Option, type Command } from 'commander';
 import type { Surroundings } from '@/core/advisory/venue';
 import type { Paper } from '@/core/sheet/page';
 import type { OutputOptions } from '../output';
@@ -36,14 +36,8 @@ export function addPlanningFlags(command: Command): Command {
       ]),
     )
     .option('--inside-contours', 'plan what does not fit on the quietest channels inside service areas')
-    .option('--pdf <file>', 'write the sheet', fileName)
+    .option('--pdf <file>', 'write the sheet')
     .addOption(
       new Option('--paper <size>', 'the paper for --pdf').choices(['letter', 'a4']).default('letter'),
     );
-}
-
-/** Commander would take the next flag for the name. */
-export function fileName(value: string): string {
-  if (value.startsWith('--')) throw new InvalidArgumentError('The file’s name is missing.');
-  return value;
 }

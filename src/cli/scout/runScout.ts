@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { writeFile } from 'node:fs/promises';
 import { runAdvisory } from '@/core/advisory/runAdvisory';
 import { venueOf } from '@/core/advisory/venue';
 import type { DataSource } from '@/core/base/dataSource';
@@ -9,7 +8,7 @@ import { outlookOf } from '@/core/outlook/outlook';
 import { gazetteerGeocoder } from '@/core/places/gazetteerGeocoder';
 import type { SheetInput } from '@/core/sheet/content';
 import { EMPTY_SURVEY, withScans, type Survey } from '@/core/survey/survey';
-import { print } from '../output';
+import { print, writeOutput } from '../output';
 import type { PlanningFlags } from '../planning/flags';
 import { gearFrom, surroundingsFrom } from '../planning/fromFlags';
 import { scoutJson, scoutText } from './scoutOutput';
@@ -46,10 +45,10 @@ async function writeSheet(path: string, input: SheetInput): Promise<void> {
     import('@/core/sheet/renderPdf'),
   ]);
   const sheet = layOutSheet(input);
-  await writeFile(path, await renderPdf([sheet]));
+  await writeOutput(path, await renderPdf([sheet]));
   if (sheet.planPages.length === 0) return;
   const listPath = `${path.replace(/\.pdf$/i, '')}-frequencies.pdf`;
-  await writeFile(listPath, await renderPdf(sheet.planPages));
+  await writeOutput(listPath, await renderPdf(sheet.planPages));
   process.stderr.write(`The plan is too long for the sheet, so its list is in ${listPath}.\n`);
 }
 

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { writeFile } from 'node:fs/promises';
 import { runAdvisory } from '@/core/advisory/runAdvisory';
 import { venueOf, type Venue } from '@/core/advisory/venue';
 import type { DataSource } from '@/core/base/dataSource';
@@ -20,7 +19,7 @@ import { costOfOneSet, isHard, whatToRent } from '@/core/plan/tour/overview';
 import { planTour } from '@/core/plan/tour/planTour';
 import { addStops } from '@/core/plan/tour/stops';
 import { dayOf } from '@/core/scans/days';
-import { print } from '../output';
+import { print, writeOutput } from '../output';
 import type { PlanningFlags } from '../planning/flags';
 import { choicesFrom, gearFrom, surroundingsFrom } from '../planning/fromFlags';
 import { finishWithProgress, showProgress } from '../progress';
@@ -83,7 +82,7 @@ async function tour(data: DataSource, path: string, options: TourOptions): Promi
     reviewOf(finishWithProgress('Planning', planTour({ ...show, oneSet }, today, dayOf(createdAt))), today);
   const fewest = planned(false);
   const review = options.oneSet ? planned(true) : fewest;
-  if (options.pdf) await writeFile(options.pdf, await pdfOf(review, today, catalogue, options));
+  if (options.pdf) await writeOutput(options.pdf, await pdfOf(review, today, catalogue, options));
   return { review, matches, skipped, cost: options.oneSet ? costOfOneSet(fewest, review) : undefined };
 }
 

@@ -3,9 +3,22 @@ import type * as z from 'zod';
 /** Reads one bundled JSON file by name, such as `stations/34_-119`. Rejects when it is missing. */
 export type DataSource = (name: string) => Promise<unknown>;
 
+const CONTENTS: Record<string, string> = {
+  stations: 'transmitter data',
+  terrain: 'terrain data',
+  places: 'list of places',
+  outlines: 'map outlines',
+  gear: 'gear catalogue',
+  notes: 'Field Notes',
+};
+
 /** A bundled file is missing or fails validation. */
 export class DataError extends Error {
   override name = 'DataError';
+
+  constructor(file: string, cause: unknown) {
+    super(`Part of the ${CONTENTS[file.split('/')[0]]} didn’t load, or is damaged.`, { cause });
+  }
 }
 
 const readBySource = new WeakMap<DataSource, Map<string, Promise<unknown>>>();
@@ -19,7 +32,7 @@ export function readData<T>(source: DataSource, name: string, schema: z.ZodType<
       .then((json) => schema.parse(json))
       .catch((cause: unknown) => {
         read.delete(name);
-        throw new DataError(`The data file ${name} is missing or damaged`, { cause });
+        throw new DataError(name, cause);
       });
     read.set(name, file);
   }

@@ -14,3 +14,15 @@ export function attempt<Value>(work: () => Value): Attempt<Value> {
     throw error;
   }
 }
+
+/** The web app's code comes in parts. A host that lacks one may answer with a page, which then defines no module. */
+export function isCodeMissing(error: Error): boolean {
+  return error.name === 'AsyncRequireError' || error.message.startsWith('Requiring unknown module');
+}
+
+export function messageOf(error: unknown): string {
+  if (!(error instanceof Error)) return String(error);
+  return isCodeMissing(error)
+    ? 'Part of the app didn’t load. Check the connection, or reload the page.'
+    : error.message;
+}

@@ -5,7 +5,7 @@ import type { Fit } from '@/core/plan/fit';
 import { useSteps } from '@/state/useSteps';
 import { Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
-import { messageOf } from '@/ui/toast';
+import { messageOf } from '@/core/base/errors';
 import { Verdict } from '@/ui/Verdict';
 
 /** Plans the user's gear at the venue, in slices, and again whenever its outlook changes. Nothing is saved. */

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
 import { Field } from '@/ui/Field';
-import { messageOf } from '@/ui/toast';
+import { messageOf } from '@/core/base/errors';
 
 export interface NamePromptProps {
   title: string;

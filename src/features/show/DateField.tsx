@@ -5,7 +5,7 @@ import { dayOf } from '@/core/scans/days';
 import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';
 import { Column } from '@/ui/Layout';
-import { messageOf } from '@/ui/toast';
+import { messageOf } from '@/core/base/errors';
 
 interface Props {
   date: string | null;

@@ -13,7 +13,8 @@ import { MAX_NOTE_LENGTH, type Note } from '@/core/survey/survey';
 import { keepDraft, readDraft } from '@/services/drafts';
 import { useChangeVenue } from '@/state/useVenue';
 import { Field } from '@/ui/Field';
-import { messageOf, notifyError } from '@/ui/toast';
+import { notifyError } from '@/ui/toast';
+import { messageOf } from '@/core/base/errors';
 
 /** Counted from the first unsaved letter, so typing on does not put it off. */
 const SAVE_AFTER_MS = 500;

@@ -3,7 +3,8 @@ import { checkScanSize } from '@/core/scans/limits';
 import type { PickedTrace } from '@/core/scans/toScanFiles';
 import { checkScanCount, withScans } from '@/core/survey/survey';
 import type { PickedFile } from '@/services/fileTypes';
-import { messageOf, notify } from '@/ui/toast';
+import { notify } from '@/ui/toast';
+import { messageOf } from '@/core/base/errors';
 import { useChangeVenue } from '@/state/useVenue';
 import { useSteps } from '@/state/useSteps';
 
