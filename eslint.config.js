@@ -35,7 +35,7 @@ const FLOORS = [
 /** Likewise for features, which keeps them free of circles. */
 const FEATURE_FLOORS = [
   ['shared'],
-  ['backup', 'compare', 'gear', 'notes', 'rules', 'sheet', 'shell', 'site', 'station'],
+  ['backup', 'compare', 'gear', 'lists', 'notes', 'rules', 'sheet', 'shell', 'site', 'station'],
   ['about', 'bands', 'map', 'plan', 'saved', 'scout'],
   ['advisory', 'show'],
 ];

@@ -21,3 +21,11 @@ export function createQueryClient(): QueryClient {
     },
   });
 }
+
+/** After an import. Records are dropped, not marked stale, as an edit would start from the stale one. */
+export async function refreshAll(client: QueryClient): Promise<void> {
+  await Promise.all([
+    ...['venue', 'show'].map((key) => client.resetQueries({ queryKey: [key] })),
+    client.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'store' }),
+  ]);
+}

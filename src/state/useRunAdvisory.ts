@@ -28,10 +28,18 @@ type Runner = UseMutationResult<void, Error, RunRequest> & {
   prepare(place: Place): void;
 };
 
-async function rate(data: DataSource, place: Place): Promise<Advisory> {
+export async function rate(data: DataSource, place: Place): Promise<Advisory> {
   const { runAdvisory } = await import('@/core/advisory/runAdvisory');
   // A source remembers its reads. With its own, a Retry never waits on a read that hung.
   return runAdvisory((name) => data(name), place, newIdentity());
+}
+
+export function inTime(rating: Promise<Advisory>): Promise<Advisory> {
+  return withDeadline(rating, TIMEOUT_MS, 'The transmitter data gave no answer in 15 s').catch(
+    (error: unknown) => {
+      throw new Error(`${messageOf(error)}. Nothing was saved.`);
+    },
+  );
 }
 
 export function useRunAdvisory(onSuccess?: (request: RunRequest) => void): Runner {
@@ -45,12 +53,7 @@ export function useRunAdvisory(onSuccess?: (request: RunRequest) => void): Runne
   async function run({ place, venueId }: RunRequest): Promise<void> {
     const rating = prepared.current?.place === place ? prepared.current.advisory : rate(data, place);
     prepared.current = null;
-    const rated = await withDeadline(rating, TIMEOUT_MS, 'The transmitter data gave no answer in 15 s').catch(
-      (error: unknown) => {
-        throw new Error(`${messageOf(error)}. Nothing was saved.`);
-      },
-    );
-    const advisory = { ...rated, ...newIdentity() };
+    const advisory = { ...(await inTime(rating)), ...newIdentity() };
     const id = venueId ?? (await store.read((db) => findUntouchedAt(db, place))) ?? advisory.id;
     const saving = venueId ? changeVenue(id, () => ({ advisory })) : addVenue({ ...venueOf(advisory), id });
     router.push(`/advisory/${id}`);

@@ -52,7 +52,11 @@ export function Dialog({
         ]}
       >
         <View
-          style={[styles.box, { backgroundColor: ground, borderColor: rule, paddingBottom: insets.bottom }]}
+          style={[
+            styles.box,
+            !scroll && styles.tall,
+            { backgroundColor: ground, borderColor: rule, paddingBottom: insets.bottom },
+          ]}
           onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
         >
           <Row style={styles.header}>
@@ -89,6 +93,8 @@ const styles = StyleSheet.create({
   scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
   centred: { justifyContent: 'center' },
   box: { width: '100%', maxWidth: 520, flexShrink: 1, borderWidth: 1, borderRadius: RADIUS },
+  // A list keeps its height, so that no row moves under the thumb.
+  tall: { flexBasis: 720 },
   header: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm },
   footer: { borderTopWidth: 1, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
   content: { padding: SPACE.lg, paddingTop: SPACE.sm, gap: SPACE.md },

@@ -8,14 +8,20 @@ interface Props<Value> {
   /** Names the group for screen readers. */
   label: string;
   options: readonly { value: Value; label: string }[];
+  /** For many options, or names of any length: each takes the width that it needs. */
+  wrap?: boolean;
   value: Value;
   onChange: (value: Value) => unknown;
 }
 
-export function Segmented<Value>({ label, options, value, onChange }: Props<Value>): ReactElement {
+export function Segmented<Value>({ label, options, wrap, value, onChange }: Props<Value>): ReactElement {
   const colors = useColors();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.group, { backgroundColor: colors.panel }]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, wrap && styles.wrapping, { backgroundColor: colors.panel }]}
+    >
       {options.map((option) => {
         const chosen = option.value === value;
         return (
@@ -26,6 +32,7 @@ export function Segmented<Value>({ label, options, value, onChange }: Props<Valu
             onPress={() => onChange(option.value)}
             style={[
               styles.option,
+              wrap ? styles.fitted : styles.even,
               chosen && { backgroundColor: colors.accentWash, borderColor: colors.accent },
             ]}
           >
@@ -41,10 +48,11 @@ export function Segmented<Value>({ label, options, value, onChange }: Props<Valu
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', borderRadius: RADIUS },
+  wrapping: { flexWrap: 'wrap' },
+  even: { flex: 1, paddingHorizontal: SPACE.xs },
+  fitted: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: SPACE.sm },
   option: {
-    flex: 1,
     justifyContent: 'center',
-    paddingHorizontal: SPACE.xs,
     borderRadius: RADIUS,
     borderWidth: 1.5,
     borderColor: 'transparent',

@@ -93,7 +93,7 @@ test('a sent venue opens at the colleague’s with its plan, and none of the sen
   await seedSettings({ licensed: true });
   const content = await share(`/advisory/${venue.id}`, /^Send to a colleague/);
   await disk.reset();
-  await pick(content, '/saved', ['Add', /A colleague’s file, or/]);
+  await pick(content, '/saved', ['Import']);
   await screen.findByText('New: 1 venue and 1 plan');
   await tap('Import now');
   expect(await screen.findByText(/^Note of .*Stage left/)).toBeTruthy();

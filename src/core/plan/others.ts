@@ -1,9 +1,10 @@
 // Other crews' transmitters: a preview of what a list would do to the plan, and adding it.
 import { InputError } from '../base/errors';
-import { groupsOf } from '../base/lists';
+import { groupsOf, sortedBy } from '../base/lists';
 import type { Steps } from '../base/steps';
 import { foldText } from '../base/text';
 import { describeFinding } from '../outlook/rows';
+import { channelAt } from '../regions/channels';
 import { clashesOf } from './clashes';
 import { soundSpares, soundUnits } from './sound';
 import { withPlan } from './planStop';
@@ -52,9 +53,9 @@ export function checkOthers({ units }: Show, others: readonly Other[]): void {
 }
 
 function withOthers(at: At, added: readonly Other[]): Show {
-  const others = [
-    ...new Map([...stopOf(at).others, ...added].map((other) => [otherKeyOf(other), other])).values(),
-  ];
+  // A backup never takes the place of a transmitter that is on air there.
+  const all = sortedBy([...stopOf(at).others, ...added], ({ backup }) => [Number(!backup)]);
+  const others = [...new Map(all.map((other) => [otherKeyOf(other), other])).values()];
   checkOthers(at.show, others);
   return withStop(at, { others: others.sort((a, b) => a.frequencyKhz - b.frequencyKhz) });
 }
@@ -86,18 +87,25 @@ export function previewOthers(at: At, listed: readonly Other[]): OtherPreview[] 
   });
 }
 
-export function impactOf(at: At, added: readonly Other[]): Impact {
+/** `busyChannels` are those that would be marked busy along with it. */
+export function impactOf(at: At, added: readonly Other[], busyChannels: readonly number[] = []): Impact {
   const scene = sceneOf({ ...at, show: withOthers(at, added) });
   const [sound, spares] = [soundUnits(scene), soundSpares(scene, scene.tuned)];
   const clashes = clashesOf(scene, scene.tuned).filter(({ theirs }) =>
     theirs.some(({ other }) => added.includes(other)),
   );
+  const turnsBusy = ({ frequencyKhz }: Placement): boolean =>
+    busyChannels.includes(channelAt(frequencyKhz) ?? 0);
   return {
     clashes: groupClashes(scene, clashes),
     moving: scene.tuned.flatMap((unit) =>
-      !sound.includes(unit) && clashes.some(({ ours }) => ours.includes(unit)) ? unit.holder.name : [],
+      turnsBusy(unit) || (!sound.includes(unit) && clashes.some(({ ours }) => ours.includes(unit)))
+        ? unit.holder.name
+        : [],
     ),
-    sparesLost: scene.spares.flatMap((spare) => (spares.includes(spare) ? [] : spare.holder.name)),
+    sparesLost: scene.spares.flatMap((spare) =>
+      spares.includes(spare) && !turnsBusy(spare) ? [] : spare.holder.name,
+    ),
   };
 }
 
@@ -107,7 +115,16 @@ export function* addOthers(at: At, added: readonly Other[]): Steps<Show> {
   return yield* withPlan(scene, scene.tuned);
 }
 
+/** A zone that this leaves empty goes too. */
 export function removeOthers(at: At, removed: readonly Other[]): Show {
   const keys = removed.map(otherKeyOf);
-  return withStop(at, { others: stopOf(at).others.filter((other) => !keys.includes(otherKeyOf(other))) });
+  const show = withStop(at, {
+    others: stopOf(at).others.filter((other) => !keys.includes(otherKeyOf(other))),
+  });
+  const posts = [...show.units, ...show.stops.flatMap(({ others }) => others)];
+  const stays = (name: string): boolean =>
+    name === show.zones[0] ||
+    posts.some(({ zone }) => zone === name) ||
+    removed.every(({ zone }) => zone !== name);
+  return { ...show, zones: show.zones.filter(stays), apart: show.apart.filter((pair) => pair.every(stays)) };
 }

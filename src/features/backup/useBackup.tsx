@@ -3,6 +3,8 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import type { ImportPlan } from '@/core/exchange/backup/importPlan';
 import { pickFiles } from '@/services/files';
+import type { PickedFile } from '@/services/fileTypes';
+import { refreshAll } from '@/state/query';
 import { useSteps } from '@/state/useSteps';
 import { useStore } from '@/state/useStore';
 import { notify, notifyWithUndo } from '@/ui/toast';
@@ -15,6 +17,8 @@ interface BackupActions {
   backUp(): Promise<void>;
   /** Previews a backup, or what a colleague sent. */
   importFile(): Promise<void>;
+  /** Likewise, for a file that is already at hand. */
+  openFile(file: PickedFile): Promise<void>;
   /** For the calling screen to render. */
   dialog: ReactElement | null;
 }
@@ -33,7 +37,11 @@ export function useBackup(): BackupActions {
 
   async function importFile(): Promise<void> {
     const [file] = await pickFiles(false);
-    const found = file && (await (await import('./transfer')).previewOf(store, file, run));
+    if (file) await openFile(file);
+  }
+
+  async function openFile(file: PickedFile): Promise<void> {
+    const found = await (await import('./transfer')).previewOf(store, file, run);
     if (!found) return;
     const { entries, changes } = found.planFor(new Map());
     const isAllHere =
@@ -42,31 +50,23 @@ export function useBackup(): BackupActions {
     else setPreview(found);
   }
 
-  /** Records are dropped, not marked stale, as an edit would start from the stale one. */
-  async function refresh(): Promise<void> {
-    await Promise.all([
-      ...['venue', 'show'].map((key) => client.resetQueries({ queryKey: [key] })),
-      client.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'store' }),
-    ]);
-  }
-
   async function take(plan: ImportPlan): Promise<void> {
     const { applyImport } = await import('./transfer');
     const undo = await store.write((db) => applyImport(db, plan.changes, setStoreProgress)).finally(whenDone);
-    await refresh();
+    await refreshAll(client);
     setPreview(undefined);
     const isOneVenue = plan.entries.filter(({ kind }) => kind !== 'show').length === 1;
     const opened = isOneVenue ? plan.changes.venues[0] : undefined;
     notifyWithUndo(describeImport(plan), async () => {
       await store.write(undo);
       if (opened && router.canDismiss()) router.dismissAll();
-      await refresh();
+      await refreshAll(client);
     });
     if (opened) router.navigate(`/advisory/${opened.id}`);
   }
 
   return {
-    ...{ backUp, importFile },
+    ...{ backUp, importFile, openFile },
     progress: preview ? null : (progress ?? storeProgress),
     dialog: preview ? (
       <ImportDialog

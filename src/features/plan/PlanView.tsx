@@ -7,6 +7,7 @@ import { CONTENT_STYLE, Screen } from '@/ui/Screen';
 import { SPACE, useIsWide } from '@/ui/theme';
 import { DIALOGS, type DialogName } from './dialogs';
 import { Options } from './Options';
+import { Others } from './others/Others';
 import { PlanMenu } from './PlanMenu';
 import { hrefOf, memberOf, type PlannerProps } from './planner';
 import { MoreGear, SmallPrint } from './SmallPrint';
@@ -69,6 +70,7 @@ export function PlanView({ planner }: PlannerProps): ReactElement {
       footer={
         <>
           {!dialog && !member && <Working runner={planner} />}
+          <Others planner={planner} />
           <Button grow kind="stacked" icon="share" label="Share" onPress={() => setDialog('share')} />
           <Button
             grow

@@ -2,7 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { countOf, formatFrequency } from '@/core/base/format';
 import { describeMoves, drawbackOf, movesBetween } from '@/core/plan/moves';
-import { repairStop } from '@/core/plan/planStop';
+import { planStop, repairStop } from '@/core/plan/planStop';
+import { arrivalFaults, reachWarnings } from '@/core/plan/review/arrival';
 import type { ClashGroup } from '@/core/plan/review/clashGroups';
 import type { Show } from '@/core/plan/show';
 import { setLocked } from '@/core/plan/shows';
@@ -15,7 +16,7 @@ import { Text } from '@/ui/Text';
 import { RADIUS, SPACE, useColors } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { NoteLink } from '../shared/NoteLink';
-import type { DialogProps, Planner, PlannerProps } from './planner';
+import { withMoves, type DialogProps, type Planner, type PlannerProps } from './planner';
 
 /** Asks first if a unit would lose reach, permission or its frequency. */
 async function repairFrom({ at, run, apply, ask }: Planner, show: Show): Promise<unknown> {
@@ -40,6 +41,12 @@ function remedyOf(planner: Planner): { label: string; onPress(): Promise<unknown
   const { at, plan } = planner;
   const { moving, heldByLock, gone } = plan.repair;
   const repair = (show = at.show): Promise<unknown> => repairFrom(planner, show);
+  if (arrivalFaults(plan)) {
+    return {
+      label: 'Repair',
+      onPress: () => planner.apply(planStop(at), withMoves(planner, 'Plan repaired.')),
+    };
+  }
   if (moving.length > 0) return { label: `Move ${countOf(moving.length, 'unit')}`, onPress: () => repair() };
   if (heldByLock.length > 0) {
     const held = plan.groups.flatMap(({ lines }) => lines.filter(({ name }) => heldByLock.includes(name)));
@@ -57,7 +64,8 @@ export function Trouble({
   onDetails,
 }: PlannerProps & { onDetails: () => void }): ReactElement | null {
   const { text } = useColors();
-  const [first, ...rest] = planner.plan.warnings;
+  const faults = arrivalFaults(planner.plan);
+  const [first, ...rest] = faults ? [`As tuned now: ${faults}.`] : planner.plan.warnings;
   if (!first) return null;
   const remedy = remedyOf(planner);
   return (
@@ -65,8 +73,8 @@ export function Trouble({
       <Touchable style={styles.words} onPress={onDetails}>
         <Icon name="alert" color="text" />
         <Column grow gap="none">
-          <Text variant="small" numberOfLines={3}>
-            {planner.plan.trouble ?? first}
+          <Text variant="small" numberOfLines={faults ? undefined : 3}>
+            {faults ? first : (planner.plan.trouble ?? first)}
           </Text>
           <Text variant="label" color="accent">
             {rest.length > 0 ? `Details, and ${rest.length} more` : 'Details'}
@@ -127,7 +135,7 @@ export function TroubleDialog({ planner, onClose }: DialogProps): ReactElement {
         )
       }
     >
-      {warnings.map((warning) => (
+      {[...warnings, ...reachWarnings(planner.plan)].map((warning) => (
         <Text key={warning}>{warning}</Text>
       ))}
       {clashes.length > 0 && (

@@ -25,6 +25,7 @@ import { EvictionNotice } from '../shared/EvictionNotice';
 import { describeEntry } from '../shared/savedWords';
 import { matching, savedItemsOf, type SavedItem } from './savedItems';
 import { ShowRow } from './ShowRow';
+import { useImport } from './useImport';
 import { useRowsInView } from './useRowsInView';
 import { VenueRow } from './VenueRow';
 
@@ -39,7 +40,8 @@ export function SavedScreen(): ReactElement {
   const { model } = useSettings();
   const snapshot = useSnapshotDate();
   const run = useRunAdvisory();
-  const { progress, backUp, importFile, dialog } = useBackup();
+  const { progress, backUp, openFile, dialog } = useBackup();
+  const importer = useImport(openFile);
   const [filter, setFilter] = useState('');
   const [hasMenu, setHasMenu] = useState(false);
   /** The ids ticked for Compare, or null when not choosing. */
@@ -89,7 +91,7 @@ export function SavedScreen(): ReactElement {
           icon="import"
           label="Import"
           style={{ alignSelf: 'center' }}
-          onPress={importFile}
+          onPress={importer.pick}
         />
       </EmptyState>
     );
@@ -122,6 +124,7 @@ export function SavedScreen(): ReactElement {
         !chosen && (
           <>
             {count >= MIN_COMPARED && <Button kind="plain" label="Compare" onPress={() => setChosen([])} />}
+            <Button kind="plain" label="Import" onPress={importer.pick} />
             <Button kind="plain" icon="plus" label="Add" onPress={() => setHasMenu(true)} />
           </>
         )
@@ -145,6 +148,7 @@ export function SavedScreen(): ReactElement {
       {/* Above the list, so that they show however far it is scrolled. */}
       <Column style={[CONTENT_STYLE, { paddingBottom: 0 }]}>
         {progress !== null && <ProgressBar label="Working through the venues" done={progress} />}
+        {importer.status && <Notice message={importer.status} />}
         {run.isPending && <Notice message={`Rating channels at ${run.variables.place.label}…`} />}
         {run.isError && (
           <Notice kind="warning" message={run.error.message}>
@@ -175,10 +179,10 @@ export function SavedScreen(): ReactElement {
           title="Add to Saved"
           items={[
             {
-              label: 'Import',
-              detail: 'A colleague’s file, or a backup',
-              icon: 'import',
-              onPress: importFile,
+              label: 'Paste a list',
+              detail: 'Your own frequencies, as a show',
+              icon: 'sheet',
+              onPress: importer.paste,
             },
             {
               label: 'Plan several places',
@@ -191,6 +195,7 @@ export function SavedScreen(): ReactElement {
         />
       )}
       {dialog}
+      {importer.dialog}
     </Screen>
   );
 }

@@ -22,7 +22,7 @@ import { useSavedList } from '@/state/useVenue';
 import type { SavedEntry } from '@/storage/summaries';
 import { describeEntry } from '../shared/savedWords';
 import { PlaceList } from '../shared/PlaceList';
-import { isNamed, savedMatches } from './savedMatches';
+import { isNamed, savedMatches } from '../shared/savedMatches';
 import { useSuggestions } from '@/state/useSuggestions';
 
 const MAX_RECENT = 8;

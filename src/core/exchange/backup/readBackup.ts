@@ -26,6 +26,11 @@ export function checkBackupSize(byteLength: number): void {
   }
 }
 
+/** True also of one that is damaged further on, so that it gets a backup's message. */
+export function isBackup(text: string): boolean {
+  return /^\s*\{/.test(text) && new RegExp(`"format"\\s*:\\s*"${FORMAT}"`).test(text);
+}
+
 /** Counts keys in the text, as parsing such a file takes seconds. A quote in a user's words is escaped, so never matches. */
 function checkVenueCount(text: string, maxVenues: number): void {
   const count = text.match(/"advisory"\s*:/g)?.length ?? 0;

@@ -19,7 +19,7 @@ export interface PresetLine {
   axes: Axis[];
   /** Words follow its labels, as in a sentence. */
   isProse: boolean;
-  /** A label or a word stands between two frequencies. */
+  /** Something else stands among its frequencies, so their columns are in doubt. */
   isMixed: boolean;
   /** It has cells, so an empty place would show. */
   isDelimited: boolean;
@@ -77,7 +77,7 @@ function lineOf(cells: string[], number: number, rangesKhz: readonly RangeKhz[])
     const text = named ? named[2] : LABEL.exec(word)?.[1];
     if (named) line.axes.push((axis = named[1] ? 'group' : 'channel'));
     if (khz) {
-      line.isMixed ||= hasEnded;
+      line.isMixed ||= hasEnded || line.isProse;
       line.slotsKhz.push(khz);
     } else if (GAP.test(word)) {
       if (line.labels.length > 0) line.slotsKhz.push(null);
@@ -92,7 +92,7 @@ function lineOf(cells: string[], number: number, rangesKhz: readonly RangeKhz[])
 }
 
 export function presetLinesOf(text: string, rangesKhz: readonly RangeKhz[]): PresetLine[] {
-  const rows = splitRows(plainTable(text, rangesKhz));
+  const rows = splitRows(plainTable(text.normalize('NFKC'), rangesKhz));
   const filled = new Set(rows.flatMap(({ cells }) => cells.flatMap((cell, column) => (cell ? column : []))));
   return rows.map(({ cells }, index) =>
     lineOf(

@@ -80,7 +80,7 @@ function readList(lines: PresetLine[], isChannelFirst: boolean): Found[] {
 function findAll(all: PresetLine[], told: GroupsIn | undefined): Found[] {
   const parts: { heading?: PresetLine; lines: PresetLine[] }[] = [{ lines: [] }];
   for (const line of all) {
-    if (line.isMixed) throw fault(line, 'has something else between its frequencies. Take that out.');
+    if (line.isMixed) throw fault(line, 'has something else among its frequencies. Take that out.');
     if (line.slotsKhz.some(Boolean)) parts[parts.length - 1].lines.push(line);
     else if (isHeading(line)) parts.push({ heading: line, lines: [] });
   }

@@ -63,7 +63,8 @@ export function retuneSummary(lines: readonly Line[]): string | null {
     lines.filter((line) => line.kept).length,
     lines.filter(({ fromKhz }) => fromKhz).length,
   ];
-  if (moved === 0) return kept > 0 ? `Keep all ${kept}` : null;
+  if (moved === 0)
+    return kept > 0 && lines.every(({ tuning }) => !tuning?.problem) ? `Keep all ${kept}` : null;
   return kept > 0 ? `Keep ${kept}, retune ${moved}` : `Retune ${moved}`;
 }
 
