@@ -1,8 +1,9 @@
-import { useQueries, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useMemo } from 'react';
+import { skipToken, useQueries, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { unique } from '@/core/base/lists';
+import type { Steps } from '@/core/base/steps';
 import type { GearItem } from '@/core/gear/gearItem';
-import { reviewOf, type Review } from '@/core/plan/review/review';
+import { reviewInSteps, reviewOf, type Review } from '@/core/plan/review/review';
 import type { Frequencies, Show } from '@/core/plan/show';
 import { leavesOn, revised, withGearEdits } from '@/core/plan/shows';
 import type { Today } from '@/core/plan/today';
@@ -12,12 +13,16 @@ import { notifyError } from '@/ui/toast';
 import type { Query } from './query';
 import { useGear } from './useGear';
 import { useSettings } from './useSettings';
+import { pause } from './useSteps';
 import { useStore } from './useStore';
 import { venueQuery, type OpenVenue } from './useVenue';
 
 export const SHOWS_KEY = ['shows'];
 /** A unit that the last plan left out is still on its frequency from an earlier one. */
 const PLANS_LOOKED_BACK = 8;
+
+/** Reading and reviewing more than this many without a pause would hold up a tap. */
+const MOST_VENUES_AT_ONCE = 4;
 
 export const showQuery = (store: Store, id: string): Query<Show> => ({
   queryKey: ['show', id],
@@ -104,13 +109,23 @@ function combineVenues(results: UseQueryResult<OpenVenue>[]): {
   };
 }
 
+function afterPause<Value>(query: Query<Value>): Query<Value> {
+  return { ...query, queryFn: () => pause().then(query.queryFn) };
+}
+
+async function inSlices(steps: Steps<unknown>): Promise<null> {
+  while (!steps.next().done) await pause();
+  return null;
+}
+
 /** A show with today's venues, gear and settings, and its review. With no id it stays empty. */
 export function useOpenShow(id: string | undefined): { open: OpenShow | undefined; error: Error | null } {
   const store = useStore();
   const { data: stored, error } = useQuery({ ...showQuery(store, id ?? ''), enabled: id !== undefined });
   const venueIds = unique(stored?.stops.flatMap(({ venueId }) => venueId ?? []) ?? []);
+  const isLong = venueIds.length > MOST_VENUES_AT_ONCE;
   const { venues, error: venueError } = useQueries({
-    queries: venueIds.map((each) => venueQuery(store, each)),
+    queries: venueIds.map((each) => venueQuery(store, each)).map((query) => (isLong ? afterPause(query) : query)),
     combine: combineVenues,
   });
   const { items: gear } = useGear();
@@ -120,10 +135,19 @@ export function useOpenShow(id: string | undefined): { open: OpenShow | undefine
   useEffect(() => {
     if (show && show !== stored) put(show).catch(notifyError);
   }, [show, stored]);
-  const open = useMemo(() => {
-    if (!show || !venues) return undefined;
-    const today = { venues, gear, licensed };
-    return { show, today, review: reviewOf(show, today) };
-  }, [show, venues, gear, licensed]);
+  const today = useMemo(() => venues && { venues, gear, licensed }, [venues, gear, licensed]);
+  // A review remembers its stops, so only a long show's first one must be made in slices.
+  const { isPending } = useQuery({
+    queryKey: ['firstReview', id],
+    queryFn: isLong && show && today ? () => inSlices(reviewInSteps(show, today)) : skipToken,
+    gcTime: 0,
+  });
+  const [wasOpen, setWasOpen] = useState(false);
+  const waits = isLong && isPending && !wasOpen;
+  const open = useMemo(
+    () => (show && today && !waits ? { show, today, review: reviewOf(show, today) } : undefined),
+    [show, today, waits],
+  );
+  if (open && !wasOpen) setWasOpen(true);
   return { open, error: error ?? venueError };
 }

@@ -5,6 +5,9 @@ import type { Steps } from '@/core/base/steps';
 const SLICE_MS = 16;
 const PROGRESS_EVERY_MS = 100;
 
+/** Lets the screen draw and take taps. */
+export const pause = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
+
 export interface StepRunner {
   /** The share done, or null when nothing is running. */
   progress: number | null;
@@ -29,7 +32,7 @@ export function useSteps(): StepRunner {
     let shownAt = Date.now();
     try {
       for (;;) {
-        await new Promise((resolve) => setTimeout(resolve));
+        await pause();
         if (current.current !== steps) return undefined;
         const pauseAt = Date.now() + SLICE_MS;
         let step = steps.next();

@@ -94,6 +94,6 @@ test('nothing is written when Saved lacks the room, or when the show can’t be 
   await tap(/^Eagle, ID/);
   await tap('Take it out');
   await tap('Plan 2 stops');
-  expect(await screen.findByText(/^Nothing was saved/)).toBeTruthy();
+  expect(await screen.findByText(/out of storage/)).toBeTruthy();
   expect([shows(), savedNames().length]).toEqual([[], 199]);
 });

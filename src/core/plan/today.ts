@@ -37,16 +37,15 @@ export function gearItemOf(gearId: string, show: Show, today: Pick<Today, 'gear'
 
 /** What each unit is tuned to as it arrives: its frequency at the last stop that gave it one. A stand-in has its own. */
 export function arrivalsAt({ show, stopId }: Pick<At, 'show' | 'stopId'>): Frequencies {
-  const first = show.units.flatMap((unit) => (unit.arrivesKhz ? [[unitIdOf(unit), unit.arrivesKhz]] : []));
-  const earlier = show.stops.slice(
-    0,
-    show.stops.findIndex(({ id }) => id === stopId),
+  const stop = stopOf({ show, stopId });
+  const latestFirst = show.stops.slice(0, show.stops.indexOf(stop)).reverse();
+  const { standIns } = stop.choices;
+  return Object.fromEntries(
+    show.units.flatMap((unit) => {
+      const id = unitIdOf(unit);
+      const last = latestFirst.find(({ frequenciesKhz, choices }) => frequenciesKhz[id] && choices.standIns[id] === standIns[id]);
+      const khz = last?.frequenciesKhz[id] ?? (standIns[id] ? null : unit.arrivesKhz);
+      return khz ? [[id, khz]] : [];
+    }),
   );
-  const { standIns } = stopOf({ show, stopId }).choices;
-  return Object.fromEntries([
-    ...first.filter(([id]) => !standIns[id]),
-    ...earlier.flatMap(({ frequenciesKhz, choices }) =>
-      Object.entries(frequenciesKhz).filter(([id]) => choices.standIns[id] === standIns[id]),
-    ),
-  ]);
 }

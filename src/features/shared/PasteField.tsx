@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import type { TextStyle } from 'react-native';
 import { readClipboard } from '@/services/clipboard';
 import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';
@@ -10,6 +11,7 @@ interface Props {
   placeholder: string;
   hint?: string;
   error?: string;
+  style?: TextStyle;
   value: string;
   onChangeText: (text: string) => void;
   /** More buttons, beside Paste. */

@@ -2,12 +2,13 @@
 // command line draw this value and work nothing out for themselves, so they cannot disagree.
 import type { Venue } from '../../advisory/venue';
 import { countOf, formatDateTime } from '../../base/format';
+import { unique } from '../../base/lists';
 import { finish, inTurn, type Steps } from '../../base/steps';
 import { clashesOf } from '../clashes';
 import { soundUnits } from '../sound';
 import { sceneOf } from '../scene';
 import type { Post, Show, Stop } from '../show';
-import { venueAt, type Today } from '../today';
+import { arrivalsAt, venueAt, type Today } from '../today';
 import { groupClashes, type ClashGroup } from './clashGroups';
 import { reviewGroups, type GroupReview } from './lines';
 import { notesOf, retuneSummary, stateOf, tallyOf, warningsOf, type Tally } from './wording';
@@ -99,6 +100,21 @@ function atVenue(show: Show, today: Today, stop: Stop, whose: Whose): Findings {
   };
 }
 
+const EVERYONE: Whose = () => true;
+/** Enough for a venue's stops, each with the plan before an edit and one that is being weighed against it. */
+const MOST_REMEMBERED = 12;
+const FOUND = new WeakMap<Venue, { facts: string; findings: Findings }[]>();
+
+/** An edit seldom touches more than a stop or two of a long tour, so the others are not worked out again. */
+function asLastFound(show: Show, today: Today, stop: Stop, venue: Venue): Findings {
+  const shared = { ...show, name: null, revision: 0, revisedAt: '', stops: [] };
+  const facts = JSON.stringify([shared, stop, arrivalsAt({ show, stopId: stop.id }), today.gear, today.licensed]);
+  const known = FOUND.get(venue) ?? [];
+  const found = known.find((each) => each.facts === facts) ?? { facts, findings: atVenue(show, today, stop, EVERYONE) };
+  FOUND.set(venue, unique([found, ...known]).slice(0, MOST_REMEMBERED));
+  return found.findings;
+}
+
 export function showTitle<Each>(
   { name, stops }: Pick<Show, 'name'> & { stops: Each[] },
   nameOf: (stop: Each) => string,
@@ -106,7 +122,7 @@ export function showTitle<Each>(
   return name ?? nameOf(stops[0]) + (stops.length > 1 ? ` + ${countOf(stops.length - 1, 'stop')}` : '');
 }
 
-export function* reviewInSteps(show: Show, today: Today, whose: Whose = () => true): Steps<Review> {
+export function* reviewInSteps(show: Show, today: Today, whose?: Whose): Steps<Review> {
   const revision = `Rev ${show.revision}, ${formatDateTime(show.revisedAt)}`;
   const titleOf = (stop: Stop): string => venueAt(stop, today)?.name ?? stop.label;
   const stops = yield* inTurn(show.stops, function* (stop): Steps<StopReview> {
@@ -116,7 +132,7 @@ export function* reviewInSteps(show: Show, today: Today, whose: Whose = () => tr
       venue,
       revision,
       title: titleOf(stop),
-      ...(venue ? atVenue(show, today, stop, whose) : withoutVenue(stop)),
+      ...(!venue ? withoutVenue(stop) : whose ? atVenue(show, today, stop, whose) : asLastFound(show, today, stop, venue)),
     };
   });
   const elsewhere = (here: StopReview): string[] => {

@@ -17,6 +17,9 @@ import { insideLeft, isSpare, type Brief, type Kind, type Plan } from './brief';
 
 /** The board names the carrier with the lowest tag in a rule, so settled units take tags this much higher. */
 const SETTLED_TAGS = LEAST_TAG / 2;
+const MOST_PROBES = 1000;
+/** A prime, so that the probes visit every cell. */
+const PROBE_STRIDE = 7919;
 
 /** `tier` is an index into the room of the unit's kind. */
 export type Visitor = (frequencyKhz: number, tier: number) => void;
@@ -71,6 +74,17 @@ function* emptyLayout(
     pools: new Map(grids.map(({ groupIndex }, index) => [kinds[groupIndex], layout.pools[index]])),
     latticeKhz: Math.min(...marginLattices(grids).map(({ latticeKhz }) => latticeKhz)),
   };
+}
+
+/** Up to `count` scattered cells that no more than one rule blocks. */
+function hopefulCells({ cells, lane: { blocks } }: Pool, count: number, random: Random): number[] {
+  const hopeful: number[] = [];
+  let index = random(cells.length);
+  for (let left = Math.min(cells.length, MOST_PROBES); left > 0 && hopeful.length < count; left--) {
+    index = (index + PROBE_STRIDE) % cells.length;
+    if (blocks[cells[index]] < FIXED_TAG) hopeful.push(cells[index]);
+  }
+  return hopeful;
 }
 
 /** Only gear that tunes in steps goes on a desk. Factory groups have rules of their own. */
@@ -156,19 +170,12 @@ export function* openDesk(brief: Brief, fixed: Plan, effort: Effort): Steps<Desk
 
     nearlyOpen(unit, count, random) {
       const [{ room, quota }, pool] = homeOf(unit);
-      const [{ cells }, { blocks }] = [pool, pool.lane];
-      const hopeful: number[] = [];
-      for (let i = 0; i < cells.length; i++) if (blocks[cells[i]] < FIXED_TAG) hopeful.push(cells[i]);
-      effort.work += cells.length + 5 * count * seated.length;
+      const { blocks } = pool.lane;
       const [gapsKhz, otherRole] = [gapsAround(unit, still), ofOtherRole(unit, units())];
       const couldGoOutside = seated.filter(
         ({ kind, inside }) => inside && kind.quota === quota && !kind.room.every(isInside),
       );
-      const picked =
-        hopeful.length <= count
-          ? hopeful
-          : Array.from({ length: count }, () => hopeful[random(hopeful.length)]);
-      return picked.flatMap((cell) => {
+      return hopefulCells(pool, count, random).flatMap((cell) => {
         const frequencyKhz = frequencyOf(pool, cell);
         const isNear = (other: Placement): boolean =>
           Math.abs(other.frequencyKhz - frequencyKhz) < gapKhz && otherRole.includes(other);

@@ -115,7 +115,7 @@ export function* whatToRent(start: At, catalogue: readonly CatalogBlock[]): Step
     return change.rentals ? yield* changeChoices(at, change) : at.show;
   });
   const rental = options.find(({ kind }) => kind === 'otherBand');
-  if (!rental) return 'Renting another band adds no allowed frequencies.';
+  if (!rental) return 'No other band of the same make helps.';
   const reach = rental.reach && !isWorkable(rental.reach) ? ', some short of reach' : '';
-  return `Renting helps. ${rental.label} allowed${reach}.`;
+  return `${rental.label.replace('Swap', 'Rent and swap')} allowed${reach}.`;
 }

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -18,7 +17,7 @@ import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { Segmented } from '@/ui/Segmented';
 import { Text } from '@/ui/Text';
-import { messageOf, notifyError } from '@/ui/toast';
+import { notifyError } from '@/ui/toast';
 import { Toggle } from '@/ui/Toggle';
 import { SURROUNDINGS_OPTIONS } from '../../shared/SurroundingsControl';
 import { Progress } from '../Progress';
@@ -84,15 +83,14 @@ export function CheckStops({ draft, found, change, entries, open }: Props): Reac
   const { items } = useGear();
   const { plan, progress, cancel } = usePlanStops(open, entries);
   const [picked, setPicked] = useState<DraftStop>();
-  const { mutate } = useMutation({
-    mutationFn: () => plan(draft, found),
-    onError: (error) => notifyError(`Nothing was saved. ${messageOf(error)}`),
-    onSuccess(id) {
-      if (!id) return;
-      router.dismissTo(`/show/${id}`);
-      change(EMPTY_DRAFT);
-    },
-  });
+
+  async function planAndOpen(): Promise<void> {
+    const id = await plan(draft, found);
+    if (!id) return;
+    router.dismissTo(`/show/${id}`);
+    change(EMPTY_DRAFT);
+  }
+
   // What is being planned is the list as it stood, so a change to it stops the work.
   const edit: DraftProps['change'] = (changes) => {
     cancel();
@@ -117,7 +115,7 @@ export function CheckStops({ draft, found, change, entries, open }: Props): Reac
               icon="faders"
               label={`${open ? 'Add' : 'Plan'} ${countOf(stops.length, 'stop')}`}
               disabled={(open ? stops.length : plannable) === 0 || lacksRoom || lacksGear}
-              onPress={() => mutate()}
+              onPress={planAndOpen}
             />
           </>
         ) : (

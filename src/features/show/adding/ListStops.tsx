@@ -10,6 +10,7 @@ import { pickFiles } from '@/services/files';
 import type { PickedFile } from '@/services/fileTypes';
 import { geocoder } from '@/services/geocoder';
 import type { OpenShow } from '@/state/useShow';
+import { pause } from '@/state/useSteps';
 import { Button } from '@/ui/Button';
 import { Section } from '@/ui/Layout';
 import { Notice } from '@/ui/Notice';
@@ -18,7 +19,6 @@ import { Toggle } from '@/ui/Toggle';
 import { PasteField } from '../../shared/PasteField';
 import { describeEntry } from '../../shared/savedWords';
 import { stopAtSaved, toggled, withSaved, type DraftProps } from './draft';
-import { pause } from './usePlanStops';
 
 const FIRST_SAVED = 8;
 
@@ -81,6 +81,7 @@ export function ListStops({ title, open, draft, change, entries }: Props): React
         label="Itinerary"
         placeholder={'Fri 3/12 Ryman Auditorium, Nashville, TN\nSat 3/13 OFF\nSun 3/14 Marietta, GA'}
         hint={`A place on each line, with or without dates, or a table.${CAN_DROP_FILES ? ' You can drop a file here.' : ''}`}
+        style={{ minHeight: 200 }}
         error={error?.message}
         value={text}
         onChangeText={(typed) => {

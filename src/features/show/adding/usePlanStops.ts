@@ -15,6 +15,7 @@ import { useGear } from '@/state/useGear';
 import { useSettings } from '@/state/useSettings';
 import { showQuery, SHOWS_KEY, showsAt, useShowActions, type OpenShow } from '@/state/useShow';
 import { useShowEditor } from '@/state/useShowEditor';
+import { pause } from '@/state/useSteps';
 import { useStore } from '@/state/useStore';
 import { SAVED_KEY, venueQuery } from '@/state/useVenue';
 import { listShows, writeShow } from '@/storage/shows';
@@ -31,9 +32,6 @@ import { byNewVenue, savedOf, type Draft, type DraftStop, type Found } from './d
 
 /** The share of the progress bar that finding the stations takes. */
 const RATING_SHARE = 0.25;
-
-/** Lets the screen draw and take taps. */
-export const pause = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
 
 interface NewVenue {
   venue: StoredVenue;

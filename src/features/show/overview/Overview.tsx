@@ -86,7 +86,7 @@ export function Overview({ open }: { open: OpenShow }): ReactElement {
           <Ways tour={tour} />
           {(usesInside(show) || review.stops.some(isHard)) && (
             <Toggle
-              label="Put what doesn’t fit inside TV areas"
+              label="Inside TV areas, at every stop"
               detail={INSIDE_RULE}
               value={usesInside(show)}
               onChange={(inside) =>

@@ -12,7 +12,7 @@ import { Column, Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import { SPACE, useColors } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
-import { Verdict } from '@/ui/Verdict';
+import { TONE_COLORS, Verdict } from '@/ui/Verdict';
 import { adviceAt } from './tour';
 import { useWorkedOut } from './useWorkedOut';
 
@@ -36,15 +36,32 @@ function Advice({ open, plan }: { open: OpenShow; plan: StopReview }): ReactElem
     return (
       <Button
         kind="plain"
-        label="What to rent"
-        aria-label={`What to rent at ${plan.title}`}
+        label="Hard stop: what to rent"
+        aria-label={`Hard stop: what to rent at ${plan.title}`}
         onPress={() => (error ? refetch() : setAsked(true))}
       />
     );
   return (
-    <Text variant="small" color={advice ? 'text' : 'muted'} style={styles.advice}>
+    <Text variant="small" color="muted" style={styles.advice}>
+      <Text variant="label">Hard stop. </Text>
       {advice ?? 'Looking for a band to rent…'}
     </Text>
+  );
+}
+
+/** The stop's units, from the best off. What stays grey has no frequency. */
+function UnitsBar({ plan }: { plan: StopReview }): ReactElement | null {
+  const colors = useColors();
+  const tones = plan.groups.flatMap(({ lines }) => lines.map(({ tuning }) => tuning?.tone));
+  if (tones.length === 0) return null;
+  return (
+    <View aria-hidden style={styles.bar}>
+      {(['good', 'fair', 'poor', undefined] as const).map((tone, index) => {
+        const flex = tones.filter((each) => each === tone).length;
+        const backgroundColor = colors[tone ? (`${TONE_COLORS[tone]}Fill` as const) : 'rule'];
+        return flex > 0 && <View key={index} style={{ flex, backgroundColor }} />;
+      })}
+    </View>
   );
 }
 
@@ -67,18 +84,20 @@ function StopRow({ open, plan, onEdit }: Props & { plan: StopReview }): ReactEle
     <View testID={`stop-${title}`} style={[styles.row, { borderColor: useColors().rule }]}>
       <Row align="flex-start">
         <Touchable role="link" style={styles.words} onPress={go}>
-          <Text variant="strong">{`${open.review.stops.indexOf(plan) + 1}. ${title}`}</Text>
           <Row wrap style={styles.facts}>
-            {stop.date && <Text variant="label">{formatRecentDate(stop.date, now)}</Text>}
-            <Verdict text={state} tone={toneAt(plan)} />
-            {isHard(plan) && <Chip label="Hard stop" />}
+            <Text variant="strong">{`${open.review.stops.indexOf(plan) + 1}. ${title}`}</Text>
             {retunes > 0 && <Chip kind="accent" label={countOf(retunes, 'retune')} />}
-            {(isAbroad || tally.unsafe > 0) && (
-              <Text variant="label" color="accent">
-                {isAbroad ? 'See Region Rules' : 'Repair this stop'}
-              </Text>
-            )}
           </Row>
+          <UnitsBar plan={plan} />
+          <Text variant="label">
+            {stop.date && `${formatRecentDate(stop.date, now)} · `}
+            <Verdict text={state} tone={toneAt(plan)} />
+          </Text>
+          {(isAbroad || tally.unsafe > 0) && (
+            <Text variant="label" color="accent">
+              {isAbroad ? 'See Region Rules' : 'Repair this stop'}
+            </Text>
+          )}
         </Touchable>
         <Button kind="plain" label="Edit" aria-label={`Edit ${title}`} onPress={() => onEdit(stop.id)} />
       </Row>
@@ -100,6 +119,7 @@ export const StopList = memo(function StopList(props: Props): ReactElement {
 const styles = StyleSheet.create({
   row: { borderTopWidth: 1 },
   words: { flex: 1, gap: SPACE.xs, paddingVertical: SPACE.md - 2 },
+  bar: { flexDirection: 'row', gap: 2, height: 6 },
   facts: { rowGap: SPACE.xs },
   advice: { marginTop: -SPACE.xs, paddingBottom: SPACE.md - 2 },
 });

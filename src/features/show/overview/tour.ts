@@ -1,6 +1,6 @@
-import type { Steps } from '@/core/base/steps';
+import { asPart, type Steps } from '@/core/base/steps';
 import type { CatalogBlock } from '@/core/gear/catalogue';
-import type { StopReview } from '@/core/plan/review/review';
+import { reviewInSteps, type StopReview } from '@/core/plan/review/review';
 import type { Show } from '@/core/plan/show';
 import { whatToRent } from '@/core/plan/tour/overview';
 import { planTour } from '@/core/plan/tour/planTour';
@@ -16,8 +16,11 @@ export interface TourDialogProps {
   onClose: () => void;
 }
 
-export const replanned = ({ today }: OpenShow, show: Show): Steps<Show> =>
-  planTour(show, today, dayOf(new Date()));
+export function* replanned({ today }: OpenShow, changed: Show): Steps<Show> {
+  const show = yield* planTour(changed, today, dayOf(new Date()));
+  // Reviewed here in slices, it is remembered when the screen draws it.
+  return (yield* asPart(reviewInSteps(show, today), 1, 1)).show;
+}
 
 const ADVICE = new WeakMap<StopReview, string>();
 
