@@ -139,7 +139,7 @@ export function zonesApart({ show }: At): [string, string][] {
   ]);
 }
 
-function spareHolder({ show }: At, spare: Spare, group: UnitGroup): Holder {
+export function spareHolder({ show }: At, spare: Spare, group: UnitGroup): Holder {
   const owner = group.units.find(({ id, starred }) => starred && id === spare.unitId);
   const names = namesOf(
     show,
