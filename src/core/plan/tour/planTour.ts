@@ -86,7 +86,7 @@ function withReserved(scene: Scene, plan: Plan): Scene {
       unitId: (holder as WantedSpare).unitId,
       frequencyKhz,
     };
-    return { group, holder: spareHolder(spare, group), frequencyKhz, spare };
+    return { group, holder: spareHolder(scene, spare, group), frequencyKhz, spare };
   });
   if (reserved.length === 0) return scene;
   const shared = scene.spares.filter(({ holder }) => !holder.starred);
