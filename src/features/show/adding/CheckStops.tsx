@@ -17,7 +17,6 @@ import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { Segmented } from '@/ui/Segmented';
 import { Text } from '@/ui/Text';
-import { notifyError } from '@/ui/toast';
 import { Toggle } from '@/ui/Toggle';
 import { SURROUNDINGS_OPTIONS } from '../../shared/SurroundingsControl';
 import { Progress } from '../Progress';
