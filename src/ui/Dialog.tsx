@@ -18,6 +18,8 @@ interface Props {
   footer?: ReactNode;
   /** False when the child is a list that scrolls by itself. */
   scroll?: boolean;
+  /** Keeps one height, for content that would otherwise grow under the thumb. */
+  tall?: boolean;
   children: ReactNode;
 }
 
@@ -28,6 +30,7 @@ export function Dialog({
   closeLabel = 'Cancel',
   footer,
   scroll = true,
+  tall = !scroll,
   children,
 }: Props): ReactElement {
   const { scrim, ground, rule } = useColors();
@@ -54,7 +57,7 @@ export function Dialog({
         <View
           style={[
             styles.box,
-            !scroll && styles.tall,
+            tall && styles.tall,
             { backgroundColor: ground, borderColor: rule, paddingBottom: insets.bottom },
           ]}
           onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}

@@ -121,7 +121,7 @@ export function removeOthers(at: At, removed: readonly Other[]): Show {
   const show = withStop(at, {
     others: stopOf(at).others.filter((other) => !keys.includes(otherKeyOf(other))),
   });
-  const posts = [...show.units, ...show.stops.flatMap(({ others }) => others)];
+  const posts = [...show.units, ...show.acts, ...show.stops.flatMap(({ others }) => others)];
   const stays = (name: string): boolean =>
     name === show.zones[0] ||
     posts.some(({ zone }) => zone === name) ||

@@ -65,7 +65,7 @@ function inRings(room: Stretch[], centreKhz: number): Stretch[] {
 }
 
 /** The nearest free frequency of the best class that has one, unless the typed one is sound and as good. */
-function nearestGood(
+export function nearestGood(
   scene: Scene,
   { group, holder, frequencyKhz }: Placement,
   held: Placement[],

@@ -23,6 +23,7 @@ export function PlanMenu({
   const { at, plan, apply } = planner;
   const { choices, badKhz } = plan.stop;
   const { deleteShow } = useDeleteSaved();
+  const { acts, zones } = at.show;
   const stopCount = at.show.stops.length;
 
   const choose = (change: Partial<Choices>, done: string): Promise<boolean> =>
@@ -71,6 +72,25 @@ export function PlanMenu({
           detail: shortListOf(badKhz.map(formatFrequency)),
           onPress: () => onOpen('badMarks'),
         },
+        {
+          icon: 'pin',
+          label: 'Zones',
+          detail: zones.length > 1 ? shortListOf(zones) : 'For several stages or studios',
+          onPress: () => onOpen('zones'),
+        },
+        acts.length > 0
+          ? {
+              icon: 'clock',
+              label: 'Acts',
+              detail: countOf(acts.length, 'act'),
+              onPress: () => onOpen('acts'),
+            }
+          : {
+              icon: 'clock',
+              label: 'Add an act',
+              detail: 'A guest with their own gear',
+              onPress: () => onOpen('addAct'),
+            },
         {
           icon: 'map',
           label: 'Add more stops',

@@ -6,6 +6,7 @@ import { Column } from '@/ui/Layout';
 import { CONTENT_STYLE, Screen } from '@/ui/Screen';
 import { SPACE, useIsWide } from '@/ui/theme';
 import { DIALOGS, type DialogName } from './dialogs';
+import { FoldedList } from './festival/FoldedList';
 import { Options } from './Options';
 import { Others } from './others/Others';
 import { PlanMenu } from './PlanMenu';
@@ -14,7 +15,6 @@ import { MoreGear, SmallPrint } from './SmallPrint';
 import { Summary } from './Summary';
 import { Trouble } from './Trouble';
 import { UnitDialog } from './unit/UnitDialog';
-import { UnitList } from './UnitList';
 import { Working } from './Working';
 
 export function PlanView({ planner }: PlannerProps): ReactElement {
@@ -70,6 +70,9 @@ export function PlanView({ planner }: PlannerProps): ReactElement {
       footer={
         <>
           {!dialog && !member && <Working runner={planner} />}
+          {planner.at.show.acts.length > 0 && (
+            <Button grow kind="stacked" icon="clock" label="Acts" onPress={() => setDialog('acts')} />
+          )}
           <Others planner={planner} />
           <Button grow kind="stacked" icon="share" label="Share" onPress={() => setDialog('share')} />
           <Button
@@ -90,8 +93,8 @@ export function PlanView({ planner }: PlannerProps): ReactElement {
             {smallPrint}
           </ScrollView>
         )}
-        <UnitList
-          groups={plan.groups}
+        <FoldedList
+          planner={planner}
           onOpen={setMemberId}
           header={isWide ? null : head}
           footer={

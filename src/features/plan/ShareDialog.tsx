@@ -14,7 +14,7 @@ import { Text } from '@/ui/Text';
 import { notify } from '@/ui/toast';
 import { useSendShow } from '../backup/useSend';
 import { hrefOf, type DialogProps } from './planner';
-import { useSendLabels } from './useSendLabels';
+import { useSendPdf } from './useSendPdf';
 
 const PROGRAM_FILES: [PlanFormat, title: string, detail: string][] = [
   ['workbench', 'Workbench frequencies', 'For an inclusion group. It can’t carry names'],
@@ -23,11 +23,12 @@ const PROGRAM_FILES: [PlanFormat, title: string, detail: string][] = [
   ['wsmExclusions', 'WSM exclusions', 'For the same import'],
 ];
 
-export function ShareDialog({ planner, onClose }: DialogProps): ReactElement {
+/** With `cardFor`, the plan is one act's or zone's, and nothing that holds the whole show is offered. */
+export function ShareDialog({ planner, cardFor, onClose }: DialogProps & { cardFor?: string }): ReactElement {
   const { plan, venue, at } = planner;
   const outlook = useOutlook(venue);
   const sendShow = useSendShow();
-  const sendLabels = useSendLabels(plan);
+  const sendPdf = useSendPdf(plan);
   const [showsPrograms, setShowsPrograms] = useState(false);
 
   async function copy(): Promise<void> {
@@ -46,7 +47,7 @@ export function ShareDialog({ planner, onClose }: DialogProps): ReactElement {
   }
 
   return (
-    <Dialog title="Share the plan" closeLabel="Close" onClose={onClose}>
+    <Dialog title={cardFor ? `Card for ${cardFor}` : 'Share the plan'} closeLabel="Close" onClose={onClose}>
       <Text variant="label" color="muted">{`${plan.revision} · ${plan.state}`}</Text>
       {plan.warnings.length > 0 && <Notice kind="warning" message={plan.warnings.join('\n')} />}
       <View>
@@ -54,10 +55,16 @@ export function ShareDialog({ planner, onClose }: DialogProps): ReactElement {
           <ListItem icon="share" title="Send as text" onPress={() => shareText?.(planMessage(plan))} />
         )}
         <ListItem icon="edit" title="Copy as text" onPress={copy} />
-        <ListItem icon="sheet" title="Cheat sheet" onPress={openSheet} />
-        {plan.tally.tuned > 0 && <ListItem icon="print" title="Labels" onPress={sendLabels} />}
+        {cardFor ? (
+          <ListItem icon="sheet" title="PDF" onPress={() => sendPdf('card')} />
+        ) : (
+          <ListItem icon="sheet" title="Cheat sheet" onPress={openSheet} />
+        )}
+        {plan.tally.tuned > 0 && <ListItem icon="print" title="Labels" onPress={() => sendPdf('labels')} />}
         <ListItem icon="columns" title="CSV" onPress={() => send('csv')} />
-        <ListItem icon="share" title="Send to a colleague’s app" onPress={() => sendShow(at.show.id)} />
+        {!cardFor && (
+          <ListItem icon="share" title="Send to a colleague’s app" onPress={() => sendShow(at.show.id)} />
+        )}
         <ListItem
           icon="faders"
           title="Workbench and WSM"

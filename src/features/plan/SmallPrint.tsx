@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { countOf } from '@/core/base/format';
+import { guestGearTest } from '@/core/plan/festival/kits';
 import type { StopReview } from '@/core/plan/review/review';
 import { rosterOf } from '@/core/plan/roster';
 import type { At } from '@/core/plan/today';
@@ -11,10 +12,11 @@ import { NoteLink } from '../shared/NoteLink';
 
 /** Offers the units that are in Gear and not in the plan. */
 export function MoreGear({ at, onPress }: { at: At; onPress: () => void }): ReactElement | null {
-  const count = useMemo(
-    () => rosterOf(at).reduce((sum, { item, numbers }) => sum + item.quantity - numbers.length, 0),
-    [at],
-  );
+  const count = useMemo(() => {
+    const isGuests = guestGearTest(at);
+    const own = rosterOf(at).filter(({ item }) => !isGuests(item));
+    return own.reduce((sum, { item, numbers }) => sum + item.quantity - numbers.length, 0);
+  }, [at]);
   if (count === 0) return null;
   return <ListItem icon="plus" title={`${countOf(count, 'more unit')} in Gear`} onPress={onPress} />;
 }

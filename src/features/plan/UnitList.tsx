@@ -1,4 +1,4 @@
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { formatFrequency } from '@/core/base/format';
 import type { GroupReview, Line } from '@/core/plan/review/lines';
@@ -16,7 +16,7 @@ interface HeadingProps {
   reason?: string;
 }
 
-type Entry = { key: string } & ({ heading: HeadingProps } | { line: Line });
+export type Entry = { key: string } & ({ element: ReactElement } | { line: Line });
 
 function Heading({ title, shared, reason }: HeadingProps): ReactElement {
   return (
@@ -39,7 +39,7 @@ const UnitRow = memo(function UnitRow({
   line: Line;
   onOpen: (id: string) => void;
 }): ReactElement {
-  const { id, name, unit, tuning, mark, locked, dialled } = line;
+  const { id, name, shortName, unit, tuning, mark, locked, dialled } = line;
   const starred = unit?.starred;
   const frequency = tuning && formatFrequency(tuning.frequencyKhz);
   const spoken = [
@@ -56,7 +56,7 @@ const UnitRow = memo(function UnitRow({
       <Row grow wrap style={styles.close}>
         <Row gap="xs" style={styles.name}>
           <Text variant="strong" color={tuning ? 'text' : 'muted'} numberOfLines={2}>
-            {name}
+            {shortName}
           </Text>
           {starred && <Icon name="star" color="accent" size={16} />}
           {locked && <Icon name="lock" size={16} />}
@@ -76,15 +76,16 @@ const UnitRow = memo(function UnitRow({
   );
 });
 
-function entriesOf(groups: readonly GroupReview[]): Entry[] {
-  const units = groups.flatMap(({ id, title, post, tight, shared, shortfall, lines }, index): Entry[] => {
+/** A line for each unit under its group's heading, and then the spares. */
+export function entriesOf(groups: readonly GroupReview[]): Entry[] {
+  const units = groups.flatMap(({ id, title, tight, shared, shortfall, lines }, index): Entry[] => {
     const isSaid = shortfall?.text === groups[index - 1]?.shortfall?.text;
     const heading = {
-      title: [post, title, tight && (tight.mode ?? 'Tight')].filter(Boolean).join(' · '),
+      title: [title, tight && (tight.mode ?? 'Tight')].filter(Boolean).join(' · '),
       shared,
       reason: isSaid ? undefined : shortfall?.text,
     };
-    return [{ key: id, heading }, ...lines.map((line) => ({ key: line.id, line }))];
+    return [{ key: id, element: <Heading {...heading} /> }, ...lines.map((line) => ({ key: line.id, line }))];
   });
   // The spares stand apart from their group's heading, so each says for itself what it falls short in.
   const spares = groups.flatMap(({ spares: lines, shared }) =>
@@ -93,23 +94,24 @@ function entriesOf(groups: readonly GroupReview[]): Entry[] {
       line: { ...line, mark: line.tuning?.tone === 'good' ? null : (line.mark ?? shared) },
     })),
   );
-  return spares.length > 0 ? [...units, { key: 'spares', heading: { title: 'Spares' } }, ...spares] : units;
+  return spares.length > 0
+    ? [...units, { key: `spares ${groups[0].id}`, element: <Heading title="Spares" /> }, ...spares]
+    : units;
 }
 
-interface Props {
-  groups: readonly GroupReview[];
+export interface UnitListProps {
+  entries: Entry[];
   header: ReactElement | null;
   footer: ReactElement;
   onOpen: (id: string) => void;
 }
 
-/** A line for each unit under its group's heading, and then the spares. */
-export function UnitList({ groups, header, footer, onOpen }: Props): ReactElement {
+export function UnitList({ entries, header, footer, onOpen }: UnitListProps): ReactElement {
   return (
     <FlatList
-      data={useMemo(() => entriesOf(groups), [groups])}
+      data={entries}
       renderItem={({ item }) =>
-        'line' in item ? <UnitRow line={item.line} onOpen={onOpen} /> : <Heading {...item.heading} />
+        'line' in item ? <UnitRow line={item.line} onOpen={onOpen} /> : item.element
       }
       initialNumToRender={24}
       ListHeaderComponent={header}

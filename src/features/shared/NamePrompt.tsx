@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ComponentProps, type ReactElement } from 'react';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
 import { Field } from '@/ui/Field';
@@ -6,6 +6,8 @@ import { messageOf } from '@/core/base/errors';
 
 export interface NamePromptProps {
   title: string;
+  action?: string;
+  field?: Partial<ComponentProps<typeof Field>>;
   name: string;
   /** Rejects with the reason if the name won't do. */
   onSave: (name: string) => Promise<unknown>;
@@ -13,7 +15,7 @@ export interface NamePromptProps {
 }
 
 /** Asks for a name. If saving fails, it says why and keeps the text. */
-export function NamePrompt({ title, name, onSave, onClose }: NamePromptProps): ReactElement {
+export function NamePrompt({ title, action = 'Save name', field, name, onSave, onClose }: NamePromptProps): ReactElement {
   const [text, setText] = useState(name);
   const [error, setError] = useState<string>();
   const save = (): Promise<void> =>
@@ -28,8 +30,9 @@ export function NamePrompt({ title, name, onSave, onClose }: NamePromptProps): R
         onSubmitEditing={save}
         autoFocus
         selectTextOnFocus
+        {...field}
       />
-      <Button kind="primary" label="Save name" onPress={save} />
+      <Button kind="primary" label={action} onPress={save} />
     </Dialog>
   );
 }

@@ -12,13 +12,17 @@ const CSV_HEADER = [
   'Name', 'Frequency (MHz)', 'Display', 'Gear', 'Zone', 'Use', 'TV channel', 'Reach', 'Permission', 'Power limit', 'Note',
 ];
 
-function messageLine({ shortName, unit, tuning, mark }: Line, { namedZone }: GroupReview): string[] {
+function messageLine(
+  { shortName, unit, tuning, mark, kept, fromKhz }: Line,
+  { namedZone, act }: GroupReview,
+): string[] {
   if (!tuning) return [];
   const { frequencyKhz, channel, power, display } = tuning;
   const notes = [
     channel ? `TV ${channel}` : power,
     display,
     mark?.text,
+    act && (kept ? 'keep' : fromKhz && 'changed'),
     !unit && 'spare',
     namedZone && `zone ${namedZone}`,
   ].filter(Boolean);

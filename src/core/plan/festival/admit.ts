@@ -4,13 +4,15 @@ import { asPart, type Steps } from '../../base/steps';
 import { isWorkable } from '../../outlook/reach';
 import { clashesOf, compatibleOf } from '../clashes';
 import { better } from '../placing/demands';
-import { planAround, withPlan } from '../planStop';
+import { frequenciesOf, planAround, withPlan } from '../planStop';
 import { problemAt } from '../problems';
 import { sceneOf, type Placement, type Scene } from '../scene';
 import type { Show } from '../show';
 import { meet } from '../slots';
-import { soundSpares } from '../sound';
-import { arrivalsAt, type At } from '../today';
+import { soundSpares, soundUnits } from '../sound';
+import { arrivalsAt, withStop, type At } from '../today';
+import { nearestGood } from '../typedFrequency';
+import { isBandUnknown } from './kits';
 
 /** Sound, allowed and workable. */
 function willDo(scene: Scene, { group, frequencyKhz }: Placement): boolean {
@@ -18,17 +20,20 @@ function willDo(scene: Scene, { group, frequencyKhz }: Placement): boolean {
   return permission === 'allowed' && isWorkable(reach) && !problemAt(scene, group, frequencyKhz);
 }
 
-function* keepers(scene: Scene, held: readonly Placement[]): Steps<Placement[]> {
+function arrivingIn(scene: Scene): Placement[] {
   const arrivals = arrivalsAt(scene);
-  const arriving = scene.groups.flatMap((group) =>
+  return scene.groups.flatMap((group) =>
     group.units.flatMap((holder) =>
       arrivals[holder.id] && !scene.stop.frequenciesKhz[holder.id]
         ? { group, holder, frequencyKhz: arrivals[holder.id] }
         : [],
     ),
   );
+}
+
+function* keepers(scene: Scene, held: readonly Placement[]): Steps<Placement[]> {
   const candidates = sortedBy(
-    arriving.filter((unit) => willDo(scene, unit)),
+    arrivingIn(scene).filter((unit) => willDo(scene, unit)),
     ({ holder }) => [Number(!holder.starred)],
   );
   const kept = compatibleOf(scene, held, candidates);
@@ -47,6 +52,15 @@ export function* admit(at: At, actId: string): Steps<Show> {
   const isNear = ({ group }: Placement): boolean => scene.groups.some((own) => meet(at.show, own, group));
   const near = whole.tuned.filter(isNear);
   const held = [...near, ...(yield* keepers(scene, near))];
+  // Gear of an unknown band is likeliest to tune what is nearest.
+  for (const unit of arrivingIn(scene)) {
+    if (!isBandUnknown(unit.group.item) || held.some(({ holder }) => holder === unit.holder)) continue;
+    const isSound =
+      !problemAt(scene, unit.group, unit.frequencyKhz) && compatibleOf(scene, held, [unit]).length > 0;
+    const frequencyKhz = nearestGood(scene, unit, held, isSound);
+    if (frequencyKhz) held.push({ ...unit, frequencyKhz });
+    yield 0;
+  }
   const spares = soundSpares({ ...whole, spares: whole.spares.filter(isNear) }, held);
   const addedTo = (fixed: Placement[], plan: Placement[]): Placement[] =>
     plan.filter((each) => !fixed.includes(each));
@@ -56,4 +70,15 @@ export function* admit(at: At, actId: string): Steps<Show> {
     placed = better(scene, addedTo(fixed, yield* asPart(planAround(scene, fixed), 0.5, 1)), placed);
   }
   return yield* withPlan(whole, [...whole.tuned.filter((unit) => !isNear(unit)), ...held, ...placed]);
+}
+
+/** Moves the fewest of an act's units that make it safe, and nobody else's. */
+export function readmit(at: At, actId: string): Steps<Show> {
+  const scene = sceneOf(at);
+  const othersIds = scene.tuned.flatMap(({ group, holder }) => (group.actId === actId ? [] : holder.id));
+  const staying = soundUnits({
+    ...scene,
+    stop: { ...scene.stop, lockedIds: [...scene.stop.lockedIds, ...othersIds] },
+  });
+  return admit({ ...at, show: withStop(at, { frequenciesKhz: frequenciesOf(staying) }) }, actId);
 }

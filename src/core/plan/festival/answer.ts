@@ -10,12 +10,15 @@ import type { StopReview } from '../review/review';
 import { sceneOf, type Placement, type Scene } from '../scene';
 import { meet } from '../slots';
 import { arrivalsAt, type At } from '../today';
+import { isBandUnknown } from './kits';
 
-export const VERDICTS = ['change', 'tune', 'none', 'keep'] as const;
+export const VERDICTS = ['unsafe', 'change', 'tune', 'none', 'keep'] as const;
+
+const NUMBERS = ['two', 'three', 'four', 'five', 'six', 'seven', 'eight', 'nine'];
 
 export interface AnswerRow {
   line: Line;
-  /** `tune` arrived on nothing that we know, and `none` has no safe frequency here. */
+  /** `tune` arrived on nothing that we know, and `none` has no frequency here. */
   verdict: (typeof VERDICTS)[number];
   fromKhz: number | null;
   /** Why it can't stay where it was, and why it has nowhere to go. */
@@ -23,7 +26,7 @@ export interface AnswerRow {
 }
 
 export interface Answer {
-  /** `Keep these 3, change these 2`. */
+  /** `Keep these three, change these two`. */
   headline: string;
   rows: AnswerRow[];
 }
@@ -47,7 +50,7 @@ function describeClashes(unit: Placement, clashes: Clash[]): string {
     : `Mixes with ${sources} onto ${nameOf(worst.victim)}`;
 }
 
-function whyNotKept(scene: Scene, unit: Placement, staying: readonly Placement[]): string {
+function whatIsWrong(scene: Scene, unit: Placement, staying: readonly Placement[]): string {
   const problem = problemAt(scene, unit.group, unit.frequencyKhz);
   if (problem) return problem.text;
   const clashes = clashesOf(scene, [...staying, unit]).filter(({ ours }) => ours.includes(unit));
@@ -59,16 +62,15 @@ function whyNotKept(scene: Scene, unit: Placement, staying: readonly Placement[]
 }
 
 function headlineOf(rows: readonly AnswerRow[]): string {
-  const clause = (verdict: AnswerRow['verdict'], verb: string): string[] => {
+  function clause(verdict: AnswerRow['verdict'], say: (units: string, count: number) => string): string[] {
     const { length } = rows.filter((row) => row.verdict === verdict);
-    if (length === 0) return [];
-    return [`${verb} ${length === 1 ? 'this one' : `${length === rows.length ? 'all' : 'these'} ${length}`}`];
-  };
+    const several = `${length === rows.length ? 'all' : 'these'} ${NUMBERS[length - 2] ?? length}`;
+    return length === 0 ? [] : [say(length === 1 ? 'this one' : several.replace('all two', 'both'), length)];
+  }
   const text = [
-    ...clause('keep', 'keep'),
-    ...clause('change', 'change'),
-    ...clause('tune', 'tune'),
-    ...clause('none', 'nothing safe for'),
+    ...clause('unsafe', (units, count) => `${units} ${count === 1 ? 'is' : 'are'} not safe`),
+    ...(['keep', 'change', 'tune'] as const).flatMap((verb) => clause(verb, (units) => `${verb} ${units}`)),
+    ...clause('none', (units) => `no frequency for ${units.replace(/^all.*|^both/, 'these')}`),
   ].join(', ');
   return text ? text[0].toUpperCase() + text.slice(1) : 'No gear yet';
 }
@@ -83,18 +85,31 @@ export function answerFor(at: At, card: StopReview): Answer {
   );
   const rows = scene.groups.flatMap((group) => {
     const { lines = [], shortfall } = card.groups.find(({ id }) => id === group.id) ?? {};
-    const near = staying.filter((other) => meet(at.show, group, other.group));
+    const [near, onAir] = [staying, scene.tuned].map((units) =>
+      units.filter((other) => meet(at.show, group, other.group)),
+    );
     return lines.map((line): AnswerRow => {
       const { tuning } = line;
       const fromKhz = arrivals[line.id] ?? null;
       const isKept = tuning?.frequencyKhz === fromKhz;
-      const reasons = [
-        fromKhz && !isKept && whyNotKept(scene, { group, holder: line, frequencyKhz: fromKhz }, near),
-        tuning ? tuning.problem?.text : shortfall?.text,
-      ];
+      const wrongWith = (frequencyKhz: number, among: Placement[]): string =>
+        whatIsWrong(
+          scene,
+          { group, holder: line, frequencyKhz },
+          among.filter(({ holder }) => holder.id !== line.id),
+        );
+      const reasons = tuning?.problem
+        ? [wrongWith(tuning.frequencyKhz, onAir)]
+        : [
+            fromKhz && !isKept && wrongWith(fromKhz, near),
+            !tuning && shortfall?.text,
+            !isKept &&
+              isBandUnknown(group.item) &&
+              `Its band is not known: ${tuning ? 'check that it tunes this' : 'choose it under Edit'}`,
+          ];
       return {
         ...{ line, fromKhz },
-        verdict: !tuning || tuning.problem ? 'none' : isKept ? 'keep' : fromKhz ? 'change' : 'tune',
+        verdict: !tuning ? 'none' : tuning.problem ? 'unsafe' : isKept ? 'keep' : fromKhz ? 'change' : 'tune',
         why: reasons.flatMap((reason) => (reason ? reason.replace(/\.?$/, '.') : [])).join(' '),
       };
     });

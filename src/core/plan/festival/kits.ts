@@ -26,3 +26,14 @@ export function kitsOf({ show, today }: Pick<At, 'show' | 'today'>, actId: strin
     };
   });
 }
+
+/** Whether an item is some act's own. Such gear is changed with its act. */
+export function guestGearTest(whole: Pick<At, 'show' | 'today'>): (item: GearItem) => boolean {
+  const kits = whole.show.acts.flatMap(({ id }) => kitsOf(whole, id));
+  return ({ id }) => kits.some(({ item }) => item.id === id);
+}
+
+/** It came from a list that names no gear of the catalogue's, so its range is only the span of its frequencies. */
+export function isBandUnknown({ catalogBlockId, block }: GearItem): boolean {
+  return catalogBlockId === null && block.unconfirmed;
+}

@@ -1,6 +1,8 @@
 // Whose frequencies: each act, the house in each zone, and each zone whole. Any of them can have a card of its own.
 import { sortedBy } from '../../base/lists';
+import type { Mark } from '../review/lines';
 import { reviewOf, type StopReview, type Whose } from '../review/review';
+import { tallyOf, type Tally } from '../review/wording';
 import type { Act, Post, Show } from '../show';
 import { stopOf, type At } from '../today';
 import { describeSet } from './setTimes';
@@ -22,17 +24,19 @@ export function partOfAct({ id, name, zone, set }: Act): Part {
   return { key: `act ${id}`, kind: 'act', zone, actId: id, name, detail: describeSet(set), whose };
 }
 
+/** What is on all day in a zone. */
+export function partOfHouse({ zones, acts }: Show, zone: string): Part {
+  const name = acts.every((act) => act.zone !== zone) ? zone : zones.length === 1 ? 'House' : `${zone} house`;
+  const whose: Whose = (post) => post.zone === zone && post.actId === null;
+  return { key: `house ${zone}`, kind: 'house', zone, actId: null, name, detail: describeSet(null), whose };
+}
+
 /** Where a transmitter can be put: zone by zone, the house and then its acts. Each is in exactly one. */
-export function postsOf({ zones, acts }: Show): Part[] {
-  return zones.flatMap((zone): Part[] => {
-    const own = inRunningOrder(acts.filter((act) => act.zone === zone));
-    const name = own.length === 0 ? zone : zones.length === 1 ? 'House' : `${zone} house`;
-    const whose: Whose = (post) => post.zone === zone && post.actId === null;
-    return [
-      { key: `house ${zone}`, kind: 'house', zone, actId: null, name, detail: describeSet(null), whose },
-      ...own.map(partOfAct),
-    ];
-  });
+export function postsOf(show: Show): Part[] {
+  return show.zones.flatMap((zone) => [
+    partOfHouse(show, zone),
+    ...inRunningOrder(show.acts.filter((act) => act.zone === zone)).map(partOfAct),
+  ]);
 }
 
 /** The parts that have units. A zone is one too, where it is more than one post and less than everything. */
@@ -53,4 +57,23 @@ export function partsOf(show: Show): Part[] {
 export function cardOf(at: At, { name, whose }: Part): StopReview {
   const card = reviewOf(at.show, at.today, whose).stops[at.show.stops.indexOf(stopOf(at))];
   return { ...card, title: `${name} · ${card.title}` };
+}
+
+/** A part's counts, and the worst that can be said of it. */
+export function standingOf(
+  { groups }: StopReview,
+  whose: Whose,
+): { tally: Tally; trouble: Mark | undefined } {
+  const tally = tallyOf(groups.filter(whose));
+  const counts = [
+    [tally.unsafe, 'not safe', 'poor'],
+    [tally.needChoice, 'left out', 'poor'],
+    [tally.weak, 'short of reach', 'poor'],
+    [tally.inside, 'inside TV areas', 'fair'],
+    [tally.byHand, 'to tune by hand', 'fair'],
+  ] as const;
+  const marks = counts.flatMap(([count, words, tone]) =>
+    count > 0 ? { text: `${count} ${words}`, tone } : [],
+  );
+  return { tally, trouble: marks.at(0) };
 }

@@ -1,5 +1,6 @@
 // Zones keep their spacing from each other and share no intermodulation. Those that are far apart share nothing.
 import { InputError } from '../../base/errors';
+import { countOf } from '../../base/format';
 import type { Show } from '../show';
 import { areApart } from '../slots';
 import { readPartName, reposted } from './posts';
@@ -44,4 +45,17 @@ export function removeZone(show: Show, zone: string, heir: string): Show {
 export function setApart(show: Show, a: string, b: string, isApart: boolean): Show {
   const rest = show.apart.filter((pair) => !areApart({ apart: [pair] }, a, b));
   return { ...show, apart: isApart && a !== b ? [...rest, [a, b]] : rest };
+}
+
+/** `10 units`, `6 acts` and so on. Empty for a zone that holds nothing at any stop. */
+export function contentsOf({ units, acts, stops }: Show, zone: string): string[] {
+  const kinds: [{ zone: string }[], one: string, many?: string][] = [
+    [units, 'unit'],
+    [acts, 'act'],
+    [stops.flatMap(({ others }) => others), 'frequency of another crew', 'frequencies of other crews'],
+  ];
+  return kinds.flatMap(([all, one, many]) => {
+    const { length } = all.filter((each) => each.zone === zone);
+    return length > 0 ? countOf(length, one, many) : [];
+  });
 }

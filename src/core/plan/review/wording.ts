@@ -6,6 +6,7 @@ import { INSIDE_RULE } from '../../outlook/prospects';
 import { isWorkable } from '../../outlook/reach';
 import { isUhfTv } from '../../regions/channels';
 import { powerLimitText } from '../../regions/usableSpectrum';
+import { isBandUnknown } from '../festival/kits';
 import { ROLE_GAP_KHZ, tooNear } from '../roleGap';
 import type { Scene } from '../scene';
 import type { GroupReview, Line } from './lines';
@@ -107,6 +108,9 @@ export function notesOf(scene: Scene, groups: readonly GroupReview[]): string[] 
     ({ group }) => ownIds.includes(group.id) && transmitsBesideReceivers(group.item),
   );
   const envelopes = itemsWhere(({ item }) => item.block.extent === 'envelope');
+  const guessed = itemsWhere(
+    ({ item, lines }) => isBandUnknown(item) && lines.some(({ tuning, kept }) => tuning && !kept),
+  );
   const secondHand = itemsWhere(
     ({ item, lines }) => item.presets.length === 0 && lines.some(({ tuning }) => tuning?.preset),
   );
@@ -123,6 +127,7 @@ export function notesOf(scene: Scene, groups: readonly GroupReview[]): string[] 
     crowding.length > 0 &&
       `${shortListOf(crowding.map(({ holder }) => holder.name))} ${crowding.length === 1 ? 'is' : 'are'} within ${ROLE_GAP_KHZ / 1000} MHz of a mic: keep ${crowding.length === 1 ? 'its antenna' : 'their antennas'} away from the receivers.`,
     spareNote(groups),
+    guessed && `The band of ${guessed} is not known: check that it tunes its new frequencies.`,
     secondHand && `The presets of ${secondHand} are unconfirmed: check them against the manual.`,
     envelopes && `The range of ${envelopes} is an outer limit. If a unit tunes less, enter its own in Gear.`,
     powerLimitText(scene.today.licensed),

@@ -4,17 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import { shortListOf } from '@/core/base/format';
 import { gearTitle } from '@/core/gear/coverage';
 import type { GearItem } from '@/core/gear/gearItem';
+import { guestGearTest } from '@/core/plan/festival/kits';
 import { unitsNamed } from '@/core/plan/moves';
 import { changeRoster, namesOnlyIn, rosterOf, withCount } from '@/core/plan/roster';
 import { useShowActions } from '@/state/useShow';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
-import { Icon } from '@/ui/Icon';
 import { Column, Row } from '@/ui/Layout';
+import { Stepper } from '@/ui/Stepper';
 import { Text } from '@/ui/Text';
-import { RADIUS, SPACE, TOUCH_SIZE, useColors } from '@/ui/theme';
+import { SPACE, useColors } from '@/ui/theme';
 import { Toggle } from '@/ui/Toggle';
-import { Touchable } from '@/ui/Touchable';
 import type { DialogProps } from '../planner';
 import { Working } from '../Working';
 
@@ -27,17 +27,7 @@ interface RowProps {
 }
 
 function ItemRow({ item, count, onChange }: RowProps): ReactElement {
-  const { rule, outline } = useColors();
-  const stepButton = (by: number): ReactElement => (
-    <Touchable
-      aria-label={`One ${by > 0 ? 'more' : 'fewer'} of ${item.nickname}`}
-      disabled={count + by < 0 || count + by > item.quantity}
-      style={[styles.step, { borderColor: outline }]}
-      onPress={() => onChange(count + by)}
-    >
-      <Icon name={by > 0 ? 'plus' : 'minus'} color="accent" />
-    </Touchable>
-  );
+  const { rule } = useColors();
   return (
     <Row style={[styles.row, { borderColor: rule }]}>
       <Column grow>
@@ -49,8 +39,7 @@ function ItemRow({ item, count, onChange }: RowProps): ReactElement {
           onChange={(isIn) => onChange(isIn ? item.quantity : 0)}
         />
       </Column>
-      {stepButton(-1)}
-      {stepButton(1)}
+      <Stepper name={item.nickname} count={count} most={item.quantity} onChange={onChange} />
     </Row>
   );
 }
@@ -60,6 +49,7 @@ export function GearDialog({ planner, onClose }: DialogProps): ReactElement {
   const { at, apply } = planner;
   const { lastFrequencies } = useShowActions();
   const [counts, setCounts] = useState<Record<string, number>>({});
+  const isGuests = guestGearTest(at);
   const before = rosterOf(at);
   const after = before.map((row) => withCount(at.show, row, counts[row.item.id] ?? row.numbers.length));
   const [added, dropped] = [namesOnlyIn(after, before), namesOnlyIn(before, after)];
@@ -98,14 +88,16 @@ export function GearDialog({ planner, onClose }: DialogProps): ReactElement {
       }
     >
       <View>
-        {after.map(({ item, numbers }) => (
-          <ItemRow
-            key={item.id}
-            item={item}
-            count={numbers.length}
-            onChange={(count) => setCounts({ ...counts, [item.id]: count })}
-          />
-        ))}
+        {after
+          .filter(({ item }) => !isGuests(item))
+          .map(({ item, numbers }) => (
+            <ItemRow
+              key={item.id}
+              item={item}
+              count={numbers.length}
+              onChange={(count) => setCounts({ ...counts, [item.id]: count })}
+            />
+          ))}
       </View>
     </Dialog>
   );
@@ -113,13 +105,6 @@ export function GearDialog({ planner, onClose }: DialogProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { borderTopWidth: 1, paddingVertical: SPACE.xs },
-  step: {
-    width: TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 1,
-    borderRadius: RADIUS,
-  },
   // Two lines' room, so that the sheet doesn't grow under a thumb that is stepping.
   preview: { minHeight: 40 },
 });

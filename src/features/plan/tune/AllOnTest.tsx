@@ -5,7 +5,7 @@ import { Button } from '@/ui/Button';
 import { Column, Row } from '@/ui/Layout';
 import { Notice } from '@/ui/Notice';
 import { Text } from '@/ui/Text';
-import { useSendLabels } from '../useSendLabels';
+import { useSendPdf } from '../useSendPdf';
 
 const STEPS = [
   'Turn every transmitter on, and spread them out as they will be used.',
@@ -14,7 +14,7 @@ const STEPS = [
 ];
 
 export function AllOnTest({ plan }: { plan: StopReview }): ReactElement {
-  const sendLabels = useSendLabels(plan);
+  const sendPdf = useSendPdf(plan);
   const unfit = plan.groups.flatMap(({ lines, shortfall }) =>
     lines.filter(({ tuning }) => (tuning ? tuning.problem : shortfall?.needsChoice)).map(({ name }) => name),
   );
@@ -35,7 +35,9 @@ export function AllOnTest({ plan }: { plan: StopReview }): ReactElement {
         </Row>
       ))}
       <Text variant="strong">If a meter stays up, tap that unit in the plan and Mark bad.</Text>
-      {plan.tally.tuned > 0 && <Button icon="print" label="Labels, as a PDF" onPress={sendLabels} />}
+      {plan.tally.tuned > 0 && (
+        <Button icon="print" label="Labels, as a PDF" onPress={() => sendPdf('labels')} />
+      )}
     </Column>
   );
 }

@@ -1,4 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import { useMemo, useState, type ReactElement } from 'react';
+import { cardOf, postsOf } from '@/core/plan/festival/parts';
 import { setDialled } from '@/core/plan/shows';
 import { useShowActions } from '@/state/useShow';
 import { Button } from '@/ui/Button';
@@ -7,9 +9,14 @@ import { hrefOf, type PlannerProps } from '../planner';
 import { AllOnTest } from './AllOnTest';
 import { UnitCard } from './UnitCard';
 
-/** Walks through the plan, a unit to a screen, from the first that has no tick. */
+/** Walks through the plan, or one act or zone of it, a unit to a screen, from the first that has no tick. */
 export function TuneView({ planner }: PlannerProps): ReactElement {
-  const { at, plan } = planner;
+  const { at } = planner;
+  const asked = useLocalSearchParams<{ part?: string }>().part;
+  const plan = useMemo(() => {
+    const part = postsOf(at.show).find(({ key }) => key === asked);
+    return part ? cardOf(at, part) : planner.plan;
+  }, [at, asked, planner.plan]);
   const { save } = useShowActions();
   const members = plan.groups.flatMap((group) =>
     group.lines.flatMap((line) => (line.tuning || !group.shortfall?.needsChoice ? { line, group } : [])),
