@@ -54,7 +54,7 @@ test('two guests arrive on the same frequencies, until a late set makes them cla
   await tap(page, 'Edit');
   await fill(page, 'Set time', '20:20-21:30');
   await tap(page, 'Save');
-  await expect(byId(page, 'answer')).toHaveText('Both are not safe');
+  await expect(byId(page, 'answer')).toHaveText('These two are not safe');
   await photograph(page, '05-clash');
   await tap(page, 'Retune them');
   await expect(byId(page, 'answer')).toHaveText('Change both');

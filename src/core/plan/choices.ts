@@ -1,8 +1,8 @@
 import { asPart, type Steps } from '../base/steps';
 import type { GearItem } from '../gear/gearItem';
 import { demandsBeside } from './placing/demands';
-import { planAround, repaired, withPlan } from './planStop';
-import { lockedIn, soundUnits } from './sound';
+import { makeRoom, repaired, withPlan } from './planStop';
+import { soundUnits } from './sound';
 import { sceneOf } from './scene';
 import type { Choices, Show, Stop } from './show';
 import { withOwnGear } from './shows';
@@ -43,6 +43,6 @@ export function* changeChoices(at: At, { choices, rentals = [] }: Change): Steps
   if (earlier && soundUnits(scene).length === scene.tuned.length) return yield* withPlan(scene, scene.tuned);
   const filled = yield* asPart(repaired(scene), 0, 0.3);
   if (demandsBeside(scene, filled).length === 0) return yield* withPlan(scene, filled);
-  const replanned = yield* asPart(planAround(scene, lockedIn(scene)), 0.3, 1);
+  const replanned = yield* asPart(makeRoom(scene, filled), 0.3, 1);
   return yield* withPlan(scene, replanned.length > filled.length ? replanned : filled);
 }

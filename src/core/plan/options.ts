@@ -10,12 +10,13 @@ import { REACHES, reachWords, type Reach } from '../outlook/reach';
 import { isInside } from './airwaves';
 import { changeChoices, type Change } from './choices';
 import { otherBandsFor, rentalOf } from './otherBands';
-import { planStop } from './planStop';
+import { makeRoom, withPlan } from './planStop';
 import type { Mark } from './review/lines';
 import { shortfallOf } from './review/shortfall';
 import { sceneOf, type Group, type Scene } from './scene';
 import type { Show } from './show';
 import { meet } from './slots';
+import { soundUnits } from './sound';
 import type { At } from './today';
 
 const MAX_GROUPS_SWAPPED = 4;
@@ -139,7 +140,7 @@ function* retune(scene: Scene): Steps<Found | null> {
     kind: 'retune',
     title: 'Plan again',
     detail: 'It keeps every frequency that it can.',
-    show: yield* planStop(scene),
+    show: yield* withPlan(scene, yield* makeRoom(scene, soundUnits(scene))),
   };
 }
 

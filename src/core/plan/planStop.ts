@@ -11,6 +11,7 @@ import { sparesFor, wantedSpare } from './placing/spares';
 import { sceneOf, type Placement, type Scene } from './scene';
 import { unitIdOf, type Frequencies, type Show } from './show';
 import { withUnits } from './shows';
+import { meet } from './slots';
 import { lockedIn, soundUnits } from './sound';
 import { arrivalsAt, withStop, type At } from './today';
 
@@ -73,6 +74,18 @@ export function* planAround(scene: Scene, held: readonly Placement[]): Steps<Pla
     effort: 'quick',
   });
   return [...held, ...(yield* asPart(keeping, 0.7, 1))];
+}
+
+/** Plans again for the sake of the units that `sound` leaves out. Acts and zones that are never in their way stay as they are. */
+export function makeRoom(scene: Scene, sound: readonly Placement[]): Steps<Placement[]> {
+  const wanting = demandsBeside(scene, sound);
+  const locked = lockedIn(scene);
+  const isAside = ({ group }: Placement): boolean =>
+    wanting.every((demand) => !meet(scene.show, group, demand.group));
+  return planAround(
+    scene,
+    sound.filter((unit) => locked.includes(unit) || isAside(unit)),
+  );
 }
 
 /** The best plan for the stop that retunes the fewest units. It makes a first plan, and mends one that was brought in. */

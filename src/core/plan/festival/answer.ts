@@ -21,7 +21,7 @@ export interface AnswerRow {
   /** `tune` arrived on nothing that we know, and `none` has no frequency here. */
   verdict: (typeof VERDICTS)[number];
   fromKhz: number | null;
-  /** Why it can't stay where it was, and why it has nowhere to go. */
+  /** Why it can't stay where it was. */
   why: string;
 }
 
@@ -29,6 +29,8 @@ export interface Answer {
   /** `Keep these three, change these two`. */
   headline: string;
   rows: AnswerRow[];
+  /** Why some have no frequency. */
+  shortfalls: string[];
 }
 
 function describeClashes(unit: Placement, clashes: Clash[]): string {
@@ -62,16 +64,16 @@ function whatIsWrong(scene: Scene, unit: Placement, staying: readonly Placement[
 }
 
 function headlineOf(rows: readonly AnswerRow[]): string {
-  function clause(verdict: AnswerRow['verdict'], say: (units: string, count: number) => string): string[] {
+  const clauses = (['unsafe', 'keep', 'change', 'tune', 'none'] as const).flatMap((verdict) => {
     const { length } = rows.filter((row) => row.verdict === verdict);
-    const several = `${length === rows.length ? 'all' : 'these'} ${NUMBERS[length - 2] ?? length}`;
-    return length === 0 ? [] : [say(length === 1 ? 'this one' : several.replace('all two', 'both'), length)];
-  }
-  const text = [
-    ...clause('unsafe', (units, count) => `${units} ${count === 1 ? 'is' : 'are'} not safe`),
-    ...(['keep', 'change', 'tune'] as const).flatMap((verb) => clause(verb, (units) => `${verb} ${units}`)),
-    ...clause('none', (units) => `no frequency for ${units.replace(/^all.*|^both/, 'these')}`),
-  ].join(', ');
+    if (length === 0) return [];
+    const count = NUMBERS[length - 2] ?? length;
+    const these = length === 1 ? 'this one' : `these ${count}`;
+    if (verdict === 'unsafe') return `${these} ${length === 1 ? 'is' : 'are'} not safe`;
+    if (verdict === 'none') return `no frequency for ${these}`;
+    return `${verdict} ${length === 1 || length < rows.length ? these : length === 2 ? 'both' : `all ${count}`}`;
+  });
+  const text = clauses.join(', ');
   return text ? text[0].toUpperCase() + text.slice(1) : 'No gear yet';
 }
 
@@ -84,7 +86,8 @@ export function answerFor(at: At, card: StopReview): Answer {
     ({ group, holder, frequencyKhz }) => !ownIds.includes(group.id) || arrivals[holder.id] === frequencyKhz,
   );
   const rows = scene.groups.flatMap((group) => {
-    const { lines = [], shortfall } = card.groups.find(({ id }) => id === group.id) ?? {};
+    const lines = card.groups.find(({ id }) => id === group.id)?.lines;
+    if (!lines) return [];
     const [near, onAir] = [staying, scene.tuned].map((units) =>
       units.filter((other) => meet(at.show, group, other.group)),
     );
@@ -102,7 +105,6 @@ export function answerFor(at: At, card: StopReview): Answer {
         ? [wrongWith(tuning.frequencyKhz, onAir)]
         : [
             fromKhz && !isKept && wrongWith(fromKhz, near),
-            !tuning && shortfall?.text,
             !isKept &&
               isBandUnknown(group.item) &&
               `Its band is not known: ${tuning ? 'check that it tunes this' : 'choose it under Edit'}`,
@@ -114,5 +116,9 @@ export function answerFor(at: At, card: StopReview): Answer {
       };
     });
   });
-  return { headline: headlineOf(rows), rows };
+  return {
+    headline: headlineOf(rows),
+    rows,
+    shortfalls: unique(card.groups.flatMap(({ shortfall }) => shortfall?.text ?? [])),
+  };
 }

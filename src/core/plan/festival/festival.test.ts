@@ -192,6 +192,7 @@ describe('an act', () => {
       ({ kind }) => kind === 'tighter',
     );
     expect(show.stops[0].choices.tightGearIds).toEqual([big.kits[0].item.id]);
+    expect(retuned(at, { ...at, show }).join()).not.toContain('Early');
     expect(answerTo({ ...at, show }, big).headline).toBe('Tune all 18');
   });
 

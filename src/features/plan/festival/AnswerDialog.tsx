@@ -41,7 +41,7 @@ function Unit({ line: { shortName, tuning }, verdict, fromKhz, why }: AnswerRow)
 export function AnswerDialog({ planner, act, onStep, onClose }: StepProps & { act: Act }): ReactElement {
   const { at } = planner;
   const part = partOfAct(act);
-  const { card, headline, rows } = useMemo(() => {
+  const { card, headline, rows, shortfalls } = useMemo(() => {
     const own = cardOf(at, partOfAct(act));
     return { card: own, ...answerFor(at, own) };
   }, [at, act]);
@@ -80,6 +80,7 @@ export function AnswerDialog({ planner, act, onStep, onClose }: StepProps & { ac
         <Text variant="label" color="muted">
           {at.show.zones.length > 1 ? `${part.detail} · ${act.zone}` : part.detail}
         </Text>
+        {shortfalls.length > 0 && <Text variant="small">{shortfalls.join(' ')}</Text>}
       </Panel>
       {VERDICTS.filter((verdict) => rows.some((row) => row.verdict === verdict)).map((verdict) => (
         <Section key={verdict} title={TITLES[verdict]} gap="none">

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { countOf, formatFrequency } from '@/core/base/format';
+import { sortedBy } from '@/core/base/lists';
 import { postsOf, type Part } from '@/core/plan/festival/parts';
 import { moveTo } from '@/core/plan/festival/posts';
 import { unitsNamed } from '@/core/plan/moves';
@@ -21,7 +22,7 @@ interface Mover {
 
 /** Each gear item, and the other crews, of every other post. */
 function moversTo({ at, plan }: Planner, to: Part): { key: string; title: string; items: Mover[] }[] {
-  return postsOf(at.show)
+  return sortedBy(postsOf(at.show), ({ kind }) => [Number(kind === 'act')])
     .filter(({ key }) => key !== to.key)
     .flatMap(({ key, name: post, whose }) => [
       ...plan.groups.filter(whose).map(({ id, item, lines }) => ({
@@ -36,13 +37,11 @@ function moversTo({ at, plan }: Planner, to: Part): { key: string; title: string
       {
         key,
         title: `${post} · Other crews`,
-        items: plan.stop.others
-          .filter(whose)
-          .map((other) => ({
-            id: otherKeyOf(other),
-            name: other.name ?? 'Another crew',
-            frequencyKhz: other.frequencyKhz,
-          })),
+        items: plan.stop.others.filter(whose).map((other) => ({
+          id: otherKeyOf(other),
+          name: other.name ?? 'Another crew',
+          frequencyKhz: other.frequencyKhz,
+        })),
       },
     ])
     .filter(({ items }) => items.length > 0);
