@@ -1,8 +1,6 @@
 import { copyFileSync, readFileSync } from 'node:fs';
 import { writeBackup } from '../src/core/exchange/backup/backup';
-import { planStop } from '../src/core/plan/planStop';
-import { festival, withGuest } from '../tests/support/festival';
-import { after } from '../tests/support/plan';
+import { actByAct, threeStages } from '../bench/threeStages';
 import { byId, control, download, fill, text, upload } from './support/actions';
 import { seed } from './support/seed';
 import { expect, expectAccessible, photograph, test } from './support/test';
@@ -71,8 +69,7 @@ test('two guests arrive on the same frequencies, until a late set makes them cla
 });
 
 test('a festival of 192 units folds to its acts, and each has a card', async ({ page }) => {
-  const { house, guests } = await festival();
-  const { show, today } = guests.reduce(withGuest, after(house, planStop));
+  const { show, today } = actByAct(await threeStages());
   const backup = writeBackup({ ...today, settings: {}, shows: [show] }, show.createdAt);
   await page.goto('/about');
   await upload(page, 'Restore', {
@@ -124,7 +121,7 @@ test('a festival of 192 units folds to its acts, and each has a card', async ({ 
   await tap(page, /^Club 64 units/);
   await look(page, '17-zone');
   await tap(page, 'Move units here');
-  await tap(page, 'All of Tent house · Tent iem');
+  await tap(page, 'All of Tent house · Tent IEM');
   await look(page, '18-move');
   await tap(page, 'Move 4 here');
   await expect(text(page, '68 units · 6 acts')).toBeVisible();

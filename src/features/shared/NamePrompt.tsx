@@ -15,7 +15,14 @@ export interface NamePromptProps {
 }
 
 /** Asks for a name. If saving fails, it says why and keeps the text. */
-export function NamePrompt({ title, action = 'Save name', field, name, onSave, onClose }: NamePromptProps): ReactElement {
+export function NamePrompt({
+  title,
+  action = 'Save name',
+  field,
+  name,
+  onSave,
+  onClose,
+}: NamePromptProps): ReactElement {
   const [text, setText] = useState(name);
   const [error, setError] = useState<string>();
   const save = (): Promise<void> =>

@@ -15,7 +15,7 @@ export function FestivalDialogs({
   first,
   onClose,
 }: DialogProps & { first: Step }): ReactElement | null {
-  const [[step, ...earlier], setSteps] = useState([first]);
+  const [[step, ...earlier], setSteps] = useState<Step[]>([first]);
   if (!useIsFocused()) return null;
   const props: StepProps = {
     planner,

@@ -5,6 +5,7 @@ import { asKits } from '@/core/exchange/takeIn/asKits';
 import { gearItemFrom, type CatalogBlock } from '@/core/gear/catalogue';
 import type { GearItem } from '@/core/gear/gearItem';
 import { adopt, type TypedKit } from '@/core/plan/festival/typedKits';
+import { useFileDrop } from '@/services/fileDrop';
 import { newIdentity } from '@/state/identity';
 import { useCatalogue } from '@/state/useCatalogue';
 import { Button } from '@/ui/Button';
@@ -68,6 +69,7 @@ export function KitSearch({ kits, stray, known, onDone }: SearchProps): ReactEle
 
 export function KitList({ kits, reader, onDone }: Props & { reader: ListReader }): ReactElement {
   const { preview } = reader;
+  useFileDrop(reader.read);
   if (!preview) return <ListSource title="Their list" reader={reader} onClose={() => onDone(kits)} />;
   const { list, switched } = preview;
   const isOn = (entry: ListEntry): boolean => switched.get(entry) ?? !(entry.passedOver || entry.backup);
