@@ -39,6 +39,8 @@ export const prospectSchema = z.object({
   channel: z.int(),
   reach: z.enum(REACHES),
   reachShare: z.number(),
+  /** The share in its quietest part. */
+  bestShare: z.number(),
   permission: z.enum(PERMISSIONS),
   /** Occupied in a scan, or marked so. It is never suggested. */
   busy: z.boolean(),
@@ -107,12 +109,18 @@ export function shareAsFound(estimatedShare: number, finding: Finding | null): n
   return finding.state === 'clear' ? 1 : Math.min(estimatedShare, LEAST_SHARE.half);
 }
 
-export function prospectOf(
-  { channel, television, permission, finding }: Condition,
-  surroundings: Surroundings,
-): Prospect {
+export function prospectOf(condition: Condition, surroundings: Surroundings): Prospect {
+  const { channel, television, permission, finding } = condition;
   const reachShare = shareAsFound(reachShareOf(television, surroundings), finding);
-  return { channel, reach: reachOf(reachShare), reachShare, permission, busy: finding?.state === 'busy' };
+  const bestShare = bestShareOf(condition, surroundings);
+  return {
+    channel,
+    reach: reachOf(reachShare),
+    reachShare,
+    bestShare,
+    permission,
+    busy: finding?.state === 'busy',
+  };
 }
 
 /** A channel is judged near both its edges, so beside one strong station its far side can be much better. */

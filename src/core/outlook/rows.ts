@@ -7,12 +7,10 @@ import { isAboveTv } from '../regions/channels';
 import { usablePieces, type UsablePiece } from '../regions/usableSpectrum';
 import type { Finding, Findings } from '../survey/findings';
 import type { Mark } from '../survey/survey';
-import { bestShareOf, prospectOf, type Condition, type Prospect } from './prospects';
+import { prospectOf, type Condition, type Prospect } from './prospects';
 import type { Viewpoint } from './settings';
 
 export interface ChannelRow extends ChannelResult, Prospect {
-  /** The reach share of its quietest part. */
-  bestShare: number;
   /** The rating before anything found on site. */
   estimatedRating: Rating;
   /** The spectrum that gear is matched against. Empty where the national rules close the channel. */
@@ -84,7 +82,6 @@ export function rowsOf(
       ...ratingOf(result, condition, describe),
       ...prospectOf(condition, venue.surroundings),
       permission: isOpenToUser ? condition.permission : 'barred',
-      bestShare: bestShareOf(condition, venue.surroundings),
       estimatedRating: result.rating,
       usableKhz: pieces.map(({ rangeKhz }) => rangeKhz),
       pieces: isAboveTv(channel) ? pieces : [],

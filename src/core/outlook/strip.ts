@@ -37,7 +37,7 @@ export function positionOf(frequencyKhz: number): number {
 /** The root gives each class of reach a like part of the height, and tells a loud channel from a very loud one. */
 const heightOf = Math.sqrt;
 
-function atBest({ bestShare = 0, ...prospect }: Prospect & { bestShare?: number }): Bar['atBest'] {
+function atBest({ bestShare, ...prospect }: Prospect): Bar['atBest'] {
   const reach = reachOf(bestShare);
   const isBetter =
     prospect.permission === 'allowed' && !prospect.busy && LEAST_SHARE[reach] > LEAST_SHARE[prospect.reach];

@@ -81,6 +81,7 @@ function* tighter(scene: Scene, attempt: Try): Steps<Found | null> {
 
 /** Swaps only the units that are left out, group after group, each for the band that then fits the most. */
 function* otherBand(scene: Scene, attempt: Try, catalogue: readonly CatalogBlock[]): Steps<Found | null> {
+  const seriesCount = unique(leftOut(scene).map(({ group }) => group.item.block.series)).length;
   let best = {
     change: { choices: scene.stop.choices } as Change,
     show: scene.show,
@@ -105,9 +106,10 @@ function* otherBand(scene: Scene, attempt: Try, catalogue: readonly CatalogBlock
       const standIns = { ...choices.standIns, ...Object.fromEntries(unitIds.map((id) => [id, rental.id])) };
       const change = { choices: { ...choices, standIns }, rentals: [...rentals, rental] };
       const show = yield* attempt(change);
-      const [from, to] = [own, block].map((each) =>
-        block.series === own.series ? each.blockName : blockLabel(each),
-      );
+      // Band codes alone are plain only within one series.
+      const isKin = block.series === own.series;
+      const from = isKin && seriesCount === 1 ? own.blockName : blockLabel(own);
+      const to = isKin ? block.blockName : blockLabel(block);
       const trial = {
         change,
         show,
