@@ -87,7 +87,7 @@ test('a show opened over a plan leaves that plan in Saved', async () => {
   await screen.findByText(/^As tuned now: /);
   await openApp('/saved');
   await screen.findByText('Spring musical');
-  expect(screen.getAllByText(/^1 stop/)).toHaveLength(2);
+  expect(screen.getAllByText('Show · 1 stop')).toHaveLength(2);
 });
 
 test('my own show is stored whole or not at all, opens again without doubling, and has one Undo', async () => {

@@ -86,13 +86,6 @@ export function SavedScreen(): ReactElement {
         message="Every run is kept here, and opens with no signal."
       >
         <Button label="Go to Scout" icon="search" onPress={() => router.navigate('/')} />
-        <Button
-          kind="plain"
-          icon="import"
-          label="Import"
-          style={{ alignSelf: 'center' }}
-          onPress={importer.pick}
-        />
       </EmptyState>
     );
   }
