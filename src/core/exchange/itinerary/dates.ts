@@ -3,6 +3,7 @@ import { InputError } from '../../base/errors';
 import { sortedBy } from '../../base/lists';
 
 const DAY_MS = 86_400_000;
+const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
 /** An itinerary that ended longer ago than this is taken for next year's. */
 const RECENT_DAYS = 30;
 /** A date further back than this from the one above it is in the next year, and a nearer one is just out of order. */
@@ -79,6 +80,14 @@ export function takeDate(text: string): { date: WrittenDate | null; rest: string
     date,
     rest: `${text.slice(0, match.index)}${before},${takeDate(text.slice(match.index + whole.length)).rest}`,
   };
+}
+
+/** A cell that is known to hold a date may also hold `3-12`, or a spreadsheet's count of days. */
+export function dateInCell(cell: string): WrittenDate | null {
+  const text = /^[45]\d{4}(\.\d+)?$/.test(cell)
+    ? new Date(SPREADSHEET_EPOCH + Number(cell) * DAY_MS).toISOString()
+    : cell.replace(/^(\D*\d\d?)[-.](\d\d?)$/, '$1/$2');
+  return takeDate(text).date;
 }
 
 function timesFrom(firstYear: number, dates: WrittenDate[]): number[] {

@@ -22,6 +22,7 @@ test.each([
   'Nashville|Ryman Auditorium|TN|2362|12/03/2027\nMarietta|Nan’s Barn|GA|500|14/03/2027',
   'Friday, March 12, 2027, Ryman Auditorium, Nashville, TN\nLEG 2\nSunday, March 14, 2027, Marietta, GA',
   'Date,Location\n3/12,Ryman Auditorium, Nashville, TN\n3/13,** DAY OFF **\n3/14,"Marietta, GA"',
+  'When,Place\n46458,Ryman Auditorium\nSun 3-14,Marietta GA',
   '1. Ryman Auditorium (Mar 12-13)\n2. Marietta, GA (Mar. 14)',
   '3/12 Fri Nashville, TN @ Ryman Auditorium, 8pm\n3/13 Sat Off in Atlanta\n3/14 Sun Marietta, GA',
 ])('reads the same two stops from %j', async (text) => {

@@ -2,7 +2,7 @@
 import { foldText, oneLine } from '../../base/text';
 import { qualifiersEndingAt } from '../../places/qualifiers';
 import { wordsOf } from '../../places/words';
-import { takeDate, WEEKDAY, type WrittenDate } from './dates';
+import { dateInCell, takeDate, WEEKDAY, type WrittenDate } from './dates';
 
 const HEADINGS = {
   date: /^((show|shoot|event|start|gig) )?(dates?|day|when)$/,
@@ -77,7 +77,7 @@ export function rowUnder(headings: (Heading | undefined)[], cells: string[]): It
   const isOff = isDayOff(text) || cells.some((cell) => DAY_OFF.test(cell) && !/ (in|to|at) /i.test(cell));
   return {
     line: joined(...cells),
-    date: takeDate(headings.includes('date') ? day : joined(...cells)).date,
+    date: dateInCell(headings.includes('date') ? day : joined(...cells)),
     text: isOff ? '' : text,
     venue: city || address || position ? venue : '',
     queries: [position, text, joined(venue, town), city && town, zip, city && joined(city, state)],

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { INSIDE_RULE } from '@/core/outlook/prospects';
 import { isHard, summaryOf } from '@/core/plan/tour/overview';
@@ -24,6 +24,9 @@ import { Ways } from './Ways';
 export function Overview({ open }: { open: OpenShow }): ReactElement {
   const { show, review } = open;
   const tour = { ...open, ...useShowEditor(show) };
+  // A plan made from an earlier version would undo whatever has changed since.
+  const cancel = useEffectEvent(tour.cancel);
+  useEffect(() => () => cancel(), [open]);
   const { save } = useShowActions();
   const isWide = useIsWide();
   // The sentence paints first. A long list of stops follows in slices that never hold up a tap.

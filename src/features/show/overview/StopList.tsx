@@ -21,15 +21,19 @@ const ADVISED_UNASKED = 5;
 
 interface Props {
   open: OpenShow;
+  /** Advice waits, so as not to slow an edit. */
+  isPlanning: boolean;
   onEdit: (stopId: string) => void;
 }
 
-function Advice({ open, plan }: { open: OpenShow; plan: StopReview }): ReactElement {
+type RowProps = Props & { plan: StopReview };
+
+function Advice({ open, plan, isPlanning }: RowProps): ReactElement {
   const { data: catalogue, error, refetch } = useCatalogue();
   const [isAsked, setAsked] = useState(
     () => open.review.stops.filter(isHard).indexOf(plan) < ADVISED_UNASKED,
   );
-  const advice = useWorkedOut(isAsked && catalogue ? plan : null, () =>
+  const advice = useWorkedOut(plan, isAsked && Boolean(catalogue) && !isPlanning, () =>
     adviceAt(open, plan, catalogue ?? []),
   );
   if (!isAsked || error)
@@ -65,7 +69,8 @@ function UnitsBar({ plan }: { plan: StopReview }): ReactElement | null {
   );
 }
 
-function StopRow({ open, plan, onEdit }: Props & { plan: StopReview }): ReactElement {
+function StopRow(props: RowProps): ReactElement {
+  const { open, plan, onEdit } = props;
   const { stop, venue, title, state, tally } = plan;
   const [now] = useState(() => new Date());
   const retunes = retunedAt(plan).length;
@@ -101,7 +106,7 @@ function StopRow({ open, plan, onEdit }: Props & { plan: StopReview }): ReactEle
         </Touchable>
         <Button kind="plain" label="Edit" aria-label={`Edit ${title}`} onPress={() => onEdit(stop.id)} />
       </Row>
-      {isHard(plan) && <Advice open={open} plan={plan} />}
+      {isHard(plan) && <Advice {...props} />}
     </View>
   );
 }

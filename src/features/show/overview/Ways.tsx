@@ -20,7 +20,7 @@ export function Ways({ tour }: { tour: Tour }): ReactElement | null {
   const oneSet = show.oneSet ?? false;
   const isChoice = oneSet || review.stops.slice(1).flatMap(retunedAt).length > 0;
   const planOther = (): Steps<Show> => replanned(tour, { ...show, oneSet: !oneSet });
-  const other = useWorkedOut(isChoice ? review : null, function* () {
+  const other = useWorkedOut(review, isChoice && tour.progress === null, function* () {
     return yield* reviewInSteps(yield* planOther(), today);
   });
   if (!isChoice) return null;

@@ -44,6 +44,8 @@ export function ShowMenu({
   );
 }
 
+const orderOf = ({ stops }: Show): string => stops.flatMap(({ id, venueId }) => (venueId ? id : [])).join();
+
 export function StopMenu({ tour, plan, onClose }: TourDialogProps & { plan: StopReview }): ReactElement {
   const { show, apply } = tour;
   const { stop, title } = plan;
@@ -51,7 +53,7 @@ export function StopMenu({ tour, plan, onClose }: TourDialogProps & { plan: Stop
 
   /** Only a new order of stops can make another plan better. */
   function change(changed: Show, done: string): Promise<boolean> {
-    const isSameOrder = show.stops.every(({ id }, index) => changed.stops[index]?.id === id);
+    const isSameOrder = orderOf(show) === orderOf(changed);
     return apply(isSameOrder ? changed : replanned(tour, changed), `${done} ${title}`);
   }
 

@@ -5,11 +5,15 @@ import { useSteps } from '@/state/useSteps';
 import { notifyError } from '@/ui/toast';
 
 /** Works something out in the background while the screen shows. Undefined until it has, for this very `subject`. */
-export function useWorkedOut<Result>(subject: object | null, work: () => Steps<Result>): Result | undefined {
+export function useWorkedOut<Result>(
+  subject: object,
+  isWanted: boolean,
+  work: () => Steps<Result>,
+): Result | undefined {
   const { run, cancel } = useSteps();
   const [done, setDone] = useState<{ subject: object; result: Result }>();
   const isDone = done?.subject === subject;
-  const due = useIsFocused() && !isDone ? subject : null;
+  const due = useIsFocused() && isWanted && !isDone ? subject : null;
   const follow = useEffectEvent((next: object | null) => {
     if (!next) return cancel();
     run(work()).then((result) => result === undefined || setDone({ subject: next, result }), notifyError);
