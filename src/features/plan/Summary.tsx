@@ -28,7 +28,7 @@ const Carriers = memo(function Carriers({
   const prospects = useMemo(() => prospectsAt(venue), [venue]);
   const tunings = groups.flatMap(({ lines }) => lines.flatMap(({ tuning }) => tuning ?? []));
   const size = useIsWide()
-    ? { hasKey: true, gear: unique(groups.map(({ item }) => item)) }
+    ? { hasKey: true, gear: unique(groups.flatMap(({ item, act }) => (act ? [] : item))) }
     : { height: PHONE_STRIP_HEIGHT };
   return (
     <ReachStrip

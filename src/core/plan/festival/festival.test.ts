@@ -238,7 +238,7 @@ test('all that is in a zone follows it, and nothing is lost when it goes', async
 });
 
 test('a list fills the gear that tunes it, and gear of an unknown band moves as little as it can', async () => {
-  const [item] = await gearOf(ULXD);
+  const item = { ...(await gearOf(ULXD))[0], id: 'theirs' };
   const { entries } = await readFrequencyFile('Vocal 489.100\nSax 491.350\nIEM 1 477.100\nIEM 2 509.725');
   const newIdentity = () => ({ id: randomUUID(), createdAt: NOW });
   const typed = withPlainNames(
@@ -252,7 +252,7 @@ test('a list fills the gear that tunes it, and gear of an unknown band moves as 
   const at = withGuest(house, rivets);
   const [changed, ...rest] = answerTo(at, rivets).rows.filter(({ verdict }) => verdict !== 'keep');
   expect(rest).toEqual([]);
-  expect(Math.abs(changed.line.tuning.frequencyKhz - 477_100)).toBeLessThan(1000);
+  expect(changed.line.tuning.frequencyKhz).toBe(478_500);
   expect(planMessage(cardOf(at, partOfAct(rivets.act)))).toMatch(
     /Vocal: 489.100 MHz \(TV 17, keep\)[^]*The band of IEM is not known/,
   );

@@ -109,7 +109,8 @@ export function notesOf(scene: Scene, groups: readonly GroupReview[]): string[] 
   );
   const envelopes = itemsWhere(({ item }) => item.block.extent === 'envelope');
   const guessed = itemsWhere(
-    ({ item, lines }) => isBandUnknown(item) && lines.some(({ tuning, kept }) => tuning && !kept),
+    ({ item, lines, spares }) =>
+      isBandUnknown(item) && [...lines, ...spares].some(({ tuning, kept }) => tuning && !kept),
   );
   const secondHand = itemsWhere(
     ({ item, lines }) => item.presets.length === 0 && lines.some(({ tuning }) => tuning?.preset),
