@@ -4,6 +4,7 @@ import { asPart, type Steps } from '../../base/steps';
 import type { CatalogBlock } from '../../gear/catalogue';
 import type { Tone } from '../../outlook/prospects';
 import { isWorkable, REACHES } from '../../outlook/reach';
+import { channelAt, isAboveTv } from '../../regions/channels';
 import { changeChoices } from '../choices';
 import { planOptions } from '../options';
 import type { Line } from '../review/lines';
@@ -116,6 +117,11 @@ export function* whatToRent(start: At, catalogue: readonly CatalogBlock[]): Step
   });
   const rental = options.find(({ kind }) => kind === 'otherBand');
   if (!rental) return 'No other band of the same make helps.';
-  const reach = rental.reach && !isWorkable(rental.reach) ? ', some short of reach' : '';
-  return `${rental.label.replace('Swap', 'Rent and swap')} allowed${reach}.`;
+  const isAdded = ([id]: [string, number]): boolean => !(id in stopOf(at).frequenciesKhz);
+  const added = Object.entries(stopOf({ ...at, show: rental.show }).frequenciesKhz).filter(isAdded);
+  const drawbacks = [
+    rental.reach && !isWorkable(rental.reach) ? ', some short of reach' : '',
+    added.some(([, khz]) => isAboveTv(channelAt(khz) ?? 0)) ? ', some at low power' : '',
+  ];
+  return `${rental.label.replace('Swap', 'Rent and swap')} allowed${drawbacks.join('')}.`;
 }

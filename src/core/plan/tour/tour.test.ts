@@ -190,6 +190,8 @@ test('one set says what it costs, and a hard stop what to rent, which retunes no
   const [at, catalogue] = [{ ...hops, stopId: 'Los Angeles' }, await loadCatalogue(realData)];
   at.show.stops[2] = { ...at.show.stops[2], id: 'Moab again' };
   expect(finish(whatToRent(at, catalogue))).toBe('Rent and swap 2 B1 US for A1: 2 of 2 allowed.');
+  const hemmedIn = plan(tourOf(['Marietta, GA'], await gearOf('shure-ulx-d-g50:2')));
+  expect(finish(whatToRent({ ...hemmedIn, stopId: 'Marietta, GA' }, catalogue))).toMatch(/at low power\.$/);
   const { show } = finish(planOptions(at, catalogue)).find(({ kind }) => kind === 'otherBand');
   expect(summaryOf(review(plan({ ...at, show })))).toEqual({
     sentence: '3 stops, no retunes',

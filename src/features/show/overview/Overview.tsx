@@ -100,7 +100,7 @@ export function Overview({ open }: { open: OpenShow }): ReactElement {
               }
             />
           )}
-          {later && <StopList open={later} onEdit={setEditedId} />}
+          {later && <StopList open={later} isPlanning={tour.progress !== null} onEdit={setEditedId} />}
         </ScrollView>
         {(isWide || wantsGrid) && (
           <View style={styles.pane}>{later && <UnitGrid review={later.review} />}</View>
