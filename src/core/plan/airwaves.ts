@@ -47,7 +47,7 @@ export interface Quality {
 }
 
 /** The prospect of one frequency. */
-export interface Spot extends Omit<Prospect, 'channel'>, Quality {
+export interface Spot extends Omit<Prospect, 'channel' | 'bestShare'>, Quality {
   channel: number | null;
   finding: Finding | null;
   /** Why it is barred. */
