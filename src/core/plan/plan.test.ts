@@ -268,7 +268,7 @@ test('the 20 mW pieces come after workable channels and before the rest, and 653
   const licensed = planned(venues['Los Angeles'], k54, { licensed: true });
   expect(reviewAt(later(licensed, { licensed: false })).tally.unsafe).toBe(inLicensed(licensed).length);
   expect(inLicensed(licensed).length).toBeGreaterThan(0);
-  const g57 = await gearOf('shure-axient-digital-g57-plus:5');
+  const g57 = await gearOf('shure-axient-digital-g57-plus:7');
   expect(['Boise', 'Nashville'].map((city) => distinct(planned(venues[city], g57), 'verdict'))).toEqual([
     ['Full reach'],
     ['Half reach', 'Low power'],
