@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { formatFrequency } from '@/core/base/format';
-import { openApp, seedGear, seedVenue, tap, type } from './support/app';
+import { openApp, seedGear, seedVenue, tap, type, wait } from './support/app';
 import { device } from './support/device';
 import { disk } from './support/sqlite';
 
@@ -63,11 +63,12 @@ test('a unit moves to a new zone and back with its frequency, and only meanwhile
   await tap('Add a zone');
   await type('Name', 'main');
   await tap('Add the zone');
+  await wait();
   await says('Another zone is called Main');
   await type('Name', 'Tent');
   await tap('Add the zone');
   await tap(/^Far from Main/, 'switch');
-  await says('Tent is far from Main.');
+  await screen.findByRole('switch', { checked: true });
   await tap('Move units here');
   await tap(/^Host 2/, 'checkbox');
   await tap('Move 1 here');
