@@ -1,12 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { formatFrequency } from '@/core/base/format';
-import { openApp, seedGear, seedVenue, tap, type, wait } from './support/app';
+import { openApp, seedGear, seedVenue, tap, type } from './support/app';
 import { device } from './support/device';
 import { disk } from './support/sqlite';
 
 const SLOW = { timeout: 30_000 };
 const show = () => JSON.parse(disk.rows('SELECT show FROM shows')[0].show);
 const says = (words) => screen.findAllByText(words, {}, SLOW);
+const tapLast = (name) => act(async () => fireEvent.press(screen.getAllByRole('button', { name }).at(-1)));
 
 async function openPlan() {
   await seedGear('shure-ulx-d-g50', { nickname: 'Host', quantity: 2 });
@@ -62,8 +63,7 @@ test('a unit moves to a new zone and back with its frequency, and only meanwhile
   await tap(/^Zones/);
   await tap('Add a zone');
   await type('Name', 'main');
-  await tap('Add the zone');
-  await wait();
+  await tapLast('Add the zone');
   await says('Another zone is called Main');
   await type('Name', 'Tent');
   await tap('Add the zone');
@@ -76,7 +76,7 @@ test('a unit moves to a new zone and back with its frequency, and only meanwhile
   expect(show()).toMatchObject({ apart: [['Tent', 'Main']], units: [{ zone: 'Main' }, { zone: 'Tent' }] });
   await tap('Done');
   await tap('Close');
-  await tap('Share');
+  await tapLast('Share');
   await says('Whose frequencies?');
   await tap('Close');
 
@@ -88,6 +88,6 @@ test('a unit moves to a new zone and back with its frequency, and only meanwhile
   await says('2 units');
   expect(show()).toMatchObject({ zones: ['Main'], apart: [], stops: [{ frequenciesKhz: house }] });
   await tap('Close');
-  await tap('Share');
+  await tapLast('Share');
   await says('Share the plan');
 });
