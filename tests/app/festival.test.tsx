@@ -82,7 +82,7 @@ test('a unit moves to a new zone and back with its frequency, and only meanwhile
 
   await tap('Settings');
   await tap(/^Zones/);
-  await tap(/^Tent.*far from Main/);
+  await tap('1 unit · far from Main');
   await tap('Remove the zone');
   await tap('Move all to Main');
   await says('2 units');

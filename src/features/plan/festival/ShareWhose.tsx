@@ -19,8 +19,8 @@ export function CardDialog({ planner, part, onClose }: DialogProps & { part: Par
 /** Share, which first asks whose frequencies if there is a choice. */
 export function WhoseDialog({ planner, onStep, onClose }: StepProps): ReactElement {
   const parts = partsOf(planner.at.show);
-  const [isForAll, setForAll] = useState(parts.length < 2);
-  if (isForAll) return <ShareDialog planner={planner} onClose={onClose} />;
+  const [isForAll, setForAll] = useState(false);
+  if (isForAll || parts.length < 2) return <ShareDialog planner={planner} onClose={onClose} />;
   const aside = (text: string): ReactElement => (
     <Text variant="small" color="muted">
       {text}
