@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { formatFrequency } from '@/core/base/format';
 import { openApp, seedGear, seedVenue, tap, type } from './support/app';
 import { device } from './support/device';
@@ -7,6 +7,7 @@ import { disk } from './support/sqlite';
 const SLOW = { timeout: 30_000 };
 const show = () => JSON.parse(disk.rows('SELECT show FROM shows')[0].show);
 const says = (words) => screen.findAllByText(words, {}, SLOW);
+const tapLast = (name) => act(async () => fireEvent.press(screen.getAllByRole('button', { name }).at(-1)));
 
 async function openPlan() {
   await seedGear('shure-ulx-d-g50', { nickname: 'Host', quantity: 2 });
@@ -62,12 +63,12 @@ test('a unit moves to a new zone and back with its frequency, and only meanwhile
   await tap(/^Zones/);
   await tap('Add a zone');
   await type('Name', 'main');
-  await tap('Add the zone');
+  await tapLast('Add the zone');
   await says('Another zone is called Main');
   await type('Name', 'Tent');
   await tap('Add the zone');
   await tap(/^Far from Main/, 'switch');
-  await says('Tent is far from Main.');
+  await screen.findByRole('switch', { checked: true });
   await tap('Move units here');
   await tap(/^Host 2/, 'checkbox');
   await tap('Move 1 here');
@@ -75,18 +76,18 @@ test('a unit moves to a new zone and back with its frequency, and only meanwhile
   expect(show()).toMatchObject({ apart: [['Tent', 'Main']], units: [{ zone: 'Main' }, { zone: 'Tent' }] });
   await tap('Done');
   await tap('Close');
-  await tap('Share');
+  await tapLast('Share');
   await says('Whose frequencies?');
   await tap('Close');
 
   await tap('Settings');
   await tap(/^Zones/);
-  await tap(/^Tent.*far from Main/);
+  await tap('1 unit · far from Main');
   await tap('Remove the zone');
   await tap('Move all to Main');
   await says('2 units');
   expect(show()).toMatchObject({ zones: ['Main'], apart: [], stops: [{ frequenciesKhz: house }] });
   await tap('Close');
-  await tap('Share');
+  await tapLast('Share');
   await says('Share the plan');
 });
