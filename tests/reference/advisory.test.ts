@@ -49,3 +49,18 @@ test('in the 300 largest cities, Terrain leaves at most 90 all Avoid, and ranks 
   expect(allAvoid.terrain).toBeLessThanOrEqual(90);
   expect(full).toEqual(expect.arrayContaining(['Phoenix', 'Denver']));
 });
+
+test('in the 100 largest cities, shelter brings a channel of half reach to nearly all', async () => {
+  const venues = await Promise.all(
+    readCsv(referencePath('facts/cities-300.csv'))
+      .slice(0, 100)
+      .map((city) => venueAt(pointOf(city))),
+  );
+  const counts = ['open', 'street', 'indoors'].map(
+    (surroundings) =>
+      venues.filter((venue) =>
+        view({ ...venue, surroundings }).best.some(({ reachShare }) => reachShare >= 0.35),
+      ).length,
+  );
+  expect(counts).toEqual([49, 84, 98]);
+});

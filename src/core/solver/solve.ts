@@ -1,3 +1,7 @@
+// For each frequency that a group could take, a board counts the rules that block it. One greedy pass, scarcest group
+// first and on a lattice where products coincide, places an ordinary kit. Otherwise a search improves several kinds of
+// start (greedy passes, Golomb rulers, doubled clusters, a beam search) by taking frequencies that one rule alone blocks.
+// A last tidy-up, on the gear's full grid, adds what still fits and moves units to earlier tiers.
 import { finish } from '../base/steps';
 import { FIXED_TAG, type Effort } from './board';
 import { groupGrid, withRuns, type GroupGrid } from './grid';
