@@ -4,13 +4,12 @@ const ESM_ONLY = [
   'supercluster|kdbush|d3-[a-z]+|internmap|marked|@exodus/bytes|fast-xml-builder',
   'htmlparser2|entities|domelementtype|domhandler|domutils|dom-serializer|@hookform',
 ].join('|');
-const babel = preset.transform['\\.[jt]sx?$'];
 
 const common = {
   // A global is slow to reach from inside the sandbox, and the solver and the terrain model reach for these all the time.
   sandboxInjectedGlobals: ['Math', 'Number', 'Infinity', 'Array', 'Object'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@generated/(.*)$': '<rootDir>/generated/$1' },
-  modulePathIgnorePatterns: ['<rootDir>/(build|dist)/'],
+  roots: ['<rootDir>/src', '<rootDir>/tests', '<rootDir>/tools'],
   transformIgnorePatterns: preset.transformIgnorePatterns.map((p) => p.replace('(?!(', `(?!(${ESM_ONLY}|`)),
 };
 
@@ -18,21 +17,29 @@ const inNode = (displayName, testMatch) => ({
   ...common,
   displayName,
   testMatch,
-  transform: { '\\.m?[jt]sx?$': babel },
+  transform: { '\\.m?[jt]sx?$': '@sucrase/jest-plugin' },
 });
 
-const onPhone = (platform) => ({
-  ...common,
-  displayName: platform,
-  preset: `jest-expo/${platform}`,
-  testMatch: ['<rootDir>/tests/app/**/*.test.ts?(x)'],
-  resolver: 'react-native-worklets/jest/resolver.js',
-  transform: { '\\.mjs$': babel },
-  setupFilesAfterEnv: ['<rootDir>/tests/app/support/setup.ts'],
-});
+function onPhone(platform) {
+  const compiler = ['<rootDir>/tests/jest/phoneTransformer.js', { platform }];
+  return {
+    ...common,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/tests/app/**/*.test.ts?(x)'],
+    // The first pattern replaces the preset's own.
+    transform: { '\\.[jt]sx?$': compiler, '\\.mjs$': compiler },
+    moduleNameMapper: {
+      ...common.moduleNameMapper,
+      '^react-native-reanimated$': '<rootDir>/tests/jest/emptyModule.js',
+    },
+    setupFilesAfterEnv: ['<rootDir>/tests/app/support/setup.ts'],
+  };
+}
 
 module.exports = {
   testTimeout: 120_000,
+  testSequencer: '<rootDir>/tests/jest/sequencer.js',
   projects: [
     inNode('core', ['<rootDir>/(src|tools)/**/*.test.ts']),
     inNode('reference', ['<rootDir>/tests/reference/**/*.test.ts']),

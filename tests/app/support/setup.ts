@@ -26,6 +26,9 @@ globalThis.Buffer = undefined;
 jest.requireActual('@exodus/bytes/encoding-lite.js');
 globalThis.Buffer = Buffer;
 
+// React records a stack for every element, and jest makes each a hundred frames deep.
+Error.stackTraceLimit = 10;
+
 beforeEach(async () => {
   resetDevice();
   await disk.reset();
