@@ -12,7 +12,7 @@ const PLATFORM = 'process.env.EXPO_OS';
 
 const digest = (...parts) => createHash('sha1').update(parts.join('\0')).digest('hex');
 const toolchain = digest(
-  ...[__filename, '../../babel.config.js', '../../package-lock.json'].map((path) =>
+  ...['./phoneTransformer.js', '../../babel.config.js', '../../package-lock.json'].map((path) =>
     readFileSync(require.resolve(path)),
   ),
 );

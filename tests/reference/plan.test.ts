@@ -21,7 +21,7 @@ test('in the 300 largest cities a bag kit gets a sound plan, and a whole one ins
     if (reviewAt(inside).tally.needChoice > 0) short.push(name);
   }
   expect(short).toEqual([]);
-}, 180_000);
+});
 
 test.each(['wwb7-ulxd-g50.sdb3', 'rtlsdr-peak-held.csv'])(
   '%s moves a plan off the channels that it finds occupied',

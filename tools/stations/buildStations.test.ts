@@ -31,13 +31,14 @@ test('ids are unique, and do not depend on the order of the table', () => {
 });
 
 test('every filing is covered by a transmitter at least as strong, and every licence by a licence', () => {
+  const onChannel = {};
+  for (const one of all) (onChannel[one.channel] ??= []).push(one);
   const covers = (row) => (one) =>
-    one.channel === row.channel &&
     one.erpKw >= row.erpKw &&
     (one.haatM ?? -Infinity) >= (row.haatM ?? -Infinity) &&
     (one.status === 'licensed' || row.status === 'cp') &&
     distanceKm(one, row) <= 0.2;
-  expect(rows.filter((row) => row.channel >= 7 && !all.some(covers(row)))).toEqual([]);
+  expect(rows.filter((row) => row.channel >= 7 && !onChannel[row.channel].some(covers(row)))).toEqual([]);
 });
 
 test('licensed UHF stations alone have a contour, and a 160 km search finds every one that matters', () => {

@@ -1,7 +1,7 @@
 import { copyFileSync, readFileSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { join } from 'node:path';
-import { runTool, scratchFolder } from '../../tests/support/tool';
+import { scratchFolder, tool } from '../../tests/support/tool';
 import { readTable, TABLE_PATH } from './table';
 
 const folder = scratchFolder();
@@ -40,7 +40,8 @@ const queryOf = (some) => some.map(lineOf).join('');
 const wholeQuery = queryOf(fccRows);
 const withKtla = (change) => fccRows.map((row) => (row.callsign === 'KTLA' ? { ...row, ...change } : row));
 const ktla = () => readTable(table).rows.find(({ callsign }) => callsign === 'KTLA');
-const refresh = (...args) => runTool('stations/refresh.ts', '--table', table, ...args);
+const run = tool('stations/refresh.ts');
+const refresh = (...args) => run('--table', table, ...args);
 
 function refreshFromCopy(text, dateArgs = ['--date', '2025-01-02']) {
   writeFileSync(join(folder, 'copy.txt'), text);

@@ -52,7 +52,7 @@ test('every gazetteer place lies in its own country', async () => {
     }
   }
   expect(wrong).toEqual([]);
-}, 120_000);
+});
 
 test.each([
   ['San Diego', 32.72, -117.16, true],
