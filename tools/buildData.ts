@@ -1,26 +1,52 @@
 // Builds `public/data` from `data/` and the gazetteer packages. The web build fetches those files, the command
-// line reads them, and phones bundle them through `generated/bundledFiles.ts`. Name steps to build only those.
-import { mkdirSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+// line reads them, and phones bundle them through `generated/bundledFiles.ts`. It runs the steps that are named,
+// or else those that are out of date, side by side.
+import { execFile } from 'node:child_process';
+import { mkdirSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import type { DataFiles } from './dataFiles';
+import { promisify } from 'node:util';
+import { build } from 'esbuild';
+import { OUTPUT } from './dataFiles';
+import { isStale } from './isStale.mjs';
 
-const OUTPUT = 'public/data';
+/** Each step's last program that ran to its end. As deep as `tools/STEP`, so paths from `__dirname` hold. */
+const PROGRAMS = 'build/data';
 
-const STEPS: Record<string, () => Promise<DataFiles>> = {
-  stations: async () => (await import('./stations/buildStations')).buildStations(),
-  terrain: async () => (await import('./terrain/buildTerrain')).buildTerrain(),
-  places: async () => (await import('./places/buildPlaces')).buildPlaces(),
-  outlines: async () => (await import('./outlines/buildOutlines')).buildOutlines(),
-  gear: async () => (await import('./gear/buildGear')).buildGear(),
-  notes: async () => (await import('./notes/buildNotes')).buildNotes(),
+/** For each folder of `tools`, the file and function that build it. */
+const STEPS: Record<string, string> = {
+  outlines: 'buildOutlines',
+  places: 'buildPlaces',
+  stations: 'buildStations',
+  terrain: 'buildTerrain',
+  gear: 'buildGear',
+  notes: 'buildNotes',
 };
 
-function writeStep(step: string, files: DataFiles): void {
-  rmSync(join(OUTPUT, step), { recursive: true, force: true });
-  mkdirSync(join(OUTPUT, step), { recursive: true });
-  for (const [name, value] of Object.entries(files)) {
-    writeFileSync(join(OUTPUT, step, `${name}.json`), JSON.stringify(value));
-  }
+/** All of our code that a step runs, and no more. */
+async function programOf(step: string): Promise<string> {
+  const name = STEPS[step];
+  const contents = `import { ${name} } from './${step}/${name}';
+    import { writeStep } from './dataFiles';
+    writeStep('${step}', ${name}());`;
+  const { outputFiles } = await build({
+    stdin: { contents, resolveDir: 'tools' },
+    bundle: true,
+    packages: 'external',
+    platform: 'node',
+    write: false,
+  });
+  return outputFiles[0].text;
+}
+
+async function runStep(step: string, isForced: boolean): Promise<void> {
+  const program = await programOf(step);
+  const [finished, running] = [`${step}.cjs`, `${step}.running.cjs`].map((name) => join(PROGRAMS, name));
+  const isOld = [finished, join(OUTPUT, step)].some((path) => isStale(path, ['data', 'package-lock.json']));
+  if (!isForced && !isOld && readFileSync(finished, 'utf8') === program) return;
+  rmSync(finished, { force: true });
+  writeFileSync(running, program);
+  await promisify(execFile)(process.execPath, [running]);
+  renameSync(running, finished);
 }
 
 function writePhoneIndex(): void {
@@ -38,7 +64,9 @@ function writePhoneIndex(): void {
 }
 
 async function main(named: string[]): Promise<void> {
-  for (const step of named.length > 0 ? named : Object.keys(STEPS)) writeStep(step, await STEPS[step]());
+  mkdirSync(PROGRAMS, { recursive: true });
+  const isForced = named.length > 0;
+  await Promise.all((isForced ? named : Object.keys(STEPS)).map((step) => runStep(step, isForced)));
   writePhoneIndex();
 }
 
