@@ -42,7 +42,7 @@ const apartFrom = ({ tuned }: Scene, movers: readonly Placement[]): Placement[] 
 /** The best frequency that moves nobody else. Among equals a spare comes first, and one held for another unit last. */
 function* alone(scene: Scene, unit: Placement): Steps<Placement[]> {
   const held = apartFrom(scene, [unit]);
-  const spares = soundSpares(scene, held);
+  const spares = soundSpares(scene, scene.tuned);
   const own = spares.filter(
     ({ group, holder, spare }) =>
       group === unit.group && (!holder.starred || spare.unitId === unit.holder.id),

@@ -1,9 +1,9 @@
 // Which of a stop's frequencies can stay. The review and every repair ask the same question.
 import { sortedBy } from '../base/lists';
-import { isInside } from './airwaves';
+import { isInside, type Quality } from './airwaves';
 import { compatibleOf } from './clashes';
 import { problemAt } from './problems';
-import type { Group, Placement, Scene } from './scene';
+import type { Placement, Scene } from './scene';
 
 export function lockedIn({ tuned, stop }: Scene): Placement[] {
   return tuned.filter(({ holder }) => stop.lockedIds.includes(holder.id));
@@ -25,16 +25,23 @@ export function soundUnits(scene: Scene): Placement[] {
   ];
 }
 
-/** Inside a service area, a spare is of use only to units that are there already. */
-export function mayGoInside({ airwaves }: Scene, units: readonly Placement[], group: Group): boolean {
-  return units.some((unit) => unit.group === group && isInside(airwaves.spotAt(unit.frequencyKhz)));
+/** With no reach, or inside a service area, a spare is of use only to a unit that is as badly off already. */
+export function servesAsSpare({ airwaves }: Scene, spare: Quality, units: readonly Placement[]): boolean {
+  return units.some(({ frequencyKhz }) => {
+    const own = airwaves.spotAt(frequencyKhz);
+    return (spare.reach !== 'none' || own.reach === 'none') && (!isInside(spare) || isInside(own));
+  });
 }
 
 export function soundSpares(scene: Scene, units: readonly Placement[]): Scene['spares'] {
-  const safe = scene.spares.filter(
-    ({ group, frequencyKhz }) =>
+  const safe = scene.spares.filter(({ group, holder, spare, frequencyKhz }) => {
+    const served = units.filter((unit) =>
+      holder.starred ? unit.holder.id === spare.unitId : unit.group === group,
+    );
+    return (
       !problemAt(scene, group, frequencyKhz) &&
-      (!isInside(scene.airwaves.spotAt(frequencyKhz)) || mayGoInside(scene, units, group)),
-  );
+      servesAsSpare(scene, scene.airwaves.spotAt(frequencyKhz), served)
+    );
+  });
   return compatibleOf(scene, units, safe);
 }

@@ -1,10 +1,9 @@
 // Spares take only what the units leave. Those that are still sound stay, as they may be on a printed sheet.
 import type { Steps } from '../../base/steps';
-import { isInside } from '../airwaves';
 import type { Holder } from '../groups';
 import type { Group, Placement, Scene } from '../scene';
 import type { Stop } from '../show';
-import { mayGoInside, soundSpares } from '../sound';
+import { servesAsSpare, soundSpares } from '../sound';
 import { narrowed, type Demand } from './demands';
 import { placeUnits } from './placeUnits';
 
@@ -27,19 +26,24 @@ export function wantedSpare({ id }: Group, key: string | number): WantedSpare {
   };
 }
 
-function demandOf(scene: Scene, group: Group, units: readonly Placement[], kept: Scene['spares']): Demand[] {
-  const own = units.filter((unit) => unit.group === group).map(({ holder }) => holder);
+/** One for each star that has none, and a few for the rest to share. */
+function demandsOf(scene: Scene, group: Group, units: readonly Placement[], kept: Scene['spares']): Demand[] {
+  const own = units.filter((unit) => unit.group === group);
   const had = kept.filter((spare) => spare.group === group);
-  const sharedCount = Math.min(
-    MAX_SHARED_SPARES,
-    Math.ceil(own.filter(({ starred }) => !starred).length / UNITS_PER_SPARE),
-  );
-  const keys = [
-    ...own.flatMap(({ id, starred }) => (starred && had.every(({ spare }) => spare.unitId !== id) ? id : [])),
-    ...Array(Math.max(0, sharedCount - had.filter(({ holder }) => !holder.starred).length)).keys(),
+  const demandFor = (served: Placement[], keys: (string | number)[]): Demand => ({
+    group,
+    holders: keys.map((key) => wantedSpare(group, key)),
+    room: group.room.filter((stretch) => servesAsSpare(scene, stretch, served)),
+  });
+  const sharing = own.filter(({ holder }) => !holder.starred);
+  const sharedCount = Math.min(MAX_SHARED_SPARES, Math.ceil(sharing.length / UNITS_PER_SPARE));
+  const lacking = Math.max(0, sharedCount - had.filter(({ holder }) => !holder.starred).length);
+  return [
+    ...own
+      .filter(({ holder }) => holder.starred && had.every(({ spare }) => spare.unitId !== holder.id))
+      .map((star) => demandFor([star], [star.holder.id])),
+    demandFor(sharing, [...Array(lacking).keys()]),
   ];
-  const demand = { group, holders: keys.map((key) => wantedSpare(group, key)), room: group.room };
-  return narrowed([demand], { stretch: (stretch) => !isInside(stretch) || mayGoInside(scene, units, group) });
 }
 
 /** The stop's spares beside these units. */
@@ -49,9 +53,13 @@ export function* sparesFor(
 ): Steps<Pick<Stop, 'spares' | 'spareCounts'>> {
   const kept = soundSpares(scene, units);
   const demands = scene.groups.flatMap((group) =>
-    group.dial.kind === 'channels' ? [] : demandOf(scene, group, units, kept),
+    group.dial.kind === 'channels' ? [] : demandsOf(scene, group, units, kept),
   );
-  const added = yield* placeUnits(scene, [...units, ...kept], demands, 'glance');
+  const added: Placement[] = [];
+  for (const forStars of [true, false]) {
+    const turn = narrowed(demands, { holder: ({ starred }) => starred === forStars });
+    added.push(...(yield* placeUnits(scene, [...units, ...kept, ...added], turn, 'glance')));
+  }
   const spareCounts = { ...scene.stop.spareCounts };
   const spares = [
     ...kept.map(({ spare, holder }) => ({ ...spare, unitId: holder.starred ? spare.unitId : null })),
@@ -62,10 +70,14 @@ export function* sparesFor(
   ];
   // Where there is no room for more, a star takes one of its group's shared spares.
   const groups = [...kept, ...added].map(({ group }) => group);
-  for (const { holder, group } of units) {
-    const shared = spares.find(({ unitId }, index) => unitId === null && groups[index] === group);
-    if (shared && holder.starred && spares.every(({ unitId }) => unitId !== holder.id))
-      shared.unitId = holder.id;
+  for (const star of units.filter(({ holder }) => holder.starred)) {
+    const shared = spares.find(
+      ({ unitId, frequencyKhz }, index) =>
+        unitId === null &&
+        groups[index] === star.group &&
+        servesAsSpare(scene, scene.airwaves.spotAt(frequencyKhz), [star]),
+    );
+    if (shared && spares.every(({ unitId }) => unitId !== star.holder.id)) shared.unitId = star.holder.id;
   }
   return { spares, spareCounts };
 }
