@@ -189,6 +189,27 @@ test('a shortage is shared between groups', async () => {
   expect(Math.abs(first - second)).toBeLessThanOrEqual(2);
 });
 
+test('the quietest channels are filled first, and the roles’ gap moves nobody to louder ones', async () => {
+  const denver = await venueAt('Denver');
+  const quietIn = async (spec) => {
+    const at = planned(denver, await gearOf(spec), { insideContours: true });
+    expect(reviewAt(at).tally).toMatchObject({ needChoice: 0, unsafe: 0 });
+    return tuningsAt(at).filter(({ channel }) => channel >= 23 && channel <= 26).length;
+  };
+  expect(await quietIn('shure-axient-digital-g57:24,shure-psm1000-g10:12')).toBeGreaterThanOrEqual(23);
+  expect(await quietIn('shure-ulx-d-g50:6,shure-psm1000-g10:6')).toBe(12);
+});
+
+test('units that have reach get no spare that has none', async () => {
+  const bag = await gearOf(`${LAVS}:8,lectrosonics-wideband-hybrid-b1:6`);
+  const at = planned(await venueAt('Virginia Beach'), bag);
+  const { groups } = reviewAt(at);
+  const hasNone = ({ tuning }) => tuning?.reach === 'none';
+  const working = groups.filter(({ lines }) => !lines.some(hasNone));
+  expect(working.length).toBeGreaterThan(0);
+  expect(working.flatMap(({ spares }) => spares.filter(hasNone))).toEqual([]);
+});
+
 describe('roles', () => {
   const gapAt = (at) => {
     const [mics, beside] = reviewAt(at).groups.map(({ lines }) =>
@@ -233,6 +254,16 @@ describe('preset gear', () => {
   test('two bands share a shortage', async () => {
     const { groups } = reviewAt(planned(venues.Nashville, await gearOf('shure-blx-h9:3,shure-slx-h5:2')));
     expect(groups.map(({ lines }) => lines.some(({ tuning }) => tuning))).toEqual([true, true]);
+  });
+
+  test('it shares a shortage with gear that tunes freely, whose star goes first', async () => {
+    const venue = await venueAt('Boston', { surroundings: 'indoors' });
+    const [blx, free] = await gearOf('shure-blx-h9:6,sennheiser-ew-100-g4-a:6');
+    const at = planned(venue, [blx, withStar(free, 6, true)]);
+    expectSound(at);
+    const counts = reviewAt(at).groups.map(({ lines }) => lines.filter(({ tuning }) => tuning).length);
+    expect(Math.min(...counts)).toBeGreaterThanOrEqual(2);
+    expect(linesAt(at).at(-1).tuning).not.toBeNull();
   });
 
   test('with no table it gets channels, which other gear leaves to it, until a table is pasted', async () => {

@@ -11,6 +11,8 @@ export const STARRED = 4 * CLASS;
 const MAX_GROUP_WEIGHT = 0.01;
 const ROUNDING = 1e-9;
 
+type Claimant = Pick<Group, 'count' | 'firstCount'>;
+
 /** How many units each group has. */
 export type Counts = readonly number[];
 
@@ -18,7 +20,7 @@ export type Counts = readonly number[];
  * The claim of a group's nth unit, counted from 1. Worths are Sainte-Laguë's quotients, so groups of like gear
  * get room in proportion to what they ask for, and gear that needs more room gets fewer units for its share.
  */
-export function claimOf({ count, firstCount = 0 }: Group, nth: number): number {
+export function claimOf({ count, firstCount = 0 }: Claimant, nth: number): number {
   if (nth <= firstCount) return STARRED + Math.min(firstCount, CLASS / 4) / (nth - 0.5);
   if (nth === 1) return (count === 'max' ? FIRST_OF_MAX : FIRST_OF_NUMBERED) + 1;
   return count === 'max'
@@ -29,7 +31,7 @@ export function claimOf({ count, firstCount = 0 }: Group, nth: number): number {
 export const classOf = (claim: number): number => Math.floor(claim / CLASS);
 
 /** Whether `ours` has more worth than `theirs` in the highest class where they differ. */
-export function servesBetter(groups: readonly { group: Group }[], ours: Counts, theirs: Counts): boolean {
+export function servesBetter(groups: readonly { group: Claimant }[], ours: Counts, theirs: Counts): boolean {
   const gains = [0, 0, 0, 0, 0];
   for (let i = 0; i < groups.length; i++) {
     if (ours[i] === theirs[i]) continue;

@@ -1,11 +1,14 @@
 // Quiet spectrum is filled before louder is opened. Given all at once, the solver would stop as soon as everything fits.
-import { ascending, unique } from '../../base/lists';
+import { ascending, groupsOf, sortedBy, unique } from '../../base/lists';
 import { asPart, type Steps } from '../../base/steps';
 import { isInside, type Quality } from '../airwaves';
 import type { Placement, Scene } from '../scene';
+import { besidePresets } from './besidePresets';
 import { better, countAsked, narrowed, unmet, type Demand } from './demands';
-import { placePresets } from './presets';
 import { isNearlyWhole, solveFor, type Effort } from './solveFor';
+
+/** About how much more of one kind of gear a stage holds than of a mix. */
+const UNMIXED_GAIN = 1.05;
 
 /** "No reach" spans some 50 dB, which a closer antenna may still win back, so it is filled in steps of about 15 dB. */
 export function stageOf({ rank, reach, grade }: Quality): number {
@@ -59,7 +62,60 @@ function* completed(
   return best;
 }
 
-/** As many of the demands as fit, with the best reach that can be had. Service areas get only what fits nowhere else. */
+/**
+ * One kind of gear packs tighter than a mix. So where the quietest stage is shared, and the group that has most of it
+ * could more than fill it, that group tries having it alone, beside any stars.
+ */
+function* unmixed(
+  scene: Scene,
+  held: readonly Placement[],
+  demands: Demand[],
+  placed: Placement[],
+  effort: Effort,
+): Steps<Placement[]> {
+  if (placed.length < countAsked(demands)) return placed;
+  const stageAt = ({ frequencyKhz }: Placement): number => stageOf(scene.airwaves.spotAt(frequencyKhz));
+  const quietest = Math.min(...placed.map(stageAt));
+  const there = placed.filter((unit) => stageAt(unit) === quietest);
+  const sharers = sortedBy(
+    groupsOf(there, ({ group }) => group),
+    ({ length }) => [-length],
+  );
+  const densest = demands.find(({ group }) => sharers.length > 1 && group === sharers[0][0].group);
+  if (!densest || densest.holders.length <= there.length) return placed;
+  const chosen = [
+    ...densest.holders.slice(0, Math.ceil(UNMIXED_GAIN * there.length)),
+    ...there.flatMap(({ holder }) => (holder.starred ? holder : [])),
+  ];
+  const split = [
+    ...narrowed(demands, {
+      holder: (holder) => chosen.includes(holder),
+      stretch: (stretch) => stageOf(stretch) === quietest,
+    }),
+    ...narrowed(demands, { holder: (holder) => !chosen.includes(holder) }),
+  ];
+  return better(scene, placed, yield* asPart(solveFor(scene, held, split, effort), 1, 1));
+}
+
+/** Gear that tunes in steps. Service areas get only what fits nowhere else. */
+function* placeFree(
+  scene: Scene,
+  held: readonly Placement[],
+  demands: Demand[],
+  effort: Effort,
+): Steps<Placement[]> {
+  const allowed = narrowed(demands, { stretch: (stretch) => !isInside(stretch) });
+  const rounds = yield* asPart(inStages(scene, held, allowed, effort), 0, 0.3);
+  const lawful = yield* asPart(completed(scene, held, allowed, rounds, effort), 0.3, 0.6);
+  const inside = narrowed(unmet(demands, lawful), { stretch: isInside });
+  if (inside.length === 0) return yield* unmixed(scene, held, allowed, lawful, effort);
+  const further = yield* asPart(inStages(scene, [...held, ...lawful], inside, effort), 0.6, 0.8);
+  const allRounds = lawful.length > 0 ? [lawful, ...further] : further;
+  const all = yield* asPart(completed(scene, held, demands, allRounds, effort), 0.8, 1);
+  return yield* unmixed(scene, held, demands, all, effort);
+}
+
+/** As many of the demands as fit, with the best reach that can be had. */
 export function* placeByReach(
   scene: Scene,
   held: readonly Placement[],
@@ -69,15 +125,5 @@ export function* placeByReach(
   // Stages help only a search: a first pass, or a lone unit, takes the best frequency that is free anyway.
   if (effort === 'glance' || countAsked(demands) === 1)
     return yield* solveFor(scene, held, demands, 'glance');
-  const presets = yield* placePresets(scene, held, demands);
-  const fixed = [...held, ...presets];
-  const free = demands.filter(({ group }) => group.dial.kind === 'steps');
-  const allowed = narrowed(free, { stretch: (stretch) => !isInside(stretch) });
-  const rounds = yield* asPart(inStages(scene, fixed, allowed, effort), 0, 0.3);
-  const lawful = yield* asPart(completed(scene, fixed, allowed, rounds, effort), 0.3, 0.6);
-  const inside = narrowed(unmet(free, lawful), { stretch: isInside });
-  if (inside.length === 0) return [...presets, ...lawful];
-  const further = yield* asPart(inStages(scene, [...fixed, ...lawful], inside, effort), 0.6, 0.8);
-  const allRounds = lawful.length > 0 ? [lawful, ...further] : further;
-  return [...presets, ...(yield* asPart(completed(scene, fixed, free, allRounds, effort), 0.8, 1))];
+  return yield* besidePresets(scene, held, demands, effort, placeFree);
 }

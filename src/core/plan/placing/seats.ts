@@ -1,9 +1,11 @@
 // A seat is a promise that some unit of a group gets a frequency at least this good. Plans that keep every seat of
 // another are as good as it, so seats are how a wish (old frequencies, a gap between roles) is granted at no cost.
 import { groupsOf } from '../../base/lists';
+import { remembered } from '../../base/remembered';
 import { FIRST_INSIDE_RANK, RANK_COUNT, type Quality } from '../airwaves';
 import type { Holder } from '../groups';
 import type { Placement, Scene } from '../scene';
+import { stageOf } from './byReach';
 import type { Demand } from './demands';
 
 export type Seat = (quality: Quality) => boolean;
@@ -26,6 +28,16 @@ export function seatAt({ airwaves }: Scene, frequencyKhz: number): Seat {
   return SEATS_BY_RANK[airwaves.spotAt(frequencyKhz).rank];
 }
 
+const SEATS_BY_STAGE = new Map<number, Seat>();
+
+/** Stricter where there is no reach, a class that holds both the quietest channel in town and the loudest. */
+function quietSeatAt(scene: Scene, frequencyKhz: number): Seat {
+  const spot = scene.airwaves.spotAt(frequencyKhz);
+  if (spot.reach !== 'none') return seatAt(scene, frequencyKhz);
+  const worst = stageOf(spot);
+  return remembered(SEATS_BY_STAGE, worst, (): Seat => (quality) => stageOf(quality) <= worst);
+}
+
 /** A seat for full reach becomes one for half. Any other stays. */
 export function withHalfReach(seat: Seat): Seat {
   const rank = SEATS_BY_RANK.indexOf(seat);
@@ -36,7 +48,7 @@ export function seatedAs(scene: Scene, demands: readonly Demand[], placed: reado
   return demands.flatMap((demand) =>
     demand.holders.flatMap((holder) => {
       const own = placed.find((placement) => placement.holder.id === holder.id);
-      return own ? { demand, holder, seat: seatAt(scene, own.frequencyKhz) } : [];
+      return own ? { demand, holder, seat: quietSeatAt(scene, own.frequencyKhz) } : [];
     }),
   );
 }
