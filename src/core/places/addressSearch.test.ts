@@ -105,6 +105,10 @@ test.each([
   'Union Station',
   'Jackson Square',
   'Columbus Circle',
+  'Buffalo Bayou Park',
+  'St. Louis Cathedral',
+  'Miami University',
+  'Denver Union Station, TX',
   'Franklin Park Zoo',
   'Hotel Madison',
   'Xqz Center, TX',
@@ -156,4 +160,16 @@ test('no label, house number or remark moves an address', () => {
     ),
     { seed: 1, numRuns: 200 },
   );
+});
+
+test.each([
+  ['Ryman Auditorium, 7am load-in', 'Ryman Auditorium, Nashville, TN'],
+  ['RYMAN AUDITORIUM - 3:30 PM CHECK IN', 'Ryman Auditorium, Nashville, TN'],
+  ['Red Rocks Amphitheatre 5pm MT', 'Red Rocks Amphitheatre, Morrison, CO'],
+  ['Denver Union Station 7am load-in', 'Denver, CO'],
+  ['Nashville load-in', 'Nashville, TN'],
+  ['7am Mt Vernon, WA', 'Mount Vernon, WA'],
+  ['Meet in 46201 Pacific Coast Hwy, Malibu', 'Malibu, CA'],
+])('the schedule in %j is not read as a state', async (text, label) => {
+  expect((await search(text))[0].label).toBe(label);
 });

@@ -17,7 +17,11 @@ const noted = (entry: Entry, ...notes: (string | false | undefined)[]): Match =>
   note: notes.filter(Boolean).join('. ') || undefined,
 });
 
-function centresOf({ towns, zip, rivalZip }: Locality, lead: Word[], hasStreet: boolean): Match[] {
+function centresOf(
+  { towns, zip, rivalZip, isDoubtful }: Locality,
+  lead: Word[],
+  hasStreet: boolean,
+): Match[] {
   if (zip) return [noted(zip, lead.length > 0 && ZIP_NOTE)];
   // "100 Main St, Paris" is written the American way, and "10 Rue de Rivoli, Paris" is not.
   if (towns[0].entry.region === ABROAD && !lead.some(({ inStreet }) => inStreet)) return [towns[0]];
@@ -27,7 +31,7 @@ function centresOf({ towns, zip, rivalZip }: Locality, lead: Word[], hasStreet: 
     const rivals = town.weight >= KNOWN_TOWN_POPULATION ? [town, rivalZip] : [rivalZip, town];
     return rivals.map((entry) => noted(entry, CONFLICT_NOTE));
   }
-  const placed = lead.length > 0 && (hasStreet ? CITY_NOTE : UNLISTED_NOTE);
+  const placed = (lead.length > 0 || isDoubtful) && (hasStreet ? CITY_NOTE : UNLISTED_NOTE);
   const isRival = ({ entry, score }: Match): boolean =>
     entry.region !== towns[0].entry.region && score * FAR_BIGGER > towns[0].score;
   const doubt = towns.some(isRival) && NO_STATE_NOTE;

@@ -103,6 +103,10 @@ test.each([
   ['Malibu Beach, CA', 'Malibu, CA'],
   ['Malibu Pier', 'Malibu, CA'],
   ['Downtown Dallas', 'Dallas, TX'],
+  ['Denver Union Station', 'Denver, CO'],
+  ['Kansas City Union Station', 'Kansas City, MO'],
+  ['Atlanta Marriott Marquis', 'Atlanta, GA'],
+  ['Portland Museum of Art, Maine', 'Portland, ME'],
   ['Xqz Hall, Nashville', 'Nashville, TN'],
   ['Central Park Zoo', 'Central Park, New York, NY'],
 ])('%j is not listed, so it offers %s with a note', async (text, label) => {

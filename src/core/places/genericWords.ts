@@ -33,6 +33,13 @@ export function areTownFeatures(words: readonly string[]): boolean {
   return keyOf(words) !== 'center' && words.every((word) => TOWN_FEATURES.has(keyOf([word])));
 }
 
+/** After a city's name these mean that city's own: Denver Union Station, but not Madison Square Park. */
+export const INSTITUTION_OPENERS = new Set(
+  `aquarium art arts athletic ballet botanic botanical childrens city civic convention courthouse downtown film first
+  hilton history hyatt marriott masonic municipal museum natural omni opera orchestra philharmonic public repertory
+  science sheraton symphony union westin zoo`.split(/\s+/),
+);
+
 /** The word after one of these is part of a name, and not a town. */
 export const NAME_OPENERS = new Set([
   'camp',

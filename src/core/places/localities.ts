@@ -3,7 +3,7 @@
 import { distanceKm } from '../base/geo';
 import type { Entry } from './entry';
 import { keyOf } from './fold';
-import { areGeneric, NAME_OPENERS } from './genericWords';
+import { areGeneric, INSTITUTION_OPENERS, NAME_OPENERS } from './genericWords';
 import { matchKey, matchSlip, ranked, type Match, type Search } from './nameSearch';
 import { qualifiersEndingAt, type Qualifier } from './qualifiers';
 import type { Region } from './regions';
@@ -103,7 +103,7 @@ async function agreeingAt(search: Search, words: Word[], end: number): Promise<L
     const leadingZip = town?.start === 1 && words[0].endsPart ? words[0].text : undefined;
     const zip = await zipOf(search, qualifier.zip ?? leadingZip, regions);
     if (!town) {
-      if (zip && regions) return { start, end, towns: [], zip };
+      if (zip && regions && !words[end - 1].inStreet) return { start, end, towns: [], zip };
       continue;
     }
     const near = town.towns.filter(
@@ -200,4 +200,15 @@ export async function fullAddresses(search: Search, words: Word[]): Promise<Loca
     return isApart && followsStreet(words, start) && towns[0]?.entry.weight >= KNOWN_TOWN_POPULATION;
   });
   return [...agreeing, ...others].sort((a, b) => a.start - b.start);
+}
+
+/** The big city that an institution's name starts with, as in "Seattle Public Library". */
+export async function leadingCities(search: Search, words: Word[], regions?: Region[]): Promise<Locality[]> {
+  for (let end = Math.min(MAX_TOWN_WORDS, words.length - 1); end > 0; end--) {
+    const town = await townEndingAt(search, words, end, regions);
+    if (town?.start !== 0) continue;
+    const isKnown = regions || town.towns[0].entry.weight >= MIN_UNMARKED_POPULATION;
+    return isKnown && INSTITUTION_OPENERS.has(words[end].text) ? [{ ...town, isDoubtful: true }] : [];
+  }
+  return [];
 }

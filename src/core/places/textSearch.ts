@@ -5,6 +5,7 @@ import {
   followsStreet,
   fullAddresses,
   KNOWN_TOWN_POPULATION,
+  leadingCities,
   loneLocalities,
   METROPOLIS_POPULATION,
 } from './localities';
@@ -153,6 +154,11 @@ const matchVenueAmongWords: Matcher = async (search, words) => {
   });
 };
 
+const matchLeadingCity: Matcher = async (search, words) => {
+  const [{ name, regions }] = readingsOf(words);
+  return isOnePart(name) ? matchAddresses(search, name, await leadingCities(search, name, regions)) : [];
+};
+
 /** From the surest way of reading a text to the least sure. */
 const MATCHERS = [
   matchName,
@@ -163,6 +169,7 @@ const MATCHERS = [
   matchTownAtEdge,
   matchLoneAddresses,
   matchVenueAmongWords,
+  matchLeadingCity,
 ];
 
 /** Best first. Empty when nothing really matches. */

@@ -5,6 +5,9 @@ import { foldWords } from './fold';
 const PHONE = /(?:\+?\b1[ .-]?)?\(?\b\d{3}(?:\) ?|[ .-])\d{3}[ .-]\d{4}\b/g;
 const NUMBERED_THING =
   /(?:\b(?:suite|ste|apt|unit|room|rm|bldg|building|floor|(?:p\.? ?o\.? )?box|ext|permit|job|(?:gate|door) code)\b[.:]?\s*#?|#)\s*[a-z]?-?\d+[a-z]?\b/gi;
+/** The day's schedule names no place: "load-in" is not in Indiana, nor "5pm MT" in Montana. */
+const SCHEDULE =
+  /\b(?:load|check|get)[ -](?:in|out)\b|\b\d{1,2}(?:[:.]\d\d)? ?[ap]m\b(?: [ecmp][sd]?t\b(?!\.? [a-z]))?/gi;
 const DATE_OR_FRACTION = /\b\d{1,2}\/\d{1,2}(?:\/\d{2,4})?\b|\b\d{1,3}\.\d{3,}/g;
 const STATE_TOUCHING_ZIP = /\b([A-Z]{2})(\d{5})\b/g;
 const ZIP_PLUS_FOUR = /\b(\d{5})[\u2010-\u2015-]?\d{4}\b|\b(\d{5}) \d{4}$/gm;
@@ -64,6 +67,7 @@ export function wordsOf(text: string): Word[] {
   return text
     .replace(DATE_OR_FRACTION, ' ')
     .replace(PHONE, ',')
+    .replace(SCHEDULE, ',')
     .replace(NUMBERED_THING, ',')
     .replace(STATE_TOUCHING_ZIP, '$1 $2')
     .replace(ZIP_PLUS_FOUR, '$1$2')
