@@ -104,9 +104,16 @@ function cheapestReading(band: CatalogBlock, text: SearchText): Reading | undefi
   return best[text.letters.length]?.sort((a, b) => a.cost - b.cost)[0];
 }
 
-/** Most units in the US are in a current band, and most of those in the UHF TV band. */
-function rarityOf(band: CatalogBlock): number {
-  return (band.currentInUs ? 0 : 2) + (coverage(band, [US_BAND_PLAN.tvKhz]) === 'none' ? 1 : 0);
+const tunesTv = (band: CatalogBlock): boolean => coverage(band, [US_BAND_PLAN.tvKhz]) !== 'none';
+
+/** Most units in the US are in a current band, but a series that has a UHF TV band always leads with one. */
+function rarityOf(band: CatalogBlock, bands: readonly CatalogBlock[]): number {
+  if (tunesTv(band)) return band.currentInUs ? 0 : 2;
+  if (!band.currentInUs) return 3;
+  const tvBands = bands.filter(
+    (each) => each.maker === band.maker && each.series === band.series && tunesTv(each),
+  );
+  return tvBands.length === 0 || tvBands.some(({ currentInUs }) => currentInUs) ? 1 : 3;
 }
 
 /** A description narrows the matches, unless that would leave none. */
@@ -136,7 +143,7 @@ export function searchCatalogue(bands: readonly CatalogBlock[], typed: string): 
     .filter((band) => text.frequenciesKhz.every((khz) => reaches(band, khz)))
     .flatMap((band) => {
       const reading = cheapestReading(band, text);
-      return reading ? { band, rarity: rarityOf(band), ...reading } : [];
+      return reading ? { band, rarity: rarityOf(band, bands), ...reading } : [];
     })
     .sort((a, b) => a.cost - b.cost || a.rarity - b.rarity);
   const matches = readings
