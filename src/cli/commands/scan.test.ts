@@ -43,13 +43,18 @@ test('merges files into a table, and writes exports that read back', () => {
   for (const path of [workbench, wsm]) expect(micplan('scan', path, '--json').json().points).toBe(5521);
 });
 
-test('a file with no date of its own takes its modified time, and gives way to a later one', () => {
-  const old = file('old.csv', scanCsv({ highKhz: 530_000, occupied: [15], stepKhz: 200 }));
-  const modified = new Date('2020-01-05T12:00:00Z');
-  utimesSync(old, modified, modified);
-  const { sources, channels } = micplan('scan', low, old, '--json').json();
-  expect(sources[1].scannedAt).toBe(modified.toISOString());
-  expect(channels.filter(({ state }) => state === 'occupied')).toMatchObject([{ channel: 20 }]);
+test('files merge whenever they were saved, and only a later day written in one overrules another', () => {
+  const occupiedIn = (...paths) =>
+    micplan('scan', ...paths, '--json')
+      .json()
+      .channels.flatMap(({ channel, state }) => (state === 'occupied' ? channel : []));
+  const sweep = (channel) => scanCsv({ highKhz: 530_000, occupied: [channel], stepKhz: 200 });
+  const old = file('old.csv', sweep(15));
+  utimesSync(old, new Date('2020-01-05'), new Date('2020-01-05'));
+  const january = file('january.csv', `Date: 2020-01-05\n${sweep(16)}`);
+  const march = file('march.csv', `Date: 2020-03-05\n${sweep(17)}`);
+  expect(occupiedIn(low, old)).toEqual([15, 20]);
+  expect(occupiedIn(low, march, january)).toEqual([17, 20]);
 });
 
 test('reads a scan of another band', () => {

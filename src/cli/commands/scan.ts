@@ -80,8 +80,8 @@ export function addScanCommand(program: Command, _data: DataSource): void {
     .action(async (paths: string[], options: ScanOptions) => {
       const { readScanFiles } = await import('../readScanFiles');
       const { summariseScan } = await import('@/core/scans/summariseScan');
-      const traces = await readScanFiles(paths);
       const now = new Date().toISOString();
+      const traces = await readScanFiles(paths, now);
       if (options.workbench || options.wsm) await writeExports(traces, now, options);
       const summary = summariseScan(traces, now);
       print(options, summary, () => describe(summary));

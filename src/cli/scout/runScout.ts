@@ -31,7 +31,7 @@ async function surveyOf({ scan, trustScan = false }: ScoutOptions, now: string):
   if (!scan) return EMPTY_SURVEY;
   const { readScanFiles } = await import('../readScanFiles');
   const { toScanFiles } = await import('@/core/scans/toScanFiles');
-  const { scans, leftOut } = toScanFiles(await readScanFiles(scan), now);
+  const { scans, leftOut } = toScanFiles(await readScanFiles(scan, now), now);
   if (leftOut) process.stderr.write(`${leftOut}\n`);
   return withScans(
     EMPTY_SURVEY,

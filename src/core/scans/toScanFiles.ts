@@ -17,6 +17,17 @@ function scannedAtOf({ writtenDays, modifiedAt }: PickedTrace, now: string): str
   return day ? noonOf(day) : savedAt;
 }
 
+/**
+ * For files given in one command, which are meant to merge. Copying a file changes its saved time, so one that states
+ * no day goes with the newest that does, and never overrules it.
+ */
+export function datedTogether(traces: readonly PickedTrace[], now: string): PickedTrace[] {
+  const dated = traces.filter(({ writtenDays }) => writtenDays.length > 0);
+  const moments = (dated.length > 0 ? dated : traces).map((trace) => scannedAtOf(trace, now));
+  const modifiedAt = moments.sort().pop();
+  return traces.map((trace) => (dated.includes(trace) ? trace : { ...trace, modifiedAt }));
+}
+
 export function toScanFile(trace: PickedTrace, now: string): ScanFile {
   const { name, format, note, calibrated } = trace;
   const levels = packLevels(pointsOf(trace.bins));
