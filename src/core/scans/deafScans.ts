@@ -1,11 +1,9 @@
 // A scan made with the antenna off reads clear everywhere. Only the stations that it should have seen give it away.
 import { judgeFile, type JudgedFile } from './judgeFile';
 import { byDay, readingsOfDay } from './mergeDay';
+import { MIN_FLAT_CHANNELS } from './noiseFloor';
 import type { ChannelReading } from './reading';
 import type { ScanFile } from './scanFile';
-
-/** A file with no known floor may lie wholly on a few stations, but not on this many at one level. */
-const MIN_FLAT_CHANNELS = 6;
 
 interface Heard {
   television: number[];

@@ -6,6 +6,8 @@ import { LOUD_DB, NEVER_NOISE_DBM, SAME_DB, SURELY_NOISE_DBM } from './threshold
 
 /** So many stations seldom arrive at one level by chance, nor twice as many on one slope. */
 const MIN_AGREEING = 3;
+/** Stations that share a mast do, and a coarse sweep hides their shape. But not this many. */
+export const MIN_FLAT_CHANNELS = 6;
 const MIN_TOWERING = 7;
 const MAX_TILT_DB_PER_CHANNEL = 0.75;
 
@@ -48,12 +50,11 @@ function madeOf(
     quiet.filter(sign).length / quiet.length;
   const shaped = shareWith((each) => each.pilot || each.troughs || each.notch !== undefined);
   const loud = band.filter((each) => each.median >= level + LOUD_DB).length;
-  const manyAgree = quiet.length >= Math.max(MIN_AGREEING, band.length / 4);
-  // Among so many stations, the weakest would have others near it, and in fine steps would show its edges.
-  const standsApart =
-    loud >= MIN_TOWERING &&
-    quiet.length + loud === band.length &&
-    quiet.every((each) => each.stepKhz <= EDGE_KHZ / 2);
+  const wouldShowShape = quiet.every((each) => each.stepKhz <= EDGE_KHZ / 2);
+  const needed = wouldShowShape || loud > 0 ? MIN_AGREEING : MIN_FLAT_CHANNELS;
+  const manyAgree = quiet.length >= Math.max(needed, band.length / 4);
+  // Among so many stations, the weakest would have others near it.
+  const standsApart = loud >= MIN_TOWERING && quiet.length + loud === band.length && wouldShowShape;
   const shared = manyAgree || standsApart;
   const tooHigh = calibrated && level > NEVER_NOISE_DBM;
 
