@@ -60,10 +60,10 @@ function signalCause(kind: 'coChannel' | 'adjacent', { strongest, levelDbm, othe
 
 /** What the rule tables say, whatever the signal. */
 function ruleFinding(channel: number, { place, publicSafety }: Locality): Finding | undefined {
-  if (channel === 37) return ['Avoid', { kind: 'reserved' }];
+  if (channel === US_BAND_PLAN.reservedChannel) return ['Avoid', { kind: 'reserved' }];
   if (isAboveTv(channel)) {
     if (usablePieces(channel).length === 0) return ['Avoid', { kind: 'mobile' }];
-    return ['Caution', { kind: channel === 38 ? 'guardBand' : 'duplexGap' }];
+    return ['Caution', { kind: channel === US_BAND_PLAN.guardBandChannel ? 'guardBand' : 'duplexGap' }];
   }
   if (isClosedInHawaii(channel, place)) return ['Avoid', { kind: 'hawaii' }];
   const users = publicSafety.filter((user) => user.channel === channel);

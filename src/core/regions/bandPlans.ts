@@ -31,6 +31,12 @@ export const US_BAND_PLAN = {
   tvKhz: [470_000, 608_000] as RangeKhz,
   /** For radio astronomy and medical telemetry. */
   reservedChannel: 37,
+  guardBandChannel: 38,
+  /** What is left to mics above television: part of the guard band, and the duplex gap. */
+  piecesKhz: [
+    [614_000, 616_000],
+    [653_000, 663_000],
+  ] as RangeKhz[],
   /** Sold to mobile networks. A transmitter able to tune here may be barred on every frequency (FCC 17-95). */
   mobileKhz: [
     [617_000, 652_000],

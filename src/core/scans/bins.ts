@@ -1,19 +1,14 @@
 // The spectrum that mics use, as one row of 25 kHz bins. NaN marks a bin that nothing measured.
 import type { RangeKhz } from '../base/ranges';
+import { US_BAND_PLAN } from '../regions/bandPlans';
 
 export const BIN_KHZ = 25;
-const VHF_KHZ: RangeKhz = [174_000, 216_000];
-const UHF_KHZ: RangeKhz = [470_000, 698_000];
+const { vhfKhz: VHF_KHZ, uhfKhz: UHF_KHZ } = US_BAND_PLAN;
 const VHF_BINS = (VHF_KHZ[1] - VHF_KHZ[0]) / BIN_KHZ + 1;
 export const BIN_COUNT = VHF_BINS + (UHF_KHZ[1] - UHF_KHZ[0]) / BIN_KHZ + 1;
 
 /** Channels 7 to 13 and 14 to 36, and the pieces left to mics above them. */
-export const MIC_RANGES_KHZ: RangeKhz[] = [
-  [174_000, 216_000],
-  [470_000, 608_000],
-  [614_000, 616_000],
-  [653_000, 663_000],
-];
+export const MIC_RANGES_KHZ: RangeKhz[] = [VHF_KHZ, US_BAND_PLAN.tvKhz, ...US_BAND_PLAN.piecesKhz];
 
 export interface Point {
   khz: number;
