@@ -121,3 +121,9 @@ test.each([
     stderr: expect.stringMatching(message),
   });
 });
+
+test('each warning about gear names its item, and only gear that could comply is offered the flag', () => {
+  const { stdout } = micplan('scout', 'Moab', '--gear', 'shure-uhf-r-j5,sennheiser-ew-g3-e,shure-ulx-d-g50');
+  expect(stdout).toMatch(/^UHF-R J5: It can tune the US mobile bands.*--compliant\.$/m);
+  expect(stdout).toMatch(/^ew G3 E: Nothing that it tunes is open to wireless mics in the US\.$/m);
+});

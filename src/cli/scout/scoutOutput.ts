@@ -1,6 +1,6 @@
 import { SURROUNDINGS_NAMES } from '@/core/advisory/venue';
-import { formatCoordinates, formatDate } from '@/core/base/format';
-import { unique } from '@/core/base/lists';
+import { formatCoordinates, formatDate, listOf } from '@/core/base/format';
+import { groupsOf, unique } from '@/core/base/lists';
 import { coverage } from '@/core/gear/coverage';
 import { distinctBlocks } from '@/core/gear/distinctBlocks';
 import { cautionsOf, DISCLAIMER, VHF_CAVEAT } from '@/core/outlook/cautions';
@@ -57,7 +57,12 @@ function gearText({ gear }: Outlook): string {
     line.where,
     line.verdict ?? '',
   ]);
-  return [table([], lines), ...unique(gear.flatMap(({ line }) => line.note ?? []))].join('\n');
+  const notes = groupsOf(gear, ({ line }) => line.note).flatMap((alike) => {
+    const [{ line, standing }] = alike;
+    const remedy = standing === 'mayBeBarred' ? ' For a compliant version, add --compliant.' : '';
+    return line.note ? `${listOf(alike.map(({ item }) => item.nickname))}: ${line.note}${remedy}` : [];
+  });
+  return [table([], lines), ...notes].join('\n');
 }
 
 function channelTable(rows: ChannelRow[], { gear, basis }: Outlook): string {
