@@ -41,6 +41,15 @@ test.each([
   },
 );
 
+test('an Indoors switch that Worst case had hidden moves no venue indoors', async () => {
+  const device = await newDevice();
+  await device.take(
+    JSON.stringify({ ...JSON.parse(backup), settings: { model: 'worstCase', indoors: true } }),
+  );
+  const { venues } = await device.all();
+  expect([...new Set(venues.map(({ surroundings }) => surroundings))]).toEqual(['open']);
+});
+
 test('version 2’s database and backup open whole, and hold the same', async () => {
   const text = String(fixture('backup-v2.json.gz'));
   const [opened, restored] = [await newDevice(databaseIn('database-v2.sqlite.gz')), await newDevice()];

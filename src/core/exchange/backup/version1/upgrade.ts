@@ -27,7 +27,7 @@ const jobSchema = z.compile(
   }),
 );
 
-/** Version 1 had one Indoors switch for all places, and kept no time of editing, so the latest finding gives it. */
+/** Version 1 kept no time of editing, so the latest finding gives it. */
 export function upgradeVenue(
   { id, name, createdAt }: Record<'id' | 'name' | 'createdAt', string>,
   survey: Survey,
@@ -38,7 +38,9 @@ export function upgradeVenue(
     ...survey.marks.map(({ markedAt }) => markedAt),
     survey.note?.writtenAt ?? createdAt,
   ].reduce((latest, date) => (date > latest ? date : latest), createdAt);
-  return { id, name, surroundings: settings.indoors === true ? 'indoors' : 'open', survey, editedAt };
+  // One switch served all places. It was hidden and ignored under Worst case, but stayed stored.
+  const wasIndoors = settings.indoors === true && settings.model === 'terrain';
+  return { id, name, surroundings: wasIndoors ? 'indoors' : 'open', survey, editedAt };
 }
 
 export function* upgradeBackup(json: unknown): Steps<Backup> {
