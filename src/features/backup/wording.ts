@@ -15,7 +15,7 @@ export const DIFFERENCES: Partial<Record<Standing, string>> = {
   older: 'The file’s is older.',
   elsewhere: 'The file’s goes with its own version of the venue.',
   diverged: 'Each may have something that the other lacks.',
-  copied: 'You imported this before, and that copy has changed since.',
+  copied: 'The file’s is older than a dated copy that you already keep.',
 };
 
 const SETTING_NAMES: Record<keyof Settings, string> = {

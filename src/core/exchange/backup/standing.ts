@@ -17,7 +17,7 @@ export const DEFAULT_CHOICES = {
   /** A show that stops at a version of a venue which is kept beside ours. */
   elsewhere: 'both',
   diverged: 'both',
-  /** An earlier import kept it as a copy, which has changed since. */
+  /** A copy that an earlier import kept was made from it. */
   copied: 'mine',
 } as const satisfies Record<string, Choice>;
 export type Standing = keyof typeof DEFAULT_CHOICES;
