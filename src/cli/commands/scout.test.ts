@@ -98,7 +98,7 @@ test('a scan moves the plan, and a deaf one clears nothing until it is trusted',
 test('--pdf writes one page, and a long plan gets its own list', async () => {
   const path = join(folder, 'sheet.pdf');
   const gear = 'sennheiser-ew-dx-q1-9:64,sennheiser-ew-dx-r1-9:64';
-  const { status, stderr } = micplan('scout', 'Elko', '--gear', gear, '--plan', '--pdf', path);
+  const { status, stderr } = micplan('scout', 'Marfa', '--gear', gear, '--plan', '--pdf', path);
   expect([status, stderr]).toEqual([0, expect.stringContaining('sheet-frequencies.pdf')]);
   expect(await pagesOf(path)).toBe(1);
   expect(await pagesOf(join(folder, 'sheet-frequencies.pdf'))).toBeGreaterThan(1);
