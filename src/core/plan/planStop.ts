@@ -2,7 +2,7 @@
 import { sortedBy } from '../base/lists';
 import { asPart, type Steps } from '../base/steps';
 import { better, countAsked, demandsBeside, narrowed } from './placing/demands';
-import { keepWhatFits } from './placing/keep';
+import { keepWhatFits, type Keeping } from './placing/keep';
 import { placeUnits } from './placing/placeUnits';
 import { withRoleGap } from './placing/rolesApart';
 import { demandsFor, seatAt, seatedAs } from './placing/seats';
@@ -63,16 +63,20 @@ export function* freshPlan(
   return yield* asPart(withRoomForStars(scene, held, placed), 0.9, 1);
 }
 
-/** `held`, and a plan for the rest in which each keeps the frequency that it has, where that costs nothing. */
-export function* planAround(scene: Scene, held: readonly Placement[]): Steps<Placement[]> {
-  const keeping = keepWhatFits(scene, {
-    held,
-    demands: demandsBeside(scene, held),
-    fresh: yield* asPart(freshPlan(scene, held), 0, 0.7),
+/** A plan as good as `fresh`, in which as many units as can stay on what they are tuned to. */
+function keepingTuned(scene: Scene, plan: Pick<Keeping, 'held' | 'demands' | 'fresh'>): Steps<Placement[]> {
+  return keepWhatFits(scene, {
+    ...plan,
     seatOf: ({ frequencyKhz }) => seatAt(scene, frequencyKhz),
     tunedKhz: { ...arrivalsAt(scene), ...scene.stop.frequenciesKhz },
     effort: 'quick',
   });
+}
+
+/** `held`, and a plan for the rest in which each keeps the frequency that it has, where that costs nothing. */
+export function* planAround(scene: Scene, held: readonly Placement[]): Steps<Placement[]> {
+  const fresh = yield* asPart(freshPlan(scene, held), 0, 0.7);
+  const keeping = keepingTuned(scene, { held, demands: demandsBeside(scene, held), fresh });
   return [...held, ...(yield* asPart(keeping, 0.7, 1))];
 }
 
@@ -101,8 +105,11 @@ export function* repaired(scene: Scene): Steps<Placement[]> {
     const demands = narrowed(demandsBeside(scene, units), {
       holder: ({ id }) => id in scene.stop.frequenciesKhz === hadOne,
     });
+    const [from, to] = hadOne ? [0, 0.5] : [0.5, 1];
+    const fresh = yield* asPart(placeUnits(scene, units, demands, 'usual'), from, to);
+    // Those that had none may still be tuned as they were at the last venue.
     units.push(
-      ...(yield* asPart(placeUnits(scene, units, demands, 'usual'), hadOne ? 0 : 0.5, hadOne ? 0.5 : 1)),
+      ...(hadOne ? fresh : yield* asPart(keepingTuned(scene, { held: units, demands, fresh }), to, to)),
     );
   }
   return units;
