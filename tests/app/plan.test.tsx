@@ -87,7 +87,7 @@ test('with nothing placed the options come first, one tap applies one, and every
   await seedGear(B1, { nickname: 'Hop', quantity: 2 });
   await openPlan('Chicago');
   await says('Inside TV areas: 2 of 2');
-  expect(screen.getAllByText(/^Nothing is allowed in this band/)).toHaveLength(1);
+  expect(screen.getAllByText(/^Every channel of Hop is inside/)).toHaveLength(1);
   await tap(/^Inside TV areas: 2 of 2/);
   await says(/^2 of 2 inside TV areas/);
   await tap('Share');

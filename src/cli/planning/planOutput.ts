@@ -46,7 +46,7 @@ export function planJson({ state, groups, warnings, notes }: StopReview): object
   };
 }
 
-function groupText({ title, shared, lines, spares, shortfall }: GroupReview): string {
+function groupText({ title, shared, lines, spares, reason }: GroupReview): string {
   const rows = [...lines, ...spares].flatMap(({ name, tuning, mark }) =>
     tuning
       ? [
@@ -60,10 +60,13 @@ function groupText({ title, shared, lines, spares, shortfall }: GroupReview): st
       : [],
   );
   const untuned = shortListOf(lines.flatMap(({ name, tuning }) => (tuning ? [] : name)));
+  const lack = [rows.length > 0 && untuned && `No frequency for ${untuned}.`, reason]
+    .filter(Boolean)
+    .join(' ');
   return [
     [title, shared?.text].filter(Boolean).join(' · '),
     rows.length > 0 && table([], rows),
-    shortfall && `  No frequency for ${untuned}. ${shortfall.text}`,
+    lack && `  ${lack}`,
   ]
     .filter(Boolean)
     .join('\n');

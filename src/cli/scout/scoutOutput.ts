@@ -93,8 +93,8 @@ function channelTable(rows: ChannelRow[], { gear, basis }: Outlook): string {
 
 function optionsText({ options }: ScoutPlan): string {
   return table(
-    ['Options', 'Add'],
-    options.map(({ label, args }) => [label, args.join(' ')]),
+    ['Options', 'Gains', 'Add'],
+    options.map(({ label, reaches, args }) => [label, reaches.join(', '), args.join(' ')]),
   );
 }
 

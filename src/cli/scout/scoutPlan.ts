@@ -14,7 +14,10 @@ import { choicesFrom, gearFrom } from '../planning/fromFlags';
 export interface ScoutPlan {
   review: StopReview;
   /** `args` are the flags that give that plan when added to the same command. */
-  options: (Pick<PlanOption, 'kind' | 'label' | 'detail' | 'placed'> & { args: string[] })[];
+  options: (Pick<PlanOption, 'kind' | 'label' | 'detail' | 'placed'> & {
+    args: string[];
+    reaches: string[];
+  })[];
 }
 
 function startFrom(flags: PlanningFlags, venue: Venue, catalogue: readonly CatalogBlock[]): At {
@@ -63,6 +66,7 @@ export function scoutPlan(flags: PlanningFlags, venue: Venue, catalogue: readonl
       label,
       detail,
       placed,
+      reaches: option.reaches.map(({ text }) => text),
       args: argsOf.get(option.show) ?? [],
     })),
   };

@@ -114,8 +114,9 @@ function betterPart(
   gear: Tuner[],
   surroundings: Surroundings,
 ): string | false {
+  // Gear with only presets can't be steered to a channel's best part.
   const tunes = (khz: number): boolean =>
-    gear.length === 0 || gear.some(({ block }) => isWithin(block.rangesKhz, khz));
+    gear.length === 0 || gear.some(({ block }) => block.stepKhz !== null && isWithin(block.rangesKhz, khz));
   const shares = conditions.flatMap((each) =>
     lead.channels.includes(each.channel) ? bestShareOf(each, surroundings, tunes) : [],
   );

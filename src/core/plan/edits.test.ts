@@ -13,6 +13,7 @@ import {
   sparesAt,
 } from '../../../tests/support/plan';
 import { finish } from '../base/steps';
+import { planMessage } from '../exchange/handoff/planLists';
 import { loadCatalogue } from '../gear/catalogue';
 import { changeChoices } from './choices';
 import { markBad } from './markBad';
@@ -64,6 +65,40 @@ describe('a way out', () => {
       /^Nothing is allowed .* inside a TV station’s area/,
     );
     expect(reviewAt({ ...at, show: optionsAt(at).pop().show }).state).toMatch(/^2 of 2 inside TV areas/);
+  });
+
+  test('where the maker has no allowed band, another maker’s is offered, and low power is called so', async () => {
+    const at = planned(await venueAt('Brooklyn'), await gearOf(`${A1}:3,${B1}:2`));
+    const [swap, inside] = optionsAt(at);
+    expect(swap).toMatchObject({
+      label: 'Swap 3 Lectro A1 and 2 Lectro B1 for Axient Digital K54: 5 of 5',
+      detail: 'Rent or borrow Shure Axient Digital K54.',
+      reaches: [{ text: '5 at low power', tone: 'fair' }],
+    });
+    expectSound({ ...at, show: swap.show });
+    expect(inside.kind).toBe('insideContours');
+  });
+
+  test('a reason is said once, however many groups share it', async () => {
+    const closed = reviewAt(planned(venues.Chicago, await gearOf(`${A1}:2,${B1}:2`)));
+    expect(closed.groups.map(({ shared }) => shared.text)).toEqual(['Nothing allowed', 'Nothing allowed']);
+    expect(planMessage(closed).match(/.*inside a TV station’s area.*/g)).toEqual([
+      'Every channel of Lectro A1 and Lectro B1 is inside a TV station’s area, or barred.',
+    ]);
+    const crowded = reviewAt(planned(venues.Nashville, await gearOf('shure-blx-h9:6,shure-blx-h9:6')));
+    expect(planMessage(crowded).match(/No frequency for|No factory group/g)).toEqual([
+      'No frequency for',
+      'No factory group',
+      'No frequency for',
+    ]);
+  });
+
+  test('going inside at a new venue keeps what the units are tuned to', async () => {
+    const [gear, indoors] = [await gearOf(`${A1}:4,${B1}:4`), { surroundings: 'indoors' }];
+    const last = planned({ ...venues.Chicago, ...indoors }, gear, { insideContours: true });
+    const arrivals = last.show.stops[0].frequenciesKhz;
+    const at = planned(await venueAt('Evanston, IL', indoors), gear, { arrivals });
+    expect(reviewAt({ ...at, show: optionsAt(at).pop().show }).retunes).toBe('Keep all 8');
   });
 
   test('only what fits nowhere else goes inside', async () => {

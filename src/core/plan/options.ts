@@ -1,15 +1,16 @@
 // Ways out when units are left without a frequency. Each has really been planned, so its count is its result.
 import { listOf } from '../base/format';
 import { groupsOf, sortedBy, unique } from '../base/lists';
-import { asPart, type Steps } from '../base/steps';
+import { asPart, inTurn, type Steps } from '../base/steps';
 import type { CatalogBlock } from '../gear/catalogue';
 import { blockLabel } from '../gear/coverage';
 import { tightProfileOf } from '../gear/profiles';
 import { INSIDE_RULE, toneOf } from '../outlook/prospects';
 import { REACHES, reachWords, type Reach } from '../outlook/reach';
-import { isInside } from './airwaves';
+import { isAboveTv } from '../regions/channels';
+import { isInside, type Spot } from './airwaves';
 import { changeChoices, type Change } from './choices';
-import { otherBandsFor, rentalOf } from './otherBands';
+import { kindredBands, rentalOf, roomiestBand } from './otherBands';
 import { makeRoom, withPlan } from './planStop';
 import type { Mark } from './review/lines';
 import { shortfallOf } from './review/shortfall';
@@ -20,8 +21,6 @@ import { soundUnits } from './sound';
 import type { At } from './today';
 
 const MAX_GROUPS_SWAPPED = 4;
-/** Of the same series, and then of like ones. */
-const BANDS_TRIED = [2, 1];
 
 export interface PlanOption {
   /** `retune` gives nothing up: it moves units that an edit had left alone. */
@@ -46,6 +45,13 @@ export interface PlanOption {
 
 type Try = (change: Change) => Steps<Show>;
 type Found = Pick<PlanOption, 'kind' | 'detail' | 'show'> & { title: string };
+
+interface Swap {
+  /** `6 B1`. */
+  from: string;
+  to: string;
+  block: CatalogBlock;
+}
 
 /** For each group that has some, the units that need a choice. */
 function leftOut(scene: Scene): { group: Group; unitIds: string[] }[] {
@@ -79,14 +85,26 @@ function* tighter(scene: Scene, attempt: Try): Steps<Found | null> {
   };
 }
 
+function describeSwaps(swaps: Swap[]): Pick<Found, 'title' | 'detail'> {
+  const phrases = groupsOf(swaps, ({ to }) => to).map(
+    (alike) => `${listOf(alike.map(({ from }) => from))} for ${alike[0].to}`,
+  );
+  const rented = unique(swaps.map(({ block }) => `${block.maker} ${block.series} ${block.blockName}`));
+  return { title: `Swap ${listOf(phrases)}`, detail: `Rent or borrow ${listOf(rented)}.` };
+}
+
 /** Swaps only the units that are left out, group after group, each for the band that then fits the most. */
-function* otherBand(scene: Scene, attempt: Try, catalogue: readonly CatalogBlock[]): Steps<Found | null> {
+function* otherBand(
+  scene: Scene,
+  attempt: Try,
+  bandsFor: (group: Group) => CatalogBlock[],
+): Steps<Found | null> {
   const seriesCount = unique(leftOut(scene).map(({ group }) => group.item.block.series)).length;
   let best = {
     change: { choices: scene.stop.choices } as Change,
     show: scene.show,
     missing: countLeftOut(scene),
-    swaps: [] as string[],
+    swaps: [] as Swap[],
   };
   for (const { group, unitIds } of sortedBy(leftOut(scene), ({ unitIds }) => [-unitIds.length]).slice(
     0,
@@ -98,9 +116,7 @@ function* otherBand(scene: Scene, attempt: Try, catalogue: readonly CatalogBlock
       swaps,
     } = best;
     const own = group.item.block;
-    for (const block of otherBandsFor(group, scene, catalogue).flatMap((bands, kin) =>
-      bands.slice(0, BANDS_TRIED[kin]),
-    )) {
+    for (const block of bandsFor(group)) {
       if (best.missing <= missing - unitIds.length) break;
       const rental = rentalOf(block, group, unitIds.length);
       const standIns = { ...choices.standIns, ...Object.fromEntries(unitIds.map((id) => [id, rental.id])) };
@@ -114,18 +130,13 @@ function* otherBand(scene: Scene, attempt: Try, catalogue: readonly CatalogBlock
         change,
         show,
         missing: countLeftOut(sceneOf({ ...scene, show })),
-        swaps: [...swaps, `${unitIds.length} ${from} for ${to}`],
+        swaps: [...swaps, { from: `${unitIds.length} ${from}`, to, block }],
       };
       if (trial.missing < best.missing) best = trial;
     }
   }
   if (best.swaps.length === 0) return null;
-  return {
-    kind: 'otherBand',
-    title: `Swap ${listOf(best.swaps)}`,
-    detail: 'The swapped units must be rented or borrowed.',
-    show: best.show,
-  };
+  return { kind: 'otherBand', show: best.show, ...describeSwaps(best.swaps) };
 }
 
 function* insideContours(scene: Scene, attempt: Try): Steps<Found | null> {
@@ -146,6 +157,10 @@ function* retune(scene: Scene): Steps<Found | null> {
   };
 }
 
+/** As the plan will say it: the 20 mW pieces are not called full reach. */
+const workingOf = (spot: Spot): string =>
+  isAboveTv(spot.channel ?? 0) ? 'at low power' : `with ${reachWords(spot)}`;
+
 function optionOf(before: Scene, { kind, title, detail, show }: Found): PlanOption | null {
   const after = sceneOf({ ...before, show });
   if (countLeftOut(after) >= countLeftOut(before)) return null;
@@ -160,8 +175,8 @@ function optionOf(before: Scene, { kind, title, detail, show }: Found): PlanOpti
     label: `${title}: ${total - countLeftOut(after)} of ${total}`,
     placed: after.tuned.length,
     reach: spots.at(-1)?.reach ?? null,
-    reaches: groupsOf(spots, ({ reach }) => reach).map((alike) => ({
-      text: `${alike.length} with ${reachWords(alike[0])}`,
+    reaches: groupsOf(spots, workingOf).map((alike) => ({
+      text: `${alike.length} ${workingOf(alike[0])}`,
       tone: toneOf(alike[0]),
     })),
     byHand: countLeftOut(before) - countLeftOut(after) - (after.tuned.length - before.tuned.length),
@@ -179,17 +194,22 @@ export function* planOptions(at: At, catalogue: readonly CatalogBlock[], attempt
   const scene = sceneOf(at);
   if (countLeftOut(scene) === 0) return [];
   const tryChange = attempt ?? ((change: Change): Steps<Show> => changeChoices(at, change));
-  const searches = [
+  const fewestLeftOut = (options: PlanOption[]): number =>
+    Math.min(...options.map(({ show }) => countLeftOut(sceneOf({ ...at, show }))));
+  function* offered(searches: Steps<Found | null>[]): Steps<PlanOption[]> {
+    const found = yield* inTurn(searches, (search) => search);
+    return found.flatMap((each) => (each && optionOf(scene, each)) ?? []);
+  }
+  const nearSearches = [
     ...(attempt ? [] : [retune(scene)]),
     tighter(scene, tryChange),
-    otherBand(scene, tryChange, catalogue),
-    insideContours(scene, tryChange),
+    otherBand(scene, tryChange, (group) => kindredBands(group, scene, catalogue)),
   ];
-  const options: PlanOption[] = [];
-  for (const [index, search] of searches.entries()) {
-    const found = yield* asPart(search, index / searches.length, (index + 1) / searches.length);
-    const option = found && optionOf(scene, found);
-    if (option) options.push(option);
-  }
-  return options;
+  const near = yield* asPart(offered(nearSearches), 0, 0.6);
+  // Unfamiliar gear is offered only where it fits more than anything nearer to hand.
+  const farSearch = otherBand(scene, tryChange, (group) => roomiestBand(group, scene, catalogue));
+  const stillLeftOut = fewestLeftOut(near);
+  const far = yield* asPart(offered(stillLeftOut > 0 ? [farSearch] : []), 0.6, 0.8);
+  const inside = yield* asPart(offered([insideContours(scene, tryChange)]), 0.8, 1);
+  return [...near, ...(fewestLeftOut(far) < stillLeftOut ? far : []), ...inside];
 }

@@ -3,6 +3,7 @@ import { sortedBy } from '../base/lists';
 import { intersectRanges, subtractRanges, totalWidthKhz } from '../base/ranges';
 import { gearItemFrom, type CatalogBlock } from '../gear/catalogue';
 import type { GearItem } from '../gear/gearItem';
+import { profileOf } from '../gear/profiles';
 import { isBarredInUs } from '../gear/usStanding';
 import { isInside } from './airwaves';
 import { dialOf } from './dial';
@@ -21,13 +22,20 @@ export function rentalOf(block: CatalogBlock, { item }: Group, quantity: number)
   return { ...rental, cameraHop: item.cameraHop };
 }
 
-/** Current US bands of the same series, and then of the maker's like series, that reach allowed spectrum which the group can't. */
-export function otherBandsFor(
+/** Picks the bands that are worth planning in a group's place, likeliest first. */
+type BandPicker = (group: Group, scene: Scene, catalogue: readonly CatalogBlock[]) => CatalogBlock[];
+
+interface Candidate {
+  block: CatalogBlock;
+  worth: number;
+}
+
+/** Those of the bands that are current in the US, and reach allowed spectrum which the group can't. */
+function candidatesAmong(
+  blocks: readonly CatalogBlock[],
   group: Group,
   { airwaves, groups }: Scene,
-  catalogue: readonly CatalogBlock[],
-): CatalogBlock[][] {
-  const { block: own, kind } = group.item;
+): Candidate[] {
   const allowed = airwaves.stretches.filter((stretch) => !isInside(stretch));
   const ownKhz = group.room.flatMap(({ rangesKhz }) => rangesKhz);
   const contestedKhz = groups.flatMap(({ room }) => room.flatMap(({ rangesKhz }) => rangesKhz));
@@ -42,26 +50,48 @@ export function otherBandsFor(
       return sum + widthKhz * RANK_DISCOUNT ** rank;
     }, 0);
   const isLike = (block: CatalogBlock): boolean =>
-    block.maker === own.maker &&
     block.currentInUs &&
     block.extent === 'tuning' &&
-    (block.kind === 'both' || block.kind === kind);
-  const useful = catalogue.filter(
-    (block) => isLike(block) && !isBarredInUs({ block, usCompliant: false }) && worthOf(block) > 0,
-  );
-  const isPlannable = (block: CatalogBlock): boolean => dialOf(rentalOf(block, group, 1)).kind !== 'channels';
-  return [
-    sortedBy(
-      useful.filter(({ series }) => series === own.series),
-      (block) => [-worthOf(block)],
-    ),
-    sortedBy(
-      useful.filter((block) => block.series !== own.series && isPlannable(block)),
-      (block) => [
-        Number(block.modulation !== own.modulation),
-        -worthOf(block),
-        totalWidthKhz(block.rangesKhz),
-      ],
-    ),
-  ];
+    (block.kind === 'both' || block.kind === group.item.kind) &&
+    !isBarredInUs({ block, usCompliant: false });
+  return blocks
+    .filter(isLike)
+    .map((block) => ({ block, worth: worthOf(block) }))
+    .filter(({ worth }) => worth > 0);
 }
+
+const isPlannable = (block: CatalogBlock, group: Group): boolean =>
+  dialOf(rentalOf(block, group, 1)).kind !== 'channels';
+
+/** Two bands of the same series, and then one of the maker's like series. */
+export const kindredBands: BandPicker = (group, scene, catalogue) => {
+  const own = group.item.block;
+  const useful = candidatesAmong(
+    catalogue.filter(({ maker }) => maker === own.maker),
+    group,
+    scene,
+  );
+  const ofSeries = sortedBy(
+    useful.filter(({ block }) => block.series === own.series),
+    ({ worth }) => [-worth],
+  );
+  const ofLikeSeries = sortedBy(
+    useful.filter(({ block }) => block.series !== own.series && isPlannable(block, group)),
+    ({ block, worth }) => [
+      Number(block.modulation !== own.modulation),
+      -worth,
+      totalWidthKhz(block.rangesKhz),
+    ],
+  );
+  return [...ofSeries.slice(0, 2), ...ofLikeSeries.slice(0, 1)].map(({ block }) => block);
+};
+
+/** The band of any make that should fit the most units. An A+B−C margin costs more room than anything else. */
+export const roomiestBand: BandPicker = (group, scene, catalogue) => {
+  const useful = candidatesAmong(catalogue, group, scene).filter(({ block }) => isPlannable(block, group));
+  const roomiestFirst = sortedBy(useful, ({ block, worth }) => {
+    const { im3ThreeKhz, spacingKhz } = profileOf(rentalOf(block, group, 1)).profile;
+    return [Number(im3ThreeKhz > 0), -worth / spacingKhz, totalWidthKhz(block.rangesKhz)];
+  });
+  return roomiestFirst.slice(0, 1).map(({ block }) => block);
+};

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { gearOf, marked, NOW, scanOf, surveyed, venueAt } from '../../../tests/support/advisories';
+import { gearOf, marked, NOW, scanOf, surveyed, venueAt, view } from '../../../tests/support/advisories';
 import { realData } from '../../../tests/support/data';
 import {
   after,
@@ -273,7 +273,11 @@ describe('preset gear', () => {
     expect(shortfall).toMatchObject({
       needsChoice: false,
       channels: [30],
-      text: expect.stringContaining('group scan'),
+      text: expect.stringMatching(/group scan.*half reach/),
+    });
+    expect(view(venues.Boise, {}, [blx]).answer).toMatchObject({
+      sentence: 'TV 30: half reach',
+      detail: expect.not.stringContaining('full reach'),
     });
     expect(distinct(at, 'channel')).not.toContain(30);
     const presets = [568_200, 569_400].map((frequencyKhz, index) => ({

@@ -93,12 +93,12 @@ function groupHead({ title, post, shared, lines }: GroupReview, width: number, a
   return sideBySide([rule(width, spaced.height, INK.wash), spaced], 0);
 }
 
-function shortfallRows({ lines, shortfall }: GroupReview, width: number, air: number): Box[] {
+function shortfallRows({ lines, shortfall, reason }: GroupReview, width: number, air: number): Box[] {
   if (!shortfall) return [];
   const names = listOf(lines.flatMap(({ shortName, tuning }) => (tuning ? [] : shortName)));
   const words = [
     paragraph(`No frequency: ${names}`, HEAD_STYLE, width),
-    paragraph(shortfall.text, TYPE.small, width),
+    reason !== null && paragraph(reason, TYPE.small, width),
   ];
   return [stack([padded(stack(words), air + 1), rule(width)])];
 }

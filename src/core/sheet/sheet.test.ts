@@ -208,7 +208,7 @@ test('forty frequencies fit on either paper with their spares, displays, retunes
 test('a group’s shortfall is said once', () => {
   const text = drawn(sheetAt(planned(venues['Los Angeles'], bag)));
   expect(text).toContain('No frequency: Boom 1 and Boom 2');
-  expect(text.match(/Nothing is allowed in this band/g)).toHaveLength(1);
+  expect(text.match(/Every channel of Boom is inside/g)).toHaveLength(1);
 });
 
 test('trouble at another stop is on the sheet, and deleting that venue does not clear it', async () => {

@@ -13,7 +13,7 @@ import { Verdict } from '@/ui/Verdict';
 interface HeadingProps {
   title: string;
   shared?: GroupReview['shared'];
-  reason?: string;
+  reason?: string | null;
 }
 
 export type Entry = { key: string } & ({ element: ReactElement } | { line: Line });
@@ -78,12 +78,11 @@ const UnitRow = memo(function UnitRow({
 
 /** A line for each unit under its group's heading, and then the spares. */
 export function entriesOf(groups: readonly GroupReview[]): Entry[] {
-  const units = groups.flatMap(({ id, title, tight, shared, shortfall, lines }, index): Entry[] => {
-    const isSaid = shortfall?.text === groups[index - 1]?.shortfall?.text;
+  const units = groups.flatMap(({ id, title, tight, shared, reason, lines }): Entry[] => {
     const heading = {
       title: [title, tight && (tight.mode ?? 'Tight')].filter(Boolean).join(' · '),
       shared,
-      reason: isSaid ? undefined : shortfall?.text,
+      reason,
     };
     return [{ key: id, element: <Heading {...heading} /> }, ...lines.map((line) => ({ key: line.id, line }))];
   });

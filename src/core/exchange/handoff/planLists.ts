@@ -32,13 +32,13 @@ function messageLine(
 }
 
 function messageGroup(group: GroupReview): string[] {
-  const { title, post, shared, lines, spares, shortfall } = group;
+  const { title, post, shared, lines, spares, reason } = group;
   const untuned = listOf(lines.flatMap(({ shortName, tuning }) => (tuning ? [] : shortName)));
   return [
     '',
     `${[post, title, shared?.text].filter(Boolean).join(' · ')}:`,
     ...[...lines, ...spares].flatMap((line) => messageLine(line, group)),
-    ...(shortfall ? [`No frequency for ${untuned}. ${shortfall.text}`] : []),
+    ...(untuned ? [`No frequency for ${untuned}. ${reason ?? ''}`.trimEnd()] : []),
   ];
 }
 

@@ -18,6 +18,8 @@ import { shortfallOf, type Shortfall } from './shortfall';
 
 const CLASH: Problem = { kind: 'clash', mark: 'Clash', text: 'Clashing with other frequencies' };
 
+const NOTHING_ALLOWED: Mark = { text: 'Nothing allowed', tone: 'poor' };
+
 export interface Mark {
   text: string;
   tone: Tone;
@@ -62,11 +64,13 @@ export interface GroupReview extends Pick<Group, 'id' | 'zone' | 'actId' | 'prof
   namedZone: string | null;
   /** That zone and its act, if it has either: `Second stage · The Rivets · 19:30–20:15`. */
   post: string;
-  /** The verdict that all its tuned units share, if they do. */
+  /** The verdict that all its tuned units share, if they do, or that its band is closed. */
   shared: Mark | null;
   lines: Line[];
   spares: Line[];
   shortfall: Shortfall | null;
+  /** The shortfall's text, unless a group above or the plan's notes say it. */
+  reason: string | null;
 }
 
 export function tuningOf(
@@ -128,11 +132,17 @@ export function reviewGroups(scene: Scene, clashes: readonly Clash[]): GroupRevi
     ]),
   );
   const arrivals = arrivalsAt(scene);
+  const said = new Set<string>();
   return scene.groups.map((group) => {
     const { id, item, zone, actId, profile, tight, units } = group;
     const act = scene.show.acts.find((each) => each.id === actId) ?? null;
     const namedZone = scene.groups.some((other) => other.zone !== zone) ? zone : null;
-    const shared = sharedBy(units.flatMap((unit) => tunings.get(unit.id) ?? []));
+    const own = units.flatMap((unit) => tunings.get(unit.id) ?? []);
+    const shortfall = shortfallOf(scene, group);
+    const shared = own.length === 0 && shortfall?.closedAs ? NOTHING_ALLOWED : sharedBy(own);
+    const saying = JSON.stringify([zone, actId, shortfall?.text]);
+    const isSaid = shortfall?.closedAs || (shortfall?.needsChoice && said.has(saying));
+    said.add(saying);
     const lineOf = ({ id, name, shortName, starred }: Holder, unit: Unit | null): Line => {
       const tuning = tunings.get(id) ?? null;
       const dialled = tuning !== null && stop.dialledKhz[id] === tuning.frequencyKhz;
@@ -159,7 +169,8 @@ export function reviewGroups(scene: Scene, clashes: readonly Clash[]): GroupRevi
       post: [namedZone, act?.name, act?.set && describeSet(act.set)].filter(Boolean).join(' · '),
       lines: units.map((unit) => lineOf(unit, unit)),
       spares: spares.filter((spare) => spare.group === group).map(({ holder }) => lineOf(holder, null)),
-      shortfall: shortfallOf(scene, group),
+      shortfall,
+      reason: shortfall && !isSaid ? shortfall.text : null,
     };
   });
 }

@@ -46,8 +46,9 @@ export function tallyOf(groups: readonly GroupReview[]): Tally {
 export function stateOf({ total, tuned, needChoice, byHand, unsafe, inside, weak }: Tally): string {
   const need = (count: number, what: string): string => `${count} ${count === 1 ? 'needs' : 'need'} ${what}`;
   const isAllThere = tuned === total && unsafe === 0;
+  const isAllByHand = byHand > 0 && byHand === total;
   return [
-    !(isAllThere && inside > 0) && `${tuned} of ${total} tuned`,
+    !(isAllThere && inside > 0) && !isAllByHand && `${tuned} of ${total} tuned`,
     unsafe > 0 && `${unsafe} not safe`,
     needChoice > 0 && need(needChoice, 'a choice'),
     byHand > 0 && `${byHand} to tune by hand`,
@@ -120,7 +121,10 @@ export function notesOf(scene: Scene, groups: readonly GroupReview[]): string[] 
       ({ channel, permission }) => permission === 'inside' && shortfall?.channels.includes(channel),
     ),
   );
+  const closedAs = unique(groups.flatMap(({ shortfall }) => shortfall?.closedAs ?? []));
+  const closed = itemsWhere(({ shortfall }) => shortfall?.closedAs !== undefined);
   return [
+    closed && `Every channel of ${closed} is ${closedAs.join(', or ')}.`,
     (suggestsInside || tunings.some(({ permission }) => permission === 'inside')) && INSIDE_RULE,
     ...unique(groups.flatMap(({ tight }) => tight?.cost ?? [])).map(
       (cost) => `${itemsWhere(({ tight }) => tight?.cost === cost)}: ${cost}`,

@@ -115,8 +115,8 @@ export function* whatToRent(start: At, catalogue: readonly CatalogBlock[]): Step
   const options = yield* planOptions(at, catalogue, function* rentalsOnly(change) {
     return change.rentals ? yield* changeChoices(at, change) : at.show;
   });
-  const rental = options.find(({ kind }) => kind === 'otherBand');
-  if (!rental) return 'No other band of the same make helps.';
+  const rental = options.filter(({ kind }) => kind === 'otherBand').at(-1);
+  if (!rental) return 'No other band helps.';
   const isAdded = ([id]: [string, number]): boolean => !(id in stopOf(at).frequenciesKhz);
   const added = Object.entries(stopOf({ ...at, show: rental.show }).frequenciesKhz).filter(isAdded);
   const drawbacks = [
