@@ -173,3 +173,16 @@ test.each([
 ])('the schedule in %j is not read as a state', async (text, label) => {
   expect((await search(text))[0].label).toBe(label);
 });
+
+test.each([
+  ['Baton Rouge Marriott, LA', 'Baton Rouge, LA'],
+  ['Buffalo Riverside Hotel, New York', 'Buffalo, NY'],
+  ['Spokane Grand Hotel, Washington', 'Spokane, WA'],
+  ['Madison Square Park, New York', 'New York City, NY'],
+  ['Rochester Ave, NY', 'New York City, NY'],
+  ['San Diego Grand Hotel, CA', 'San Diego, CA'],
+  ['100 Main St, West Jordan', 'West Jordan, UT'],
+  ['Empire Theatre, New York', 'Empire Theatre, New York, NY'],
+])('%j closes with what may be a town, a state or a country, and means %s', async (text, label) => {
+  expect((await search(text))[0].label).toBe(label);
+});

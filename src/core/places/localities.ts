@@ -6,9 +6,9 @@ import { keyOf } from './fold';
 import { areGeneric, INSTITUTION_OPENERS, NAME_OPENERS } from './genericWords';
 import { matchKey, matchSlip, ranked, type Match, type Search } from './nameSearch';
 import { qualifiersEndingAt, type Qualifier } from './qualifiers';
-import type { Region } from './regions';
+import { isOneState, type Region } from './regions';
 import { zipsStarting } from './shards';
-import { isNumber, isZip, partBefore, runsEndingAt, runsOf, textsOf, type Word } from './words';
+import { isNumber, isZip, partBefore, runsEndingAt, runsOf, STREET_ENDS, textsOf, type Word } from './words';
 
 const MAX_TOWN_WORDS = 5;
 /** How far a ZIP may lie from the town that it is written with. */
@@ -202,13 +202,20 @@ export async function fullAddresses(search: Search, words: Word[]): Promise<Loca
   return [...agreeing, ...others].sort((a, b) => a.start - b.start);
 }
 
-/** The big city that an institution's name starts with, as in "Seattle Public Library". */
+/**
+ * The town that a name starts with, as in "Seattle Public Library", on two of three signs: it is big, an institution
+ * follows it, and its state is given.
+ */
 export async function leadingCities(search: Search, words: Word[], regions?: Region[]): Promise<Locality[]> {
   for (let end = Math.min(MAX_TOWN_WORDS, words.length - 1); end > 0; end--) {
     const town = await townEndingAt(search, words, end, regions);
-    if (town?.start !== 0) continue;
-    const isKnown = regions || town.towns[0].entry.weight >= MIN_UNMARKED_POPULATION;
-    return isKnown && INSTITUTION_OPENERS.has(words[end].text) ? [{ ...town, isDoubtful: true }] : [];
+    if (town?.start !== 0 || STREET_ENDS.has(words[end].text)) continue;
+    const signs = [
+      town.towns[0].entry.weight >= MIN_UNMARKED_POPULATION,
+      INSTITUTION_OPENERS.has(words[end].text),
+      isOneState(regions),
+    ];
+    return signs.filter(Boolean).length >= 2 ? [{ ...town, isDoubtful: true }] : [];
   }
   return [];
 }

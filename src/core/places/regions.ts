@@ -75,3 +75,8 @@ export function regionsStarting(text: string): Region[] {
     (region) => region.spellings.includes(start) || COUNTRY_SPELLINGS[region.country].includes(start),
   );
 }
+
+/** "CA" is one, though it is all of Canada too. "USA" is not. */
+export function isOneState(regions: readonly Region[] = []): boolean {
+  return regions.filter(({ country }) => country === 'US').length === 1;
+}

@@ -1,5 +1,6 @@
+import { unique } from '../base/lists';
 import { matchAddresses, UNLISTED_NOTE } from './addressSearch';
-import { keyOf } from './fold';
+import { foldWords, keyOf } from './fold';
 import { areGeneric, areTownFeatures } from './genericWords';
 import {
   followsStreet,
@@ -20,7 +21,7 @@ import {
   type Search,
 } from './nameSearch';
 import { qualifiersEndingAt } from './qualifiers';
-import { regionsStarting, type Region } from './regions';
+import { isOneState, regionsStarting, type Region } from './regions';
 import { OutsideCoverageError } from './searchErrors';
 import { readLines, zipsStarting } from './shards';
 import { namesIn, sitesIn } from './sitesIn';
@@ -79,18 +80,21 @@ const matchName: Matcher = async (search, words) => {
     // A comma ends a name, so "Orange, CA" is not the start of "Orange Cay".
     if (isOnePart(name)) matches.push(...(await matchStart(search, textsOf(name), regions)));
   }
-  return notedIfRegion(ranked(matches), words);
+  // "Empire Theatre, New York" is the city's before it is any other in the state.
+  const isSpeltOut = ({ entry }: Match): boolean =>
+    entry.kind === 'venue' && keyOf(foldWords(entry.name)) === keyOf(textsOf(words));
+  const best = ranked(matches);
+  return notedIfRegion(unique([...best.filter(isSpeltOut), ...best]), words);
 };
 
 export const matchFullAddresses: Matcher = async (search, words) =>
   matchAddresses(search, words, await fullAddresses(search, words));
 
 /** Stops "Lima, Peru" before it is read as an address in Peru, Indiana. "100 Main St, Peru" is one. */
-const refuseOtherCountries: Matcher = async ({ data }, words) => {
-  const countries = await readLines(data, 'other-countries');
-  const country = runsEndingAt(words, words.length, MAX_COUNTRY_WORDS).find((run) =>
-    countries.includes(`\n${keyOf(textsOf(run))}\n`),
-  );
+const refuseOtherCountries: Matcher = async (search, words) => {
+  const countries = await readLines(search.data, 'other-countries');
+  const endings = runsEndingAt(words, words.length, MAX_COUNTRY_WORDS);
+  const country = endings.find((run) => countries.includes(`\n${keyOf(textsOf(run))}\n`));
   if (!country) return [];
   const start = words.length - country.length;
   // "New Jersey" is not Jersey, and "ask for Jordan" after an address is not a country.
@@ -98,6 +102,11 @@ const refuseOtherCountries: Matcher = async ({ data }, words) => {
   const afterStreet = runsOf(words.slice(words.map(({ inStreet }) => inStreet).lastIndexOf(true) + 1));
   const isRemark = !country[0].startsPart && words.some(({ inStreet }) => inStreet) && afterStreet.length > 1;
   if (isEndOfState || isRemark || followsStreet(words, start)) return [];
+  // Nor is West Jordan.
+  const towns = await firstMatches(endings.slice(0, endings.indexOf(country)), (run) =>
+    matchKey(search, keyOf(textsOf(run))),
+  );
+  if (towns.length > 0) return [];
   throw new OutsideCoverageError();
 };
 
@@ -159,6 +168,10 @@ const matchLeadingCity: Matcher = async (search, words) => {
   return isOnePart(name) ? matchAddresses(search, name, await leadingCities(search, name, regions)) : [];
 };
 
+/** "Baton Rouge Marriott, LA" is not in Los Angeles. */
+const matchLeadingCityOfState: Matcher = async (search, words) =>
+  isOneState(readingsOf(words)[0].regions) ? matchLeadingCity(search, words) : [];
+
 /** From the surest way of reading a text to the least sure. */
 const MATCHERS = [
   matchName,
@@ -167,6 +180,7 @@ const MATCHERS = [
   matchHalfTypedRegion,
   matchMisspeltName,
   matchTownAtEdge,
+  matchLeadingCityOfState,
   matchLoneAddresses,
   matchVenueAmongWords,
   matchLeadingCity,

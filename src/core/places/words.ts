@@ -18,7 +18,7 @@ const UK_POSTCODE =
 const COUNTY = /^(?:[a-z]+ ){1,3}county$/;
 const PART_BREAK = /[,;:|/@()[\]\n\r\t\u00b7\u2022\u2014]| [\u2013-] /;
 
-const STREET_ENDS = new Set(
+export const STREET_ENDS = new Set(
   `st street ave av avenue rd road blvd boulevard dr drive ln lane ct court pl place way pkwy parkway hwy highway
   cir circle ter terrace trl trail loop pike tpke turnpike fwy freeway expy plaza plz broadway`.split(/\s+/),
 );
