@@ -104,6 +104,16 @@ test('with nothing placed the options come first, one tap applies one, and every
   );
 });
 
+test('a whole plan that is short of reach still has a next step', async () => {
+  await seedGear('shure-blx-h9', { nickname: 'Mic', quantity: 4 });
+  await openPlan('Nashville');
+  await says('4 of 4 tuned · 4 short of reach');
+  await tap('See options');
+  await says(/^TV is loud where 4 units are tuned/);
+  expect(screen.getByRole('radio', { name: 'Indoors' })).toBeOnTheScreen();
+  expect(screen.getByText('Which band should I bring?')).toBeOnTheScreen();
+});
+
 test('the settings take back a swap, drop a unit, and delete a plan, which stays deleted until Undo', async () => {
   await seedGear(A1, { nickname: 'Lav', quantity: 2 });
   await seedGear(B1, { nickname: 'Hop', quantity: 1 });

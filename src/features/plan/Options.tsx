@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { countOf } from '@/core/base/format';
 import { planOptions, type PlanOption } from '@/core/plan/options';
+import type { Tally } from '@/core/plan/review/wording';
 import { useCatalogue } from '@/state/useCatalogue';
 import { useSteps } from '@/state/useSteps';
 import { Dialog } from '@/ui/Dialog';
@@ -67,12 +69,19 @@ function OptionItem({ option, onPress }: { option: PlanOption; onPress: () => un
   );
 }
 
+function outcomeOf({ needChoice, weak }: Tally): string {
+  if (needChoice > 0) return 'No choice fits more of this gear here.';
+  return weak > 0
+    ? `TV is loud where ${countOf(weak, 'unit is', 'units are')} tuned. Keep the receivers close, or bring another band.`
+    : 'Every unit has half reach or better.';
+}
+
 interface Props extends DialogProps {
   /** With none they are only worked out, to be ready for the tap. */
   place: 'page' | 'dialog' | null;
 }
 
-/** The ways to place the units that are left out. */
+/** The ways to help the units that are left out, or short of reach. */
 export function Options({ planner, place, onClose }: Props): ReactElement | null {
   const { options, error, done, retry } = useOptions(planner);
   if (!place) return null;
@@ -99,7 +108,7 @@ export function Options({ planner, place, onClose }: Props): ReactElement | null
     </View>
   ) : (
     <Column>
-      <Text>No choice fits more of this gear here.</Text>
+      <Text>{outcomeOf(planner.plan.tally)}</Text>
       <ListItem icon="gear" title="Which band should I bring?" onPress={seeBands} />
     </Column>
   );

@@ -19,9 +19,10 @@ import { Working } from './Working';
 
 export function PlanView({ planner }: PlannerProps): ReactElement {
   const { plan, venue, undo } = planner;
-  const { tuned, byHand, needChoice } = plan.tally;
+  const { tuned, byHand, needChoice, weak } = plan.tally;
   const isWide = useIsWide();
   const showsOptions = isWide || tuned === 0;
+  const hasOptions = needChoice + weak > 0;
   const cameForOptions = useLocalSearchParams<{ options?: string }>().options !== undefined && needChoice > 0;
   const [dialog, setDialog] = useState<DialogName | 'menu' | 'options' | null>(
     cameForOptions && !showsOptions ? 'options' : null,
@@ -45,10 +46,10 @@ export function PlanView({ planner }: PlannerProps): ReactElement {
       <Summary
         planner={planner}
         onRetunes={() => setDialog('retunes')}
-        onOptions={needChoice > 0 && !showsOptions ? openOptions : undefined}
+        onOptions={hasOptions && !showsOptions ? openOptions : undefined}
       />
       <Trouble planner={planner} onDetails={() => setDialog('trouble')} />
-      {needChoice > 0 && showsOptions && <Options planner={planner} place="page" onClose={close} />}
+      {hasOptions && showsOptions && <Options planner={planner} place="page" onClose={close} />}
     </Column>
   );
   const smallPrint = <SmallPrint plan={plan} />;
@@ -105,7 +106,7 @@ export function PlanView({ planner }: PlannerProps): ReactElement {
           }
         />
       </View>
-      {needChoice > 0 && !showsOptions && (
+      {(needChoice > 0 || dialog === 'options') && !showsOptions && (
         <Options planner={planner} place={dialog === 'options' ? 'dialog' : null} onClose={close} />
       )}
       {dialog === 'menu' && <PlanMenu planner={planner} onOpen={setDialog} onClose={close} />}
