@@ -8,20 +8,15 @@ interface Props<Value> {
   /** Names the group for screen readers. */
   label: string;
   options: readonly { value: Value; label: string }[];
-  /** For many options, or names of any length: each takes the width that it needs. */
-  wrap?: boolean;
   value: Value;
   onChange: (value: Value) => unknown;
 }
 
-export function Segmented<Value>({ label, options, wrap, value, onChange }: Props<Value>): ReactElement {
+/** Each option takes the width that it needs, so large text wraps the row and never breaks a word. */
+export function Segmented<Value>({ label, options, value, onChange }: Props<Value>): ReactElement {
   const colors = useColors();
   return (
-    <View
-      role="radiogroup"
-      aria-label={label}
-      style={[styles.group, wrap && styles.wrapping, { backgroundColor: colors.panel }]}
-    >
+    <View role="radiogroup" aria-label={label} style={[styles.group, { backgroundColor: colors.panel }]}>
       {options.map((option) => {
         const chosen = option.value === value;
         return (
@@ -32,7 +27,6 @@ export function Segmented<Value>({ label, options, wrap, value, onChange }: Prop
             onPress={() => onChange(option.value)}
             style={[
               styles.option,
-              wrap ? styles.fitted : styles.even,
               chosen && { backgroundColor: colors.accentWash, borderColor: colors.accent },
             ]}
           >
@@ -47,11 +41,11 @@ export function Segmented<Value>({ label, options, wrap, value, onChange }: Prop
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', borderRadius: RADIUS },
-  wrapping: { flexWrap: 'wrap' },
-  even: { flex: 1, paddingHorizontal: SPACE.xs },
-  fitted: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: SPACE.sm },
+  group: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADIUS },
   option: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    paddingHorizontal: SPACE.sm,
     justifyContent: 'center',
     borderRadius: RADIUS,
     borderWidth: 1.5,

@@ -43,3 +43,7 @@ export function gearTitle(...items: Pick<GearItem, 'nickname' | 'block'>[]): str
   const names = items.map(({ nickname }) => nickname).join(', ');
   return [...new Set([names, blockLabel(items[0].block)])].join(' · ');
 }
+
+export function fullName({ maker, series, blockName }: Block): string {
+  return `${maker} ${series} ${blockName}`.trim() || 'Custom range';
+}

@@ -3,7 +3,7 @@ import { listOf } from '../base/format';
 import { groupsOf, sortedBy, unique } from '../base/lists';
 import { asPart, inTurn, type Steps } from '../base/steps';
 import type { CatalogBlock } from '../gear/catalogue';
-import { blockLabel } from '../gear/coverage';
+import { blockLabel, fullName } from '../gear/coverage';
 import { tightProfileOf } from '../gear/profiles';
 import { INSIDE_RULE, toneOf } from '../outlook/prospects';
 import { REACHES, reachWords, type Reach } from '../outlook/reach';
@@ -89,7 +89,7 @@ function describeSwaps(swaps: Swap[]): Pick<Found, 'title' | 'detail'> {
   const phrases = groupsOf(swaps, ({ to }) => to).map(
     (alike) => `${listOf(alike.map(({ from }) => from))} for ${alike[0].to}`,
   );
-  const rented = unique(swaps.map(({ block }) => `${block.maker} ${block.series} ${block.blockName}`));
+  const rented = unique(swaps.map(({ block }) => fullName(block)));
   return { title: `Swap ${listOf(phrases)}`, detail: `Rent or borrow ${listOf(rented)}.` };
 }
 

@@ -65,8 +65,8 @@ function Advisory({ venue }: VenueProps): ReactElement {
       <View style={styles.panes}>
         <ScrollView style={styles.pane} contentContainerStyle={[CONTENT_STYLE, styles.content]}>
           <Column gap="xs">
-            <Row>
-              <Text grow variant="label" color="muted">
+            <Row wrap>
+              <Text grow variant="label" color="muted" style={styles.facts}>
                 {`${venue.name === place.label ? '' : `${place.label} · `}${formatLatLon(place)}\n`}
                 {`Run ${formatRecentDate(createdAt, now)} · FCC data ${formatRecentDate(dataSnapshot, now)}`}
               </Text>
@@ -102,6 +102,7 @@ function Advisory({ venue }: VenueProps): ReactElement {
 export const AdvisoryScreen = venueRoute('Advisory', Advisory);
 
 const styles = StyleSheet.create({
+  facts: { minWidth: '40%' },
   panes: { flex: 1, flexDirection: 'row' },
   pane: { flex: 1 },
   content: { paddingTop: SPACE.xs, gap: SPACE.md },

@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { countOf, formatRanges } from '@/core/base/format';
 import type { CatalogBlock } from '@/core/gear/catalogue';
+import { fullName } from '@/core/gear/coverage';
 import { adviceOnNoMatch, whereBandIsPrinted } from '@/core/gear/names';
 import { describeIgnored, MAX_SEARCH_LENGTH, searchCatalogue, type BandMatch } from '@/core/gear/search';
 import { Chip } from '@/ui/Chip';
@@ -9,7 +10,7 @@ import { Column, Row, Section } from '@/ui/Layout';
 import { ListItem } from '@/ui/ListItem';
 import { EmptyState } from '@/ui/States';
 import { Text } from '@/ui/Text';
-import { BlockMarks, fullName } from './BlockMarks';
+import { BlockMarks } from './BlockMarks';
 
 const MAX_RESULTS = 30;
 

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { formatRanges } from '@/core/base/format';
+import { fullName } from '@/core/gear/coverage';
 import type { Block } from '@/core/gear/gearItem';
 import { Chip } from '@/ui/Chip';
 import { Column, Panel, Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
-import { fullName } from './BlockMarks';
 import { useCatalogue } from '@/state/useCatalogue';
 
 interface Props {

@@ -4,10 +4,6 @@ import { US_STANDING_TEXT, usStandingOf } from '@/core/gear/usStanding';
 import { Chip } from '@/ui/Chip';
 import { Row } from '@/ui/Layout';
 
-export function fullName({ maker, series, blockName }: Block): string {
-  return `${maker} ${series} ${blockName}`.trim() || 'Custom range';
-}
-
 /** What to know before trusting a block's range. */
 export function BlockMarks({
   block,

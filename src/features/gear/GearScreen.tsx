@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { countOf, formatRanges } from '@/core/base/format';
-import { blockLabel } from '@/core/gear/coverage';
+import { blockLabel, fullName } from '@/core/gear/coverage';
 import type { GearItem } from '@/core/gear/gearItem';
 import { roleOf, ROLES, type Role } from '@/core/gear/roles';
 import { describeUnits } from '@/core/gear/units';
@@ -15,7 +15,7 @@ import { Text } from '@/ui/Text';
 import { TOUCH_SIZE } from '@/ui/theme';
 import { NoGear } from '../shared/NoGear';
 import { useGear, useGearActions } from '@/state/useGear';
-import { BlockMarks, fullName } from './BlockMarks';
+import { BlockMarks } from './BlockMarks';
 
 const GROUP_TITLES: Record<Role, string> = { mic: 'Mics', iem: 'IEMs and IFB', hop: 'Camera hops' };
 

@@ -96,7 +96,6 @@ export function ActForm({ planner, act, onStep, onClose }: StepProps & { act?: A
       />
       {at.show.zones.length > 1 && (
         <Segmented
-          wrap
           label="Zone"
           options={at.show.zones.map((zone) => ({ value: zone, label: zone }))}
           value={typed.zone}

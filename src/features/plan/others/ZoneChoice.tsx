@@ -36,7 +36,6 @@ export function ZoneChoice({ zones, ourZones, theirs, ours, onTheirs, onOurs }: 
         {question}
       </Text>
       <Segmented
-        wrap={hasZones}
         label={question}
         options={options}
         value={theirs}
@@ -47,7 +46,7 @@ export function ZoneChoice({ zones, ourZones, theirs, ours, onTheirs, onOurs }: 
           <Text variant="label" color="muted">
             In which zone of yours?
           </Text>
-          <Segmented wrap label="Your zone" options={ourZones.map(optionOf)} value={ours} onChange={onOurs} />
+          <Segmented label="Your zone" options={ourZones.map(optionOf)} value={ours} onChange={onOurs} />
         </>
       )}
       {theirs !== undefined && (
