@@ -33,7 +33,7 @@ export interface Brief {
   kinds: Kind[];
   /** By holder id. */
   kindOf: Record<string, Kind>;
-  /** The gap that its own plan keeps between the roles. */
+  /** The gap that must be kept between the roles. */
   gapKhz: number;
 }
 
@@ -84,12 +84,17 @@ function* starsSpares(scene: Scene, units: Placement[]): Steps<Placement[]> {
   });
 }
 
+export function briefFor(scene: Scene, held: Placement[], alone: Placement[]): Brief {
+  const units = alone.filter((each) => !isSpare(each));
+  const gapKhz = [ROLE_GAP_KHZ, ROLE_GAP_KHZ / 2].find((gap) => tooNear(units, held, gap).length === 0) ?? 0;
+  return withKinds({ scene, held, alone, gapKhz }, kindsOf(scene, alone));
+}
+
 export function* briefOf(scene: Scene): Steps<Brief> {
   const held = lockedIn(scene);
   const units = yield* asPart(freshPlan(scene, held), 0, 0.9);
   const alone = [...units, ...(yield* asPart(starsSpares(scene, [...held, ...units]), 0.9, 1))];
-  const gapKhz = [ROLE_GAP_KHZ, ROLE_GAP_KHZ / 2].find((gap) => tooNear(units, held, gap).length === 0) ?? 0;
-  return withKinds({ scene, held, alone, gapKhz }, kindsOf(scene, alone));
+  return briefFor(scene, held, alone);
 }
 
 /** For a stop whose plan is not to be touched. */

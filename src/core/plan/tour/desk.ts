@@ -11,18 +11,20 @@ import { createSite } from '../../solver/terms';
 import { isInside } from '../airwaves';
 import { carrierOf } from '../clashes';
 import { solverGroupOf } from '../placing/solveFor';
-import { needGap } from '../roleGap';
+import { needGap, ROLE_GAP_KHZ } from '../roleGap';
 import { zonesApart, type Placement } from '../scene';
 import { insideLeft, isSpare, type Brief, type Kind, type Plan } from './brief';
 
 /** The board names the carrier with the lowest tag in a rule, so settled units take tags this much higher. */
 const SETTLED_TAGS = LEAST_TAG / 2;
 const MOST_PROBES = 1000;
+/** Taking another unit's seat inside only passes the trouble on, so it is weighed one time in so many. */
+const SEAT_SWAP_ODDS = 4;
 /** A prime, so that the probes visit every cell. */
 const PROBE_STRIDE = 7919;
 
 /** `tier` is an index into the room of the unit's kind. */
-export type Visitor = (frequencyKhz: number, tier: number) => void;
+export type Visitor = (frequencyKhz: number, tier: number, isCrowded: boolean) => void;
 
 export interface Desk {
   brief: Brief;
@@ -35,6 +37,8 @@ export interface Desk {
   /** Of the units in a clash, a `settled` one is the last to be found in the way. */
   put(unit: Placement, frequencyKhz: number, settled?: boolean): void;
   isOpen(unit: Placement, frequencyKhz: number): boolean;
+  /** Whether a unit of the other role is nearer than the whole gap. */
+  isCrowded(unit: Placement, frequencyKhz: number): boolean;
   forEachOpen(unit: Placement, visit: Visitor): void;
   /** Some frequencies that few units keep this one from, with those units. */
   nearlyOpen(
@@ -76,13 +80,15 @@ function* emptyLayout(
   };
 }
 
-/** Up to `count` scattered cells that no more than one rule blocks. */
-function hopefulCells({ cells, lane: { blocks } }: Pool, count: number, random: Random): number[] {
+/** Up to `count` scattered cells in the wanted tiers that no more than one rule blocks. */
+function hopefulCells(pool: Pool, wanted: boolean[], count: number, random: Random): number[] {
+  const { cells, ranks, lane } = pool;
   const hopeful: number[] = [];
   let index = random(cells.length);
   for (let left = Math.min(cells.length, MOST_PROBES); left > 0 && hopeful.length < count; left--) {
     index = (index + PROBE_STRIDE) % cells.length;
-    if (blocks[cells[index]] < FIXED_TAG) hopeful.push(cells[index]);
+    const cell = cells[index];
+    if (lane.blocks[cell] < FIXED_TAG && wanted[Math.abs(ranks[cell]) - 1]) hopeful.push(cell);
   }
   return hopeful;
 }
@@ -104,15 +110,16 @@ export function* openDesk(brief: Brief, fixed: Plan, effort: Effort): Steps<Desk
   }
 
   function ofOtherRole(unit: Placement, others: Plan): Placement[] {
-    if (gapKhz === 0 || isSpare(unit)) return [];
+    if (isSpare(unit)) return [];
     return others.filter((other) => needGap(unit.group, other.group) && !isSpare(other));
   }
 
-  function gapsAround(unit: Placement, others: Plan): RangeKhz[] {
+  function gapsAround(unit: Placement, others: Plan, widthKhz = gapKhz): RangeKhz[] {
+    if (widthKhz === 0) return [];
     return mergeRanges(
       ofOtherRole(unit, others).map(({ frequencyKhz }) => [
-        frequencyKhz - gapKhz + 1,
-        frequencyKhz + gapKhz - 1,
+        frequencyKhz - widthKhz + 1,
+        frequencyKhz + widthKhz - 1,
       ]),
     );
   }
@@ -154,16 +161,23 @@ export function* openDesk(brief: Brief, fixed: Plan, effort: Effort): Steps<Desk
       );
     },
 
+    isCrowded(unit, frequencyKhz) {
+      const isNear = (other: Placement): boolean =>
+        Math.abs(other.frequencyKhz - frequencyKhz) < ROLE_GAP_KHZ;
+      return ofOtherRole(unit, [...still, ...units()].filter(isNear)).length > 0;
+    },
+
     forEachOpen(unit, visit) {
       const [{ room, quota }, pool] = homeOf(unit);
       const cells = openCells(layout, pool);
-      const gapsKhz = cells.length > 0 ? gapsAround(unit, [...still, ...units()]) : [];
+      const others = cells.length > 0 ? [...still, ...units()] : [];
+      const [gapsKhz, crowdedKhz] = [gapsAround(unit, others), gapsAround(unit, others, ROLE_GAP_KHZ)];
       const mayGoInside = insideSeats[quota] > 0;
       for (let i = 0; i < cells.length; i++) {
         const tier = pool.ranks[cells[i]] - 1;
         const frequencyKhz = frequencyOf(pool, cells[i]);
         if ((mayGoInside || !isInside(room[tier])) && !isWithin(gapsKhz, frequencyKhz))
-          visit(frequencyKhz, tier);
+          visit(frequencyKhz, tier, isWithin(crowdedKhz, frequencyKhz));
       }
       effort.work += 5 * cells.length + 20 * seated.length;
     },
@@ -175,7 +189,11 @@ export function* openDesk(brief: Brief, fixed: Plan, effort: Effort): Steps<Desk
       const couldGoOutside = seated.filter(
         ({ kind, inside }) => inside && kind.quota === quota && !kind.room.every(isInside),
       );
-      return hopefulCells(pool, count, random).flatMap((cell) => {
+      const mayGoInside =
+        insideSeats[quota] > 0 ||
+        (couldGoOutside.length > 0 && (room.every(isInside) || random(SEAT_SWAP_ODDS) === 0));
+      const wanted = room.map((stretch) => mayGoInside || !isInside(stretch));
+      return hopefulCells(pool, wanted, count, random).flatMap((cell) => {
         const frequencyKhz = frequencyOf(pool, cell);
         const isNear = (other: Placement): boolean =>
           Math.abs(other.frequencyKhz - frequencyKhz) < gapKhz && otherRole.includes(other);
@@ -184,7 +202,7 @@ export function* openDesk(brief: Brief, fixed: Plan, effort: Effort): Steps<Desk
           isInside(room[Math.abs(pool.ranks[cell]) - 1]) &&
           insideSeats[quota] <= 0 &&
           !inTheWay.some(({ kind, inside }) => inside && kind.quota === quota);
-        if (isWithin(gapsKhz, frequencyKhz) || (needsSeat && couldGoOutside.length === 0)) return [];
+        if (isWithin(gapsKhz, frequencyKhz)) return [];
         if (needsSeat) inTheWay.push(couldGoOutside[random(couldGoOutside.length)]);
         return { frequencyKhz, inTheWay: inTheWay.map((each) => each.unit) };
       });

@@ -1,4 +1,4 @@
-import { sortedBy } from '../../base/lists';
+import { groupsOf, sortedBy } from '../../base/lists';
 import {
   intersectRanges,
   mergeRanges,
@@ -8,6 +8,7 @@ import {
 } from '../../base/ranges';
 import { US_BAND_PLAN } from '../../regions/bandPlans';
 import type { Stretch } from '../airwaves';
+import type { Demand } from '../placing/demands';
 import type { Brief, Kind } from './brief';
 
 /** A frequency that lasts this many stops is as good as any. */
@@ -41,6 +42,37 @@ export function lastingFirst(kind: Kind, coming: readonly Brief[]): Stretch[] {
     ending.unshift(...parts.flatMap(([, outside]) => outside));
   }
   return [...lasting, ...ending];
+}
+
+/** Where the kind's `place`th holder may go, if the first ones take its seats outside the service areas. */
+function roomOfSeat({ scene, alone, kindOf }: Brief, kind: Kind, place: number): Stretch[] {
+  const allowed = alone.filter(
+    ({ holder, frequencyKhz }) =>
+      kindOf[holder.id] === kind && kind.seats[0](scene.airwaves.spotAt(frequencyKhz)),
+  );
+  return kind.room.filter(kind.seats[Number(place >= allowed.length)]);
+}
+
+/** The stop's holders, each asking for what would also fill its seat at the coming stops, as far as anything does. */
+export function lastingDemands(brief: Brief, coming: readonly Brief[]): Demand[] {
+  return brief.kinds.flatMap((kind) => {
+    const seats = kind.holders.map((holder, place) => {
+      let room = roomOfSeat(brief, kind, place);
+      for (const later of coming.slice(0, HORIZON)) {
+        const same = later.kinds.find(({ key, holders }) => key === kind.key && place < holders.length);
+        const shared = same
+          ? room.map(splitBy(roomOfSeat(later, same, place))).flatMap(([within]) => within)
+          : [];
+        if (shared.length > 0) room = shared;
+      }
+      return { holder, room };
+    });
+    return groupsOf(seats, ({ room }) => String(room.map(({ rangesKhz }) => rangesKhz))).map((alike) => ({
+      group: kind.group,
+      holders: alike.map(({ holder }) => holder),
+      room: alike[0].room,
+    }));
+  });
 }
 
 /** The stops' indexes, from the one with the least room for each unit that must stay outside the service areas. */

@@ -7,6 +7,7 @@ import { repairStop, withPlan } from '../planStop';
 import { sceneOf, spareHolder, type Scene } from '../scene';
 import { unitIdOf, type Show } from '../show';
 import { venueAt, type Today } from '../today';
+import { aligned } from './align';
 import { briefOf, isMet, isSpare, settledBrief, type Brief, type Plan } from './brief';
 import { handOut, trackOf } from './handOut';
 import { oneSetFor } from './oneSet';
@@ -58,10 +59,13 @@ function countRetunes(plans: Plan[]): number {
 
 function* fewestRetunes(scenes: Scene[], settled: Scene[]): Steps<Plan[]> {
   const briefing = inTurn(scenes, function* (scene) {
-    const brief = settled.includes(scene) ? settledBrief(scene) : yield* briefOf(scene);
-    return { brief, isGood: scene.tuned.length > 0 && isMet(brief) };
+    return settled.includes(scene) ? settledBrief(scene) : yield* briefOf(scene);
   });
-  const stops = yield* asPart(briefing, 0, 0.6);
+  const briefs = yield* asPart(aligned(yield* asPart(briefing, 0, 0.6)), 0.6, 0.6);
+  const checking = inTurn(briefs, function* (brief) {
+    return { brief, isGood: brief.scene.tuned.length > 0 && isMet(brief) };
+  });
+  const stops = yield* asPart(checking, 0.6, 0.6);
   const anew = yield* asPart(search(stops.map(({ brief }) => brief)), 0.6, 0.95);
   // A tour that is planned may be printed too, so it stands unless another has fewer retunes. A lone stop's plan has no
   // such claim, or the result would depend on the stop that the show began with.

@@ -8,6 +8,8 @@ import type { Desk } from './desk';
 const RETUNE_COST = 1_000_000;
 /** More than all the grades of one rank. */
 const RANK_COST = 12;
+/** The gap between the roles is worth one step down in reach. */
+const CROWDED_COST = 2 * RANK_COST;
 /** No plan goes this high. */
 const TOP_KHZ = 700_000;
 
@@ -37,9 +39,10 @@ const qualityCost = ({ rank, grade }: Quality): number => rank * RANK_COST + gra
 export function costOf(legs: readonly Leg[]): number {
   let cost = 0;
   for (const { visits } of legs) {
-    for (const [index, { frequencyKhz, desk }] of visits.entries()) {
+    for (const [index, { unit, frequencyKhz, desk }] of visits.entries()) {
       if (index > 0 && visits[index - 1].frequencyKhz !== frequencyKhz) cost += RETUNE_COST;
       if (desk) cost += qualityCost(desk.brief.scene.airwaves.spotAt(frequencyKhz));
+      if (desk?.isCrowded(unit, frequencyKhz)) cost += CROWDED_COST;
     }
   }
   return cost;
@@ -75,7 +78,9 @@ export function createRouter(): (leg: Leg) => boolean {
     }
     if (isLifted && visit.desk) {
       const costs = visit.desk.brief.kindOf[visit.unit.holder.id].room.map(qualityCost);
-      visit.desk.forEachOpen(visit.unit, (frequencyKhz, tier) => consider(frequencyKhz, costs[tier]));
+      visit.desk.forEachOpen(visit.unit, (frequencyKhz, tier, isCrowded) =>
+        consider(frequencyKhz, costs[tier] + (isCrowded ? CROWDED_COST : 0)),
+      );
     } else consider(visit.frequencyKhz, 0);
     return best;
   }

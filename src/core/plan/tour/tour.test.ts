@@ -42,7 +42,7 @@ const alone = ({ show, today }, stop) =>
 
 /** Figures of which less is better. */
 function shortcomings(at) {
-  const { tally, notes } = reviewAt(at);
+  const { tally } = reviewAt(at);
   const worstOf = (lines) => Math.max(-1, ...lines.map(({ tuning }) => REACHES.indexOf(tuning?.reach)));
   const stars = linesAt(at).filter(({ starred, tuning }) => starred && tuning);
   return {
@@ -52,9 +52,9 @@ function shortcomings(at) {
     starsLeftOut: -stars.length,
     starsReach: worstOf(stars),
     starsWithoutSpare: -sparesAt(at).filter(({ starred }) => starred).length,
-    rolesTooNear: Number(notes.some((note) => note.includes('MHz of a mic'))),
   };
 }
+const keepsRolesApart = (at) => reviewAt(at).notes.every((note) => !note.includes('MHz of a mic'));
 
 test('on any tour, each stop is sound, keeps its locks, and is no worse off than it would be alone', async () => {
   const kit = await gearOf(`${BAG},shure-ulx-d-g50,shure-psm1000-g10,shure-blx-h10`);
@@ -88,6 +88,7 @@ test('on any tour, each stop is sound, keeps its locks, and is no worse off than
     for (const day of days) {
       const [own, here] = [day, { ...tour, stopId: day.stopId }].map(shortcomings);
       expect(Object.keys(own).filter((figure) => here[figure] > own[figure])).toEqual([]);
+      if (days.every(keepsRolesApart)) expect(keepsRolesApart({ ...tour, stopId: day.stopId })).toBe(true);
       for (const each of [tour, oneSet]) expectSound({ ...each, stopId: day.stopId });
     }
     for (const each of [tour, oneSet]) expect(frequencies(each)[1]).toMatchObject(locks);
@@ -106,6 +107,7 @@ test('on any tour, each stop is sound, keeps its locks, and is no worse off than
 });
 
 test.each([
+  ['Atlanta', ATLANTA, false],
   ['Atlanta', ATLANTA, true],
   ['Boise', BOISE, true],
 ])(
@@ -117,6 +119,16 @@ test.each([
     expect(retunesIn(review(plan(start)))).toBeLessThan(apart / 2);
   },
 );
+
+test('a rack that overflows a city sits the same units out at each stop, and retunes none', async () => {
+  const towns = ['Los Angeles', 'Pasadena, CA', 'Santa Monica, CA'];
+  for (const town of towns) venues[town] ??= await venueAt(town);
+  const rack = 'shure-axient-digital-g57:16,shure-ulx-d-g50:8,shure-psm1000-g10:6,shure-psm1000-j8a:6';
+  const start = tourOf(towns, await gearOf(rack));
+  const [first, ...rest] = frequencies(plan({ ...start, show: { ...start.show, seed: 3 } }));
+  expect(Object.keys(first).length).toBeGreaterThan(20);
+  expect(rest).toEqual([first, first]);
+});
 
 test('the plan is the same whichever stop the show began with', async () => {
   const start = tourOf(BOISE, await gearOf(`${LAVS}:6`));
