@@ -2,9 +2,13 @@
 import { groupsOf } from '../base/lists';
 import type { Preset } from '../gear/gearItem';
 import { groupsHolding, presetIn } from '../gear/presets';
-import { explainConflict, findConflicts, type ConflictKind } from '../solver/conflicts';
+import { conflictsAmong, explainConflict, type ConflictKind } from '../solver/conflicts';
 import type { Carrier } from '../solver/problem';
 import { zonesApart, type OtherCarrier, type Placement, type Scene } from './scene';
+import type { Other } from './show';
+
+/** A crowd makes clashes by the ten thousand, and this many tell all that anyone can act on. */
+const CLASHES_PER_UNIT = 60;
 
 /** From the worst. */
 export const CLASH_ORDER: ConflictKind[] = ['spacing', 'im3Two', 'im3Three', 'im5Two', 'im7Two', 'im9Two'];
@@ -47,8 +51,15 @@ export function factoryKeyOf({ dial, zone, actId }: Placement['group']): string 
     : null;
 }
 
-/** Every conflict in which one of `ours` takes part. Different channels of one factory group suit each other by design. */
-export function clashesOf(scene: Scene, ours: readonly Placement[]): Clash[] {
+/**
+ * The conflicts in which one of `ours` takes part: for each unit all of them, or else its worst `CLASHES_PER_UNIT` at
+ * least. Different channels of one factory group suit each other by design.
+ */
+export function clashesOf(
+  scene: Scene,
+  ours: readonly Placement[],
+  { of = ours, causedBy }: { of?: readonly Placement[]; causedBy?: ReadonlySet<Other> } = {},
+): Clash[] {
   if (ours.length === 0) return [];
   const all = [...ours, ...scene.others];
   const names = all.map((each) => ('holder' in each ? each.holder.name : (each.other.name ?? undefined)));
@@ -56,26 +67,41 @@ export function clashesOf(scene: Scene, ours: readonly Placement[]): Clash[] {
   const factoryGroups = ours
     .map((each) => presets.get(each))
     .map((preset) => preset && `${preset.band} ${preset.group}`);
-  const { conflicts } = findConflicts([...ours.map(carrierOf), ...scene.others], {
-    limit: Infinity,
-    apart: zonesApart(scene),
-  });
-  return conflicts.flatMap((found) => {
+  const wanted = ours.map((unit) => (of.includes(unit) ? CLASHES_PER_UNIT : 0));
+  const isWanted = (index: number): boolean => index < ours.length && wanted[index] > 0;
+  const clashes: Clash[] = [];
+  for (const found of conflictsAmong(
+    [...ours.map(carrierOf), ...scene.others],
+    zonesApart(scene),
+    isWanted,
+  )) {
+    if (!isWanted(found.victimIndex) && !found.sourceIndexes.some(isWanted)) continue;
     const indexes = [found.victimIndex, ...found.sourceIndexes];
     const factoryGroup = factoryGroups[found.victimIndex];
     const isByDesign =
       factoryGroup &&
       indexes.every((index) => factoryGroups[index] === factoryGroup) &&
       !found.sourcesKhz.includes(found.victimKhz);
-    if (isByDesign || Math.min(...indexes) >= ours.length) return [];
-    return {
+    const theirs = indexes
+      .filter((index) => index >= ours.length)
+      .map((index) => scene.others[index - ours.length]);
+    if (isByDesign || (causedBy && !theirs.some(({ other }) => causedBy.has(other)))) continue;
+    const own = indexes.filter((index) => index < ours.length);
+    for (const index of own) wanted[index]--;
+    clashes.push({
       kind: found.kind,
-      ours: indexes.flatMap((index) => ours[index] ?? []),
-      theirs: indexes.flatMap((index) => scene.others[index - ours.length] ?? []),
+      ours: own.map((index) => ours[index]),
+      theirs,
       victim: all[found.victimIndex],
       explain: () => explainConflict(found, names),
-    };
-  });
+    });
+  }
+  return clashes;
+}
+
+/** The clashes that one more unit would take part in. */
+export function clashesWith(scene: Scene, held: readonly Placement[], unit: Placement): Clash[] {
+  return clashesOf(scene, [...held, unit], { of: [unit] });
 }
 
 /** Lays the clashes at the doors of few culprits: each time, the one in most of those left. Among equals, the last. */
@@ -104,6 +130,9 @@ export function compatibleOf<Movable extends Placement>(
   movable: readonly Movable[],
 ): Movable[] {
   if (movable.length === 0) return [];
-  const moving = blame(clashesOf(scene, [...held, ...movable]), movable, ({ ours }) => ours);
-  return movable.filter((placement) => !moving.has(placement));
+  const clashes = clashesOf(scene, [...held, ...movable], { of: movable });
+  const moving = blame(clashes, movable, ({ ours }) => ours);
+  const staying = movable.filter((placement) => !moving.has(placement));
+  // With so many, some may not have been listed.
+  return clashes.length < CLASHES_PER_UNIT ? staying : compatibleOf(scene, held, staying);
 }

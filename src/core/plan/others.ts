@@ -91,9 +91,7 @@ export function previewOthers(at: At, listed: readonly Other[]): OtherPreview[] 
 export function impactOf(at: At, added: readonly Other[], busyChannels: readonly number[] = []): Impact {
   const scene = sceneOf({ ...at, show: withOthers(at, added) });
   const [sound, spares] = [soundUnits(scene), soundSpares(scene, scene.tuned)];
-  const clashes = clashesOf(scene, scene.tuned).filter(({ theirs }) =>
-    theirs.some(({ other }) => added.includes(other)),
-  );
+  const clashes = clashesOf(scene, scene.tuned, { causedBy: new Set(added) });
   const turnsBusy = ({ frequencyKhz }: Placement): boolean =>
     busyChannels.includes(channelAt(frequencyKhz) ?? 0);
   return {

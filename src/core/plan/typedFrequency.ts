@@ -5,7 +5,7 @@ import { sortedBy } from '../base/lists';
 import { toKhz, type RangeKhz } from '../base/ranges';
 import { finish, type Steps } from '../base/steps';
 import type { Stretch } from './airwaves';
-import { clashesOf, CLASH_ORDER, presetsOf } from './clashes';
+import { clashesWith, CLASH_ORDER, presetsOf } from './clashes';
 import { stageOf } from './placing/byReach';
 import { solveFor } from './placing/solveFor';
 import { withPlan } from './planStop';
@@ -93,9 +93,7 @@ export function checkFrequency(at: At, unitId: string, frequencyKhz: number): Fr
   const { typed, held } = tuning(scene, unitId, frequencyKhz);
   const problem = problemAt(scene, typed.group, frequencyKhz);
   const refused = problem !== null && REFUSED.includes(problem.kind);
-  const clashes = refused
-    ? []
-    : clashesOf(scene, [...held, typed]).filter(({ ours }) => ours.includes(typed));
+  const clashes = refused ? [] : clashesWith(scene, held, typed);
   return {
     tuning: tuningOf(scene, typed, presetsOf([...held, typed]).get(typed), clashes.length > 0),
     refused,

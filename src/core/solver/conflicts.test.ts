@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { anyApart, anyPresence } from '../../../tests/support/anyPresence';
 import { bruteForceConflicts, profileOf } from '../../../tests/support/coordination';
-import { explainConflict, findConflicts } from './conflicts';
+import { conflictsAmong, explainConflict, findConflicts } from './conflicts';
 
 const analogue = (...khz: number[]) =>
   khz.map((frequencyKhz) => ({ frequencyKhz, profile: profileOf(400, 100, 50) }));
@@ -36,6 +36,11 @@ test('finds exactly what brute force finds', () => {
         key(one.kind, one.victimIndex, one.sourceIndexes),
       );
       expect(found.sort()).toEqual([...expected].sort());
+      const isWanted = (index: number) => index < 2;
+      const isOfWanted = ({ victimIndex, sourceIndexes }) => [victimIndex, ...sourceIndexes].some(isWanted);
+      expect([...conflictsAmong(carriers, apart, isWanted)].filter(isOfWanted)).toEqual(
+        findConflicts(carriers, { apart }).conflicts.filter(isOfWanted),
+      );
     },
   );
   fc.assert(property, { seed: 7, numRuns: 300 });

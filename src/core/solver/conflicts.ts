@@ -39,14 +39,19 @@ interface Listed extends Pick<Carrier, 'frequencyKhz' | 'profile'> {
   index: number;
   zone: string;
   /** Null if it is always on. */
-  slots: Set<string> | null;
+  slots: string[] | null;
 }
+
+/** Whether the conflicts of the carrier at this position in the list are still of interest. */
+export type IsWanted = (index: number) => boolean;
 
 /** The carriers whose products can hit each other, by frequency. */
 interface Zone {
   carriers: Listed[];
   khz: number[];
   pairs?: Float64Array;
+  /** Those with a carrier that was wanted when they were listed. */
+  wantedPairs?: Float64Array;
 }
 
 const ORDERS = { im3Two: 2, im5Two: 3, im7Two: 4, im9Two: 5 };
@@ -64,15 +69,13 @@ function conflict(kind: ConflictKind, victim: Listed, sources: Listed[], product
   };
 }
 
-function shareSlot(carriers: readonly Listed[]): boolean {
-  const timed = carriers.find(({ slots }) => slots)?.slots;
-  if (!timed) return true;
-  for (const slot of timed) if (carriers.every(({ slots }) => !slots || slots.has(slot))) return true;
-  return false;
-}
+const isOn = ({ slots }: Listed, slot: string): boolean => !slots || slots.includes(slot);
 
-/** Whether the two are ever on together. */
-const overlap = (a: Listed, b: Listed): boolean => !a.slots || !b.slots || shareSlot([a, b]);
+/** Whether they are ever all on together. */
+function overlap(a: Listed, b: Listed, c = b, d = c): boolean {
+  const timed = a.slots ?? b.slots ?? c.slots ?? d.slots;
+  return !timed || timed.some((slot) => isOn(b, slot) && isOn(c, slot) && isOn(d, slot));
+}
 
 /** Whether a carrier other than the victim is inside its filter. */
 function hears(victim: Listed, source: Listed): boolean {
@@ -114,18 +117,18 @@ function* twoToneConflicts(
     while (first < khz.length && (order - 1) * khz[first] <= wantedKhz - marginKhz) first++;
     for (let b = first; b < khz.length && (order - 1) * khz[b] < wantedKhz + marginKhz; b++) {
       if (b === first && !(hears(victim, carriers[a]) && overlap(victim, carriers[a]))) break;
-      if (a === b || !hears(victim, carriers[b]) || !shareSlot([victim, carriers[a], carriers[b]])) continue;
+      if (a === b || !hears(victim, carriers[b]) || !overlap(victim, carriers[a], carriers[b])) continue;
       yield conflict(kind, victim, [carriers[a], carriers[b]], order * khz[a] - (order - 1) * khz[b]);
     }
   }
 }
 
 /** Each pair that is on together as one number, which sorts by their sum and ends in their two positions. */
-function listPairs({ carriers, khz }: Zone): Float64Array {
+function listPairs({ carriers, khz }: Zone, isWanted: IsWanted = () => true): Float64Array {
   const pairs: number[] = [];
   for (let a = 0; a < khz.length; a++) {
     for (let b = a + 1; b < khz.length; b++) {
-      if (overlap(carriers[a], carriers[b]))
+      if ((isWanted(carriers[a].index) || isWanted(carriers[b].index)) && overlap(carriers[a], carriers[b]))
         pairs.push(((khz[a] + khz[b]) * khz.length + a) * khz.length + b);
     }
   }
@@ -143,26 +146,34 @@ function firstAtLeast(sorted: Float64Array, least: number): number {
 }
 
 /** For each C, the pairs whose sum is near V + C. */
-function* threeToneConflicts(victim: Listed, zone: Zone): Generator<Conflict> {
+function* threeToneConflicts(victim: Listed, zone: Zone, isWanted: IsWanted): Generator<Conflict> {
   const { carriers } = zone;
   const count = carriers.length;
-  const pairs = (zone.pairs ??= listPairs(zone));
   const marginKhz = victim.profile.im3ThreeKhz;
   for (const c of carriers) {
     if (!hears(victim, c) || !overlap(victim, c)) continue;
+    const pairs =
+      isWanted(victim.index) || isWanted(c.index)
+        ? (zone.pairs ??= listPairs(zone))
+        : (zone.wantedPairs ??= listPairs(zone, isWanted));
     const sumKhz = victim.frequencyKhz + c.frequencyKhz;
     const end = (sumKhz + marginKhz) * count * count;
     for (let i = firstAtLeast(pairs, (sumKhz - marginKhz + 1) * count * count); pairs[i] < end; i++) {
       const a = carriers[Math.floor(pairs[i] / count) % count];
       const b = carriers[pairs[i] % count];
-      if (a === c || b === c || !hears(victim, a) || !hears(victim, b) || !shareSlot([victim, a, b, c]))
-        continue;
+      if (a === c || b === c || !hears(victim, a) || !hears(victim, b) || !overlap(victim, a, b, c)) continue;
       yield conflict('im3Three', victim, [a, b, c], a.frequencyKhz + b.frequencyKhz - c.frequencyKhz);
     }
   }
 }
 
-function* allConflicts(sorted: readonly Listed[], apart: readonly ZonePair[]): Generator<Conflict> {
+/** Finds conflicts as they are asked for. It may pass over those in which no wanted carrier takes part. */
+export function* conflictsAmong(
+  carriers: readonly Carrier[],
+  apart: readonly ZonePair[],
+  isWanted: IsWanted = () => true,
+): Generator<Conflict> {
+  const sorted = listed(carriers);
   yield* spacingConflicts(sorted, apart);
   const zones = new Map<string, Zone>();
   for (const carrier of sorted) {
@@ -174,9 +185,29 @@ function* allConflicts(sorted: readonly Listed[], apart: readonly ZonePair[]): G
   for (const kind of Object.keys(FORMULAS) as (keyof typeof FORMULAS)[]) {
     for (const victim of sorted.filter(({ profile }) => profile[`${kind}Khz`] > 0)) {
       const zone = zones.get(victim.zone) as Zone;
-      yield* kind === 'im3Three' ? threeToneConflicts(victim, zone) : twoToneConflicts(victim, zone, kind);
+      if (!zone.carriers.some(({ index }) => isWanted(index))) continue;
+      yield* kind === 'im3Three'
+        ? threeToneConflicts(victim, zone, isWanted)
+        : twoToneConflicts(victim, zone, kind);
     }
   }
+}
+
+function listed(carriers: readonly Carrier[]): Listed[] {
+  if (carriers.length > MAX_CHECKED_CARRIERS) {
+    throw new InputError(
+      `The list has ${carriers.length} frequencies, and the limit is ${MAX_CHECKED_CARRIERS}.`,
+    );
+  }
+  return carriers
+    .map(({ frequencyKhz, profile, zone = '', slots }, index) => ({
+      frequencyKhz,
+      profile,
+      index,
+      zone,
+      slots: slots?.length ? [...slots] : null,
+    }))
+    .sort((a, b) => a.frequencyKhz - b.frequencyKhz || a.index - b.index);
 }
 
 /** Frequencies are whole kHz. */
@@ -184,22 +215,8 @@ export function findConflicts(
   carriers: readonly Carrier[],
   { limit = MAX_CONFLICTS, apart = [] }: CheckOptions = {},
 ): CheckResult {
-  if (carriers.length > MAX_CHECKED_CARRIERS) {
-    throw new InputError(
-      `The list has ${carriers.length} frequencies, and the limit is ${MAX_CHECKED_CARRIERS}.`,
-    );
-  }
-  const sorted = carriers
-    .map(({ frequencyKhz, profile, zone = '', slots }, index) => ({
-      frequencyKhz,
-      profile,
-      index,
-      zone,
-      slots: slots?.length ? new Set(slots) : null,
-    }))
-    .sort((a, b) => a.frequencyKhz - b.frequencyKhz || a.index - b.index);
   const conflicts: Conflict[] = [];
-  for (const found of allConflicts(sorted, apart)) {
+  for (const found of conflictsAmong(carriers, apart)) {
     if (conflicts.length >= limit) return { conflicts, truncated: true };
     conflicts.push(found);
   }

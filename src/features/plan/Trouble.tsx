@@ -100,13 +100,14 @@ export function ClashList({ clashes }: { clashes: readonly ClashGroup[] }): Reac
           onPress={() => setOpened(index === opened ? undefined : index)}
         >
           {index === opened &&
-            [...details, ...(count > details.length ? [`And ${count - details.length} more.`] : [])].map(
-              (detail, line) => (
-                <Text key={line} variant="small">
-                  {detail}
-                </Text>
-              ),
-            )}
+            [
+              ...details,
+              ...(count > details.length ? [`And at least ${count - details.length} more.`] : []),
+            ].map((detail, line) => (
+              <Text key={line} variant="small">
+                {detail}
+              </Text>
+            ))}
         </ListItem>
       ))}
     </View>

@@ -2,7 +2,7 @@
 import { sortedBy } from '../../base/lists';
 import { asPart, type Steps } from '../../base/steps';
 import { isWorkable } from '../../outlook/reach';
-import { clashesOf, compatibleOf } from '../clashes';
+import { clashesWith, compatibleOf } from '../clashes';
 import { better } from '../placing/demands';
 import { frequenciesOf, planAround, withPlan } from '../planStop';
 import { problemAt } from '../problems';
@@ -40,7 +40,7 @@ function* keepers(scene: Scene, held: readonly Placement[]): Steps<Placement[]> 
   // One that was blamed early may clash only with those that were blamed after it.
   for (const unit of candidates.filter((each) => !kept.includes(each))) {
     yield 0;
-    if (!clashesOf(scene, [...held, ...kept, unit]).some(({ ours }) => ours.includes(unit))) kept.push(unit);
+    if (clashesWith(scene, [...held, ...kept], unit).length === 0) kept.push(unit);
   }
   return kept;
 }

@@ -3,7 +3,7 @@ import { sortedBy, unique } from '../../base/lists';
 import { formatFrequency, listOf, shortListOf } from '../../base/format';
 import { verdictOf } from '../../outlook/prospects';
 import { isWorkable } from '../../outlook/reach';
-import { CLASH_ORDER, clashesOf, type Clash } from '../clashes';
+import { CLASH_ORDER, clashesWith, type Clash } from '../clashes';
 import { problemAt } from '../problems';
 import type { Line } from '../review/lines';
 import type { StopReview } from '../review/review';
@@ -55,7 +55,7 @@ function describeClashes(unit: Placement, clashes: Clash[]): string {
 function whatIsWrong(scene: Scene, unit: Placement, staying: readonly Placement[]): string {
   const problem = problemAt(scene, unit.group, unit.frequencyKhz);
   if (problem) return problem.text;
-  const clashes = clashesOf(scene, [...staying, unit]).filter(({ ours }) => ours.includes(unit));
+  const clashes = clashesWith(scene, staying, unit);
   if (clashes.length > 0) return describeClashes(unit, clashes);
   const spot = scene.airwaves.spotAt(unit.frequencyKhz);
   return spot.permission === 'allowed' && isWorkable(spot.reach)

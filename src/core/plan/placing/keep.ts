@@ -106,8 +106,7 @@ function* takeBack(
     const { kept, open } = seat(scene, keeping, trial);
     if (open.length > 0 || kept.length < trial.length || !isAsTidy(keeping, trial)) continue;
     yield 1;
-    if (!clashesOf(scene, [...keeping.held, ...trial]).some(({ ours }) => ours.includes(home)))
-      placed = trial;
+    if (clashesOf(scene, [...keeping.held, ...trial], { of: [home] }).length === 0) placed = trial;
   }
   return placed;
 }

@@ -3,7 +3,7 @@ import { groupsOf, sortedBy } from '../../base/lists';
 import type { Steps } from '../../base/steps';
 import type { Preset } from '../../gear/gearItem';
 import { groupsHolding, type PresetTable } from '../../gear/presets';
-import { clashesOf, factoryKeyOf } from '../clashes';
+import { clashesWith, factoryKeyOf } from '../clashes';
 import { isWithin } from '../../base/ranges';
 import type { Placement, Scene } from '../scene';
 import { better, countAsked, type Demand } from './demands';
@@ -30,8 +30,7 @@ function* placeInGroup(
       triedKhz.add(frequencyKhz);
       const candidate = { group, holder, frequencyKhz };
       yield 0;
-      if (clashesOf(scene, [...held, ...placed, candidate]).some(({ ours }) => ours.includes(candidate)))
-        continue;
+      if (clashesWith(scene, [...held, ...placed], candidate).length > 0) continue;
       placed.push(candidate);
       break;
     }
