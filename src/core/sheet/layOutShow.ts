@@ -4,6 +4,7 @@ import { unique } from '../base/lists';
 import { asPart, type Steps } from '../base/steps';
 import type { Outlook } from '../outlook/outlook';
 import type { Review } from '../plan/review/review';
+import { retunesIn } from '../plan/tour/overview';
 import { stack, type Box } from './boxes';
 import { areaOf } from './fitPage';
 import { flow } from './flow';
@@ -25,15 +26,13 @@ export interface ShowInput {
 /** Roughly the overview's share of the work. */
 const OVERVIEW_SHARE = 0.2;
 
-function frameOf({ title, revision, stops }: Review): Frame {
+function frameOf(review: Review): Frame {
+  const { title, revision, stops } = review;
   const dates = stops.map(dateOf).filter(Boolean);
-  const retuned = stops.flatMap(({ groups }) =>
-    groups.flatMap(({ lines }) => lines.filter(({ fromKhz }) => fromKhz)),
-  );
   const counts = [
     countOf(stops.length, 'stop'),
     countOf(Math.max(...stops.map(({ tally }) => tally.total)), 'unit'),
-    countOf(retuned.length, 'retune'),
+    countOf(retunesIn(review), 'retune'),
   ];
   const span = unique([...dates.slice(0, 1), ...dates.slice(-1)]).join(' – ');
   const head = {

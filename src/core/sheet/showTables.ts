@@ -2,6 +2,7 @@
 import { formatDate, formatFrequency } from '../base/format';
 import type { Line } from '../plan/review/lines';
 import type { StopReview } from '../plan/review/review';
+import { isHard } from '../plan/tour/overview';
 import { group, padded, paragraph, sideBySide, stack, type Box } from './boxes';
 import { chunksOf, keyLines, type KeyEntry, type Section } from './flow';
 import { warningBar } from './frame';
@@ -26,10 +27,10 @@ export function stopList(
   advice: Record<string, string | undefined>,
   width: number,
 ): Section {
-  function stateCell({ stop, state, tally }: NumberedStop, room: number): Box {
-    const advised = advice[stop.id];
-    const isHard = Boolean(advised) || tally.unsafe + tally.needChoice + tally.inside + tally.weak > 0;
-    return (isHard && warningBar([state], room, advised)) || paragraph(state, TYPE.body, room);
+  function stateCell(plan: NumberedStop, room: number): Box {
+    const { stop, state, tally } = plan;
+    const standsOut = isHard(plan) || tally.unsafe > 0;
+    return (standsOut && warningBar([state], room, advice[stop.id])) || paragraph(state, TYPE.body, room);
   }
   const columns: (Column<NumberedStop> | false)[] = [
     { title: 'Stop', width: 22, style: TYPE.small, cell: ({ number }) => String(number) },
@@ -48,7 +49,10 @@ export function stopList(
     width,
     3,
   );
-  return { head: stack([heading('Stops', width, 'A bar marks a hard stop'), head]), rows: stops.map(row) };
+  return {
+    head: stack([heading('Stops', width, 'A bar marks a hard or unsafe stop'), head]),
+    rows: stops.map(row),
+  };
 }
 
 function frequencyCell(line: Line | undefined, room: number): Box {

@@ -1,15 +1,22 @@
 // What a show of several stops says of itself, worded once for the screen, the exports and the command line.
 import { countOf, listOf } from '../../base/format';
-import { asPart, type Steps } from '../../base/steps';
+import type { Steps } from '../../base/steps';
 import type { CatalogBlock } from '../../gear/catalogue';
 import type { Tone } from '../../outlook/prospects';
 import { isWorkable, REACHES } from '../../outlook/reach';
 import { channelAt, isAboveTv } from '../../regions/channels';
-import { changeChoices } from '../choices';
+import { isInside } from '../airwaves';
+import type { Change } from '../choices';
 import { planOptions } from '../options';
+import { demandsBeside, narrowed } from '../placing/demands';
+import { solveFor } from '../placing/solveFor';
+import { frequenciesOf } from '../planStop';
 import type { Line } from '../review/lines';
 import type { Review, StopReview } from '../review/review';
-import { stopOf, type At } from '../today';
+import { sceneOf } from '../scene';
+import type { Show } from '../show';
+import { withOwnGear } from '../shows';
+import { stopOf, withStop, type At } from '../today';
 
 const linesOf = ({ groups }: StopReview): Line[] => groups.flatMap(({ lines }) => lines);
 
@@ -105,16 +112,27 @@ export function gridOf(stops: readonly StopReview[]): GridRow[] {
   }));
 }
 
-/** The bands that would place more of a hard stop's units outside the service areas. It really plans them, so it is slow. */
+/** The stop with only those of its units that are outside the service areas. */
+function allowedOnly(at: At): At {
+  const { stop, tuned, airwaves } = sceneOf(at);
+  const allowed = tuned.filter(({ frequencyKhz }) => !isInside(airwaves.spotAt(frequencyKhz)));
+  const choices = { ...stop.choices, insideContours: false };
+  return { ...at, show: withStop(at, { choices, frequenciesKhz: frequenciesOf(allowed) }) };
+}
+
+/** A brief search around the plan as it stands. The stop's own options search longer, and may fit a few more. */
+function* withRentals(at: At, { choices, rentals }: Change): Steps<Show> {
+  if (!rentals) return at.show;
+  const scene = sceneOf({ ...at, show: withOwnGear(withStop(at, { choices }), rentals) });
+  const demands = narrowed(demandsBeside(scene, scene.tuned), { holder: ({ id }) => id in choices.standIns });
+  const added = yield* solveFor(scene, scene.tuned, demands, 'quick');
+  return withStop(scene, { frequenciesKhz: frequenciesOf([...scene.tuned, ...added]) });
+}
+
+/** The bands that would place more of a hard stop's units outside the service areas. */
 export function* whatToRent(start: At, catalogue: readonly CatalogBlock[]): Steps<string> {
-  const { choices } = stopOf(start);
-  const lawful = { choices: { ...choices, insideContours: false } };
-  const at = choices.insideContours
-    ? { ...start, show: yield* asPart(changeChoices(start, lawful), 0, 0) }
-    : start;
-  const options = yield* planOptions(at, catalogue, function* rentalsOnly(change) {
-    return change.rentals ? yield* changeChoices(at, change) : at.show;
-  });
+  const at = allowedOnly(start);
+  const options = yield* planOptions(at, catalogue, (change) => withRentals(at, change));
   const rental = options.filter(({ kind }) => kind === 'otherBand').at(-1);
   if (!rental) return 'No other band helps.';
   const isAdded = ([id]: [string, number]): boolean => !(id in stopOf(at).frequenciesKhz);
