@@ -4,7 +4,7 @@ import { ABROAD, placeOf, type Entry } from './entry';
 import { FAR_BIGGER, MAX_SUGGESTIONS, type Match } from './nameSearch';
 import type { Geocoder, Place } from './place';
 import { findIn, type Found } from './positionSearch';
-import { OutsideCoverageError, PLACE_NOT_FOUND } from './searchErrors';
+import { NAMESAKE_ABROAD, OutsideCoverageError, PLACE_NOT_FOUND } from './searchErrors';
 
 /** Room for a long map link. */
 const MAX_TEXT_LENGTH = 2000;
@@ -19,7 +19,7 @@ function namesakeWarning({ key }: Entry, matches: Match[]): string | undefined {
       key.startsWith(entry.key) &&
       (at === 0 || entry.weight > FAR_BIGGER * matches[0].entry.weight),
   );
-  return abroad && `Not ${abroad.entry.name}, which isn’t covered`;
+  return abroad && `Not ${abroad.entry.name}, ${NAMESAKE_ABROAD}`;
 }
 
 function suggestionsFrom(found: Found[]): Place[] {

@@ -80,8 +80,11 @@ const stopSchema = trialSchema.extend({
   venueId: z.string().nullable(),
   /** Names the stop while it has no venue. */
   label: z.string(),
-  country: countrySchema.nullable(),
+  /** Null where the place was not found. */
+  country: countrySchema.or(z.literal('elsewhere')).nullable(),
   date: z.iso.date().nullable(),
+  /** Its frequencies are a file's, and nobody has planned them for this venue. */
+  asArrived: z.boolean().optional(),
   lockedIds: z.array(z.string()),
   /** What the user has ticked off as set on the unit. */
   dialledKhz: byUnitId,

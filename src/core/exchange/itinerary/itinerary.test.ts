@@ -3,7 +3,7 @@ import { realData } from '../../../../tests/support/data';
 import { InputError } from '../../base/errors';
 import { gazetteerGeocoder } from '../../places/gazetteerGeocoder';
 import { readDate } from './dates';
-import { isCentre, matchStops, stopName } from './matchStops';
+import { isCentre, matchStops, stopFor, stopName } from './matchStops';
 import { readItinerary } from './readItinerary';
 
 const TODAY = '2027-01-09';
@@ -25,6 +25,9 @@ test.each([
   'When,Place\n46458,Ryman Auditorium\nSun 3-14,Marietta GA',
   '1. Ryman Auditorium (Mar 12-13)\n2. Marietta, GA (Mar. 14)',
   '3/12 Fri Nashville, TN @ Ryman Auditorium, 8pm\n3/13 Sat Off in Atlanta\n3/14 Sun Marietta, GA',
+  'Friday, March 12\nRyman Auditorium\nNashville, TN\n\nSaturday, March 13\nDay Off\nLEG 2\nSunday, March 14\nMarietta, GA',
+  'Day 1 of 2 – 3/12 – Ryman Auditorium – Call 6:30A\n3/13 – Company day off\nDay 2 of 2 – 3/14 – Marietta, GA\nNearest hospital: Grady, Atlanta, GA 30303',
+  '3/12 Ryman Auditorium\n3/13 Travel BNA > ATL\n3/14 Marietta, GA\n3/15 Fly home',
 ])('reads the same two stops from %j', async (text) => {
   expect(await brief(text)).toEqual([
     '2027-03-12 Ryman Auditorium, Nashville, TN',
@@ -76,12 +79,25 @@ test('a stop that can’t be planned stays, a bare town is the one nearby, and a
     'Atlanta, GA',
     'Decatur, GA',
     expect.stringContaining('Outside the US (Canada)'),
-    expect.stringContaining('outside the US'),
+    expect.stringContaining('Outside the US'),
     expect.stringContaining('find that place'),
     'Marietta, GA',
   ]);
   const [barn] = await match('Venue,City,State\nNan’s Barn,Marietta,GA');
   expect([stopName(barn), isCentre(barn.place)]).toEqual(['Nan’s Barn, Marietta, GA', true]);
+});
+
+test('a city abroad is never planned as its US namesake, unless that is on the way', async () => {
+  const countries = async (text) => (await match(text)).map((each) => stopFor('', each, undefined).country);
+  expect(await countries('Chicago\nToronto\nParis\nParis, France\nZzyzzqx')).toEqual([
+    'US',
+    'CA',
+    'elsewhere',
+    'elsewhere',
+    null,
+  ]);
+  expect(await brief('Atlanta, GA\nAthens')).toEqual(['null Atlanta, GA', 'null Athens, GA']);
+  expect(await countries('City,Country\nDublin,IE\nHamburg,DE')).not.toContain('US');
 });
 
 test('it takes 100 stops, and refuses more or none in plain words', async () => {

@@ -3,7 +3,7 @@ import { InputError } from '../../base/errors';
 import { distanceKm } from '../../base/geo';
 import { sortedBy, unique } from '../../base/lists';
 import type { Geocoder, Place } from '../../places/place';
-import { OutsideCoverageError, PLACE_NOT_FOUND } from '../../places/searchErrors';
+import { NAMESAKE_ABROAD, OutsideCoverageError, PLACE_NOT_FOUND } from '../../places/searchErrors';
 import type { Stop } from '../../plan/show';
 import { newStop, placeOfStop } from '../../plan/shows';
 import { COUNTRY_NAMES } from '../../regions/countries';
@@ -13,6 +13,11 @@ import type { ItineraryStop } from './readItinerary';
 const NEARBY_KM = 120;
 /** Two names are neighbours by chance: Illinois has an Atlanta near its Decatur. */
 const FEWEST_AROUND_HUB = 3;
+
+/** A day's drive, within which Athens is the one in Georgia. */
+const ON_THE_WAY_KM = 500;
+
+const ELSEWHERE = 'Outside the US, so it gets no plan. For a US town, add its state';
 
 export interface StopMatch extends Pick<ItineraryStop, 'text' | 'venue' | 'date'> {
   place: Place | null;
@@ -25,6 +30,8 @@ export const isCentre = ({ kind }: Place): boolean => kind === 'city' || kind ==
 export function problemWith({ country }: Place): string | null {
   return country === 'US' ? null : `Outside the US (${COUNTRY_NAMES[country]}), so it gets no plan`;
 }
+
+const mayBeAbroad = ({ note }: Place): boolean => Boolean(note?.includes(NAMESAKE_ABROAD));
 
 const nameOf = ({ label }: Place): string => label.split(',')[0];
 
@@ -43,7 +50,7 @@ async function find(geocoder: Geocoder, { queries, namesRegion }: ItineraryStop)
         problem: null,
       };
     } catch (error) {
-      if (error instanceof OutsideCoverageError) return { namesakes: [], problem: error.message };
+      if (error instanceof OutsideCoverageError) return { namesakes: [], problem: ELSEWHERE };
       if (!(error instanceof InputError)) throw error;
     }
   }
@@ -74,11 +81,18 @@ export async function matchStops(geocoder: Geocoder, stops: readonly ItinerarySt
   const found: Found[] = [];
   for (const stop of stops) found.push(await find(geocoder, stop));
   const hub = hubOf(found.map(({ namesakes }) => namesakes));
+  const places = found.map(
+    ({ namesakes }) => (hub && namesakes.find((each) => isNear(each, hub))) ?? namesakes.at(0),
+  );
   return stops.map(({ text, venue, date }, index) => {
-    const { namesakes, problem } = found[index];
-    if (namesakes.length === 0) return { text, venue, date, place: null, problem };
-    const place = (hub && namesakes.find((each) => isNear(each, hub))) ?? namesakes[0];
-    return { text, venue, date, place, problem: problemWith(place) };
+    const place = places[index];
+    if (!place) return { text, venue, date, place: null, problem: found[index].problem };
+    const isOnTheWay = [hub, places[index - 1], places[index + 1]].some(
+      (other) => other && !mayBeAbroad(other) && distanceKm(place, other) < ON_THE_WAY_KM,
+    );
+    return mayBeAbroad(place) && !isOnTheWay
+      ? { text, venue, date, place: null, problem: ELSEWHERE }
+      : { text, venue, date, place, problem: problemWith(place) };
   });
 }
 
@@ -90,6 +104,10 @@ export function stopName({ text, venue, place }: StopMatch): string {
 
 /** A stop at the venue, or with none where the place is abroad or wasn't found. */
 export function stopFor(id: string, match: StopMatch, venue: Venue | undefined): Stop {
-  const nowhere = { venueId: null, label: stopName(match), country: match.place?.country ?? null };
-  return newStop(id, venue ? placeOfStop(venue) : nowhere, match.date);
+  const country = match.place?.country ?? (match.problem === ELSEWHERE ? 'elsewhere' : null);
+  return newStop(
+    id,
+    venue ? placeOfStop(venue) : { venueId: null, label: stopName(match), country },
+    match.date,
+  );
 }

@@ -3,15 +3,20 @@ import { oneLine } from '../../base/text';
 import { MAX_STOPS } from '../../plan/show';
 import { readTable } from '../lists/readTable';
 import { resolveDates, takeDate } from './dates';
-import { freeRow, headingsOf, rowUnder, startsWithWeekday, type ItineraryRow } from './rows';
+import {
+  freeRow,
+  headingsOf,
+  isTitle,
+  rowUnder,
+  startsWithWeekday,
+  underDates,
+  type ItineraryRow,
+} from './rows';
 
 const MAX_MEGABYTES = 5;
 /** Room for two years of days off. */
 const MAX_ROWS = 1000;
 const MAX_ROW_LENGTH = 4000;
-
-const TITLE_WORDS =
-  /\b(tour|itinerary|schedule|routing|leg|week|dates|locations|shoot|updated|revised|exported|generated|as of|subject to|notes?|total)\b|^#/i;
 
 export interface ItineraryStop extends Pick<ItineraryRow, 'text' | 'venue' | 'queries' | 'namesRegion'> {
   date: string | null;
@@ -30,15 +35,13 @@ export function checkItinerarySize(byteLength: number, name: string): void {
     throw new InputError(`${name} is too large. The limit is ${MAX_MEGABYTES} MB.`);
 }
 
-function isTitle({ line, date, namesRegion }: ItineraryRow): boolean {
-  return TITLE_WORDS.test(line) && !namesRegion && !(date && line.startsWith(date.text));
-}
-
 function rowsOf(table: string[][]): { above: string[]; rows: ItineraryRow[] } {
   const headed = table.findIndex(headingsOf);
   const headings = headed < 0 ? null : headingsOf(table[headed]);
   const hasWeekdays = table.filter(startsWithWeekday).length > Math.max(1, table.length / 2);
-  const free = (headings ? table.slice(0, headed) : table).map((cells) => freeRow(cells, hasWeekdays));
+  const free = (headings ? table.slice(0, headed) : underDates(table)).map((cells) =>
+    freeRow(cells, hasWeekdays),
+  );
   const isMostlyDated = free.filter(({ date }) => date).length > free.length / 2;
   // What stands above a table, or above a list of dates, is its title unless it is plainly a stop.
   const first = free.findIndex((row) =>

@@ -8,7 +8,7 @@ const HEADINGS = {
   date: /^((show|shoot|event|start|gig) )?(dates?|day|when)$/,
   venue: /^(venue|location|place|site|stop|hall|theat(er|re)|building|facility)s?( name)?$/,
   address: /^((street|venue|full|location) )?address( \d)?$|^street$/,
-  city: /^(city|town|market)( (and )?(state|st))?( zip)?$/,
+  city: /^(city|town|market)( (and )?(state|st))?( zip| (and )?venue)?$|^venue (and )?city$/,
   state: /^(state|st|province|prov|region)( (province|prov|country))?$/,
   zip: /^(zip|postal|post) ?(code)?$/,
   country: /^country$/,
@@ -17,13 +17,18 @@ const HEADINGS = {
 export type Heading = keyof typeof HEADINGS;
 
 const DAY_OFF =
-  /^((days? off|off( day)?|(travel|drive|fly|rest|dark)( day)?|no show)( (in|to|at) .*| ?\/ ?\w+( \w+)?)?|cancell?ed)$/i;
+  /^(((\w+ )?days? off|off( day)?|(travel|drive|fly|rest|dark)( day)?|no show)( (in|to|at) .*| home| .*[>→].*| ?\/ ?\w+( \w+)?)?|weekend|cancell?ed|postponed)$/i;
 const UNKNOWN = /^(tb[acd]|n\/a|[-–—?]*)$/i;
 /** A row's number, a time, a capacity or a fee. */
-const FIGURE = /^((day|show|stop) ?)?#?\d{1,4}$|^\$|^([a-z -]+ )?\d\d?(:\d\d ?([ap]m)?| ?[ap]m)$/i;
+const FIGURE = /^((day|show|stop) ?)?#?\d{1,4}$|^\$|^([a-z -]+ )?\d\d?(:\d\d ?([ap]m?)?| ?[ap]m)$/i;
 const SEPARATOR = /\s*(?:[,;|](?:\s|$)|[()[\]*]|\s[-–—@]\s|[–—]|:\s|^[-•]+|-+$|^\d{1,3}[.)]\s)\s*/;
 const LEADING_WEEKDAY = new RegExp(`^[\\s,]*${WEEKDAY}`, 'i');
 const ONLY_WEEKDAY = new RegExp(`^${WEEKDAY}$`, 'i');
+
+const TITLE_WORDS =
+  /\b(tour|itinerary|schedule|routing|leg|week|dates|locations|shoot|updated|revised|exported|generated|as of|subject to|notes?|total)\b|^#/i;
+/** A call sheet's other addresses. */
+const ASIDE = /^((nearest )?hospital|hotel|(crew )?parking|production office)\s*:/i;
 
 export interface ItineraryRow {
   /** As it was written. */
@@ -36,6 +41,12 @@ export interface ItineraryRow {
   /** What to search for, from the most exact. */
   queries: string[];
   namesRegion: boolean;
+}
+
+export function isTitle({ line, date, namesRegion }: ItineraryRow): boolean {
+  return (
+    ASIDE.test(line) || (TITLE_WORDS.test(line) && !namesRegion && !(date && line.startsWith(date.text)))
+  );
 }
 
 /** What each column holds, if this is a row of headings. */
@@ -75,12 +86,14 @@ export function rowUnder(headings: (Heading | undefined)[], cells: string[]): It
   );
   const text = joined(venue, address, town) || position;
   const isOff = isDayOff(text) || cells.some((cell) => DAY_OFF.test(cell) && !/ (in|to|at) /i.test(cell));
+  // Without its country, Dublin is in California.
+  const looser = state || !country ? [zip, city && joined(city, state)] : [];
   return {
     line: joined(...cells),
     date: dateInCell(headings.includes('date') ? day : joined(...cells)),
     text: isOff ? '' : text,
     venue: city || address || position ? venue : '',
-    queries: [position, text, joined(venue, town), city && town, zip, city && joined(city, state)],
+    queries: [position, text, joined(venue, town), city && town, ...looser],
     namesRegion: Boolean(city || position) || regionStart(text) !== undefined,
   };
 }
@@ -93,7 +106,7 @@ export function freeRow(cells: string[], hasWeekdays: boolean): ItineraryRow {
   // Commas inside a link were never separators.
   const line = cells.filter(Boolean).join(cells.some((cell) => /https?:|geo:/.test(cell)) ? ',' : ', ');
   const { date, rest } = takeDate(line);
-  const place = (hasWeekdays ? rest.replace(LEADING_WEEKDAY, '') : rest).replace(/^day \d+ /i, '');
+  const place = (hasWeekdays ? rest.replace(LEADING_WEEKDAY, '') : rest).replace(/^day \d+( of \d+)? /i, '');
   const parts = partsOf(place).filter(
     (part) => ![UNKNOWN, FIGURE, ONLY_WEEKDAY].some((form) => form.test(part)),
   );
@@ -110,4 +123,26 @@ export function freeRow(cells: string[], hasWeekdays: boolean): ItineraryRow {
     ],
     namesRegion: parts.some((part) => regionStart(part) !== undefined),
   };
+}
+
+/** Where a date has a line to itself, the lines under it are that day's: one address, or else a place each. */
+export function underDates(table: string[][]): string[][] {
+  const days: { date?: string[]; lines: string[][] }[] = [];
+  for (const cells of table) {
+    const { date, rest } = takeDate(joined(...cells));
+    const last = days.at(-1);
+    if (date && !/\w/.test(rest.replace(LEADING_WEEKDAY, ''))) days.push({ date: cells, lines: [] });
+    else if (!date && last?.date) last.lines.push(cells);
+    else days.push({ lines: [cells] });
+  }
+  // A lone date is more likely the list's own.
+  if (days.filter(({ date, lines }) => date && lines.length > 0).length < 2) return table;
+  return days.flatMap(({ date, lines }) => {
+    if (!date) return lines;
+    const titles = lines.filter((cells) => isTitle(freeRow(cells, false)));
+    const own = lines.filter((cells) => !titles.includes(cells));
+    const isOneAddress = own.filter((cells) => freeRow(cells, false).namesRegion).length === 1;
+    const places = isOneAddress || own.length === 0 ? [own.flat()] : own;
+    return [...places.map((cells) => [...date, ...cells]), ...titles];
+  });
 }

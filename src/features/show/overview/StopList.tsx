@@ -74,14 +74,14 @@ function StopRow(props: RowProps): ReactElement {
   const { stop, venue, title, state, tally } = plan;
   const [now] = useState(() => new Date());
   const retunes = retunedAt(plan).length;
-  const isAbroad = stop.country !== null && stop.country !== 'US';
+  const hasOwnRules = stop.country !== null && stop.country !== 'US' && stop.country !== 'elsewhere';
 
   function go(): void {
     if (venue)
       router.navigate(
         `/advisory/${venue.id}/plan?show=${encodeURIComponent(open.show.id)}&stop=${encodeURIComponent(stop.id)}`,
       );
-    else if (isAbroad) router.navigate(`/rules/${stop.country}`);
+    else if (hasOwnRules) router.navigate(`/rules/${stop.country}`);
     else onEdit(stop.id);
   }
 
@@ -98,9 +98,9 @@ function StopRow(props: RowProps): ReactElement {
             {stop.date && `${formatRecentDate(stop.date, now)} · `}
             <Verdict text={state} tone={toneAt(plan)} />
           </Text>
-          {(isAbroad || tally.unsafe > 0) && (
+          {(hasOwnRules || tally.unsafe > 0) && (
             <Text variant="label" color="accent">
-              {isAbroad ? 'See Region Rules' : 'Repair this stop'}
+              {hasOwnRules ? 'See Region Rules' : 'Repair this stop'}
             </Text>
           )}
         </Touchable>
