@@ -22,7 +22,7 @@ export function frequenciesOf(placements: readonly Placement[]): Frequencies {
 /** The show with these as the stop's frequencies, and spares to suit. */
 export function* withPlan(scene: Scene, units: readonly Placement[]): Steps<Show> {
   const spares = yield* asPart(sparesFor(scene, units), 1, 1);
-  const show = withStop(scene, { frequenciesKhz: frequenciesOf(units), ...spares });
+  const show = withStop(scene, { frequenciesKhz: frequenciesOf(units), asArrived: undefined, ...spares });
   const goneIds = scene.gone.map(unitIdOf);
   return goneIds.length === 0
     ? show

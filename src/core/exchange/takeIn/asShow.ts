@@ -28,6 +28,7 @@ export function asShow(
   );
   const stop = {
     ...newStop(newIdentity().id, placeOfStop(venue)),
+    asArrived: true,
     frequenciesKhz: Object.fromEntries(units.map((unit) => [unitIdOf(unit), unit.arrivesKhz])),
   };
   return {

@@ -33,11 +33,11 @@ function faultOf({ problem, reach }: Tuning): (typeof FAULTS)[number] | null {
 
 /**
  * `4 barred, 12 inside TV areas, 2 clashing`, counting each unit for its gravest fault. Null when nothing is wrong,
- * or once the stop has been planned, which moves a unit or finds it spares.
+ * or once the stop has been planned.
  */
 export function arrivalFaults({ groups, stop }: StopReview): string | null {
   const lines = groups.flatMap((group) => group.lines);
-  if (stop.spares.length > 0 || stop.lockedIds.length > 0 || !lines.every(({ kept }) => kept)) return null;
+  if (!stop.asArrived || stop.lockedIds.length > 0 || !lines.every(({ kept }) => kept)) return null;
   const faults = lines.map(({ tuning }) => tuning && faultOf(tuning));
   const counts = FAULTS.flatMap((fault) => {
     const { length } = faults.filter((each) => each === fault);

@@ -10,6 +10,7 @@ import { withStar } from '../../gear/units';
 import { REACHES } from '../../outlook/reach';
 import { planOptions } from '../options';
 import { planStop, repairStop } from '../planStop';
+import { arrivalFaults } from '../review/arrival';
 import { reviewOf } from '../review/review';
 import { newShow, newStop, placeOfStop, setDialled, setLocked } from '../shows';
 import { withStop } from '../today';
@@ -125,7 +126,10 @@ test('a rack that overflows a city sits the same units out at each stop, and ret
   for (const town of towns) venues[town] ??= await venueAt(town);
   const rack = 'shure-axient-digital-g57:16,shure-ulx-d-g50:8,shure-psm1000-g10:6,shure-psm1000-j8a:6';
   const start = tourOf(towns, await gearOf(rack));
-  const [first, ...rest] = frequencies(plan({ ...start, show: { ...start.show, seed: 3 } }));
+  const tour = plan({ ...start, show: { ...start.show, seed: 3 } });
+  const [first, ...rest] = frequencies(tour);
+  // Units are short of reach there, but a repair would change nothing.
+  expect(review(tour).stops.map(arrivalFaults)).toEqual([null, null, null]);
   expect(Object.keys(first).length).toBeGreaterThan(20);
   expect(rest).toEqual([first, first]);
 });
