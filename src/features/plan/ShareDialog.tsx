@@ -55,11 +55,8 @@ export function ShareDialog({ planner, cardFor, onClose }: DialogProps & { cardF
           <ListItem icon="share" title="Send as text" onPress={() => shareText?.(planMessage(plan))} />
         )}
         <ListItem icon="edit" title="Copy as text" onPress={copy} />
-        {cardFor ? (
-          <ListItem icon="sheet" title="PDF" onPress={() => sendPdf('card')} />
-        ) : (
-          <ListItem icon="sheet" title="Cheat sheet" onPress={openSheet} />
-        )}
+        <ListItem icon="share" title="PDF" onPress={() => sendPdf('card')} />
+        {!cardFor && <ListItem icon="sheet" title="Cheat sheet" onPress={openSheet} />}
         {plan.tally.tuned > 0 && <ListItem icon="print" title="Labels" onPress={() => sendPdf('labels')} />}
         <ListItem icon="columns" title="CSV" onPress={() => send('csv')} />
         {!cardFor && (
