@@ -3,9 +3,9 @@ import { PDFDocument } from '@cantoo/pdf-lib';
 import { channelsBetween } from '@/core/regions/bandPlans';
 import { stationAt } from '../tests/support/advisories';
 import { dataWithTransmitters } from '../tests/support/stations';
-import { byId, control, download, fill, scout, tap, text } from './support/actions';
+import { byId, control, download, fill, restartInSaved, scout, tap, text } from './support/actions';
 import { seed } from './support/seed';
-import { expect, test } from './support/test';
+import { expect, ONE_SIZE, test } from './support/test';
 
 const row = (page, channel) => byId(page, `channel-${channel}`);
 const NO_GEAR = 'Add your transmitters to see results in your blocks.';
@@ -57,7 +57,7 @@ test('4. My gear only', async ({ page }) => {
   await page.goto((await seed(page, { gear, places: ['Atlanta'] }))[0]);
   await tap(page, 'My gear only', 'switch');
   const startingWith = (first, last) =>
-    channelsBetween(first, last).map((channel) => new RegExp(`^${channel}`));
+    channelsBetween(first, last).map((channel) => new RegExp(`^TV ${channel}`));
   await expect(byId(page, 'group-Vocals').getByTestId(/^channel-/)).toHaveText(startingWith(14, 24));
   await expect(byId(page, 'group-Booms').getByTestId(/^channel-/)).toHaveText(startingWith(25, 29));
 });
@@ -66,7 +66,7 @@ for (const [levelDbm, neighbours] of [
   [-80, 'Recommended'],
   [-70, 'Caution'],
 ] as const) {
-  test(`5. Rating thresholds: a station on 20 at ${levelDbm} dBm`, async ({ page }) => {
+  test(`5. Rating thresholds: a station on 20 at ${levelDbm} dBm`, ONE_SIZE, async ({ page }) => {
     const data = dataWithTransmitters([stationAt({ lat: 38, lon: -98 }, 20, levelDbm)]);
     await page.route('**/data/stations/*', async (route) =>
       route.fulfill({
@@ -88,8 +88,7 @@ for (const [levelDbm, neighbours] of [
 test('6. Offline reopen', async ({ page, context }) => {
   await page.goto('/');
   await scout(page, 'Los Angeles', 'Los Angeles, CA');
-  await page.goto('/saved');
-  await expect(text(page, 'Los Angeles, CA')).toBeVisible();
+  await restartInSaved(page, 'Los Angeles, CA');
   await context.setOffline(true);
   await tap(page, /^Los Angeles, CA/);
   await expect(row(page, 35)).toContainText('KTLA');
@@ -98,7 +97,7 @@ test('6. Offline reopen', async ({ page, context }) => {
   await expect(page.getByTestId('map')).toHaveCount(0);
 });
 
-test('7. Offline search', async ({ page, context }) => {
+test('7. Offline search', ONE_SIZE, async ({ page, context }) => {
   await page.goto('/');
   await expect(page.getByRole('textbox')).toBeEditable();
   await context.setOffline(true);
@@ -130,7 +129,7 @@ test('8. Cheat sheet', async ({ page }) => {
   await expect(page).toHaveTitle(name);
 });
 
-test('9. Region rules', async ({ page }) => {
+test('9. Region rules', ONE_SIZE, async ({ page }) => {
   await page.goto('/');
   await tap(page, 'UK', 'radio');
   await expect(control(page, 'Region Rules', 'heading')).toBeVisible();
@@ -142,7 +141,7 @@ test('10. Map marker', async ({ page }) => {
   await page.goto('/');
   await scout(page, 'Los Angeles', 'Los Angeles, CA');
   await tap(page, /^TV 23:/);
-  await expect(row(page, 23)).toBeInViewport();
+  await expect(byId(page, 'detail-23')).toBeInViewport();
   const figures = await byId(page, 'detail-23')
     .getByRole('button', { name: /^KSMV-LD/ })
     .getByText(/ERP/)
@@ -168,10 +167,14 @@ test('11. Delete gear', async ({ page }) => {
   await expect(row(page, 14)).not.toContainText('ULX-D G50');
 });
 
-test('12. Geocoder refusal', async ({ page }) => {
+test('12. Geocoder refusal', ONE_SIZE, async ({ page }) => {
   await page.route('**/data/places/*', (route) => route.abort());
   await page.goto('/');
   await fill(page, 'Where is the job?', 'Atlanta');
+  await expect(text(page, 'Part of the list of places didn’t load')).toBeVisible();
+  await page.unrouteAll();
+  await fill(page, 'Where is the job?', 'Qqzzxxj');
+  await page.keyboard.press('Enter');
   await expect(text(page, "Couldn't find that place — try a city or full address")).toBeVisible();
   await tap(page, 'Saved', 'tab');
   await expect(text(page, NO_SAVED)).toBeVisible();

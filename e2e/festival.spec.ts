@@ -1,20 +1,9 @@
 import { copyFileSync, readFileSync } from 'node:fs';
 import { writeBackup } from '../src/core/exchange/backup/backup';
 import { actByAct, threeStages } from '../bench/threeStages';
-import { byId, control, download, fill, text, upload } from './support/actions';
+import { byId, control, download, fill, tap, text, upload } from './support/actions';
 import { seed } from './support/seed';
-import { expect, expectAccessible, photograph, test } from './support/test';
-
-/** These sheets follow each other with a button in the same place, where a hasty second tap counts as a double one. */
-async function tap(page, name) {
-  await control(page, name).click({ position: { x: (taps++ % 2) * 30 + 6, y: 20 } });
-}
-let taps = 0;
-
-async function look(page, name) {
-  await photograph(page, name);
-  await expectAccessible(page);
-}
+import { expect, photograph, sweep, test } from './support/test';
 
 test('two guests arrive on the same frequencies, until a late set makes them clash', async ({ page }) => {
   const [path] = await seed(page, { gear: [['shure-ulx-d-g50', 'Host', 2]], places: ['41.2, -119.2'] });
@@ -32,11 +21,11 @@ test('two guests arrive on the same frequencies, until a late set makes them cla
   await tap(page, 'Choose band of Mic');
   await photograph(page, '02-search');
   await tap(page, /^Shure ULX-D G50/);
-  await look(page, '03-form');
+  await sweep(page, '03-form');
   await tap(page, 'Add the act');
   await expect(byId(page, 'answer')).toHaveText('Keep these three, change these two');
   await expect(text(page, /Its band is not known: check that it tunes this/)).toBeVisible();
-  await look(page, '04-answer');
+  await sweep(page, '04-answer');
   await tap(page, 'Done');
 
   await tap(page, 'Acts');
@@ -58,12 +47,12 @@ test('two guests arrive on the same frequencies, until a late set makes them cla
   await expect(byId(page, 'answer')).toHaveText('Change both');
   await expect(text(page, /^Plan updated/)).toBeVisible();
   await tap(page, 'Done');
-  await look(page, '06-acts');
+  await sweep(page, '06-acts');
   await tap(page, 'Close');
 
   await page.reload();
   await expect(control(page, /^Vocal \(The Rivets\), 477.100 MHz$/)).toBeVisible();
-  await look(page, '07-plan');
+  await sweep(page, '07-plan');
   await tap(page, 'Tune: Night Shift');
   await expect(text(page, 'Tune 1 of 2')).toBeVisible();
 });
@@ -117,12 +106,12 @@ test('a festival of 192 units folds to its acts, and each has a card', async ({ 
 
   await tap(page, 'Settings');
   await tap(page, /^Zones/);
-  await look(page, '16-zones');
+  await sweep(page, '16-zones');
   await tap(page, /^Club 64 units/);
-  await look(page, '17-zone');
+  await sweep(page, '17-zone');
   await tap(page, 'Move units here');
   await tap(page, 'All of Tent house · Tent IEM');
-  await look(page, '18-move');
+  await sweep(page, '18-move');
   await tap(page, 'Move 4 here');
   await expect(text(page, '68 units · 6 acts')).toBeVisible();
   await tap(page, 'Done');
@@ -137,7 +126,7 @@ test('a festival of 192 units folds to its acts, and each has a card', async ({ 
   await tap(page, /PSM1000 G10/);
   await fill(page, 'IEM 1', '477 478.1 479.5 489 490.2 507 508.3 510 52x');
   await tap(page, 'Add the act');
-  await look(page, '19-errors');
+  await sweep(page, '19-errors');
   await fill(page, 'Name', 'The Surprise Guests and Their Very Large Orchestra');
   await fill(page, 'Set time', '7-8pm');
   await fill(page, 'IEM 1', '');

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { byId, control, fill, tap, text, upload } from './support/actions';
 import { backupOf, seed } from './support/seed';
-import { expect, expectAccessible, photograph, test } from './support/test';
+import { expect, expectAccessible, ONE_SIZE, photograph, test } from './support/test';
 
 const MUSICAL = 'tests/fixtures/spring-musical.shw';
 
@@ -39,7 +39,7 @@ test('a Workbench show becomes a repaired plan in five taps from launch', async 
   expect(taps).toBe(5);
 });
 
-test('Saved tells dropped files apart by their content', async ({ page }) => {
+test('Saved tells dropped files apart by their content', ONE_SIZE, async ({ page }) => {
   await page.goto('/saved');
   await expect(control(page, 'Import')).toBeVisible();
   await drop(page, 'list.csv', '%PDF-1.7');

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { PDFDocument } from '@cantoo/pdf-lib';
 import { byId, control, download, fill, tap, text } from './support/actions';
 import { seed } from './support/seed';
-import { expect, expectAccessible, photograph, test } from './support/test';
+import { expect, expectAccessible, ONE_SIZE, photograph, test } from './support/test';
 
 const WEEK =
   'Atlanta shoot\nMon 3/9/37 Atlanta\nTue 3/10 Marietta\nWed 3/11 OFF\nThu 3/12 Decatur\nFri 3/13 Fayetteville\nSat 3/14 Covington';
@@ -51,21 +51,25 @@ test('a week around Atlanta is pasted, checked, planned and shared', async ({ pa
   await photograph(page, 'grid');
 });
 
-test('a dropped itinerary is read, and the list outlives a visit to another screen', async ({ page }) => {
-  await seed(page, { gear: [['shure-ulx-d-g50']] });
-  await page.goto('/show/new');
-  await fill(page, 'Itinerary', '2/30 Boise');
-  await tap(page, 'Find the stops');
-  await expect(text(page, /“2\/30” isn’t a date/)).toBeVisible();
-  const dataTransfer = await page.evaluateHandle(() => {
-    const dropped = new DataTransfer();
-    dropped.items.add(new File(['City;Date\nBoise;3/12\nToronto;3/14'], 'dates.csv'));
-    return dropped;
-  });
-  await page.dispatchEvent('body', 'drop', { dataTransfer });
-  await tap(page, /^Toronto/);
-  await tap(page, 'Region Rules');
-  await expect(page).toHaveURL(/rules\/CA/);
-  await tap(page, 'Back');
-  await expect(text(page, '1 of 2 stops can be planned')).toBeVisible();
-});
+test(
+  'a dropped itinerary is read, and the list outlives a visit to another screen',
+  ONE_SIZE,
+  async ({ page }) => {
+    await seed(page, { gear: [['shure-ulx-d-g50']] });
+    await page.goto('/show/new');
+    await fill(page, 'Itinerary', '2/30 Boise');
+    await tap(page, 'Find the stops');
+    await expect(text(page, /“2\/30” isn’t a date/)).toBeVisible();
+    const dataTransfer = await page.evaluateHandle(() => {
+      const dropped = new DataTransfer();
+      dropped.items.add(new File(['City;Date\nBoise;3/12\nToronto;3/14'], 'dates.csv'));
+      return dropped;
+    });
+    await page.dispatchEvent('body', 'drop', { dataTransfer });
+    await tap(page, /^Toronto/);
+    await tap(page, 'Region Rules');
+    await expect(page).toHaveURL(/rules\/CA/);
+    await tap(page, 'Back');
+    await expect(text(page, '1 of 2 stops can be planned')).toBeVisible();
+  },
+);

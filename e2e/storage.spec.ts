@@ -1,7 +1,7 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { CHROMIUM } from '../tools/chromium';
-import { byId, control, download, scout, tap, text } from './support/actions';
+import { byId, control, download, restartInSaved, scout, tap, text } from './support/actions';
 import { seed } from './support/seed';
 import { expect, expectAccessible, photograph, test } from './support/test';
 
@@ -54,8 +54,7 @@ test('the app starts after its very first load was cut short', async ({ page }) 
   await page.goto('/');
   await expect(text(page, 'Where is the job?')).toBeVisible();
   await scout(page, 'Boise', /^Boise, ID/);
-  await page.goto('/saved');
-  await expect(text(page, 'Boise, ID')).toBeVisible();
+  await restartInSaved(page, 'Boise, ID');
 });
 
 test('saved work in a pool that is short of files is kept, and can be added to', async ({ page }) => {
@@ -64,8 +63,8 @@ test('saved work in a pool that is short of files is kept, and can be added to',
   await expect(async () => expect(await poolFiles(page, 1)).toHaveLength(1)).toPass();
   await page.goto('/');
   await scout(page, 'Tulsa', /^Tulsa, OK/);
-  await page.goto('/saved');
-  for (const name of ['Boise, ID', 'Denver, CO', 'Tulsa, OK']) await expect(text(page, name)).toBeVisible();
+  await restartInSaved(page, 'Tulsa, OK');
+  for (const name of ['Boise, ID', 'Denver, CO']) await expect(text(page, name)).toBeVisible();
 });
 
 test('a private window works from memory, can back up, and says that nothing will be kept', async ({

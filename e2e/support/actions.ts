@@ -1,3 +1,4 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import { expect, type FileChooser, type Page } from '@playwright/test';
 
 export type Role = Parameters<Page['getByRole']>[0];
@@ -10,8 +11,22 @@ export const byId = (page: Page, id: string) => page.getByTestId(id).filter({ vi
 export const control = (page: Page, name: string | RegExp, role: Role = 'button') =>
   page.getByRole(role, { name, exact: true }).filter({ visible: true }).first();
 
-export const tap = (page: Page, name: string | RegExp, role: Role = 'button') =>
-  control(page, name, role).click();
+/** The app ignores a tap this soon after one that was this near, on a control that has gone. */
+const DOUBLE_TAP = { ms: 450, points: 24 };
+let lastTap = { x: 0, y: 0, at: 0 };
+
+/** A deliberate tap, which however fast the machine is never passes for the second half of a double one. */
+export async function tap(page: Page, name: string | RegExp, role: Role = 'button') {
+  const target = control(page, name, role);
+  const { x, y, mayScroll } = await target.evaluate((node) => {
+    const { x, y, width, height } = node.getBoundingClientRect();
+    return { x: x + width / 2, y: y + height / 2, mayScroll: y < 0 || y + height > innerHeight };
+  });
+  if (mayScroll || Math.hypot(x - lastTap.x, y - lastTap.y) < 2 * DOUBLE_TAP.points)
+    await delay(Math.max(0, lastTap.at + DOUBLE_TAP.ms - Date.now()));
+  await target.click();
+  lastTap = { x, y, at: Date.now() };
+}
 
 export const fill = (page: Page, label: string | RegExp, value: string) =>
   page.getByRole('textbox', { name: label }).filter({ visible: true }).first().fill(value);
@@ -23,6 +38,15 @@ export async function scout(page: Page, query: string, suggestion: string | RegE
   await text(page, suggestion).click();
   await expect(byId(page, 'spectrum-strip')).toBeVisible();
   return new URL(page.url()).pathname;
+}
+
+/** From a new advisory, which is drawn before it is stored: waits until Saved lists it, then restarts there. */
+export async function restartInSaved(page: Page, name: string) {
+  await tap(page, 'Back');
+  await tap(page, 'Saved', 'tab');
+  await expect(byId(page, `saved-${name}`)).toBeVisible();
+  await page.reload();
+  await expect(byId(page, `saved-${name}`)).toBeVisible();
 }
 
 /** Taps a button and returns the file that it downloads. */

@@ -1,7 +1,10 @@
-import { AxeBuilder } from '@axe-core/playwright';
+import { readFileSync } from 'node:fs';
 import { test as base, expect, type Page } from '@playwright/test';
 
 export { expect };
+
+/** For a test of nothing that the window's size changes, on screens that others visit at both sizes. */
+export const ONE_SIZE = { tag: '@oneSize' };
 
 /** Every test also shows that nothing crashed, and that no request left the app's own origin. */
 export const test = base.extend({
@@ -17,15 +20,35 @@ export const test = base.extend({
   },
 });
 
-export async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-  expect(serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 240)}`))).toEqual(
-    [],
-  );
+const AXE = readFileSync(require.resolve('axe-core/axe.min.js'), 'utf8');
+
+/** By all of axe's rules, or those named. */
+export async function expectAccessible(page: Page, runOnly?: string[]) {
+  if (await page.evaluate('!window.axe')) await page.evaluate(`${AXE};0`);
+  const serious = await page.evaluate(async (runOnly) => {
+    const { violations } = await window.axe.run({ runOnly, resultTypes: ['violations'], selectors: false });
+    return violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 240)}`));
+  }, runOnly);
+  expect(serious).toEqual([]);
 }
 
 /** Leaves a picture among the test's results, for a person to look over. */
 export async function photograph(page: Page, name: string) {
   await page.screenshot({ path: base.info().outputPath(`${name}.png`) });
+}
+
+/** Runs axe and takes a picture, then does so in the other theme, where only the colours differ. It stays in that one. */
+export async function sweep(page: Page, name: string) {
+  const isDark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
+  const [first, second] = isDark ? (['dark', 'light'] as const) : (['light', 'dark'] as const);
+  await expectAccessible(page);
+  await photograph(page, `${name}-${first}`);
+  const title = page.locator('h1').last();
+  const ink = await title.evaluate((node) => getComputedStyle(node).color);
+  await page.emulateMedia({ colorScheme: second });
+  await expect(title).not.toHaveCSS('color', ink);
+  await expectAccessible(page, ['color-contrast', 'link-in-text-block']);
+  await photograph(page, `${name}-${second}`);
 }
