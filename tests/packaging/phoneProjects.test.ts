@@ -1,12 +1,12 @@
-import { execFileSync } from 'node:child_process';
-import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { execFileSync, execSync } from 'node:child_process';
+import { cpSync, existsSync, readFileSync, symlinkSync } from 'node:fs';
 import { join } from 'node:path';
-import { dependencies, scripts } from '../../package.json';
+import { devDependencies, scripts } from '../../package.json';
 import { ROOT } from '../support/data';
+import { scratchFolder } from '../support/tool';
 
-// Prebuild rewrites package.json, so it runs on a copy.
-const project = mkdtempSync(join(tmpdir(), 'micplan-prebuild-'));
+// Prebuild writes into the project, so it runs on a copy.
+const project = scratchFolder();
 const read = (path) => readFileSync(path, 'utf8');
 
 beforeAll(() => {
@@ -19,13 +19,35 @@ beforeAll(() => {
     env,
   });
 });
-afterAll(() => rmSync(project, { recursive: true }));
+
+test('prebuild leaves package.json without dependencies for the command line to drag along', () => {
+  expect(read(join(project, 'package.json'))).toBe(read(join(ROOT, 'package.json')));
+});
+
+test('an install for production, as on a build server, still brings the app’s packages', () => {
+  const clone = join(project, 'clone');
+  for (const name of ['.npmrc', 'package.json', 'package-lock.json'])
+    cpSync(join(ROOT, name), join(clone, name));
+  // npm hands its own settings down to the scripts that it runs.
+  const env = {
+    ...process.env,
+    NODE_ENV: 'production',
+    npm_config_include: undefined,
+    npm_config_loglevel: undefined,
+  };
+  const plan = execSync('npm ci --dry-run --ignore-scripts --no-audit', {
+    cwd: clone,
+    env,
+    encoding: 'utf8',
+  });
+  expect(Object.keys(devDependencies).filter((name) => !plan.includes(`add ${name} `))).toEqual([]);
+});
 
 test('Android asks only whether there is a connection', () => {
   // Gradle merges the libraries' manifests into the app's, less what the app marks for removal.
   const manifests = [
     join(project, 'android/app/src/main/AndroidManifest.xml'),
-    ...[...Object.keys(dependencies), 'expo-modules-core'].map((name) =>
+    ...[...Object.keys(devDependencies), 'expo-modules-core'].map((name) =>
       join(ROOT, 'node_modules', name, 'android/src/main/AndroidManifest.xml'),
     ),
   ];
