@@ -10,6 +10,7 @@ import { finish } from '../base/steps';
 import { loadCatalogue } from '../gear/catalogue';
 import { cautionsOf, DISCLAIMER, VHF_CAVEAT } from '../outlook/cautions';
 import { INSIDE_RULE, verdictOf } from '../outlook/prospects';
+import { cardOf, partOfHouse } from '../plan/festival/parts';
 import { reviewOf } from '../plan/review/review';
 import { newStop } from '../plan/shows';
 import { layOutLabels } from './layOutLabels';
@@ -296,15 +297,11 @@ test.each([
 });
 
 test('a zone’s card goes under its name and has its units alone', () => {
-  const { show, today } = planned(venues.Moab, bag);
-  const units = show.units.map((unit) => (unit.gearId === bag[1].id ? { ...unit, zone: 'Tent' } : unit));
-  const { stops } = reviewOf(
-    { ...show, units, zones: ['Main', 'Tent'] },
-    today,
-    ({ zone }) => zone === 'Tent',
-  );
-  const pages = layOutPlanList(stops[0], 'letter');
-  expect(pages.map(({ title }) => title)).toEqual(['Tent: wireless mic frequency list']);
+  const at = planned(venues.Moab, bag);
+  const units = at.show.units.map((unit) => (unit.gearId === bag[1].id ? { ...unit, zone: 'Tent' } : unit));
+  const show = { ...at.show, units, zones: ['Main', 'Tent'] };
+  const pages = layOutPlanList(cardOf({ ...at, show }, partOfHouse(show, 'Tent')), 'letter');
+  expect(pages.map(({ title }) => title)).toEqual(['Tent · Moab, UT: wireless mic frequency list']);
   expect(drawn(...pages)).toMatch(/Moab, UT.*Boom 2 \d{3}\.\d{3}/);
   expect(drawn(...pages)).not.toContain('Lav');
 });
