@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { CHROMIUM } from '../tools/chromium';
 import { serveWeb } from '../tools/webServer';
-import { byId, control, download, fill, scout, tap, text, upload } from './support/actions';
+import { byId, control, download, fill, restartInSaved, scout, tap, text, upload } from './support/actions';
 import { backupOf, seed } from './support/seed';
 import { expect, ONE_SIZE, photograph, test } from './support/test';
 
@@ -43,6 +43,9 @@ hosted.describe('installed', () => {
       await tap(page, 'Search on this device');
       await scout(page, 'Ryman', /^Ryman Auditorium/);
       await context.setOffline(false);
+      await restartInSaved(page, 'Ryman Auditorium');
+      await tap(page, /^Ryman Auditorium/);
+      await expect(page).toHaveURL(/advisory/);
       await page.reload();
       await tap(page, 'Map');
       await expect(byId(page, 'map')).toBeVisible();

@@ -44,9 +44,10 @@ export async function scout(page: Page, query: string, suggestion: string | RegE
 export async function restartInSaved(page: Page, name: string) {
   await tap(page, 'Back');
   await tap(page, 'Saved', 'tab');
-  await expect(byId(page, `saved-${name}`)).toBeVisible();
+  const row = page.getByTestId(/^saved-/).filter({ hasText: name });
+  await expect(row).toBeVisible();
   await page.reload();
-  await expect(byId(page, `saved-${name}`)).toBeVisible();
+  await expect(row).toBeVisible();
 }
 
 /** Taps a button and returns the file that it downloads. */
