@@ -1,3 +1,5 @@
+const { readdirSync } = require('node:fs');
+const { join } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
@@ -13,9 +15,15 @@ config.resolver.resolveRequest = (context, name, platform) => {
     : context.resolveRequest(context, name, platform);
 };
 
-// On the web, run each module when it is first used and not at start.
+// On the web, run each module when it is first used and not at start. That puts a look-up in every call to
+// another module, which these folders' inner loops make by the million.
+const blockList = Object.fromEntries(
+  ['solver', 'scans/formats', 'propagation']
+    .map((name) => join(__dirname, 'src/core', name))
+    .flatMap((folder) => readdirSync(folder).map((file) => [join(folder, file), true])),
+);
 config.transformer.getTransformOptions = async (_, { platform }) => ({
-  transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
+  transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' && { blockList } },
 });
 
 module.exports = config;

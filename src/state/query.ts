@@ -1,4 +1,7 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
+
+// By default screens hear of a change from a timer, which is a frame late.
+notifyManager.setScheduler((tell) => queueMicrotask(tell));
 
 export interface Query<Value> {
   queryKey: string[];

@@ -1,10 +1,12 @@
-import { useQueryClient, useSuspenseQuery } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
+import { createContext } from 'react';
 import type { GearItem } from '@/core/gear/gearItem';
 import { withOwnGear } from '@/core/plan/shows';
 import { deleteGear, listGear, writeGear, type GearList } from '@/storage/gear';
 import { readShowsUsing, writeShow } from '@/storage/shows';
 import type { Store } from '@/storage/store';
 import type { Query } from './query';
+import { useProvided } from './useProvided';
 import { useStore } from './useStore';
 
 export const gearQuery = (store: Store): Query<GearList> => ({
@@ -13,9 +15,10 @@ export const gearQuery = (store: Store): Query<GearList> => ({
   gcTime: Infinity,
 });
 
-/** Read before the first screen, so it never waits. */
+export const GearContext = createContext<GearList | null>(null);
+
 export function useGear(): GearList {
-  return useSuspenseQuery(gearQuery(useStore())).data;
+  return useProvided(GearContext);
 }
 
 interface GearActions {

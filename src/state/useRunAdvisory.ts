@@ -4,11 +4,14 @@ import { useCallback, useRef } from 'react';
 import type { Advisory } from '@/core/advisory/advisory';
 import { venueOf } from '@/core/advisory/venue';
 import type { DataSource } from '@/core/base/dataSource';
+import { outlookOf } from '@/core/outlook/outlook';
 import type { Place } from '@/core/places/place';
 import { findUntouchedAt } from '@/storage/summaries';
 import { messageOf } from '@/core/base/errors';
 import { newIdentity } from './identity';
 import { useData } from './useData';
+import { useGear } from './useGear';
+import { useViewpoint } from './useOutlook';
 import { useStore } from './useStore';
 import { useAddVenue, useChangeVenue } from './useVenue';
 import { withDeadline } from './withDeadline';
@@ -47,14 +50,20 @@ export function useRunAdvisory(onSuccess?: (request: RunRequest) => void): Runne
   const store = useStore();
   const addVenue = useAddVenue();
   const changeVenue = useChangeVenue();
+  const viewpoint = useViewpoint();
+  const { items } = useGear();
   const running = useRef(false);
   const prepared = useRef<{ place: Place; advisory: Promise<Advisory> }>(null);
 
   async function run({ place, venueId }: RunRequest): Promise<void> {
     const rating = prepared.current?.place === place ? prepared.current.advisory : rate(data, place);
     prepared.current = null;
-    const advisory = { ...(await inTime(rating)), ...newIdentity() };
-    const id = venueId ?? (await store.read((db) => findUntouchedAt(db, place))) ?? advisory.id;
+    const [rated, knownId] = await Promise.all([
+      inTime(rating),
+      venueId ?? store.read((db) => findUntouchedAt(db, place)),
+    ]);
+    const advisory = { ...rated, ...newIdentity() };
+    const id = knownId ?? advisory.id;
     const saving = venueId ? changeVenue(id, () => ({ advisory })) : addVenue({ ...venueOf(advisory), id });
     router.push(`/advisory/${id}`);
     await saving;
@@ -79,10 +88,13 @@ export function useRunAdvisory(onSuccess?: (request: RunRequest) => void): Runne
   const prepare = useCallback(
     (place: Place): void => {
       prepared.current = { place, advisory: rate(data, place) };
-      // A failure matters only if the user picks this place, and is shown then.
-      prepared.current.advisory.catch(() => undefined);
+      prepared.current.advisory
+        // The first outlook is much the slowest: it loads the rules, and finds the channels that each item tunes.
+        .then((advisory) => outlookOf(venueOf(advisory), viewpoint, items))
+        // A failure matters only if the user picks this place, and is shown then.
+        .catch(() => undefined);
     },
-    [data],
+    [data, viewpoint, items],
   );
   return { ...mutation, start, prepare };
 }

@@ -1,9 +1,11 @@
-import { useQueryClient, useSuspenseQuery } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
+import { createContext } from 'react';
 import type { Settings } from '@/core/outlook/settings';
 import { readSettings, writeSettings } from '@/storage/settings';
 import type { Store } from '@/storage/store';
 import { notifyError } from '@/ui/toast';
 import type { Query } from './query';
+import { useProvided } from './useProvided';
 import { useStore } from './useStore';
 
 export const settingsQuery = (store: Store): Query<Settings> => ({
@@ -12,9 +14,10 @@ export const settingsQuery = (store: Store): Query<Settings> => ({
   gcTime: Infinity,
 });
 
-/** Read before the first screen, so it never waits. */
+export const SettingsContext = createContext<Settings | null>(null);
+
 export function useSettings(): Settings {
-  return useSuspenseQuery(settingsQuery(useStore())).data;
+  return useProvided(SettingsContext);
 }
 
 /** A change shows at once. If it cannot be stored the user is told, and it holds until the app closes. */

@@ -7,13 +7,13 @@ import { reviewInSteps, reviewOf, type Review } from '@/core/plan/review/review'
 import type { Frequencies, Show } from '@/core/plan/show';
 import { leavesOn, revised, withGearEdits } from '@/core/plan/shows';
 import type { Today } from '@/core/plan/today';
+import { pause } from '@/services/pause';
 import { listShows, readShow, readShowsUsing, writeShow, type ShowEntry } from '@/storage/shows';
 import { StorageError, type Store } from '@/storage/store';
 import { notifyError } from '@/ui/toast';
 import type { Query } from './query';
 import { useGear } from './useGear';
 import { useSettings } from './useSettings';
-import { pause } from './useSteps';
 import { useStore } from './useStore';
 import { venueQuery, type OpenVenue } from './useVenue';
 

@@ -1,12 +1,14 @@
 import { useEffect, useRef, useState } from 'react';
 import type { Steps } from '@/core/base/steps';
+import { pause } from '@/services/pause';
 
 /** Work for about a frame, then let the screen draw and take taps. */
 const SLICE_MS = 16;
-const PROGRESS_EVERY_MS = 100;
+/** Each report redraws the screen that asked for the work. */
+const PROGRESS_EVERY_MS = 250;
 
-/** Lets the screen draw and take taps. */
-export const pause = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
+/** The runners whose work the user is waiting for. */
+const urgent = new Set<object>();
 
 export interface StepRunner {
   /** The share done, or null when nothing is running. */
@@ -16,24 +18,27 @@ export interface StepRunner {
   cancel(): void;
 }
 
-/** Runs long work in slices, with progress and cancelling. */
-export function useSteps(): StepRunner {
+/** Runs long work in slices, with progress and cancelling. Work in the `background` waits while any other runs. */
+export function useSteps(priority: 'urgent' | 'background' = 'urgent'): StepRunner {
   const [progress, setProgress] = useState<number | null>(null);
   const current = useRef<object | null>(null);
 
   function cancel(): void {
     current.current = null;
+    urgent.delete(current);
     setProgress(null);
   }
 
   async function run<Result>(steps: Steps<Result>): Promise<Result | undefined> {
     current.current = steps;
+    if (priority === 'urgent') urgent.add(current);
     setProgress(0);
     let shownAt = Date.now();
     try {
       for (;;) {
         await pause();
         if (current.current !== steps) return undefined;
+        if (priority === 'background' && urgent.size > 0) continue;
         const pauseAt = Date.now() + SLICE_MS;
         let step = steps.next();
         while (!step.done && Date.now() < pauseAt) step = steps.next();

@@ -1,10 +1,9 @@
-import { createContext, use } from 'react';
+import { createContext } from 'react';
 import type { Store } from '@/storage/store';
+import { useProvided } from './useProvided';
 
 export const StoreContext = createContext<Store | null>(null);
 
 export function useStore(): Store {
-  const store = use(StoreContext);
-  if (!store) throw new Error('The database is not open');
-  return store;
+  return useProvided(StoreContext);
 }

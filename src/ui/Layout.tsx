@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View, type FlexStyle, type ViewProps } from 'react-native';
+import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
+import { stylesBy } from './stylesBy';
 import { Text } from './Text';
 import { RADIUS, SPACE, useColors, type SpaceName } from './theme';
 
@@ -9,22 +10,24 @@ interface BoxProps extends ViewProps {
   grow?: boolean;
 }
 
-const GROW = { flex: 1, minWidth: 0 };
+const spaced = stylesBy((gap: SpaceName) => ({ rowGap: SPACE[gap], columnGap: SPACE[gap] }));
+const aligned = stylesBy((alignItems: BoxProps['align']) => ({ alignItems }));
 
 export function Column({ gap = 'sm', align, grow, style, ...rest }: BoxProps): ReactElement {
-  return (
-    <View
-      style={[{ rowGap: SPACE[gap], columnGap: SPACE[gap], alignItems: align }, grow && GROW, style]}
-      {...rest}
-    />
-  );
+  return <View style={[spaced(gap), align && aligned(align), grow && styles.grow, style]} {...rest} />;
 }
 
-export function Row({ wrap, align = 'center', style, ...rest }: BoxProps & { wrap?: boolean }): ReactElement {
+export function Row({
+  wrap,
+  gap = 'sm',
+  align = 'center',
+  grow,
+  style,
+  ...rest
+}: BoxProps & { wrap?: boolean }): ReactElement {
   return (
-    <Column
-      align={align}
-      style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]}
+    <View
+      style={[styles.row, wrap && styles.wrap, spaced(gap), aligned(align), grow && styles.grow, style]}
       {...rest}
     />
   );
@@ -47,7 +50,7 @@ interface SectionProps extends BoxProps {
 export function Section({ title, aside, children, gap, ...rest }: SectionProps): ReactElement {
   return (
     <Column {...rest}>
-      <Row wrap style={{ justifyContent: 'space-between', rowGap: 0 }}>
+      <Row wrap style={styles.titleLine}>
         <Text variant="overline" color="muted" level={2}>
           {title}
         </Text>
@@ -57,3 +60,10 @@ export function Section({ title, aside, children, gap, ...rest }: SectionProps):
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  grow: { flex: 1, minWidth: 0 },
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+  titleLine: { justifyContent: 'space-between', rowGap: 0 },
+});

@@ -7,6 +7,7 @@ import { Text } from './Text';
 import { SPACE, useColors } from './theme';
 import { messageOf } from '@/core/base/errors';
 import type { Action } from './Touchable';
+import { useHasLasted } from './useHasLasted';
 
 interface EmptyProps {
   icon: IconName;
@@ -49,10 +50,16 @@ export function ErrorState({
   );
 }
 
+/** Most waits are over by then, and a turning spinner would only lengthen them. */
+const SPIN_AFTER_MS = 400;
+
 export function LoadingState({ label }: { label: string }): ReactElement {
+  const { accent } = useColors();
   return (
     <Column gap="md" align="center" style={styles.state}>
-      <ActivityIndicator aria-label={label} color={useColors().accent} />
+      <View style={styles.spinner}>
+        {useHasLasted(SPIN_AFTER_MS) && <ActivityIndicator aria-label={label} color={accent} />}
+      </View>
       <Text color="muted" style={styles.centred}>
         {label}
       </Text>
@@ -84,5 +91,6 @@ export function ProgressBar({ label, done }: { label: string; done: number }): R
 
 const styles = StyleSheet.create({
   state: { paddingVertical: SPACE.xl * 2, paddingHorizontal: SPACE.lg, maxWidth: 440, alignSelf: 'center' },
+  spinner: { height: 20 },
   centred: { textAlign: 'center' },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { stylesBy } from './stylesBy';
 import { FONTS, useColors, type ColorName } from './theme';
 
 export const TYPE = StyleSheet.create({
@@ -34,11 +35,13 @@ export function Text({ variant = 'body', color = 'text', level, grow, style, ...
     <NativeText
       maxFontSizeMultiplier={2}
       {...(level && { role: 'heading', 'aria-level': level })}
-      style={[styles.text, TYPE[variant], { color: colors[color] }, grow && styles.grow, style]}
+      style={[styles.text, TYPE[variant], ink(colors[color]), grow && styles.grow, style]}
       {...rest}
     />
   );
 }
+
+const ink = stylesBy((color: string) => ({ color }));
 
 const styles = StyleSheet.create({
   text: { fontVariant: ['tabular-nums'], flexShrink: 1 },

@@ -1,5 +1,7 @@
+import { intersectRanges } from '../base/ranges';
 import { US_BAND_PLAN } from '../regions/bandPlans';
-import { otherServiceOf, overlapWithRules } from '../regions/overlap';
+import { otherServiceOf } from '../regions/overlap';
+import { REGION_RULES, ruleRangeKhz } from '../regions/regionRules';
 import { coverage } from './coverage';
 import type { GearItem } from './gearItem';
 
@@ -25,10 +27,10 @@ export const US_STANDING_TEXT: Record<Exclude<UsStanding, 'ordinary'>, { mark: s
 
 type Unit = Pick<GearItem, 'block' | 'usCompliant'>;
 
+const OPEN_KHZ = REGION_RULES.US.ranges.filter(({ status }) => status !== 'restricted').map(ruleRangeKhz);
+
 export function usStandingOf({ block, usCompliant }: Unit): UsStanding {
-  const isAnyOpen = overlapWithRules(block.rangesKhz, 'US').some(
-    ({ rule }) => rule && rule.status !== 'restricted',
-  );
+  const isAnyOpen = intersectRanges(block.rangesKhz, OPEN_KHZ).length > 0;
   if (!isAnyOpen && !otherServiceOf(block.rangesKhz, 'US')) return 'barred';
   if (usCompliant || coverage(block, US_BAND_PLAN.mobileKhz) === 'none') return 'ordinary';
   return block.extent === 'envelope' ? 'outerLimit' : 'mayBeBarred';

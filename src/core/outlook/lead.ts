@@ -1,6 +1,7 @@
 // Which channels an answer names. The advisory, the sheet and Saved all choose them here.
 import { listOf } from '../base/format';
 import { intersectRanges, type RangeKhz } from '../base/ranges';
+import { remembered } from '../base/remembered';
 import { coverage } from '../gear/coverage';
 import type { GearItem } from '../gear/gearItem';
 import { needsWholeChannel, profileOf } from '../gear/profiles';
@@ -20,18 +21,25 @@ export function usableParts(item: Tuner, rangesKhz: readonly RangeKhz[]): RangeK
   return intersectRanges(item.block.rangesKhz, rangesKhz).filter(([low, high]) => high - low >= neededKhz);
 }
 
-/** The TV channels in which the item can work. An envelope is trusted in UHF only: beyond it, the model decides. */
+/** An envelope is trusted in UHF only: beyond it, the model decides. */
+function tunes(item: Tuner, channel: number): boolean {
+  if (item.block.extent === 'envelope' && isVhf(channel)) return false;
+  const whole = [channelRangeKhz(channel)];
+  const covers = coverage(item.block, whole);
+  return covers === 'partial' ? usableParts(item, whole).length > 0 : covers === 'full';
+}
+
+/** It is the same at every venue, and an edited item is a new object. */
+const tunedBy = new WeakMap<Tuner, Map<number, boolean>>();
+
+/** The TV channels in which the item can work. */
 export function usableBy<Channel extends { channel: number }>(
   item: Tuner,
   channels: readonly Channel[],
 ): Channel[] {
   if (isBarredInUs(item)) return [];
-  return channels.filter(({ channel }) => {
-    if (item.block.extent === 'envelope' && isVhf(channel)) return false;
-    const whole = [channelRangeKhz(channel)];
-    const covers = coverage(item.block, whole);
-    return covers === 'partial' ? usableParts(item, whole).length > 0 : covers === 'full';
-  });
+  const known = remembered(tunedBy, item, () => new Map<number, boolean>());
+  return channels.filter(({ channel }) => remembered(known, channel, () => tunes(item, channel)));
 }
 
 /** Those that any of the gear can use. With no gear, those in UHF. */

@@ -95,6 +95,7 @@ export function makeRoom(scene: Scene, sound: readonly Placement[]): Steps<Place
 /** The best plan for the stop that retunes the fewest units. It makes a first plan, and mends one that was brought in. */
 export function* planStop(at: At): Steps<Show> {
   const scene = sceneOf(at);
+  yield 0;
   return yield* withPlan(scene, yield* planAround(scene, lockedIn(scene)));
 }
 

@@ -1,6 +1,6 @@
 import { formatRanges } from '../base/format';
 import type { Country } from './countries';
-import { intersectRanges, mergeRanges, subtractRanges, type RangeKhz } from '../base/ranges';
+import { intersectRanges, mergeRanges, subtractRanges, toKhz, type RangeKhz } from '../base/ranges';
 import { rangesKhzOf, REGION_RULES, ruleRangeKhz, type OtherService, type RuleRange } from './regionRules';
 
 const IN_COUNTRY: Record<Country, string> = {
@@ -19,7 +19,9 @@ export interface RuleOverlap {
 /** Cuts the ranges at every edge of the country's table. The pieces ascend and cover the ranges exactly. */
 export function overlapWithRules(rangesKhz: readonly RangeKhz[], country: Country): RuleOverlap[] {
   const ranges = mergeRanges(rangesKhz);
-  const rules = REGION_RULES[country].ranges;
+  const rules = REGION_RULES[country].ranges.filter(({ lowMHz, highMHz }) =>
+    ranges.some((range) => range[0] < toKhz(highMHz) && range[1] > toKhz(lowMHz)),
+  );
   const listed = rules.flatMap((rule) =>
     intersectRanges(ranges, [ruleRangeKhz(rule)]).map((rangeKhz): RuleOverlap => ({ rangeKhz, rule })),
   );

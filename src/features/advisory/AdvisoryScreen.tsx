@@ -28,7 +28,19 @@ import { NextSteps } from './NextSteps';
 import { RatingBasis } from './RatingBasis';
 import { SidePane } from './SidePane';
 
-const [StillGroups, StillPane] = [memo(GearGroups), memo(SidePane)];
+const [StillGroups, StillPane, StillSteps] = [memo(GearGroups), memo(SidePane), memo(NextSteps)];
+
+const Actions = memo(function Actions({ id }: { id: string }): ReactElement {
+  const open = (screen: string): void => router.navigate(`/advisory/${id}/${screen}`);
+  return (
+    <>
+      <Button grow kind="stacked" icon="map" label="Map" onPress={() => open('map')} />
+      <Button grow kind="stacked" icon="scan" label="On site" onPress={() => open('site')} />
+      <Button grow kind="stacked" icon="sheet" label="Cheat sheet" onPress={() => open('sheet')} />
+      <Button grow kind="primary" icon="faders" label="Plan" onPress={() => open('plan')} />
+    </>
+  );
+});
 
 function Advisory({ venue }: VenueProps): ReactElement {
   const { place, createdAt, dataSnapshot } = venue.advisory;
@@ -44,7 +56,6 @@ function Advisory({ venue }: VenueProps): ReactElement {
   const [picked, setPicked] = useState<number>();
   const [now] = useState(() => new Date());
   const cautions = cautionsOf(outlook, now);
-  const open = (screen: string): void => router.navigate(`/advisory/${venue.id}/${screen}`);
 
   return (
     <Screen
@@ -53,14 +64,7 @@ function Advisory({ venue }: VenueProps): ReactElement {
       scroll={false}
       wide={isWide}
       action={!venue.unsaved && <Button kind="plain" label="Save" onPress={() => setNaming(true)} />}
-      footer={
-        <>
-          <Button grow kind="stacked" icon="map" label="Map" onPress={() => open('map')} />
-          <Button grow kind="stacked" icon="scan" label="On site" onPress={() => open('site')} />
-          <Button grow kind="stacked" icon="sheet" label="Cheat sheet" onPress={() => open('sheet')} />
-          <Button grow kind="primary" icon="faders" label="Plan" onPress={() => open('plan')} />
-        </>
-      }
+      footer={<Actions id={venue.id} />}
     >
       <View style={styles.panes}>
         <ScrollView style={styles.pane} contentContainerStyle={[CONTENT_STYLE, styles.content]}>
@@ -84,8 +88,8 @@ function Advisory({ venue }: VenueProps): ReactElement {
           {cautions.length > 0 && <Notice message={cautions.join('\n')} />}
           <SiteNotices outlook={outlook} />
           {myGearOnly && <StillGroups outlook={later ?? outlook} />}
-          <NextSteps outlook={outlook} />
-          <RatingBasis outlook={outlook} />
+          {later && <StillSteps outlook={later} />}
+          {later && <RatingBasis outlook={outlook} />}
           {later && !myGearOnly && <ChannelList outlook={later} blocks={blocks} />}
           <Text variant="small" color="muted">
             {DISCLAIMER}

@@ -1,5 +1,6 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { Outlook } from '@/core/outlook/outlook';
+import { useGear } from '@/state/useGear';
 import { Column } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import { ReachStrip } from '../shared/ReachStrip';
@@ -13,7 +14,7 @@ export function Answer({
   onPick: (channel: number) => void;
 }): ReactElement {
   const { sentence, detail, shelter, channels } = outlook.answer;
-  const gear = useMemo(() => outlook.gear.map(({ item }) => item), [outlook]);
+  const { items: gear } = useGear();
   return (
     <Column gap="md" testID="answer">
       <Column gap="xs" aria-live="polite">

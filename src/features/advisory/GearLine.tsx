@@ -4,11 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import type { GearOutlook } from '@/core/outlook/gearOutlook';
 import type { Outlook } from '@/core/outlook/outlook';
 import { Icon, type IconName } from '@/ui/Icon';
+import { Later } from '@/ui/Later';
 import { Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import { FONTS, SPACE, useColors } from '@/ui/theme';
 import { Touchable, type Action } from '@/ui/Touchable';
 import { toneColor, Verdict } from '@/ui/Verdict';
+
+/** As many as show under the answer. */
+const FIRST_LINES = 4;
 
 interface Props {
   gear: GearOutlook;
@@ -72,16 +76,18 @@ export function GearLines({
     else if (needsOptions) router.navigate(`/advisory/${outlook.venue.id}/plan?options=1`);
     else router.navigate(pieces ? `/advisory/${outlook.venue.id}/plan` : `/gear/${item.id}`);
   }
+  const lines = outlook.gear.map((gear, index) => (
+    <GearLine
+      key={gear.item.id}
+      gear={gear}
+      saysNote={outlook.gear.slice(index + 1).every(({ line }) => line.note !== gear.line.note)}
+      onPress={() => open(gear)}
+    />
+  ));
   return (
     <View>
-      {outlook.gear.map((gear, index) => (
-        <GearLine
-          key={gear.item.id}
-          gear={gear}
-          saysNote={outlook.gear.slice(index + 1).every(({ line }) => line.note !== gear.line.note)}
-          onPress={() => open(gear)}
-        />
-      ))}
+      {lines.slice(0, FIRST_LINES)}
+      {lines.length > FIRST_LINES && <Later>{lines.slice(FIRST_LINES)}</Later>}
     </View>
   );
 }

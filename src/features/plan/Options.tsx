@@ -23,7 +23,7 @@ interface Search {
 /** Runs the options in slices, and again whenever what they were run on changes. */
 function useOptions({ at, venue }: Planner): Search & { done: number; retry(): unknown } {
   const catalogue = useCatalogue();
-  const { run, progress } = useSteps();
+  const { run, progress } = useSteps('background');
   const [found, setFound] = useState<Search & { basis: string }>();
   const [tries, setTries] = useState(0);
   const basis = [at.show.revision, at.show.revisedAt, venue.editedAt, at.today.licensed, tries].join();

@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import type { StopReview } from '@/core/plan/review/review';
 import { useDeleteSaved } from '@/state/useDeleteSaved';
 import { showsAt, useOpenShow, useShowList, type OpenShow } from '@/state/useShow';
@@ -51,7 +51,10 @@ export function Planning({ venue, view }: Props): ReactElement {
 
   const stops = open?.review.stops.filter(({ stop }) => stop.venueId === venue.id) ?? [];
   const plan = stops.find(({ stop }) => stop.id === asked.stop) ?? stops.at(0);
-  if (open && plan) return <OpenPlan key={`${showId} ${plan.stop.id}`} {...{ venue, view, open, plan }} />;
+  // The first drawing of a plan is long, so it is done in slices.
+  const isDue = useDeferredValue(plan !== undefined, false);
+  if (open && plan && isDue)
+    return <OpenPlan key={`${showId} ${plan.stop.id}`} {...{ venue, view, open, plan }} />;
   // A show that was just deleted fails to open until the list has caught up.
   const failure = list.isFetching ? null : (list.error ?? error);
   return (

@@ -1,19 +1,15 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { StepRunner } from '@/state/useSteps';
 import { Button } from '@/ui/Button';
 import { Column, Row } from '@/ui/Layout';
 import { ProgressBar } from '@/ui/States';
+import { useHasLasted } from '@/ui/useHasLasted';
 
 /** Most edits are done by then, and a bar that only flashed would jolt the page. */
 const SHOW_AFTER_MS = 300;
 
 function Bar({ done, onStop }: { done: number; onStop: () => void }): ReactElement | null {
-  const [isSlow, setSlow] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setSlow(true), SHOW_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  if (!isSlow) return null;
+  if (!useHasLasted(SHOW_AFTER_MS)) return null;
   return (
     <Row gap="lg" style={{ width: '100%' }}>
       <Column grow>

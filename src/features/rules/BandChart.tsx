@@ -9,6 +9,7 @@ import { uhfGridOf } from '@/core/regions/channels';
 import { overlapWithRules } from '@/core/regions/overlap';
 import { termsFor } from '@/core/regions/regionRules';
 import { intersectRanges, type RangeKhz } from '@/core/base/ranges';
+import { Later } from '@/ui/Later';
 import { Column, Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import { SPACE, useColors, useIsWide } from '@/ui/theme';
@@ -20,6 +21,8 @@ const TICKS_MHZ = [500, 550, 600, 650, 700];
 /** Channels are numbered as closely as fits, counted from the one that UK crews know best. */
 const NUMBERED = { from: 38, mostOnPhones: 10, mostOnTablets: 30 };
 const LABEL_WIDTH = 40;
+/** As many as show on a phone before it scrolls. */
+const FIRST_LANES = 8;
 
 function placed([low, high]: RangeKhz): ViewStyle {
   const percent = (khz: number): `${number}%` => `${(100 * khz) / (UHF_KHZ[1] - UHF_KHZ[0])}%`;
@@ -76,6 +79,14 @@ export function BandChart({ country, items }: { country: Country; items: GearIte
       .map((item) => ({ block: item.block, isBarred: country === 'US' && isBarredInUs(item) }))
       .map((lane) => [`${blockLabel(lane.block)} ${lane.block.rangesKhz} ${lane.isBarred}`, lane]),
   );
+  const drawn = [...lanes].map(([key, { block, isBarred }]) => (
+    <View key={key} style={styles.lane}>
+      <Text variant="label">{blockLabel(block)}</Text>
+      <View style={[styles.block, { borderColor: rule }]}>
+        <Pieces rangesKhz={block.rangesKhz} country={country} isBarred={isBarred} />
+      </View>
+    </View>
+  ));
   return (
     <Column gap="md">
       <Column
@@ -94,14 +105,8 @@ export function BandChart({ country, items }: { country: Country; items: GearIte
           <Pieces rangesKhz={[UHF_KHZ]} country={country} />
         </View>
         <Axis marks={TICKS_MHZ.map((mhz) => ({ label: mhz, atKhz: mhz * 1000 }))} />
-        {[...lanes].map(([key, { block, isBarred }]) => (
-          <View key={key} style={styles.lane}>
-            <Text variant="label">{blockLabel(block)}</Text>
-            <View style={[styles.block, { borderColor: rule }]}>
-              <Pieces rangesKhz={block.rangesKhz} country={country} isBarred={isBarred} />
-            </View>
-          </View>
-        ))}
+        {drawn.slice(0, FIRST_LANES)}
+        <Later>{drawn.slice(FIRST_LANES)}</Later>
       </Column>
       <Row wrap>
         {STATUSES.map((status) => (

@@ -5,6 +5,7 @@ import { COUNTRIES, COUNTRY_NAMES, countrySchema, type Country } from '@/core/re
 import { REGION_RULES, termsFor } from '@/core/regions/regionRules';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
+import { Later } from '@/ui/Later';
 import { Panel, Row, Section } from '@/ui/Layout';
 import { Screen } from '@/ui/Screen';
 import { Segmented } from '@/ui/Segmented';
@@ -51,40 +52,42 @@ function CountryRules({ country }: { country: Country }): ReactElement {
       >
         <BandChart country={country} items={items} />
       </Section>
-      <Section title="Your gear" gap="none">
-        {items.map((item) => (
-          <GearOverlap key={item.id} item={item} country={country} />
+      <Later>
+        <Section title="Your gear" gap="none">
+          {items.map((item) => (
+            <GearOverlap key={item.id} item={item} country={country} />
+          ))}
+          {items.length === 0 && (
+            <Button
+              kind="plain"
+              icon="plus"
+              label="Add gear to check it here"
+              onPress={() => router.navigate('/gear/new')}
+            />
+          )}
+        </Section>
+        {STATUSES.map((status) => (
+          <BandList key={status} status={status} bands={bands.map((band) => termsFor(band, licensed))} />
         ))}
-        {items.length === 0 && (
-          <Button
-            kind="plain"
-            icon="plus"
-            label="Add gear to check it here"
-            onPress={() => router.navigate('/gear/new')}
-          />
-        )}
-      </Section>
-      {STATUSES.map((status) => (
-        <BandList key={status} status={status} bands={bands.map((band) => termsFor(band, licensed))} />
-      ))}
-      <Section title="Licence notes" gap="md">
-        {licenceNotes.map((note) => (
-          <Text key={note}>{note}</Text>
-        ))}
-        {country === 'US' ? (
-          <NoteLink note="licensing" label="Licensed and unlicensed use" />
-        ) : (
-          <NoteLink note="travelling" label="Travelling with wireless" />
-        )}
-      </Section>
-      <Section title="Source">
-        <Text variant="small" color="muted">
-          {source}
-        </Text>
-        <Text variant="small" color="muted">
-          {`Treat any range that is not listed as closed. This is a summary, not legal advice: the ${regulator} rules decide, and they can change.`}
-        </Text>
-      </Section>
+        <Section title="Licence notes" gap="md">
+          {licenceNotes.map((note) => (
+            <Text key={note}>{note}</Text>
+          ))}
+          {country === 'US' ? (
+            <NoteLink note="licensing" label="Licensed and unlicensed use" />
+          ) : (
+            <NoteLink note="travelling" label="Travelling with wireless" />
+          )}
+        </Section>
+        <Section title="Source">
+          <Text variant="small" color="muted">
+            {source}
+          </Text>
+          <Text variant="small" color="muted">
+            {`Treat any range that is not listed as closed. This is a summary, not legal advice: the ${regulator} rules decide, and they can change.`}
+          </Text>
+        </Section>
+      </Later>
     </>
   );
 }

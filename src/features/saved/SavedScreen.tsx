@@ -1,5 +1,5 @@
 import { router, useIsFocused } from 'expo-router';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { startTransition, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { FlatList, type ListRenderItemInfo } from 'react-native';
 import { ESTIMATE_NAMES } from '@/core/advisory/advisory';
 import { useHeld } from '@/state/useHeld';
@@ -46,6 +46,8 @@ export function SavedScreen(): ReactElement {
   const [hasMenu, setHasMenu] = useState(false);
   /** The ids ticked for Compare, or null when not choosing. */
   const [chosen, setChosen] = useState<string[] | null>(null);
+  /** A new list draws one screenful, where the old would turn each of its many ticks into a whole row. */
+  const [listKey, setListKey] = useState(0);
   const items = useMemo(() => savedItemsOf(entries ?? [], showEntries ?? []), [entries, showEntries]);
   const shown = matching(items, useDeferredValue(filter)).filter(({ kind }) => !chosen || kind === 'venue');
   const inView = useRowsInView(shown.length);
@@ -53,8 +55,15 @@ export function SavedScreen(): ReactElement {
   function renderItem({ item, index }: ListRenderItemInfo<SavedItem>): ReactElement {
     if (item.kind === 'show') return <ShowRow item={item} />;
     if (!chosen) {
-      const isInView = isFocused && inView.includes(index);
-      return <VenueRow item={item} isInView={isInView} snapshot={snapshot} onRunAgain={run.start} />;
+      const { summary } = item.entry;
+      return (
+        <VenueRow
+          item={item}
+          reviewsPlan={Boolean(item.plan) && isFocused && inView.includes(index)}
+          isOutdated={Boolean(summary && snapshot && summary.dataSnapshot < snapshot)}
+          onRunAgain={run.start}
+        />
+      );
     }
     const ticked = chosen.includes(item.id);
     return (
@@ -70,8 +79,11 @@ export function SavedScreen(): ReactElement {
   }
 
   function compare(ids: string[]): void {
-    setChosen(null);
     router.navigate(`/compare?ids=${ids.join(',')}`);
+    startTransition(() => {
+      setChosen(null);
+      setListKey(listKey + 1);
+    });
   }
 
   function whenEmpty(): ReactElement {
@@ -155,6 +167,7 @@ export function SavedScreen(): ReactElement {
         )}
       </Column>
       <FlatList
+        key={listKey}
         data={shown}
         keyExtractor={keyOf}
         renderItem={renderItem}
@@ -162,7 +175,7 @@ export function SavedScreen(): ReactElement {
         ListEmptyComponent={whenEmpty()}
         contentContainerStyle={CONTENT_STYLE}
         keyboardShouldPersistTaps="handled"
-        initialNumToRender={6}
+        initialNumToRender={5}
         maxToRenderPerBatch={2}
         windowSize={5}
         {...inView.listProps}

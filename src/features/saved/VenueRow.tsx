@@ -35,16 +35,17 @@ function PlanState({ plan, isInView }: { plan: StopIds; isInView: boolean }): Re
 
 interface Props {
   item: VenueItem;
-  isInView: boolean;
-  /** The date of the FCC data in this build. */
-  snapshot: string | undefined;
+  /** It has a plan, and is in view. */
+  reviewsPlan: boolean;
+  /** This build has newer FCC data. */
+  isOutdated: boolean;
   onRunAgain: (request: RunRequest) => void;
 }
 
 export const VenueRow = memo(function VenueRow({
   item,
-  isInView,
-  snapshot,
+  reviewsPlan,
+  isOutdated,
   onRunAgain,
 }: Props): ReactElement {
   const { id, name, entry, plan } = item;
@@ -60,7 +61,6 @@ export const VenueRow = memo(function VenueRow({
     () => summary && { answer: briefAnswer(summary.prospects, gear), bars: barsOf(summary.prospects) },
     [summary, gear],
   );
-  const isOutdated = summary && snapshot && summary.dataSnapshot < snapshot;
   return (
     <>
       <SavedRow
@@ -88,7 +88,7 @@ export const VenueRow = memo(function VenueRow({
               {`${SURROUNDINGS_NAMES[entry.surroundings]} · `}
               <Verdict {...brief.answer} />
               {plan && ' · '}
-              {plan && <PlanState plan={plan} isInView={isInView} />}
+              {plan && <PlanState plan={plan} isInView={reviewsPlan} />}
             </Text>
             <View style={styles.strip}>
               <ReachBars bars={brief.bars} height={STRIP_HEIGHT} />

@@ -1,4 +1,4 @@
-import { memo, useId, type ReactElement } from 'react';
+import { Fragment, memo, useId, type ReactElement } from 'react';
 import Svg, { Circle, Defs, G, Line, Pattern, Rect } from 'react-native-svg';
 import type { Tone } from '@/core/outlook/prospects';
 import { positionOf, type Bar } from '@/core/outlook/strip';
@@ -47,7 +47,7 @@ export const ReachBars = memo(function ReachBars({ bars, height, carriers = [] }
     switch (look) {
       case 'allowed':
         return (
-          <G key={channel}>
+          <Fragment key={channel}>
             <Rect {...column} y={ceiling} height={floor - ceiling} fill={colors.panel} />
             {atBest && (
               <Rect
@@ -59,7 +59,7 @@ export const ReachBars = memo(function ReachBars({ bars, height, carriers = [] }
               />
             )}
             <Rect {...standing} fill={colors[`${TONE_COLORS[tone]}Fill`]} />
-          </G>
+          </Fragment>
         );
       case 'inside':
         return (

@@ -1,9 +1,10 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View, type DimensionValue } from 'react-native';
 import { countOf } from '@/core/base/format';
 import type { GearItem } from '@/core/gear/gearItem';
 import type { Prospect } from '@/core/outlook/prospects';
 import { barsOf, bracketLanes, type Bar, type Bracket } from '@/core/outlook/strip';
+import { Later } from '@/ui/Later';
 import { Column, Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import { FONTS, useColors } from '@/ui/theme';
@@ -26,7 +27,7 @@ const across = ([from, to]: [number, number]): { left: DimensionValue; width: Di
   width: `${100 * (to - from)}%`,
 });
 
-function Lane({ brackets }: { brackets: Bracket[] }): ReactElement {
+const Lane = memo(function Lane({ brackets }: { brackets: Bracket[] }): ReactElement {
   const { accent, ground } = useColors();
   return (
     <View>
@@ -52,7 +53,38 @@ function Lane({ brackets }: { brackets: Bracket[] }): ReactElement {
       ))}
     </View>
   );
-}
+});
+
+const ChannelNumber = memo(function ChannelNumber({ channel, isNamed }: { channel: number; isNamed: boolean }): ReactElement {
+  const { text } = useColors();
+  return (
+    <Text
+      grow
+      variant="label"
+      color={isNamed ? 'ground' : 'muted'}
+      maxFontSizeMultiplier={1}
+      style={[styles.number, isNamed && { backgroundColor: text, fontFamily: FONTS.bold }]}
+    >
+      {channel}
+    </Text>
+  );
+});
+
+/** Lies over a bar and its number, for a finger or a screen reader. */
+const Target = memo(function Target({ channel, label, onPick }: Pick<Bar, 'channel' | 'label'> & Pick<Props, 'onPick'>): ReactElement {
+  const { accent } = useColors();
+  if (!onPick) return <View accessible role="img" aria-label={label} style={styles.target} />;
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={() => onPick(channel)}
+      // The rows themselves are the keyboard's way in.
+      tabIndex={-1}
+      style={({ pressed }) => [styles.target, pressed && { backgroundColor: `${accent}33` }]}
+    />
+  );
+});
 
 interface Props {
   prospects: readonly Prospect[];
@@ -72,18 +104,18 @@ export function ReachStrip({
   prospects,
   height = 124,
   named = [],
-  gear = [],
+  gear,
   carriers,
   overlay,
   hasKey,
   onPick,
 }: Props): ReactElement {
-  const colors = useColors();
   const { fontScale } = useWindowDimensions();
   const bars = useMemo(() => barsOf(prospects), [prospects]);
-  const lanes = bracketLanes(
-    gear,
-    (label) => ((label.length + 1) * LETTER_WIDTH * fontScale) / NARROWEST_STRIP,
+  const lanes = useMemo(
+    () =>
+      bracketLanes(gear ?? [], (label) => ((label.length + 1) * LETTER_WIDTH * fontScale) / NARROWEST_STRIP),
+    [gear, fontScale],
   );
   const hiddenCount = lanes.slice(MAX_LANES).flat().length;
   const key = Object.entries(KEY).flatMap(([look, words]) =>
@@ -92,37 +124,21 @@ export function ReachStrip({
   if (bars.some(({ atBest }) => atBest)) key.splice(1, 0, 'pale is its best part');
   return (
     <Column gap="xs" testID="spectrum-strip">
-      <View style={styles.plot}>
+      <View>
         <ReachBars bars={bars} height={height} carriers={carriers} />
         {overlay && <View style={[StyleSheet.absoluteFill, { height }]}>{overlay}</View>}
-        <Row gap="none" align="stretch" style={StyleSheet.absoluteFill}>
-          {bars.map(({ channel, label }) => {
-            const isNamed = named.includes(channel);
-            return (
-              <Pressable
-                key={channel}
-                role={onPick ? 'button' : 'img'}
-                aria-label={label}
-                onPress={onPick && (() => onPick(channel))}
-                // The rows themselves are the keyboard's way in.
-                tabIndex={-1}
-                style={({ pressed }) => [
-                  styles.column,
-                  pressed && onPick && { backgroundColor: `${colors.accent}33` },
-                ]}
-              >
-                <Text
-                  variant="label"
-                  color={isNamed ? 'ground' : 'muted'}
-                  maxFontSizeMultiplier={1}
-                  style={[styles.number, isNamed && { backgroundColor: colors.text, fontFamily: FONTS.bold }]}
-                >
-                  {channel}
-                </Text>
-              </Pressable>
-            );
-          })}
+        <Row gap="none" style={styles.numbers} aria-hidden>
+          {bars.map(({ channel }) => (
+            <ChannelNumber key={channel} channel={channel} isNamed={named.includes(channel)} />
+          ))}
         </Row>
+        <Later>
+        <Row gap="none" align="stretch" style={StyleSheet.absoluteFill}>
+          {bars.map(({ channel, label }) => (
+            <Target key={channel} {...{ channel, label, onPick }} />
+          ))}
+        </Row>
+        </Later>
       </View>
       {lanes.slice(0, MAX_LANES).map((brackets, index) => (
         <Lane key={index} brackets={brackets} />
@@ -137,8 +153,8 @@ export function ReachStrip({
 }
 
 const styles = StyleSheet.create({
-  plot: { paddingBottom: 18 },
-  column: { flex: 1, justifyContent: 'flex-end' },
+  target: { flex: 1 },
+  numbers: { marginTop: 3 },
   number: { fontSize: 11, lineHeight: 15, letterSpacing: -0.5, textAlign: 'center', borderRadius: 2 },
   bracket: { position: 'absolute', top: 2, bottom: '42%', borderWidth: 1.5, borderTopWidth: 0 },
   bracketLabel: { position: 'absolute', alignItems: 'center' },

@@ -16,11 +16,11 @@ import { createQueryClient } from '@/state/query';
 import { DataContext } from '@/state/useData';
 import { gearQuery } from '@/state/useGear';
 import { settingsQuery } from '@/state/useSettings';
-import { StoreContext } from '@/state/useStore';
 import { withDeadline } from '@/state/withDeadline';
 import { APP_NAME } from './appName';
 import { CrashScreen } from './Fallbacks';
 import { NotKeptBanner } from './NotKeptBanner';
+import { StoreProvider } from './StoreProvider';
 
 /** On the web the database is a worker, which says nothing when its script fails to load. */
 const OPEN_LIMIT_MS = 30_000;
@@ -56,13 +56,13 @@ function OpenedApp(): ReactElement | null {
   if (!fontsLoaded && !fontError) return null;
   if (opening.data) {
     return (
-      <StoreContext value={opening.data.store}>
+      <StoreProvider store={opening.data.store}>
         {!opening.data.isKept && <NotKeptBanner />}
         <Stack
           unstable_screenErrorBoundary={CrashScreen}
           screenOptions={{ headerShown: false, title: APP_NAME, contentStyle: { backgroundColor: ground } }}
         />
-      </StoreContext>
+      </StoreProvider>
     );
   }
   if (!opening.error && !waiting) return <LoadingState label="Opening…" />;

@@ -22,8 +22,13 @@ export async function openApp(url = '/') {
   await screen.findAllByRole('heading');
 }
 
+/** Fake timers hold them back, where a device leaves none waiting on either side of a tap. */
+const runMicrotasks = () => act(() => jest.runAllTicks());
+
 export async function tap(name: string | RegExp, role = 'button') {
+  runMicrotasks();
   fireEvent.press((await screen.findAllByRole(role, { name }))[0]);
+  runMicrotasks();
 }
 
 export async function type(label: string | RegExp, text: string) {

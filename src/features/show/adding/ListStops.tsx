@@ -10,7 +10,7 @@ import { pickFiles } from '@/services/files';
 import type { PickedFile } from '@/services/fileTypes';
 import { geocoder } from '@/services/geocoder';
 import type { OpenShow } from '@/state/useShow';
-import { pause } from '@/state/useSteps';
+import { pause } from '@/services/pause';
 import { Button } from '@/ui/Button';
 import { Section } from '@/ui/Layout';
 import { Notice } from '@/ui/Notice';

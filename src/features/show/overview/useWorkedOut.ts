@@ -10,7 +10,7 @@ export function useWorkedOut<Result>(
   isWanted: boolean,
   work: () => Steps<Result>,
 ): Result | undefined {
-  const { run, cancel } = useSteps();
+  const { run, cancel } = useSteps('background');
   const [done, setDone] = useState<{ subject: object; result: Result }>();
   const isDone = done?.subject === subject;
   const due = useIsFocused() && isWanted && !isDone ? subject : null;
