@@ -29,7 +29,8 @@ export function nominalRangesKhz(block: Pick<Block, 'rangesKhz'>): RangeKhz[] {
 export function coverage(block: Pick<Block, 'rangesKhz'>, rangesKhz: readonly RangeKhz[]): Coverage {
   if (intersectRanges(block.rangesKhz, rangesKhz).length === 0) return 'none';
   // The usual case, which is far quicker to see.
-  const holds = ([from, to]: RangeKhz): boolean => block.rangesKhz.some((own) => own[0] <= from && to <= own[1]);
+  const holds = ([from, to]: RangeKhz): boolean =>
+    block.rangesKhz.some((own) => own[0] <= from && to <= own[1]);
   if (rangesKhz.every(holds)) return 'full';
   return subtractRanges(rangesKhz, nominalRangesKhz(block)).length === 0 ? 'full' : 'partial';
 }

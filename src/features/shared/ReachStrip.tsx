@@ -55,7 +55,13 @@ const Lane = memo(function Lane({ brackets }: { brackets: Bracket[] }): ReactEle
   );
 });
 
-const ChannelNumber = memo(function ChannelNumber({ channel, isNamed }: { channel: number; isNamed: boolean }): ReactElement {
+const ChannelNumber = memo(function ChannelNumber({
+  channel,
+  isNamed,
+}: {
+  channel: number;
+  isNamed: boolean;
+}): ReactElement {
   const { text } = useColors();
   return (
     <Text
@@ -71,7 +77,11 @@ const ChannelNumber = memo(function ChannelNumber({ channel, isNamed }: { channe
 });
 
 /** Lies over a bar and its number, for a finger or a screen reader. */
-const Target = memo(function Target({ channel, label, onPick }: Pick<Bar, 'channel' | 'label'> & Pick<Props, 'onPick'>): ReactElement {
+const Target = memo(function Target({
+  channel,
+  label,
+  onPick,
+}: Pick<Bar, 'channel' | 'label'> & Pick<Props, 'onPick'>): ReactElement {
   const { accent } = useColors();
   if (!onPick) return <View accessible role="img" aria-label={label} style={styles.target} />;
   return (
@@ -133,11 +143,11 @@ export function ReachStrip({
           ))}
         </Row>
         <Later>
-        <Row gap="none" align="stretch" style={StyleSheet.absoluteFill}>
-          {bars.map(({ channel, label }) => (
-            <Target key={channel} {...{ channel, label, onPick }} />
-          ))}
-        </Row>
+          <Row gap="none" align="stretch" style={StyleSheet.absoluteFill}>
+            {bars.map(({ channel, label }) => (
+              <Target key={channel} {...{ channel, label, onPick }} />
+            ))}
+          </Row>
         </Later>
       </View>
       {lanes.slice(0, MAX_LANES).map((brackets, index) => (
