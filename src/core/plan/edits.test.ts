@@ -138,6 +138,17 @@ describe('Mark bad', () => {
     }
   });
 
+  test('where every move costs reach, it retunes a few and not the whole bag', async () => {
+    const first = planned(venues.Burbank, await gearOf(`${A1}:8,${B1}:6`));
+    const at = { ...first, show: optionsAt(first)[0].show };
+    for (const line of linesAt(at).slice(0, 2)) {
+      const { show, moves, drawback } = replacing(at, line);
+      expect(reviewAt({ ...at, show }).tally).toMatchObject({ tuned: 14, unsafe: 0 });
+      expect(moves.length).toBeLessThanOrEqual(3);
+      expect(drawback).toMatch(/would have/);
+    }
+  });
+
   test('takes another group’s lawful spare before going inside a service area', async () => {
     const at = planned(
       venues.Nashville,

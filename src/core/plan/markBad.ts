@@ -59,13 +59,21 @@ function* alone(scene: Scene, unit: Placement): Steps<Placement[]> {
   return sortedBy(choices, ({ frequencyKhz }) => [stageOf(scene.airwaves.spotAt(frequencyKhz))]).slice(0, 1);
 }
 
-/** One other unit moves too, or else two, and none of them loses reach. */
-function* withHelp(scene: Scene, unit: Placement, helpers: Placement[]): Steps<Placement[]> {
+/** What the units that move may move to. */
+type Terms = (scene: Scene, movers: Placement[]) => Demand[];
+
+const losingNothing: Terms = (scene, movers) => demandsFor(seatedAs(scene, demandsOf(scene, movers), movers));
+
+const anywhereAllowed: Terms = (scene, movers) =>
+  narrowed(demandsOf(scene, movers), { stretch: (stretch) => !isInside(stretch) });
+
+/** One other unit moves too, or else two. */
+function* withHelp(scene: Scene, unit: Placement, helpers: Placement[], terms: Terms): Steps<Placement[]> {
   const pairs = helpers.flatMap((second, index) => helpers.slice(0, index).map((first) => [first, second]));
   for (const team of [...helpers.map((helper) => [helper]), ...pairs.slice(0, MAX_PAIRS)]) {
     const movers = [unit, ...team];
     const held = apartFrom(scene, movers);
-    const demands = demandsFor(seatedAs(scene, demandsOf(scene, movers), movers));
+    const demands = terms(scene, movers);
     const placed = yield* solveFor(scene, held, demands, team.length === 1 ? 'quick' : 'glance');
     if (placed.length === movers.length) return yield* withRoleGap(scene, held, demands, placed, 'glance');
   }
@@ -97,9 +105,14 @@ function worsened({ airwaves, stop }: Scene, placed: readonly Placement[]): Plac
 }
 
 function* smallestMove(scene: Scene, unit: Placement): Steps<Placement[]> {
+  const isInsideAt = (khz: number): boolean => isInside(scene.airwaves.spotAt(khz));
   const harmOf = (placed: Placement[]): number[] => {
-    const spots = worsened(scene, placed).map(({ frequencyKhz }) => scene.airwaves.spotAt(frequencyKhz));
-    return [Number(placed.length === 0), spots.filter(isInside).length, spots.length];
+    const worse = worsened(scene, placed);
+    const goingInside = worse.filter(
+      ({ holder, frequencyKhz }) =>
+        isInsideAt(frequencyKhz) && !isInsideAt(scene.stop.frequenciesKhz[holder.id]),
+    );
+    return [Number(placed.length === 0), goingInside.length, worse.length];
   };
   const single = yield* asPart(alone(scene, unit), 0, 0.1);
   if (!harmOf(single).some(Boolean)) return single;
@@ -110,10 +123,13 @@ function* smallestMove(scene: Scene, unit: Placement): Steps<Placement[]> {
     Number(holder.starred),
     Math.abs(frequencyKhz - unit.frequencyKhz),
   ]);
-  const few = yield* asPart(withHelp(scene, unit, helpers), 0.1, 0.5);
+  const few = yield* asPart(withHelp(scene, unit, helpers, losingNothing), 0.1, 0.3);
   if (few.length > 0) return few;
   // Less reach for one unit is no reason to retune many; no frequency, or an unlawful one, is.
   if (!harmOf(single).slice(0, 2).some(Boolean)) return single;
+  const unstarred = helpers.filter(({ holder }) => !holder.starred);
+  const weaker = yield* asPart(withHelp(scene, unit, unstarred, anywhereAllowed), 0.3, 0.5);
+  if (weaker.length > 0) return weaker;
   const ownZone = helpers.filter(({ group }) => group.zone === unit.group.zone);
   const many = yield* asPart(reshuffled(scene, [unit, ...ownZone]), 0.5, 1);
   return compareFigures(harmOf(many), harmOf(single)) < 0 ? many : single;
