@@ -1,4 +1,4 @@
-import { formatFrequency, listOf } from '../base/format';
+import { formatFrequency, shortListOf } from '../base/format';
 import type { GroupReview, Line } from '../plan/review/lines';
 import type { StopReview } from '../plan/review/review';
 import { baselineDrop, group, padded, paragraph, shape, sideBySide, stack, type Box } from './boxes';
@@ -95,7 +95,10 @@ function groupHead({ title, post, shared, lines }: GroupReview, width: number, a
 
 function shortfallRows({ lines, shortfall, reason }: GroupReview, width: number, air: number): Box[] {
   if (!shortfall) return [];
-  const names = listOf(lines.flatMap(({ shortName, tuning }) => (tuning ? [] : shortName)));
+  const names = shortListOf(
+    lines.flatMap(({ shortName, tuning }) => (tuning ? [] : shortName)),
+    8,
+  );
   const words = [
     paragraph(`No frequency: ${names}`, HEAD_STYLE, width),
     reason !== null && paragraph(reason, TYPE.small, width),

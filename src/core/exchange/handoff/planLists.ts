@@ -1,5 +1,5 @@
 // A plan as text and CSV for people. Both are UTF-8, and the list reader takes both back.
-import { formatDate, formatFrequency, listOf } from '../../base/format';
+import { formatDate, formatFrequency, shortListOf } from '../../base/format';
 import { oneLine } from '../../base/text';
 import { blockLabel } from '../../gear/coverage';
 import { PERMISSION_NAMES, verdictOf } from '../../outlook/prospects';
@@ -33,7 +33,10 @@ function messageLine(
 
 function messageGroup(group: GroupReview): string[] {
   const { title, post, shared, lines, spares, reason } = group;
-  const untuned = listOf(lines.flatMap(({ shortName, tuning }) => (tuning ? [] : shortName)));
+  const untuned = shortListOf(
+    lines.flatMap(({ shortName, tuning }) => (tuning ? [] : shortName)),
+    8,
+  );
   return [
     '',
     `${[post, title, shared?.text].filter(Boolean).join(' · ')}:`,
