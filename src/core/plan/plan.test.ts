@@ -183,6 +183,14 @@ test('a star is placed when others are not, has the best reach, and has a spare 
   ]);
 });
 
+test('a star gets the best reach in a crowd of other gear', async () => {
+  const [mics, iems] = await gearOf('shure-ulx-d-g50:6,shure-psm1000-g10:3');
+  const venue = await venueAt('Charlotte', { surroundings: 'street' });
+  const at = planned(venue, [mics, withStar(iems, 2, true)], { insideContours: true });
+  expect(reviewAt(at).tally).toMatchObject({ tuned: 9, inside: 0 });
+  expect(linesAt(at).find(({ starred }) => starred).tuning.verdict).toBe('Full reach');
+});
+
 test('a shortage is shared between groups', async () => {
   const { groups } = reviewAt(planned(venues['Los Angeles'], await gearOf(`${LAVS}:16,${LAVS}:16`)));
   const [first, second] = groups.map(({ shortfall }) => shortfall.unitIds.length);

@@ -1,7 +1,7 @@
 // Quiet spectrum is filled before louder is opened. Given all at once, the solver would stop as soon as everything fits.
 import { ascending, groupsOf, sortedBy, unique } from '../../base/lists';
 import { asPart, type Steps } from '../../base/steps';
-import { isInside, type Quality } from '../airwaves';
+import { isInside, RANK_COUNT, type Quality } from '../airwaves';
 import type { Placement, Scene } from '../scene';
 import { besidePresets } from './besidePresets';
 import { better, countAsked, narrowed, unmet, type Demand } from './demands';
@@ -115,6 +115,12 @@ function* placeFree(
   return yield* unmixed(scene, held, demands, all, effort);
 }
 
+function starsWorth({ airwaves }: Scene, placed: readonly Placement[]): number {
+  return placed
+    .filter(({ holder }) => holder.starred)
+    .reduce((sum, { frequencyKhz }) => sum + RANK_COUNT - airwaves.spotAt(frequencyKhz).rank, 0);
+}
+
 /** As many of the demands as fit, with the best reach that can be had. */
 export function* placeByReach(
   scene: Scene,
@@ -125,5 +131,12 @@ export function* placeByReach(
   // Stages help only a search: a first pass, or a lone unit, takes the best frequency that is free anyway.
   if (effort === 'glance' || countAsked(demands) === 1)
     return yield* solveFor(scene, held, demands, 'glance');
-  return yield* besidePresets(scene, held, demands, effort, placeFree);
+  const together = yield* besidePresets(scene, held, demands, effort, placeFree);
+  // A crowded search promises a star a frequency but not the best, so stars then try choosing before anyone else.
+  const ofStars = narrowed(demands, { holder: ({ starred }) => starred });
+  const stars = yield* asPart(solveFor(scene, held, ofStars, 'glance'), 1, 1);
+  if (starsWorth(scene, stars) <= starsWorth(scene, together)) return together;
+  const around = besidePresets(scene, [...held, ...stars], unmet(demands, stars), effort, placeFree);
+  const starsFirst = [...stars, ...(yield* asPart(around, 1, 1))];
+  return starsFirst.length < together.length ? together : starsFirst;
 }
