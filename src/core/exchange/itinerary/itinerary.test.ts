@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { realData } from '../../../../tests/support/data';
+import { sheetXml, workbook } from '../../../../tests/support/workbook';
 import { InputError } from '../../base/errors';
 import { gazetteerGeocoder } from '../../places/gazetteerGeocoder';
 import { readDate } from './dates';
@@ -98,6 +99,20 @@ test('a city abroad is never planned as its US namesake, unless that is on the w
   ]);
   expect(await brief('Atlanta, GA\nAthens')).toEqual(['null Atlanta, GA', 'null Athens, GA']);
   expect(await countries('City,Country\nDublin,IE\nHamburg,DE')).not.toContain('US');
+});
+
+test('a workbook gives the stops of every leg, and names the sheets that it leaves', async () => {
+  const sheets = [
+    'Contacts\nTM,Jo',
+    'Date,City\n3/12,Boise',
+    'Leg 2\nDate,City\n3/20,Tulsa',
+    'City,Hotel\nBoise,Grove',
+  ];
+  const file = workbook(...sheets.map((sheet) => sheetXml(sheet.split('\n').map((row) => row.split(',')))));
+  expect(await read(file)).toMatchObject({
+    stops: [{ text: 'Boise' }, { text: 'Tulsa' }],
+    skipped: ['The sheet that starts “Contacts”', 'The sheet that starts “City”'],
+  });
 });
 
 test('it takes 100 stops, and refuses more or none in plain words', async () => {

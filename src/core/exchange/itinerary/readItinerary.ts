@@ -35,6 +35,21 @@ export function checkItinerarySize(byteLength: number, name: string): void {
     throw new InputError(`${name} is too large. The limit is ${MAX_MEGABYTES} MB.`);
 }
 
+/** A workbook may have a sheet for each leg, under the same headings, and others for contacts or hotels. */
+function routingIn(sheets: string[][][]): { table: string[][]; unread: string[] } {
+  const first = sheets.find((rows) => rows.some(headingsOf)) ?? sheets.find(({ length }) => length > 1);
+  if (!first) return { table: sheets.flat(), unread: [] };
+  const headings = first.find(headingsOf)?.join();
+  const others = sheets.filter((rows) => rows !== first && rows.length > 0);
+  const legs = others.filter((rows) => headings && rows.find(headingsOf)?.join() === headings);
+  return {
+    table: [...first, ...legs.flatMap((rows) => rows.slice(rows.findIndex(headingsOf) + 1))],
+    unread: others.flatMap((rows) =>
+      legs.includes(rows) ? [] : `The sheet that starts “${rows[0].find(Boolean)}”`,
+    ),
+  };
+}
+
 function rowsOf(table: string[][]): { above: string[]; rows: ItineraryRow[] } {
   const headed = table.findIndex(headingsOf);
   const headings = headed < 0 ? null : headingsOf(table[headed]);
@@ -61,7 +76,7 @@ export async function readItinerary(
   checkItinerarySize(input.length, name);
   const tooMany = (count: string): InputError =>
     new InputError(`${name} has ${count}, and a show holds ${MAX_STOPS} stops. Split it into legs.`);
-  const table = await readTable(input, name);
+  const { table, unread } = routingIn(await readTable(input, name));
   if (table.length > MAX_ROWS) throw tooMany(`${table.length} rows`);
   if (table.some((cells) => cells.join('').length > MAX_ROW_LENGTH))
     throw new InputError(
@@ -87,7 +102,7 @@ export async function readItinerary(
       namesRegion,
       date: dates[index],
     })),
-    skipped: [...above, ...rows.flatMap((row) => (isStop(row) ? [] : row.line))],
+    skipped: [...above, ...rows.flatMap((row) => (isStop(row) ? [] : row.line)), ...unread],
     title: above[0] ?? null,
   };
 }

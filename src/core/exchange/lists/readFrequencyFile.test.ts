@@ -165,7 +165,7 @@ test('readTable gives the same cells from any kind of table', async () => {
     '<table><tr><th>Date<th>City<tr><td>2027-01-09<td>Nashville,<br>TN</table>',
     workbook(sheetXml([['Tour']]), sheetXml([rows[0], [{ days: 46_396 }, rows[1][1]]])),
   ]) {
-    expect(await readTable(input, 'tour')).toEqual(rows);
+    expect((await readTable(input, 'tour')).at(-1)).toEqual(rows);
   }
   await expect(readTable(SHOW, 'tour')).rejects.toThrow('tour is XML');
 });

@@ -132,3 +132,19 @@ test('amid any clutter, a frequency is taken, passed over or kept in a name', as
   });
   await fc.assert(property, { seed: 9, numRuns: 3000 });
 });
+
+test('reads a table that has its headings down the side', async () => {
+  const { entries } = await readFrequencyFile('Unit,Host,Guest\nFreq,482.350,485\nBackup,495.7,');
+  expect(entries).toMatchObject([
+    { name: 'Host', frequencyKhz: 482_350 },
+    { name: 'Host', frequencyKhz: 495_700, backup: true },
+    { name: 'Guest', frequencyKhz: 485_000 },
+  ]);
+});
+
+test('reads a bag’s hops and IFB from columns of their own, and not a band’s ends', async () => {
+  const { entries } = await readFrequencyFile(
+    'Talent,Freq,Hop to cam,IFB,From,To (MHz)\nAnna,470.350,540.100,216.025,470.100,537.575',
+  );
+  expect(khzOf(entries)).toEqual([470_350, 540_100, 216_025]);
+});

@@ -16,7 +16,10 @@ export interface Columns {
 const MAX_HEADING_WORDS = 3;
 const ROLES: [Role, RegExp][] = [
   ['band', /\b(band|block|range)\b/],
-  ['other', /\b(min|max)(imum|freq\w*)?\b|\b(low(er|est)?|high(er|est)?|upper|start|stop|end|from|to)\b/],
+  [
+    'other',
+    /\b(min|max)(imum|freq\w*)?\b|\b(low(er|est)?|high(er|est)?|upper|start|stop|end)\b|^(from|to)\b|\b(from|to)( [km]hz)?$/,
+  ],
   ['other', /\b(step|spacing|tolerance|(band)?width|offset|old|prev(ious)?|was|tv)\b/],
   ['other', /\b(serial|asset|price|cost|rate|phone|power|mw|level|dbm?)\b/],
   ['backup', /\b(back ?ups?|spares?|alt|alternate|alternative|reserve|secondary)\b/],

@@ -1,6 +1,6 @@
 // What people type: any mix of tables and free text.
 import { plainWords } from '../../../base/text';
-import { isBlank, type Row } from '../containers/row';
+import { isBlank, rowOf, type Row } from '../containers/row';
 import type { Findings } from '../frequencyFile';
 import { checkCount } from '../limits';
 import { findCellFigures } from '../text/figures';
@@ -8,6 +8,8 @@ import { saysBackup, zoneStartedBy } from '../text/words';
 import { readFreeLine, writesInFull, type LineFindings } from './freeText';
 import { isHeadingRow, readColumns, type Columns } from './tableColumns';
 import { readTableRow } from './tableRow';
+
+const MOST_SIDE_HEADINGS = 30;
 
 /** A greeting such as "Hi, our freqs" heads no table, since the cells under it are neither figures nor empty. */
 function isTable({ roles }: Columns, rows: Row[]): boolean {
@@ -31,7 +33,20 @@ function findTables(rows: Row[]): Map<Row, Columns> {
   return tables;
 }
 
-export function readTypedRows(sheets: Row[][]): Findings & LineFindings {
+/** A table with a column for each unit and its headings down the side is turned, to have a row for each. */
+function upright(rows: Row[]): Row[] {
+  const filled = rows.filter((row) => !isBlank(row));
+  const headings = filled.map(({ cells }) => cells[0]);
+  const isGrid =
+    filled.length <= MOST_SIDE_HEADINGS &&
+    filled.every(({ cells }) => cells.length > 2 && cells.length === filled[0].cells.length);
+  if (!isGrid || !isHeadingRow(headings) || filled.some(({ cells }) => isHeadingRow(cells))) return rows;
+  const turned = filled[0].cells.map((_, column) => rowOf(filled.map(({ cells }) => cells[column])));
+  return findTables(turned).size > 0 ? turned : rows;
+}
+
+export function readTypedRows(written: Row[][]): Findings & LineFindings {
+  const sheets = written.map(upright);
   const tablesBySheet = sheets.map(findTables);
   const hasTable = tablesBySheet.some((tables) => tables.size > 0);
   const isInFull = hasTable || sheets.some((rows) => rows.some(({ line }) => writesInFull(line)));

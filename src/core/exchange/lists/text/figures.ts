@@ -27,7 +27,7 @@ interface Numeral extends Omit<Figure, 'form'> {
 }
 
 const MIC_BANDS_KHZ: RangeKhz[] = [
-  [169_000, 216_000],
+  [169_000, 217_000],
   [470_000, 960_000],
 ];
 /** With those of listening systems, walkie-talkies and intercoms. */
