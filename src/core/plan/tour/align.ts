@@ -37,10 +37,7 @@ function borrowed(own: Brief, neighbour: Brief): Brief {
   return isAsGood ? briefFor(scene, held, plan) : own;
 }
 
-/**
- * The briefs, with the same units sitting out from stop to stop. The gap between the roles binds only as far as every
- * stop can keep it; the rest of it is kept where that costs no retune.
- */
+/** The briefs, with the same units sitting out from stop to stop. */
 export function* aligned(briefs: readonly Brief[]): Steps<Brief[]> {
   const all = [...briefs];
   const open = [...all.keys()].filter((index) => all[index].alone.length > 0);
@@ -50,6 +47,12 @@ export function* aligned(briefs: readonly Brief[]): Steps<Brief[]> {
       yield 1;
     }
   }
-  const gapKhz = Math.min(...open.map((index) => all[index].gapKhz));
-  return all.map((brief) => ({ ...brief, gapKhz: Math.min(gapKhz, brief.gapKhz) }));
+  return all;
+}
+
+/** The briefs with no more gap between the roles than the kit must work with at some stop anyway. Null if that is no change. */
+export function withLeastGap(briefs: readonly Brief[]): Brief[] | null {
+  const gapKhz = Math.min(...briefs.flatMap((brief) => (brief.alone.length > 0 ? brief.gapKhz : [])));
+  if (briefs.every((brief) => brief.gapKhz <= gapKhz)) return null;
+  return briefs.map((brief) => ({ ...brief, gapKhz: Math.min(gapKhz, brief.gapKhz) }));
 }

@@ -7,12 +7,22 @@ import { repairStop, withPlan } from '../planStop';
 import { sceneOf, spareHolder, type Scene } from '../scene';
 import { unitIdOf, type Show } from '../show';
 import { venueAt, type Today } from '../today';
-import { aligned } from './align';
+import { aligned, withLeastGap } from './align';
 import { briefOf, isMet, isSpare, settledBrief, type Brief, type Plan } from './brief';
 import { handOut, trackOf } from './handOut';
 import { oneSetFor } from './oneSet';
 import { reroute } from './reroute';
 import { sweep } from './sweeps';
+
+/** IEMs and hops come nearer to the mics than a stop would have them only to save this many retunes. */
+const WORTH_THE_GAP = { count: 2, share: 0.25 };
+/** In units times stops. A larger show is not searched twice. */
+const MOST_VISITS_EASED = 400;
+
+interface Found {
+  plans: Plan[];
+  retunes: number;
+}
 
 /** A tour under way has left it behind. */
 function isPlayed({ show, stop: { date }, tuned }: Scene, day: string): boolean {
@@ -35,7 +45,7 @@ function arrivalsOf({ show, groups }: Scene): Plan {
   );
 }
 
-function* search(briefs: Brief[]): Steps<{ plans: Plan[]; retunes: number }> {
+function* search(briefs: Brief[]): Steps<Found> {
   const [arrivals, random] = [arrivalsOf(briefs[0].scene), seededRandom(briefs[0].scene.show.seed)];
   const swept = yield* asPart(sweep(briefs, arrivals, random), 0, 0.7);
   const dealt = yield* asPart(handOut(briefs, swept, arrivals), 0.7, 0.7);
@@ -57,16 +67,25 @@ function countRetunes(plans: Plan[]): number {
   }).length;
 }
 
+function* searchEitherGap(briefs: Brief[]): Steps<Found & { briefs: Brief[] }> {
+  const eased = briefs.flatMap(({ alone }) => alone).length <= MOST_VISITS_EASED && withLeastGap(briefs);
+  const apart = { briefs, ...(yield* asPart(search(briefs), 0, eased ? 0.5 : 1)) };
+  if (!eased || apart.retunes < WORTH_THE_GAP.count) return apart;
+  const near = { briefs: eased, ...(yield* asPart(search(eased), 0.5, 1)) };
+  const worth = Math.max(WORTH_THE_GAP.count, WORTH_THE_GAP.share * apart.retunes);
+  return apart.retunes - near.retunes >= worth ? near : apart;
+}
+
 function* fewestRetunes(scenes: Scene[], settled: Scene[]): Steps<Plan[]> {
   const briefing = inTurn(scenes, function* (scene) {
     return settled.includes(scene) ? settledBrief(scene) : yield* briefOf(scene);
   });
   const briefs = yield* asPart(aligned(yield* asPart(briefing, 0, 0.6)), 0.6, 0.6);
-  const checking = inTurn(briefs, function* (brief) {
+  const anew = yield* asPart(searchEitherGap(briefs), 0.6, 0.95);
+  const checking = inTurn(anew.briefs, function* (brief) {
     return { brief, isGood: brief.scene.tuned.length > 0 && isMet(brief) };
   });
-  const stops = yield* asPart(checking, 0.6, 0.6);
-  const anew = yield* asPart(search(stops.map(({ brief }) => brief)), 0.6, 0.95);
+  const stops = yield* asPart(checking, 0.95, 0.95);
   // A tour that is planned may be printed too, so it stands unless another has fewer retunes. A lone stop's plan has no
   // such claim, or the result would depend on the stop that the show began with.
   if (stops.filter(({ isGood }) => isGood).length < 2) return anew.plans;

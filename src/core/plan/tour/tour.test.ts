@@ -134,6 +134,18 @@ test('a rack that overflows a city sits the same units out at each stop, and ret
   expect(rest).toEqual([first, first]);
 });
 
+test('IEMs are not put among the mics to save a retune or two', async () => {
+  const towns = ['Boston, MA', 'Brooklyn, NY', 'Washington, DC', 'Atlanta, GA'];
+  for (const town of towns) venues[town] ??= await venueAt(town);
+  const start = tourOf(towns, await gearOf('shure-ulx-d-g50:8,shure-psm1000-g10:6'), true);
+  const tour = plan(start);
+  const apartAlone = start.show.stops.map((stop) => keepsRolesApart(alone(start, stop)));
+  expect(apartAlone).toContain(false);
+  expect(towns.filter((stopId, index) => apartAlone[index] && !keepsRolesApart({ ...tour, stopId }))).toEqual(
+    [],
+  );
+});
+
 test('the plan is the same whichever stop the show began with', async () => {
   const start = tourOf(BOISE, await gearOf(`${LAVS}:6`));
   const stops = BOISE.map((town, index) => stopIn(town, `2027-03-0${index + 1}`));
