@@ -31,9 +31,9 @@ export function useVenue(id: string): UseQueryResult<OpenVenue> {
   return useQuery(venueQuery(useStore(), id));
 }
 
-export function useSavedList(): UseQueryResult<SavedEntry[]> {
+export function useSavedList(enabled = true): UseQueryResult<SavedEntry[]> {
   const store = useStore();
-  return useQuery({ queryKey: SAVED_KEY, queryFn: () => store.read(listSaved) });
+  return useQuery({ queryKey: SAVED_KEY, queryFn: () => store.read(listSaved), enabled });
 }
 
 /** Saves a new run. It can be opened at once, and even if saving fails, when it says why. */

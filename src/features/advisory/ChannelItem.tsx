@@ -1,5 +1,5 @@
 import { memo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { coverage } from '@/core/gear/coverage';
 import type { NamedBlock } from '@/core/gear/distinctBlocks';
 import { describePiece } from '@/core/outlook/gearOutlook';
@@ -70,7 +70,7 @@ export function ChannelFacts({
 export const ChannelItem = memo(function ChannelItem({ row, outlook, blocks }: Props): ReactElement {
   const [open, setOpen] = useState(false);
   return (
-    <View testID={`channel-${row.channel}`}>
+    <View testID={`channel-${row.channel}`} style={styles.item}>
       <ListItem expanded={open} onPress={() => setOpen(!open)}>
         <ChannelFacts row={row} blocks={blocks} showAll={open} />
       </ListItem>
@@ -79,4 +79,12 @@ export const ChannelItem = memo(function ChannelItem({ row, outlook, blocks }: P
   );
 });
 
-const styles = StyleSheet.create({ heading: { rowGap: 0 }, range: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  // A browser then lays out and paints only the rows near the screen.
+  item: Platform.select<object>({
+    web: { contentVisibility: 'auto', containIntrinsicHeight: 'auto 110px', overflowClipMargin: '4px' },
+    default: {},
+  }),
+  heading: { rowGap: 0 },
+  range: { flexGrow: 1 },
+});

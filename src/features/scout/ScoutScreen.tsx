@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import type { Place } from '@/core/places/place';
 import { PLACE_NOT_FOUND } from '@/core/places/searchErrors';
@@ -35,7 +35,8 @@ export function ScoutScreen(): ReactElement {
   const canSearch = !isOffline || searchOnDevice;
   const [text, setText] = useState('');
   const [foreign, setForeign] = useState<Place | null>(null);
-  const entries = useSavedList().data ?? [];
+  // Saved is read once the first screen shows.
+  const entries = useSavedList(useDeferredValue(true, false)).data ?? [];
   const saved = savedMatches(entries, text);
   const suggestions = useSuggestions(text, canSearch);
   const run = useRunAdvisory(({ place }) => {

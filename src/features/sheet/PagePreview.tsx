@@ -63,7 +63,7 @@ export function PagePreview({ page, zoomed }: { page: Page; zoomed: boolean }): 
               height={height / stretch}
               viewBox={`0 0 ${page.width} ${page.height}`}
             >
-              <Drawing steps={page.steps} />
+              {width > 0 && <Drawing steps={page.steps} />}
             </Svg>
           </View>
         </View>

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useRef, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useNearbyOffers } from '@/state/useNearbyOffers';
 import { useOutlook } from '@/state/useOutlook';
@@ -20,8 +20,11 @@ import { ScanResult } from './ScanResult';
 import { SiteStrip } from './SiteStrip';
 import { VenueNote, type NoteHandle } from './VenueNote';
 
+const StillMarks = memo(ChannelMarks);
+
 function Site({ venue }: VenueProps): ReactElement {
   const outlook = useOutlook(venue);
+  const later = useDeferredValue(outlook);
   const neighbours = useNearbyOffers(venue);
   const [marking, setMarking] = useState<number>();
   const note = useRef<NoteHandle>(null);
@@ -57,7 +60,7 @@ function Site({ venue }: VenueProps): ReactElement {
           <Text variant="small" color="muted">
             Mark what a receiver’s RF meter shows with your transmitters off.
           </Text>
-          <ChannelMarks outlook={outlook} onPick={setMarking} />
+          <StillMarks outlook={later} onPick={setMarking} />
         </Section>
         <VenueNote ref={note} venueId={venue.id} note={venue.survey.note} />
         {neighbours.length > 0 && (
