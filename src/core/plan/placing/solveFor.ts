@@ -43,6 +43,8 @@ function* search(
     budgetMs: 0,
     ...budget,
   });
+  // Setting up the first search loads the solver, which is a step's work in itself.
+  yield 0;
   let step = solving.next();
   for (; !step.done; step = solving.next()) yield step.value.fraction;
   const { assignments } = step.value;
