@@ -58,12 +58,8 @@ export function useRunAdvisory(onSuccess?: (request: RunRequest) => void): Runne
   async function run({ place, venueId }: RunRequest): Promise<void> {
     const rating = prepared.current?.place === place ? prepared.current.advisory : rate(data, place);
     prepared.current = null;
-    const [rated, knownId] = await Promise.all([
-      inTime(rating),
-      venueId ?? store.read((db) => findUntouchedAt(db, place)),
-    ]);
-    const advisory = { ...rated, ...newIdentity() };
-    const id = knownId ?? advisory.id;
+    const advisory = { ...(await inTime(rating)), ...newIdentity() };
+    const id = venueId ?? (await store.read((db) => findUntouchedAt(db, place))) ?? advisory.id;
     const saving = venueId ? changeVenue(id, () => ({ advisory })) : addVenue({ ...venueOf(advisory), id });
     router.push(`/advisory/${id}`);
     await saving;

@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Screen } from '@/ui/Screen';
-import { ErrorState, LoadingState } from '@/ui/States';
+import { ErrorState } from '@/ui/States';
+import { Opening } from '../shared/Opening';
 import { venueRoute, type VenueProps } from '../shared/VenueRoute';
 import type { ViewName } from './Planning';
 
@@ -13,13 +14,10 @@ function planRoute(view: ViewName): () => ReactElement {
       queryFn: () => import('./Planning'),
     });
     if (data) return <data.Planning venue={venue} view={view} />;
+    if (!error) return <Opening title="Plan" back={`/advisory/${venue.id}`} label="Opening the plan…" />;
     return (
       <Screen title="Plan" back={`/advisory/${venue.id}`}>
-        {error ? (
-          <ErrorState title="Couldn’t open the plan" error={error} onRetry={refetch} />
-        ) : (
-          <LoadingState label="Opening the plan…" />
-        )}
+        <ErrorState title="Couldn’t open the plan" error={error} onRetry={refetch} />
       </Screen>
     );
   });

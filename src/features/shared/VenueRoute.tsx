@@ -1,7 +1,7 @@
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { memo, useState, type ComponentType, type ReactElement } from 'react';
 import { Screen } from '@/ui/Screen';
-import { LoadingState } from '@/ui/States';
+import { Opening } from './Opening';
 import { VenueError } from './VenueError';
 import { useVenue, type OpenVenue } from '@/state/useVenue';
 
@@ -18,13 +18,10 @@ export function venueRoute(title: string, Content: ComponentType<VenueProps>): (
     const [shown, setShown] = useState(venue);
     if ((useIsFocused() || !shown) && shown !== venue) setShown(venue);
     if (shown) return <StillContent key={shown.id} venue={shown} />;
+    if (!error) return <Opening title={title} back="/saved" label="Opening the advisory…" />;
     return (
       <Screen title={title} back="/saved">
-        {error ? (
-          <VenueError error={error} onRetry={refetch} />
-        ) : (
-          <LoadingState label="Opening the advisory…" />
-        )}
+        <VenueError error={error} onRetry={refetch} />
       </Screen>
     );
   };
