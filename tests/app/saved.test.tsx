@@ -138,6 +138,7 @@ test('a show of several stops is listed, renamed, and deleted without its venues
   await choose('Rename', 'Boise, ID + 1 stop');
   await type('Name', 'Spring');
   await tap('Save name');
+  await wait();
   await choose('Delete', 'Spring');
   await screen.findByText('Deleted “Spring”');
   expect([savedNames().length, storedShows()]).toEqual([2, []]);
