@@ -134,7 +134,9 @@ test('amid any clutter, a frequency is taken, passed over or kept in a name', as
 });
 
 test('reads a table that has its headings down the side', async () => {
-  const { entries } = await readFrequencyFile('Unit,Host,Guest\nFreq,482.350,485\nBackup,495.7,');
+  const { entries } = await readFrequencyFile(
+    'Gala RF\nUnit,Host,Guest\nFreq,482.350,485\nBackup,495.7,\nTotal,978.05,485',
+  );
   expect(entries).toMatchObject([
     { name: 'Host', frequencyKhz: 482_350 },
     { name: 'Host', frequencyKhz: 495_700, backup: true },

@@ -7,7 +7,7 @@ import { findCellFigures } from '../text/figures';
 import { saysBackup, zoneStartedBy } from '../text/words';
 import { readFreeLine, writesInFull, type LineFindings } from './freeText';
 import { isHeadingRow, readColumns, type Columns } from './tableColumns';
-import { readTableRow } from './tableRow';
+import { isRowOfTotals, readTableRow } from './tableRow';
 
 const MOST_SIDE_HEADINGS = 30;
 
@@ -35,14 +35,16 @@ function findTables(rows: Row[]): Map<Row, Columns> {
 
 /** A table with a column for each unit and its headings down the side is turned, to have a row for each. */
 function upright(rows: Row[]): Row[] {
-  const filled = rows.filter((row) => !isBlank(row));
-  const headings = filled.map(({ cells }) => cells[0]);
-  const isGrid =
-    filled.length <= MOST_SIDE_HEADINGS &&
-    filled.every(({ cells }) => cells.length > 2 && cells.length === filled[0].cells.length);
-  if (!isGrid || !isHeadingRow(headings) || filled.some(({ cells }) => isHeadingRow(cells))) return rows;
-  const turned = filled[0].cells.map((_, column) => rowOf(filled.map(({ cells }) => cells[column])));
-  return findTables(turned).size > 0 ? turned : rows;
+  const width = rows.reduce((widest, { cells }) => Math.max(widest, cells.length), 3);
+  const grid = rows.filter((row) => row.cells.length === width && !isBlank(row) && !isRowOfTotals(row));
+  const isSideways =
+    grid.length <= MOST_SIDE_HEADINGS &&
+    isHeadingRow(grid.map(({ cells }) => cells[0])) &&
+    !rows.some(({ cells }) => isHeadingRow(cells));
+  if (!isSideways) return rows;
+  const turned = grid[0].cells.map((_, column) => rowOf(grid.map(({ cells }) => cells[column])));
+  if (findTables(turned).size === 0) return rows;
+  return rows.flatMap((row) => (row === grid[0] ? turned : grid.includes(row) ? [] : row));
 }
 
 export function readTypedRows(written: Row[][]): Findings & LineFindings {
