@@ -34,7 +34,10 @@ test.each([
       settings,
       gear,
       venues: jobs.map(({ advisory: { name, ...advisory }, survey: { scan, ...survey } }) => ({
-        ...{ id: advisory.id, name, advisory, surroundings: indoors ? 'indoors' : 'open' },
+        id: advisory.id,
+        name,
+        advisory,
+        surroundings: indoors ? 'indoors' : 'open',
         survey: { ...survey, scans: scan ? [{ scannedAt: scan.importedAt, confirmed: scan.confirmed }] : [] },
       })),
     });

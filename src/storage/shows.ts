@@ -20,7 +20,7 @@ export interface ShowEntry extends z.infer<typeof summarySchema> {
   revisedAt: string;
 }
 
-export function entryOf(show: Show): ShowEntry {
+function entryOf(show: Show): ShowEntry {
   const { id, revisedAt } = show;
   return { id, revisedAt, ...summarySchema.parse({ ...show, gearIds: [...gearIdsOf(show)] }) };
 }

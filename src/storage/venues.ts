@@ -70,7 +70,7 @@ export async function readVenue(db: Database, id: string): Promise<StoredVenue> 
   return venue;
 }
 
-export async function countSaved(db: Database): Promise<number> {
+async function countSaved(db: Database): Promise<number> {
   return (await db.getFirstAsync<{ count: number }>('SELECT count(*) AS count FROM venues'))?.count ?? 0;
 }
 
@@ -91,10 +91,6 @@ const ownPartOf = (venue: Venue): OwnRow =>
 
 export function rowFromVenue(venue: Venue): VenueRow {
   return { ...ownPartOf(venue), advisory: JSON.stringify(venue.advisory) };
-}
-
-export function writeVenue(db: Database, venue: Venue): Promise<void> {
-  return writeVenueRows(db, [rowFromVenue(venue)]);
 }
 
 export class SavedFullError extends StorageError {}

@@ -6,7 +6,7 @@ import { diskData } from '@/cli/diskData';
 export const ROOT = join(__dirname, '../..');
 
 /** A new source over the built data, with nothing read yet. */
-export const coldData = () => diskData(join(ROOT, 'public/data'));
+const coldData = () => diskData(join(ROOT, 'public/data'));
 export const realData = coldData();
 
 /** Other people's reference files, which only `npm run test:reference` may read. */

@@ -9,8 +9,9 @@ import { applyImport, readHoldings } from '@/storage/imports';
 import { writeLineage } from '@/storage/lineage';
 import { writeShow } from '@/storage/shows';
 import { openStore } from '@/storage/store';
-import { MAX_SAVED, writeVenue } from '@/storage/venues';
+import { MAX_SAVED } from '@/storage/venues';
 import { disk, openDatabaseAsync } from '../app/support/sqlite';
+import { writeVenue } from './venues';
 
 let clock = Date.parse('2027-02-01T09:00:00Z');
 const tick = () => new Date((clock += 60_000)).toISOString();
@@ -21,7 +22,7 @@ export const readFile = async (text) =>
   finish(await openBackup(new Uint8Array(Buffer.from(text)), MAX_SAVED));
 
 /** Laid out afresh, a file has no checksums that hold, so every advisory comes parsed. */
-export const readWhole = (text) => readFile(JSON.stringify(JSON.parse(text)));
+const readWhole = (text) => readFile(JSON.stringify(JSON.parse(text)));
 
 /** Opens, and so migrates, whatever is on the disk. */
 export async function openDevice() {

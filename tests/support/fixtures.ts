@@ -5,7 +5,7 @@ import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 
 /** expo-sqlite starts each of its files in a browser with one sector that names it. */
-export const POOL_HEADER_BYTES = 4096;
+const POOL_HEADER_BYTES = 4096;
 
 export function fixture(name: string) {
   const bytes = readFileSync(`tests/fixtures/${name}`);

@@ -47,7 +47,12 @@ export function retuned(before, now) {
 }
 
 export const otherOn = (frequencyKhz, fields = {}) => ({
-  ...{ name: null, frequencyKhz, zone: 'Main', actId: null, profile: null, backup: false },
+  name: null,
+  frequencyKhz,
+  zone: 'Main',
+  actId: null,
+  profile: null,
+  backup: false,
   ...fields,
 });
 

@@ -19,7 +19,16 @@ export function transmittersOf(rows: readonly Row[]): PackedTransmitter[] {
     const { antennaM, antennaBasis, aboveTerrainM } = antennaOf(row);
     const hasContour = status === 'licensed' && !isVhf(channel);
     return {
-      ...{ callsign, channel, erpKw, haatM, lat, lon, status, country, sharedWith, antennaBasis },
+      callsign,
+      channel,
+      erpKw,
+      haatM,
+      lat,
+      lon,
+      status,
+      country,
+      sharedWith,
+      antennaBasis,
       id: rowId(row),
       service: row.kind === 'full-power' ? 'TV' : 'LPTV',
       unconfirmed: row.source === 'recalled',

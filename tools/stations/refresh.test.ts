@@ -23,14 +23,19 @@ function coordinate(degrees, letters) {
 /** A table row as the TV Query prints it. */
 function lineOf(row) {
   const pieces = Object.assign(new Array(42).fill('-'), {
-    ...{ 0: '', 1: row.callsign, 3: row.service ?? SERVICES[row.kind], 4: row.channel, 41: '' },
-    ...{
-      9: { cp: 'CP', licensed: 'LIC' }[row.status] ?? row.status,
-      10: row.city,
-      11: row.state,
-      12: row.country,
-    },
-    ...{ 14: `${row.erpKw} kW`, 16: row.haatM ?? '0.0', 18: row.facility, 31: `${row.antennaM ?? '0.'} m` },
+    0: '',
+    1: row.callsign,
+    3: row.service ?? SERVICES[row.kind],
+    4: row.channel,
+    41: '',
+    9: { cp: 'CP', licensed: 'LIC' }[row.status] ?? row.status,
+    10: row.city,
+    11: row.state,
+    12: row.country,
+    14: `${row.erpKw} kW`,
+    16: row.haatM ?? '0.0',
+    18: row.facility,
+    31: `${row.antennaM ?? '0.'} m`,
   });
   pieces.splice(19, 8, ...coordinate(row.lat, 'NS'), ...coordinate(row.lon, 'EW'));
   return `${pieces.join(' |').trimStart()}\n`;

@@ -10,24 +10,20 @@ function assignments(lines: Line[], { item }: GroupReview): object[] {
     const { frequencyKhz, switchCode, preset, channel, reach, reachShare, permission, verdict, power } =
       tuning;
     return {
-      ...{
-        name,
-        group: item.catalogBlockId,
-        gear: blockLabel(item.block),
-        frequencyKhz,
-        switchCode,
-        ...(preset && { preset }),
-      },
-      ...{
-        channel,
-        reach,
-        reachShare,
-        permission,
-        verdict,
-        power,
-        insideContour: permission === 'inside',
-        spare: !unit,
-      },
+      name,
+      group: item.catalogBlockId,
+      gear: blockLabel(item.block),
+      frequencyKhz,
+      switchCode,
+      ...(preset && { preset }),
+      channel,
+      reach,
+      reachShare,
+      permission,
+      verdict,
+      power,
+      insideContour: permission === 'inside',
+      spare: !unit,
     };
   });
 }

@@ -32,7 +32,14 @@ export function scoutJson({ outlook, plan, now }: ScoutResult): object {
   const { id, place, createdAt, dataSnapshot, radiusKm, transmitters, borders } = advisory;
   const { sentence, detail, shelter } = outlook.answer;
   return {
-    ...{ id, name, place, createdAt, dataSnapshot, radiusKm, borders, surroundings },
+    id,
+    name,
+    place,
+    createdAt,
+    dataSnapshot,
+    radiusKm,
+    borders,
+    surroundings,
     estimate: outlook.estimate,
     answer: { sentence, detail, shelter },
     channels: outlook.rows,

@@ -48,7 +48,9 @@ async function pdfOf(
     return [stop.id, yield* whatToRent({ show: review.show, today, stopId: stop.id }, catalogue)];
   });
   const drawing = layOutShow({
-    ...{ review, paper: flags.paper, now: new Date() },
+    review,
+    paper: flags.paper,
+    now: new Date(),
     advice: Object.fromEntries(finishWithProgress('Finding what to rent', advising)),
     outlookAt: (venue) => outlookOf(venue, viewpointFrom(flags), today.gear),
   });

@@ -26,7 +26,10 @@ function stopsOf({ review, matches }: TourResult): [StopReview, Match][] {
 export function tourJson(result: TourResult): object {
   const { review, skipped, cost } = result;
   const stops = stopsOf(result).map(([stop, { text, date, place, problem, cautions }]) => ({
-    ...{ text, date, place, cautions },
+    text,
+    date,
+    place,
+    cautions,
     plan: problem ? null : planJson(stop),
     retuned: retunedNames(stop),
     ...(problem && { problem }),

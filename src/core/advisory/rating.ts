@@ -15,9 +15,9 @@ import { isClosedInHawaii, isSharedWithGulfRadio } from './localUsers';
 import { describeCause } from './reasons';
 import { usablePieces } from '../regions/usableSpectrum';
 
-export const AVOID_DBM = -85;
-export const CAUTION_DBM = -100;
-export const ADJACENT_DBM = -70;
+const AVOID_DBM = -85;
+const CAUTION_DBM = -100;
+const ADJACENT_DBM = -70;
 /** A microphone must stay this far outside a station's contour (47 CFR 15.236(e), 74.802(b)). */
 export const CONTOUR_MARGIN_KM = 4;
 
@@ -121,7 +121,7 @@ function rateChannel(
 }
 
 /** Looks up a channel's stations, in the order given. */
-export function byChannel(stations: Station[]): (channel: number) => Station[] {
+function byChannel(stations: Station[]): (channel: number) => Station[] {
   const groups: Station[][] = [];
   for (const station of stations) (groups[station.channel] ??= []).push(station);
   return (channel) => groups[channel] ?? [];

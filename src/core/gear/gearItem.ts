@@ -31,7 +31,7 @@ const gearUnitSchema = z.object({
 export type GearUnit = z.infer<typeof gearUnitSchema>;
 
 const presetLabel = z.string().trim().min(1).max(8);
-export const presetSchema = z.object({
+const presetSchema = z.object({
   group: presetLabel,
   channel: presetLabel,
   frequencyKhz: z.int().positive(),

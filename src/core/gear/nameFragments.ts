@@ -4,7 +4,7 @@ import { namesOf, type Model, type SeriesNames } from './names';
 /** How much of a name a fragment is, best first: all, some of its words, or the start of a word or number. */
 const FITS = ['unit', 'whole', 'words', 'start', 'digits'] as const;
 
-export interface Fragment {
+interface Fragment {
   /** `unit` is the whole name of a series or model; `whole`, of a maker or band. */
   fit: (typeof FITS)[number];
   model?: Model;

@@ -42,7 +42,7 @@ const RULED_OUT_BY = new Map(
   ),
 );
 
-export interface TypedWord {
+interface TypedWord {
   text: string;
   /** Set for a descriptive word. */
   rulesOut?: Trait[];

@@ -1,12 +1,13 @@
 import type { DataSource } from '../base/dataSource';
 import { distanceKm, type LatLon } from '../base/geo';
-import { loadMapOutlines, type Line } from '../outlines/mapOutlines';
+import type { Line } from '../outlines/lines';
+import { loadMapOutlines } from '../outlines/mapOutlines';
 import { MAP_RADIUS_KM, type Point } from './camera';
 import { projectionAt, type Projection } from './projection';
 
 const LONGEST_STEP_DEG = 0.5;
 
-export interface City extends Point {
+interface City extends Point {
   name: string;
 }
 

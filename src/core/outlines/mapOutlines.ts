@@ -3,9 +3,7 @@ import type { LatLon } from '../base/geo';
 import { decodeLine, type Line, type Ring } from './lines';
 import { readOutlineTiles } from './outlineTiles';
 
-export type { Line, Ring };
-
-export interface MapCity extends LatLon {
+interface MapCity extends LatLon {
   name: string;
   population: number;
 }

@@ -13,7 +13,7 @@ import { isWorkable, REACH_NAMES } from './reach';
 import type { ChannelRow } from './rows';
 
 /** Allowed spectrum outside the UHF TV band. */
-export interface Fallback {
+interface Fallback {
   rangesKhz: RangeKhz[];
   power: string;
   needsLicence: boolean;
@@ -127,7 +127,13 @@ export function gearOutlookOf(item: GearItem, spectrum: Spectrum): GearOutlook {
     const { mark, line } = US_STANDING_TEXT[standing];
     const reason = `This gear ${standing === 'barred' ? 'is' : 'may be'} barred`;
     return {
-      ...{ item, standing, barred: true, best: [], pieces: null, fallbacks: [], needsOptions: false },
+      item,
+      standing,
+      barred: true,
+      best: [],
+      pieces: null,
+      fallbacks: [],
+      needsOptions: false,
       rows: rows.map((row) => ({ ...row, permission: 'barred', rating: 'Avoid', reason })),
       line: { where: `${mark} in the US`, verdict: null, tone: 'poor', note: line },
     };
@@ -145,7 +151,11 @@ export function gearOutlookOf(item: GearItem, spectrum: Spectrum): GearOutlook {
         };
   const notes = [line.note, standing === 'outerLimit' && US_STANDING_TEXT.outerLimit.line];
   return {
-    ...{ item, standing, barred: false, rows, pieces },
+    item,
+    standing,
+    barred: false,
+    rows,
+    pieces,
     best: ranked.slice(0, BEST_COUNT),
     fallbacks: fallbacksOf(item, spectrum),
     needsOptions: rows.length > 0 && line.verdict === null,

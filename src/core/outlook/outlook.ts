@@ -40,7 +40,11 @@ export function outlookOf(venue: Venue, viewpoint: Viewpoint, items: readonly Ge
   const gear = items.map((item) => gearOutlookOf(item, { rows, ranked, licensed: viewpoint.licensed }));
   const estimate = estimateOf(viewpoint, venue);
   return {
-    ...{ venue, viewpoint, estimate, findings, gear },
+    venue,
+    viewpoint,
+    estimate,
+    findings,
+    gear,
     basis: `${ESTIMATE_NAMES[estimate]}${findings.channels.size > 0 ? ' + site findings' : ''}`,
     rows: rows.filter(({ channel }) => !isVhf(channel)),
     vhfRows: rows.filter(({ channel }) => isVhf(channel)),

@@ -87,7 +87,11 @@ export function castOf(at: At): Cast {
     const [{ id, item, zone, actId }] = alike;
     const tight = tightGearIds.includes(item.id) ? tightProfileOf(item) : null;
     return {
-      ...{ id, item, zone, actId, tight },
+      id,
+      item,
+      zone,
+      actId,
+      tight,
       units: alike.map(({ unit }) => unit),
       dial: dialOf(item),
       profile: (tight ?? profileOf(item)).profile,

@@ -171,7 +171,9 @@ function optionOf(before: Scene, { kind, title, detail, show }: Found): PlanOpti
     ({ reach, rank }) => [REACHES.indexOf(reach), -rank],
   );
   return {
-    ...{ kind, detail, show },
+    kind,
+    detail,
+    show,
     label: `${title}: ${total - countLeftOut(after)} of ${total}`,
     placed: after.tuned.length,
     reach: spots.at(-1)?.reach ?? null,

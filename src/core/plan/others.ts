@@ -13,9 +13,9 @@ import { sceneOf, type Placement, type Scene } from './scene';
 import type { Other, Show } from './show';
 import { stopOf, withStop, type At } from './today';
 
-export const MAX_OTHERS = 600;
+const MAX_OTHERS = 600;
 /** Their products grow with the cube of this, and long before it they leave no frequency free. */
-export const MAX_OTHERS_IN_OUR_ZONE = 100;
+const MAX_OTHERS_IN_OUR_ZONE = 100;
 
 export interface OtherPreview {
   other: Other;

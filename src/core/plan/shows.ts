@@ -26,9 +26,18 @@ export function placeOfStop(venue: Venue): StopPlace {
 
 export function newStop(id: string, place: StopPlace, date: string | null = null): Stop {
   return {
-    ...{ id, ...place, date, choices: NO_CHOICES },
-    ...{ frequenciesKhz: {}, lockedIds: [], dialledKhz: {}, spares: [], spareCounts: {} },
-    ...{ badKhz: [], others: [], trials: [] },
+    id,
+    ...place,
+    date,
+    choices: NO_CHOICES,
+    frequenciesKhz: {},
+    lockedIds: [],
+    dialledKhz: {},
+    spares: [],
+    spareCounts: {},
+    badKhz: [],
+    others: [],
+    trials: [],
   };
 }
 
@@ -89,18 +98,19 @@ interface NewShow extends Pick<Show, 'id' | 'createdAt' | 'stops'> {
 /** A show with no frequencies yet. */
 export function newShow({ id, createdAt, stops, gear, arrivals }: NewShow): Show {
   const empty: Show = {
-    ...{
-      id,
-      name: null,
-      createdAt,
-      revision: 1,
-      revisedAt: createdAt,
-      seed: 1,
-      ownGear: [],
-      units: [],
-      stops,
-    },
-    ...{ zones: [MAIN_ZONE], apart: [], acts: [], changeoverMinutes: CHANGEOVER_MINUTES },
+    id,
+    name: null,
+    createdAt,
+    revision: 1,
+    revisedAt: createdAt,
+    seed: 1,
+    ownGear: [],
+    units: [],
+    stops,
+    zones: [MAIN_ZONE],
+    apart: [],
+    acts: [],
+    changeoverMinutes: CHANGEOVER_MINUTES,
   };
   return withUnits(empty, unitsFor(gear, { zone: MAIN_ZONE, actId: null }, arrivals));
 }

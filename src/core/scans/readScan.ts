@@ -11,8 +11,6 @@ import { writtenDaysIn } from './formats/writtenDays';
 import { checkScanSize } from './limits';
 import type { Trace } from './trace';
 
-export type { Trace };
-
 /** The share of the progress bar for parsing. The rest is for sorting and thinning. */
 const PARSING_SHARE = 0.9;
 /** An .rfe file starts with this, after a byte for its length. Any other binary file is known by that name. */

@@ -49,7 +49,10 @@ export function contentOf({ outlook, plan, now }: SheetInput): Content {
     ...(withVhf ? [VHF_CAVEAT] : []),
   ];
   return {
-    ...{ outlook, plan, suggestions, lines },
+    outlook,
+    plan,
+    suggestions,
+    lines,
     head: {
       kind: 'Wireless mic cheat sheet',
       name,

@@ -39,7 +39,7 @@ export function countPoints(runs: readonly Run[]): number {
 }
 
 /** The run's points between two frequencies, as no run or one. */
-export function clipRun(run: Run, fromKhz: number, toKhz: number): Run[] {
+function clipRun(run: Run, fromKhz: number, toKhz: number): Run[] {
   const stepsTo = (frequencyKhz: number): number => (frequencyKhz - run.lowKhz) / run.stepKhz;
   const lowKhz = run.lowKhz + Math.ceil(stepsTo(Math.max(fromKhz, run.lowKhz))) * run.stepKhz;
   const highKhz = run.lowKhz + Math.floor(stepsTo(Math.min(toKhz, run.highKhz))) * run.stepKhz;

@@ -59,7 +59,7 @@ export interface Unit {
   groupIndex: number;
 }
 
-export interface Assignment extends Unit {
+interface Assignment extends Unit {
   frequencyKhz: number;
   /** An index into the group's `tiersKhz`. */
   tier: number;
@@ -67,7 +67,7 @@ export interface Assignment extends Unit {
 
 export type ShortfallCause = 'noSpectrum' | 'spacing' | 'intermodulation' | 'tooLarge';
 
-export interface Unplaced extends Unit {
+interface Unplaced extends Unit {
   cause: ShortfallCause;
   /** The cause in plain words, and what would help. */
   reason: string;

@@ -66,7 +66,9 @@ export function useBackup(): BackupActions {
   }
 
   return {
-    ...{ backUp, importFile, openFile },
+    backUp,
+    importFile,
+    openFile,
     progress: preview ? null : (progress ?? storeProgress),
     dialog: preview ? (
       <ImportDialog

@@ -47,7 +47,9 @@ export function useListReader(onBackup?: (file: PickedFile) => void): ListReader
   );
 
   return {
-    ...{ text, error, reset },
+    text,
+    error,
+    reset,
     isReading: isPending,
     preview: list ? { list, switched, onSwitch, onBack: reset } : undefined,
     setText(typed) {

@@ -86,7 +86,15 @@ export function MapCanvas({ basemap, size, focusId, ...shown }: Props): ReactEle
       style={[styles.fill, { backgroundColor: panel }]}
     >
       <Viewport rig={rig} drawn={camera} size={size}>
-        <Scene {...shown} {...{ basemap, camera, size, selected, showsContour }} onPress={press} />
+        <Scene
+          {...shown}
+          basemap={basemap}
+          camera={camera}
+          size={size}
+          selected={selected}
+          showsContour={showsContour}
+          onPress={press}
+        />
       </Viewport>
       <ScaleBar scale={camera.scale} units={outlook.viewpoint.units} searchKm={radiusKm} />
       <ZoomButtons rig={rig} scale={camera.scale} home={home} />

@@ -51,7 +51,15 @@ export const Scene = memo(function Scene(props: Props): ReactElement {
 
   return (
     <>
-      <Ground {...{ basemap, rings, zones, selected, showsContour, camera, sheet }} />
+      <Ground
+        basemap={basemap}
+        rings={rings}
+        zones={zones}
+        selected={selected}
+        showsContour={showsContour}
+        camera={camera}
+        sheet={sheet}
+      />
       <View aria-hidden style={styles.labels}>
         {labels.filter(isOnSheet).map((label) => (
           <View key={label.key} style={slotAt(label, label.width * LABEL_SLACK, LABEL_HEIGHT)}>

@@ -54,7 +54,7 @@ export function Planning({ venue, view }: Props): ReactElement {
   // The first drawing of a plan is long, so it is done in slices.
   const isDue = useDeferredValue(plan !== undefined, false);
   if (open && plan && isDue)
-    return <OpenPlan key={`${showId} ${plan.stop.id}`} {...{ venue, view, open, plan }} />;
+    return <OpenPlan key={`${showId} ${plan.stop.id}`} venue={venue} view={view} open={open} plan={plan} />;
   // A show that was just deleted fails to open until the list has caught up.
   const failure = list.isFetching ? null : (list.error ?? error);
   return (

@@ -145,7 +145,7 @@ export function ReachStrip({
         <Later>
           <Row gap="none" align="stretch" style={StyleSheet.absoluteFill}>
             {bars.map(({ channel, label }) => (
-              <Target key={channel} {...{ channel, label, onPick }} />
+              <Target key={channel} channel={channel} label={label} onPick={onPick} />
             ))}
           </Row>
         </Later>

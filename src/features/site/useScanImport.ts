@@ -8,7 +8,7 @@ import { messageOf } from '@/core/base/errors';
 import { useChangeVenue } from '@/state/useVenue';
 import { useSteps } from '@/state/useSteps';
 
-export type ScanSource = Omit<PickedFile, 'bytes'> & { bytes(): Promise<Uint8Array | string> };
+type ScanSource = Omit<PickedFile, 'bytes'> & { bytes(): Promise<Uint8Array | string> };
 
 export interface ScanImport {
   /** The file being read, and the share of it done. */

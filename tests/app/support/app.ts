@@ -8,9 +8,9 @@ import { gazetteerGeocoder } from '@/core/places/gazetteerGeocoder';
 import { bundledData } from '@/services/bundledData';
 import { writeGear } from '@/storage/gear';
 import { writeShow } from '@/storage/shows';
-import { writeVenue } from '@/storage/venues';
 import { writeSettings } from '@/storage/settings';
 import { openStore } from '@/storage/store';
+import { writeVenue } from '../../support/venues';
 import { disk } from './sqlite';
 
 configure({ asyncUtilTimeout: 5000 });

@@ -98,7 +98,11 @@ export function settle<Item extends { id: string }>(
     const home = choice === 'both' ? unusedId(record.id, version) : (ours ?? record).id;
     settled.homes.set(record.id, home);
     settled.entries.push({
-      ...{ id: record.id, kind: kind.name, name: kind.nameOf(record), standing, choice },
+      id: record.id,
+      kind: kind.name,
+      name: kind.nameOf(record),
+      standing,
+      choice,
       editedAt: dateOf(version),
       oursEditedAt: ours?.version ? dateOf(ours.version) : null,
     });

@@ -114,7 +114,9 @@ export function freeRow(cells: string[], hasWeekdays: boolean): ItineraryRow {
   const names = parts.filter((part) => !regions.includes(part));
   const towns = regions.length > 0 ? names : [];
   return {
-    ...{ line, date, venue: '' },
+    line,
+    date,
+    venue: '',
     text: isDayOff(place) ? '' : joined(...parts),
     // Columns come in any order, so each name is also tried as the town.
     queries: [

@@ -14,7 +14,7 @@ const STEPS_KHZ = [25, 5];
 /** Hardly any unit tunes across one of these, so unknown gear on either side is not one item. */
 const DIVIDES_KHZ = [100_000, 300_000, 900_000, 1_200_000];
 
-export interface InventoryUnit {
+interface InventoryUnit {
   name?: string;
   frequencyKhz: number;
   zone?: string;

@@ -2,7 +2,7 @@
 import { isWithin, toKhz, type RangeKhz } from '../../base/ranges';
 import { splitRows } from '../lists/containers/delimited';
 
-export type Axis = 'group' | 'channel';
+type Axis = 'group' | 'channel';
 
 export interface Label {
   text: string;
@@ -65,8 +65,13 @@ function lineOf(cells: string[], number: number, rangesKhz: readonly RangeKhz[])
   // In a title such as PSM 300, a whole number is no frequency.
   const isTitle = words.some(isOther) && !words.some((word) => /^\d{2,}\.\d+$/.test(word));
   const line: PresetLine = {
-    ...{ number, labels: [], slotsKhz: [], axes: [] },
-    ...{ isProse: false, isMixed: false, isDelimited: cells.length > 1 },
+    number,
+    labels: [],
+    slotsKhz: [],
+    axes: [],
+    isProse: false,
+    isMixed: false,
+    isDelimited: cells.length > 1,
   };
   let axis: Axis | undefined;
   let hasEnded = false;

@@ -7,8 +7,8 @@ import { admit } from './admit';
 import { kitsOf, type Kit } from './kits';
 import { atEachStop, readPartName, reposted } from './posts';
 
-export const MAX_ACTS = 100;
-export const MAX_CHANGEOVER_MINUTES = 240;
+const MAX_ACTS = 100;
+const MAX_CHANGEOVER_MINUTES = 240;
 
 type Whole = Pick<At, 'show' | 'today'>;
 

@@ -110,7 +110,8 @@ export function answerFor(at: At, card: StopReview): Answer {
               `Its band is not known: ${tuning ? 'check that it tunes this' : 'choose it under Edit'}`,
           ];
       return {
-        ...{ line, fromKhz },
+        line,
+        fromKhz,
         verdict: !tuning ? 'none' : tuning.problem ? 'unsafe' : isKept ? 'keep' : fromKhz ? 'change' : 'tune',
         why: reasons.flatMap((reason) => (reason ? reason.replace(/\.?$/, '.') : [])).join(' '),
       };

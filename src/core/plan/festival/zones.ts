@@ -5,7 +5,7 @@ import type { Show } from '../show';
 import { areApart } from '../slots';
 import { readPartName, reposted } from './posts';
 
-export const MAX_ZONES = 24;
+const MAX_ZONES = 24;
 
 export function addZone(show: Show, text: string): Show {
   if (show.zones.length >= MAX_ZONES) throw new InputError(`A plan holds ${MAX_ZONES} zones`);

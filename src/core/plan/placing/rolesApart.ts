@@ -10,11 +10,7 @@ import { solveFor, type Effort } from './solveFor';
 
 const isBeside = ({ group }: { group: Group }): boolean => transmitsBesideReceivers(group.item);
 
-export function clearOf(
-  demands: readonly Demand[],
-  held: readonly Placement[],
-  gapKhz = ROLE_GAP_KHZ,
-): Demand[] {
+function clearOf(demands: readonly Demand[], held: readonly Placement[], gapKhz = ROLE_GAP_KHZ): Demand[] {
   return demands.map((demand) => {
     const holesKhz = held
       .filter(({ group }) => needGap(group, demand.group))

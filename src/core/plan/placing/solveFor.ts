@@ -22,7 +22,12 @@ export function solverGroupOf({ group, holders, room }: Demand): SolverGroup | [
   const { item, dial, profile, zone, slots } = group;
   if (dial.kind !== 'steps') return [];
   return {
-    ...{ name: item.nickname, profile, zone, slots, tuningKhz: dial.tuningKhz, stepKhz: dial.stepKhz },
+    name: item.nickname,
+    profile,
+    zone,
+    slots,
+    tuningKhz: dial.tuningKhz,
+    stepKhz: dial.stepKhz,
     count: holders.length,
     firstCount: holders.filter(({ starred }) => starred).length,
     tiersKhz: room.map(({ rangesKhz }) => rangesKhz),

@@ -89,7 +89,11 @@ export function tuningOf(
   };
   const code = switchCode(group.item.block, frequencyKhz);
   return {
-    ...{ ...prospect, frequencyKhz, reachShare, power, problem },
+    ...prospect,
+    frequencyKhz,
+    reachShare,
+    power,
+    problem,
     channel: isAboveTv(channel ?? 0) ? null : channel,
     display: preset ? `Group ${preset.group} Ch ${preset.channel}` : code,
     switchCode: code,
@@ -164,7 +168,15 @@ export function reviewGroups(scene: Scene, clashes: readonly Clash[]): GroupRevi
       };
     };
     return {
-      ...{ id, item, zone, actId, profile, tight, shared, act, namedZone },
+      id,
+      item,
+      zone,
+      actId,
+      profile,
+      tight,
+      shared,
+      act,
+      namedZone,
       title: titleOf(group),
       post: [namedZone, act?.name, act?.set && describeSet(act.set)].filter(Boolean).join(' · '),
       lines: units.map((unit) => lineOf(unit, unit)),

@@ -83,7 +83,8 @@ function atVenue(show: Show, today: Today, stop: Stop, whose: Whose): Findings {
       ? stuck.some(({ holder }) => holder.id === id)
       : Boolean(tuning?.problem));
   return {
-    ...{ tally, groups },
+    tally,
+    groups,
     state: stateOf(tally),
     clashes: groupClashes(scene, clashes),
     retunes: retuneSummary(lines),

@@ -24,7 +24,7 @@ const SEAT_SWAP_ODDS = 4;
 const PROBE_STRIDE = 7919;
 
 /** `tier` is an index into the room of the unit's kind. */
-export type Visitor = (frequencyKhz: number, tier: number, isCrowded: boolean) => void;
+type Visitor = (frequencyKhz: number, tier: number, isCrowded: boolean) => void;
 
 export interface Desk {
   brief: Brief;

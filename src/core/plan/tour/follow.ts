@@ -110,7 +110,10 @@ function* fillDesk(desk: Desk, brief: Brief, offers: Plan, { random, coarseness 
 function* withPresetsKept({ scene, held, alone, kinds, kindOf }: Brief, offers: Plan): Steps<Plan> {
   if (offers.every(isMovable)) return alone;
   return yield* keepWhatFits(scene, {
-    ...{ held, demands: kinds, fresh: alone, effort: 'quick' },
+    held,
+    demands: kinds,
+    fresh: alone,
+    effort: 'quick',
     tunedKhz: Object.fromEntries(
       [...offers].reverse().map(({ holder, frequencyKhz }) => [holder.id, frequencyKhz]),
     ),

@@ -85,7 +85,9 @@ export function FoldedList({
           </Text>
         )}
         <Fold
-          {...{ planner, part, isOpen }}
+          planner={planner}
+          part={part}
+          isOpen={isOpen}
           onStep={setStep}
           onFold={() => setOpened(new Map(opened).set(part.key, !isOpen))}
         />

@@ -128,7 +128,9 @@ export function OthersPreview({ planner, onDone, children, switched, ...preview 
     >
       {children}
       <ZoneChoice
-        {...{ ourZones, theirs, ours }}
+        ourZones={ourZones}
+        theirs={theirs}
+        ours={ours}
         zones={zonesOf(file.entries)}
         onTheirs={setTheirs}
         onOurs={setOurs}

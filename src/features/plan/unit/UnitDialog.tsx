@@ -61,7 +61,16 @@ export function UnitDialog({ planner, line, group, onOptions, onClose }: Props):
   return (
     <Dialog title={name} closeLabel={typed === null ? 'Close' : 'Cancel'} onClose={onClose}>
       <Working runner={planner} />
-      {unit && <FrequencyField {...{ planner, line, group, typed }} onType={setTyped} onDone={onClose} />}
+      {unit && (
+        <FrequencyField
+          planner={planner}
+          line={line}
+          group={group}
+          typed={typed}
+          onType={setTyped}
+          onDone={onClose}
+        />
+      )}
       {!unit && tuning && (
         <Row wrap>
           <Text grow variant="figure">

@@ -42,7 +42,9 @@ export function useUnitEdits(planner: Planner): UnitEdits {
     }
     if (!needsAsking) return agree();
     ask({
-      ...{ title: `Mark ${bad} bad?`, moves, drawback },
+      title: `Mark ${bad} bad?`,
+      moves,
+      drawback,
       message: toKhz ? undefined : `No other frequency is free for ${name}. The plan will offer options.`,
       answers: [{ label: agreementTo(replacement), onPress: agree }],
     });
@@ -65,7 +67,10 @@ export function useUnitEdits(planner: Planner): UnitEdits {
     const { show, offer } = served;
     if (!offer) return store(show);
     ask({
-      ...{ title: `Retune for ${name}?`, message: offer.gain, drawback: offer.drawback, moves: offer.moves },
+      title: `Retune for ${name}?`,
+      message: offer.gain,
+      drawback: offer.drawback,
+      moves: offer.moves,
       answers: [
         { label: 'Star and retune', onPress: () => store(offer.show) },
         { label: 'Star only', onPress: () => store(show) },

@@ -25,7 +25,9 @@ const copyOf = (item) =>
     .map(({ edit, names }) => {
       const copy = { ...item, ...edit, quantity: names.length };
       const units = names.map((name, index) => ({
-        ...{ id: `${item.id}:${index + 1}`, gearId: item.id, locked: name === 'Ben' },
+        id: `${item.id}:${index + 1}`,
+        gearId: item.id,
+        locked: name === 'Ben',
         name: [name, copy.nickname, index + 1].filter(Boolean).join(' '),
         tuning: { frequencyKhz: 500_000 + 1000 * index + 25 * oldGear.indexOf(item) },
       }));

@@ -92,7 +92,10 @@ function stopsOf({ id, name, plan }: PlannedVenue): Stop[] {
     spareCounts: Object.fromEntries(sparesByItem.map((spares) => [spares[0].gearId, spares.length])),
     badKhz: plan.badKhz,
     others: plan.others.map((other) => ({
-      ...{ zone: other.distant ? FAR_ZONE : MAIN_ZONE, actId: null, profile: null, backup: false },
+      zone: other.distant ? FAR_ZONE : MAIN_ZONE,
+      actId: null,
+      profile: null,
+      backup: false,
       name: other.name ?? null,
       frequencyKhz: other.frequencyKhz,
     })),
@@ -113,7 +116,10 @@ function showOf(venue: PlannedVenue, copies: GearItem[], ownGear: GearItem[]): S
   const { createdAt, seed, others } = venue.plan;
   const show: Show = {
     ...emptyShowAt(venue, createdAt),
-    ...{ seed, ownGear, units: unitsFor(copies, ON_AIR), stops: stopsOf(venue) },
+    seed,
+    ownGear,
+    units: unitsFor(copies, ON_AIR),
+    stops: stopsOf(venue),
     zones: others.some(({ distant }) => distant) ? [MAIN_ZONE, FAR_ZONE] : [MAIN_ZONE],
   };
   return withGearIds(show, (id) => (ownGear.some((own) => own.id === id) ? derivedId(id, show.id) : id));
