@@ -81,6 +81,7 @@ test('renames, keeps any text as text, filters without regard to accents, and se
   const name = `José's <lav> & "boom"'); --`;
   await type('Name', name);
   await tap('Save name');
+  await wait();
   await screen.findByTestId(`saved-${name}`);
   await type('Filter', 'JOSE boise');
   await wait();
