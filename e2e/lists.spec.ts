@@ -64,8 +64,9 @@ test('a long list dropped on a plan scrolls to its end, and typed text outlives 
   await control(page, /RF 1\b/, 'checkbox').hover();
   await expect(async () => {
     await page.mouse.wheel(0, 5000);
-    await control(page, /RF 320\b/, 'checkbox').click({ timeout: 500 });
+    await expect(control(page, /RF 320\b/, 'checkbox')).toBeInViewport({ timeout: 500 });
   }).toPass({ intervals: [0], timeout: 60_000 });
+  await tap(page, /RF 320\b/, 'checkbox');
   await tap(page, 'Add 319 frequencies');
   await tap(page, 'Others (319)');
   await expectAccessible(page);
