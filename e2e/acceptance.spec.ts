@@ -147,6 +147,7 @@ test('10. Map marker', async ({ page }) => {
     .getByText(/ERP/)
     .innerText();
   expect(figures).toMatch(/^\d+ km \(\d+ mi\) · .* kW ERP · est\. −\d+ dBm/);
+  await tap(page, 'Close');
   await tap(page, 'Map');
   await tap(page, /^KSMV-LD, channel 23/);
   await expect(byId(page, 'marker-card')).toContainText(figures);

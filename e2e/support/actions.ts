@@ -13,7 +13,7 @@ export const control = (page: Page, name: string | RegExp, role: Role = 'button'
 
 /** The app ignores a tap this soon after one that was this near, on a control that has gone. */
 const DOUBLE_TAP = { ms: 450, points: 24 };
-let lastTap = { x: 0, y: 0, at: 0 };
+const taps: { x: number; y: number; at: number }[] = [];
 
 /** A deliberate tap, which however fast the machine is never passes for the second half of a double one. */
 export async function tap(page: Page, name: string | RegExp, role: Role = 'button') {
@@ -22,10 +22,12 @@ export async function tap(page: Page, name: string | RegExp, role: Role = 'butto
     const { x, y, width, height } = node.getBoundingClientRect();
     return { x: x + width / 2, y: y + height / 2, mayScroll: y < 0 || y + height > innerHeight };
   });
-  if (mayScroll || Math.hypot(x - lastTap.x, y - lastTap.y) < 2 * DOUBLE_TAP.points)
-    await delay(Math.max(0, lastTap.at + DOUBLE_TAP.ms - Date.now()));
+  const near = taps.findLast(
+    (made) => mayScroll || Math.hypot(x - made.x, y - made.y) < 2 * DOUBLE_TAP.points,
+  );
+  if (near) await delay(Math.max(0, near.at + DOUBLE_TAP.ms - Date.now()));
   await target.click();
-  lastTap = { x, y, at: Date.now() };
+  taps.push({ x, y, at: Date.now() });
 }
 
 export const fill = (page: Page, label: string | RegExp, value: string) =>
