@@ -41,6 +41,7 @@ test('names typed with Enter between them, and a pasted table, reach the plan', 
   await tap(page, /^Names and stars/);
   await fill(page, 'Unit 1', 'Pastor');
   await page.keyboard.press('Enter');
+  await expect(control(page, 'Unit 2', 'textbox')).toBeFocused();
   await page.keyboard.type('Choir');
   await tap(page, 'Star Choir', 'checkbox');
   await expectAccessible(page);
