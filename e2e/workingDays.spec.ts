@@ -47,7 +47,6 @@ test('from “P10T” and an address, a sheet whose plan passes Workbench’s pr
   await typeInto('Quantity', '8');
   await tap(page, 'Add to my gear');
   const planned = await planAt('3600 Denali St, Anchorage, AK 99503', /Anchorage, AK/);
-  await tap(page, 'Share');
   await tap(page, 'Cheat sheet');
   for (const words of ['Anchorage, AK', ...planned])
     await expect(control(page, /^Preview of/, 'img')).toContainText(words);
@@ -55,9 +54,12 @@ test('from “P10T” and an address, a sheet whose plan passes Workbench’s pr
   expect(await tapsSoFar()).toBeLessThanOrEqual(15);
   await page.goto('/');
   await planAt('83702', /^83702/);
+  await tap(page, 'Cheat sheet');
+  expect(await pagesOf(await download(page, 'Share/Save'))).toBe(1);
+  expect(await tapsSoFar()).toBeLessThanOrEqual(5);
+  await tap(page, 'Back');
   await tap(page, 'Share');
   expect(await pagesOf(await download(page, 'PDF'))).toBe(1);
-  expect(await tapsSoFar()).toBeLessThanOrEqual(5);
 });
 
 test.describe('with no signal', () => {
@@ -100,6 +102,7 @@ test.describe('with no signal', () => {
       expect(planned.filter(Boolean)).toHaveLength(14);
       await tap(page, 'Share');
       const sent = await download(page, 'Send to a colleague’s app');
+      await tap(page, 'Close');
       await tap(page, 'Cheat sheet');
       const sheet = await download(page, 'Share/Save');
       expect(await pagesOf(sheet)).toBe(1);
@@ -143,7 +146,6 @@ test('a tour compares three cities, and still gets frequencies in Denver', async
   await expect(control(page, /^Mic \d+,.*Inside TV area/)).toBeVisible();
   await expect.poll(async () => (await frequenciesOf(page)).filter(Boolean).length).toBe(36);
   await photograph(page, '4-the-rest');
-  await tap(page, 'Share');
   await tap(page, 'Cheat sheet');
   const sheet = await download(page, 'Share/Save');
   expect(await pagesOf(sheet)).toBe(1);

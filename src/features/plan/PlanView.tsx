@@ -71,8 +71,16 @@ export function PlanView({ planner }: PlannerProps): ReactElement {
       footer={
         <>
           {!dialog && !member && <Working runner={planner} />}
-          {planner.at.show.acts.length > 0 && (
+          {planner.at.show.acts.length > 0 ? (
             <Button grow kind="stacked" icon="clock" label="Acts" onPress={() => setDialog('acts')} />
+          ) : (
+            <Button
+              grow
+              kind="stacked"
+              icon="sheet"
+              label="Cheat sheet"
+              onPress={() => router.navigate(hrefOf(planner, 'sheet'))}
+            />
           )}
           <Others planner={planner} />
           <Button grow kind="stacked" icon="share" label="Share" onPress={() => setDialog('share')} />

@@ -56,7 +56,9 @@ export function ShareDialog({ planner, cardFor, onClose }: DialogProps & { cardF
         )}
         <ListItem icon="edit" title="Copy as text" onPress={copy} />
         <ListItem icon="share" title="PDF" onPress={() => sendPdf('card')} />
-        {!cardFor && <ListItem icon="sheet" title="Cheat sheet" onPress={openSheet} />}
+        {!cardFor && at.show.acts.length > 0 && (
+          <ListItem icon="sheet" title="Cheat sheet" onPress={openSheet} />
+        )}
         {plan.tally.tuned > 0 && <ListItem icon="print" title="Labels" onPress={() => sendPdf('labels')} />}
         <ListItem icon="columns" title="CSV" onPress={() => send('csv')} />
         {!cardFor && (
