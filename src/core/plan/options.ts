@@ -21,6 +21,8 @@ import { soundUnits } from './sound';
 import type { At } from './today';
 
 const MAX_GROUPS_SWAPPED = 4;
+/** Past this many left out, each trial is a long search and no band will fit them all, so a group tries only its likeliest. */
+const MOST_MISSING_TO_COMPARE = 48;
 
 export interface PlanOption {
   /** `retune` gives nothing up: it moves units that an edit had left alone. */
@@ -116,7 +118,7 @@ function* otherBand(
       swaps,
     } = best;
     const own = group.item.block;
-    for (const block of bandsFor(group)) {
+    for (const block of bandsFor(group).slice(0, missing > MOST_MISSING_TO_COMPARE ? 1 : undefined)) {
       if (best.missing <= missing - unitIds.length) break;
       const rental = rentalOf(block, group, unitIds.length);
       const standIns = { ...choices.standIns, ...Object.fromEntries(unitIds.map((id) => [id, rental.id])) };
