@@ -92,7 +92,7 @@ function describeSwaps(swaps: Swap[]): Pick<Found, 'title' | 'detail'> {
     (alike) => `${listOf(alike.map(({ from }) => from))} for ${alike[0].to}`,
   );
   const rented = unique(swaps.map(({ block }) => fullName(block)));
-  return { title: `Swap ${listOf(phrases)}`, detail: `Rent or borrow ${listOf(rented)}.` };
+  return { title: `Swap ${phrases.join('; ')}`, detail: `Rent or borrow ${listOf(rented)}.` };
 }
 
 /** Swaps only the units that are left out, group after group, each for the band that then fits the most. */
