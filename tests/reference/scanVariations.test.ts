@@ -57,17 +57,28 @@ test.each(FILES)('%s shows its television at any gain, step and noise', (name, t
   fc.assert(property, RUNS);
 });
 
-// The gain is never lowered: a station brought down to a receiver's noise is too weak to matter.
 test.each(FILES)('no stretch of %s calls television clear', (name, television) => {
   const points = pointsIn(name);
   const cut = fc.nat(40).map((part) => Math.floor((part * points.length) / 40));
-  const property = fc.property(variations, cut, cut, (varied, a, b) => {
+  const property = fc.property(variations, cut, cut, (variation, a, b) => {
     fc.pre(a !== b);
-    const variation = { ...varied, gainDb: Math.abs(varied.gainDb), noiseDb: varied.noiseDb / 2 };
     const { clear } = judgeVaried(points.slice(Math.min(a, b), Math.max(a, b)), variation);
     expect(clear.filter((channel) => television.includes(channel))).toEqual([]);
   });
   fc.assert(property, RUNS);
+});
+
+test.each([
+  ['wwb7-ulxd-g50.sdb3', 514_000, 532_000, { gainDb: -14, calibrated: true }],
+  ['rtlsdr-peak-held.csv', 569_000, 590_000, { gainDb: -16, calibrated: true }],
+  ['rtlsdr-peak-held.csv', 548_600, 568_000, { gainDb: 0, calibrated: false }],
+])('the stations of %s from %i to %i kHz are no floor', (name, lowKhz, highKhz, variation) => {
+  const points = pointsIn(name).filter(({ khz }) => khz >= lowKhz && khz <= highKhz);
+  for (const stepKhz of [50, 100, 200, 400, 600, 1000]) {
+    for (let seed = 0; seed < 5; seed++) {
+      expect(judgeVaried(points, { ...variation, stepKhz, noiseDb: seed / 4, seed }).clear).toEqual([]);
+    }
+  }
 });
 
 test.each([400, 600, 1000])('a row of stations at one level is not clear in steps of %i kHz', (stepKhz) => {

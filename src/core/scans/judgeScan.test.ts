@@ -242,6 +242,15 @@ describe('uneven noise', () => {
     },
   );
 
+  test('a low level makes a lone channel clear only if it is seen to be flat', () => {
+    const block = { occupied: [21, 23], lowKhz: 512_000, highKhz: 530_000, floorDbm: -100, shaped: false };
+    const isAtEdge = (khz) => (khz >= 518_000 && khz < 518_300) || (khz > 523_700 && khz < 524_000);
+    const weakStation = altered({ ...block, stepKhz: 100 }, (khz, level) => level - (isAtEdge(khz) ? 5 : 0));
+    expectStates(judge({ ...block, stepKhz: 100 }), [21, 23], [22]);
+    expectStates(judge(weakStation), [21, 23], []);
+    expectStates(judge({ ...block, stepKhz: 600 }), [21, 23], []);
+  });
+
   test('stations 7 dB up are not clear in a coarse, noisy sweep', () => {
     const weak = [15, 18, 21, 24, 27, 30];
     const occupied = Object.fromEntries(weak.map((channel) => [channel, 7]));

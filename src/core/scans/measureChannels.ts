@@ -8,6 +8,8 @@ import { CLEAR_DB, OCCUPIED_DB } from './thresholds';
 
 /** Leaves the middle 5 MHz, clear of a neighbour's skirt and of the channel's own pilot. */
 export const EDGE_KHZ = 500;
+/** A station falls away within this of its edge, so wider steps can miss its shape. */
+export const SHAPE_KHZ = EDGE_KHZ / 2;
 /** Signals that fill this much of a channel count as filling it. */
 const FILLED_SHARE = 0.4;
 /** A wider space between points could hide that much. */
@@ -34,6 +36,8 @@ export interface ChannelMeasure {
   pilot: boolean;
   /** It has troughs, as echoes cut into a station. */
   troughs: boolean;
+  /** It was seen to keep its level out to both edges, where a station would fall away. */
+  flat: boolean;
 }
 
 const differences = (values: readonly number[]): number[] =>
@@ -64,6 +68,14 @@ function hasPilot(points: readonly Point[], [lowKhz, highKhz]: RangeKhz, scatter
   return !isSkirt && first > median(rest.filter(Number.isFinite)) + CLEAR_DB + scatterDb;
 }
 
+/** A stretch with no point in it might hide anything, so it is not flat. */
+function isFlat(points: readonly Point[], [lowKhz, highKhz]: RangeKhz, level: number): boolean {
+  for (let khz = lowKhz; khz < highKhz; khz += SHAPE_KHZ) {
+    if (!(median(levelsWithin(points, khz, khz + SHAPE_KHZ)) >= level - CLEAR_DB)) return false;
+  }
+  return true;
+}
+
 function measureChannel(points: readonly Point[], channel: number): ChannelMeasure | undefined {
   const edgesKhz = channelRangeKhz(channel);
   const rangeKhz = judgedRangeKhz(channel);
@@ -89,6 +101,7 @@ function measureChannel(points: readonly Point[], channel: number): ChannelMeasu
     notch: notchOf(points, edgesKhz, levels[0] - OCCUPIED_DB - 2 * scatterDb),
     pilot: hasPilot(points, edgesKhz, scatterDb),
     troughs: level - quantile(levels, 0.1) > CLEAR_DB + 2 * scatterDb,
+    flat: isFlat(points, rangeKhz, level),
   };
 }
 

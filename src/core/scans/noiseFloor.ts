@@ -1,8 +1,8 @@
 // The floor is the level of the quietest channels, however few, so that television cannot lift it.
 import { US_BAND_PLAN } from '../regions/bandPlans';
-import { chanceDb, EDGE_KHZ, type ChannelMeasure } from './measureChannels';
+import { chanceDb, SHAPE_KHZ, type ChannelMeasure } from './measureChannels';
 import { median } from './statistics';
-import { LOUD_DB, NEVER_NOISE_DBM, SAME_DB, SURELY_NOISE_DBM } from './thresholds';
+import { LOUD_DB, NEVER_NOISE_DBM, SAME_DB, USUAL_NOISE_DBM } from './thresholds';
 
 /** So many stations seldom arrive at one level by chance, nor twice as many on one slope. */
 const MIN_AGREEING = 3;
@@ -40,6 +40,8 @@ function findTilt(band: readonly ChannelMeasure[]): Floor['tiltDb'] {
   return (channel) => slope * (Math.min(last, Math.max(first, channel)) - (first + last) / 2);
 }
 
+const isShaped = (each: ChannelMeasure): boolean => each.pilot || each.troughs || each.notch !== undefined;
+
 function madeOf(
   quiet: readonly ChannelMeasure[],
   band: readonly ChannelMeasure[],
@@ -48,11 +50,16 @@ function madeOf(
   const level = median(quiet.map((each) => each.median));
   const shareWith = (sign: (each: ChannelMeasure) => boolean): number =>
     quiet.filter(sign).length / quiet.length;
-  const shaped = shareWith((each) => each.pilot || each.troughs || each.notch !== undefined);
+  const shaped = shareWith(isShaped);
+  const plain = quiet.filter((each) => !isShaped(each));
   const loud = band.filter((each) => each.median >= level + LOUD_DB).length;
-  const wouldShowShape = quiet.every((each) => each.stepKhz <= EDGE_KHZ / 2);
-  const needed = wouldShowShape || loud > 0 ? MIN_AGREEING : MIN_FLAT_CHANNELS;
-  const manyAgree = quiet.length >= Math.max(needed, band.length / 4);
+  const wouldShowShape = quiet.every((each) => each.stepKhz <= SHAPE_KHZ);
+  // With nothing louder beside them, they may all be stations, so only those with no sign of it count.
+  const enoughAgree =
+    loud > 0
+      ? quiet.length >= MIN_AGREEING
+      : plain.length >= (wouldShowShape ? MIN_AGREEING : MIN_FLAT_CHANNELS);
+  const manyAgree = enoughAgree && quiet.length >= band.length / 4;
   // Among so many stations, the weakest would have others near it.
   const standsApart = loud >= MIN_TOWERING && quiet.length + loud === band.length && wouldShowShape;
   const shared = manyAgree || standsApart;
@@ -60,7 +67,9 @@ function madeOf(
 
   if (tooHigh && !shared) return 'television';
   if (quiet.length >= MIN_AGREEING && shareWith((each) => each.pilot) > 1 / 2) return 'television';
-  if (calibrated && level <= SURELY_NOISE_DBM && shaped <= 1 / 2) return 'noise';
+  // A poor antenna or a pad brings a station this low too, so the level alone proves nothing.
+  const isLow = calibrated && level <= USUAL_NOISE_DBM;
+  if (isLow && shaped <= 1 / 2 && plain.some((each) => each.flat)) return 'noise';
   return shared && shaped <= 1 / 3 && (!tooHigh || loud > 0) ? 'noise' : 'unknown';
 }
 

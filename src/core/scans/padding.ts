@@ -1,7 +1,7 @@
 // Some tools fill the frequencies that they did not sweep with one low level. Real noise is never constant.
 import type { Point } from './bins';
 import { measureChannels } from './measureChannels';
-import { OCCUPIED_DB, SURELY_NOISE_DBM } from './thresholds';
+import { OCCUPIED_DB, USUAL_NOISE_DBM } from './thresholds';
 
 /** Rounded noise repeats a level by chance, but not for this long. */
 const MIN_RUN_POINTS = 12;
@@ -30,8 +30,7 @@ export function withoutPadding(points: Point[], calibrated: boolean): Point[] {
   const low = runs.filter(([{ level }]) => level < quietest + OCCUPIED_DB);
   // One that comes back between signals is the bottom of the receiver's range, unless real noise shows too.
   const showsNoise =
-    calibrated &&
-    varying.some((measure) => measure.notch === undefined && measure.median <= SURELY_NOISE_DBM);
+    calibrated && varying.some((measure) => measure.notch === undefined && measure.median <= USUAL_NOISE_DBM);
   const isInside = (run: Point[]): boolean =>
     run[0] !== points[0] && run[run.length - 1] !== points[points.length - 1];
   if (low.length > 1 && low.some(isInside) && !showsNoise) return points;

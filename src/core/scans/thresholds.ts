@@ -10,7 +10,7 @@ export const SIGNAL_DB = 8;
 /** Television, and no unevenness of the noise. */
 export const LOUD_DB = 10;
 
-/** A level this low is noise, or too weak to matter. */
-export const SURELY_NOISE_DBM = -95;
+/** A receiver's own noise is usually this low. */
+export const USUAL_NOISE_DBM = -95;
 /** A receiver's own noise is not this high: either it is a signal, or the levels aren't really dBm. */
 export const NEVER_NOISE_DBM = -80;
