@@ -1,21 +1,23 @@
-// Typed text that the database does not hold yet. A reload cuts off a write to it, but not one to sessionStorage,
+// Changes that the database does not hold yet. Leaving the page cuts off a write to it, but not one to localStorage,
 // which is done at once. A browser that refuses that loses only this safeguard: the write still goes ahead.
 const PREFIX = 'micplan-draft ';
 
-export function readDraft(key: string): string | undefined {
+/** With no value, the draft is dropped. */
+export function keepDraft(key: string, value: unknown): void {
   try {
-    return sessionStorage.getItem(PREFIX + key) ?? undefined;
+    if (value === undefined) localStorage.removeItem(PREFIX + key);
+    else localStorage.setItem(PREFIX + key, JSON.stringify(value));
   } catch {
-    return undefined;
+    // See above.
   }
 }
 
-/** With no text, the draft is dropped. */
-export function keepDraft(key: string, text: string | undefined): void {
+export function readDrafts(): [key: string, value: unknown][] {
   try {
-    if (text === undefined) sessionStorage.removeItem(PREFIX + key);
-    else sessionStorage.setItem(PREFIX + key, text);
+    return Object.entries<string>(localStorage)
+      .filter(([key]) => key.startsWith(PREFIX))
+      .map(([key, text]) => [key.slice(PREFIX.length), JSON.parse(text)]);
   } catch {
-    // See above.
+    return [];
   }
 }

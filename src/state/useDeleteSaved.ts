@@ -3,6 +3,7 @@ import { countOf, listOf } from '@/core/base/format';
 import { putBack, takeOutShow, takeOutVenue, type Deleted } from '@/storage/deletion';
 import type { Database } from '@/storage/store';
 import { notifyWithUndo, toasts } from '@/ui/toast';
+import { withDraft } from './unfinished';
 import { showQuery, SHOWS_KEY } from './useShow';
 import { useStore } from './useStore';
 import { SAVED_KEY, venueQuery } from './useVenue';
@@ -38,9 +39,9 @@ export function useDeleteSaved(): { deleteVenue: Delete; deleteShow: Delete } {
   }
 
   async function restore(deletes: Deleted[]): Promise<void> {
-    await store.write(async (db) => {
+    await withDraft({ kind: 'saved', deletes }, () => store.write(async (db) => {
       for (const deleted of deletes) await putBack(db, deleted);
-    });
+    }));
     await refresh(deletes);
   }
 

@@ -4,6 +4,7 @@ import type { Steps } from '@/core/base/steps';
 import type { Show } from '@/core/plan/show';
 import { isSamePlan, withTicksOf } from '@/core/plan/shows';
 import { dismissToasts, notify, notifyWithUndo } from '@/ui/toast';
+import { withDraft } from './unfinished';
 import { showQuery, useShowActions } from './useShow';
 import { useSteps, type StepRunner } from './useSteps';
 import { useStore } from './useStore';
@@ -61,7 +62,8 @@ export function useShowEditor(show: Show): ShowEditor {
     const last = edits.at(-1);
     if (!last) return;
     await last.aside?.undo();
-    await save(withTicksOf(stored, last.before));
+    const restored = withTicksOf(stored, last.before);
+    await withDraft({ kind: 'show', show: restored }, () => save(restored));
     client.setQueryData(historyKey, edits.slice(0, -1));
     notify(`Undone: ${last.said.split('. ')[0]}`);
   }

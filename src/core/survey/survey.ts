@@ -47,6 +47,12 @@ export function withMark(
   return { ...survey, marks: marks.sort((a, b) => a.channel - b.channel) };
 }
 
+/** Blank text takes the note away, and the same text keeps its date. */
+export function withNote(survey: Survey, { text: typed, writtenAt }: Note): Survey {
+  const text = typed.trim();
+  return text === survey.note?.text ? survey : { ...survey, note: text ? { text, writtenAt } : null };
+}
+
 /** Call this before reading files, so that too many are refused at once. */
 export function checkScanCount(count: number): void {
   if (count <= MAX_SCAN_FILES) return;

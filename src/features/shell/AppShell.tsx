@@ -13,6 +13,7 @@ import { EmptyState, ErrorState, LoadingState } from '@/ui/States';
 import { FONTS, PaletteContext, paletteOf, useColors } from '@/ui/theme';
 import { ToastHost } from '@/ui/ToastHost';
 import { createQueryClient } from '@/state/query';
+import { finishDrafts } from '@/state/unfinished';
 import { DataContext } from '@/state/useData';
 import { gearQuery } from '@/state/useGear';
 import { settingsQuery } from '@/state/useSettings';
@@ -47,6 +48,7 @@ function OpenedApp(): ReactElement | null {
         OPEN_LIMIT_MS,
         'The database gave no answer. Close the app and open it again.',
       );
+      await finishDrafts(store);
       await Promise.all([client.fetchQuery(settingsQuery(store)), client.fetchQuery(gearQuery(store))]);
       if (!inMemory) keepOfflineCopy();
       return { store, isKept: !inMemory };

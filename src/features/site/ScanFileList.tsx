@@ -10,6 +10,7 @@ import { Column } from '@/ui/Layout';
 import { ListItem } from '@/ui/ListItem';
 import { Notice } from '@/ui/Notice';
 import { notifyWithUndo } from '@/ui/toast';
+import { withDraft } from '@/state/unfinished';
 import { useChangeVenue } from '@/state/useVenue';
 import { DeafScanNotice } from './DeafScanNotice';
 
@@ -32,7 +33,7 @@ export function ScanFileList({
   async function remove(scan: ScanFile): Promise<void> {
     await changeVenue(venueId, (venue) => ({ survey: withoutScan(venue.survey, scan.id) }));
     notifyWithUndo(`${scan.name} removed`, () =>
-      changeVenue(venueId, (venue) => ({ survey: withScans(venue.survey, [scan]) })),
+      withDraft({ kind: 'scan', venueId, scan }, () => changeVenue(venueId, (venue) => ({ survey: withScans(venue.survey, [scan]) }))),
     );
   }
 

@@ -9,9 +9,10 @@ import {
 } from 'react';
 import { AppState } from 'react-native';
 import { formatDate } from '@/core/base/format';
-import { MAX_NOTE_LENGTH, type Note } from '@/core/survey/survey';
-import { keepDraft, readDraft } from '@/services/drafts';
+import { MAX_NOTE_LENGTH, withNote, type Note } from '@/core/survey/survey';
+import { keepDraft } from '@/services/drafts';
 import { useChangeVenue } from '@/state/useVenue';
+import type { Draft } from '@/state/writeDraft';
 import { Field } from '@/ui/Field';
 import { notifyError } from '@/ui/toast';
 import { messageOf } from '@/core/base/errors';
@@ -35,10 +36,10 @@ export function VenueNote({ venueId, note, ref }: Props): ReactElement {
   const changeVenue = useChangeVenue();
   const draftKey = `note ${venueId}`;
   const stored = note?.text ?? '';
-  const [recovered] = useState(() => readDraft(draftKey));
-  const [typed, setTyped] = useState({ text: recovered ?? stored, isSaved: recovered === undefined });
+  const [typed, setTyped] = useState({ text: stored, isSaved: true });
   const [error, setError] = useState<string>();
-  const unsent = useRef(recovered);
+  const unsent = useRef<string>(undefined);
+  const drafted = useRef<string>(undefined);
   const lastWrite = useRef(Promise.resolve());
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
@@ -50,18 +51,17 @@ export function VenueNote({ venueId, note, ref }: Props): ReactElement {
 
   async function write(sent: string): Promise<void> {
     unsent.current = undefined;
-    const text = sent.trim();
-    const next = text ? { text, writtenAt: new Date().toISOString() } : null;
+    const writtenAt = new Date().toISOString();
     try {
       await changeVenue(venueId, ({ survey }) => ({
-        survey: text === survey.note?.text ? survey : { ...survey, note: next },
+        survey: withNote(survey, { text: sent, writtenAt }),
       }));
     } catch (failure) {
       unsent.current ??= sent;
       setError(messageOf(failure));
       throw failure;
     }
-    if (readDraft(draftKey) === sent) keepDraft(draftKey, undefined);
+    if (drafted.current === sent) keepDraft(draftKey, undefined);
     setTyped((now) => (now.text === sent ? { ...now, isSaved: true } : now));
     setError(undefined);
   }
@@ -74,7 +74,8 @@ export function VenueNote({ venueId, note, ref }: Props): ReactElement {
   }
 
   function type(text: string): void {
-    keepDraft(draftKey, text);
+    keepDraft(draftKey, { kind: 'note', venueId, text, writtenAt: new Date().toISOString() } satisfies Draft);
+    drafted.current = text;
     unsent.current = text;
     setTyped({ text, isSaved: false });
     // The field shows a failure.
@@ -84,7 +85,6 @@ export function VenueNote({ venueId, note, ref }: Props): ReactElement {
   useImperativeHandle(ref, () => ({ save }));
   const saveNow = useEffectEvent(() => void save().catch(notifyError));
   useEffect(() => {
-    timer.current = setTimeout(saveNow);
     const leaving = AppState.addEventListener('change', saveNow);
     return () => {
       leaving.remove();
