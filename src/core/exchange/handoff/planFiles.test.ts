@@ -37,6 +37,16 @@ const fileOf = (format, at) => planFile(format, reviewAt(at), view(at.today.venu
 const copiesOf = (at) => [planMessage(reviewAt(at)), planCsv(reviewAt(at))];
 const expectAllSay = (at, words) => copiesOf(at).forEach((copy) => expect(copy).toMatch(words));
 
+test('a message that loses its last unit says so when it is read back', async () => {
+  const message = planMessage(reviewAt(planned(burbank, [lavs])));
+  const inside = message.replace('4 of 4 tuned', '2 of 4 inside TV areas');
+  for (const text of [message, inside]) {
+    expect((await readFrequencyFile(text)).warnings).toEqual([]);
+    const { warnings } = await readFrequencyFile(text.slice(0, text.indexOf('Lav 4: ')));
+    expect(warnings).toEqual([expect.stringContaining('holds 4 frequencies, but lists 3')]);
+  }
+});
+
 describe('every copy follows today’s', () => {
   test('scans and marks', () => {
     const scanned = planned(surveyed(burbank, { scans: [scanOf({ occupied: [18, 25, 35] })] }), [lavs]);

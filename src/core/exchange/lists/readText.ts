@@ -1,3 +1,4 @@
+import { noticingBrokenEnd } from './brokenEnd';
 import { splitLines, splitRows } from './containers/delimited';
 import type { Row } from './containers/row';
 import type { Findings } from './frequencyFile';
@@ -19,10 +20,14 @@ export function readSheets(sheets: Row[][]): Findings {
   return isWorkbenchReport(filled.flat()) ? readWorkbenchReport(filled.flat()) : readTypedRows(filled);
 }
 
-export function readText(text: string): Findings {
-  const lines = splitLines(text);
+function readByFormat(text: string, lines: string[]): Findings {
   if (isOwnMessage(lines)) return readOwnMessage(lines);
   const copied = lines.map((line) => line.replace(/\u00a0/g, ' '));
   if (isSoundBaseReport(copied)) return readSoundBaseReport(copied);
   return readSheets([splitRows(text, isHeadingRow)]);
+}
+
+export function readText(text: string): Findings {
+  const lines = splitLines(text);
+  return noticingBrokenEnd(readByFormat(text, lines), lines);
 }

@@ -52,7 +52,7 @@ export function tidyFindings(found: Findings): FrequencyFile {
     ...found,
     entries,
     passedOver: passedOver.map(tidy),
-    warnings: [...(found.warnings ?? []), ...untunedWarning(untuned)],
+    warnings: [...(found.warnings ?? []).map(plain), ...untunedWarning(untuned)],
     apart: (found.apart ?? []).filter((pair) => pair.every((zone) => zones.has(zone))),
     excludedChannels: [...new Set(found.excludedChannels)].sort((a, b) => a - b),
   });

@@ -3,11 +3,13 @@ import { isBlank, type Row } from '../containers/row';
 import type { Findings, FrequencyEntry, PassedOver } from '../frequencyFile';
 import { findCellFigures, findFigures, toKhzBySize } from '../text/figures';
 import { passOver } from '../text/passOver';
+import { shortfallWarning } from '../tidyFindings';
 import { writesInFull } from './freeText';
 import { isRowOfTotals, unescapeFormula } from './tableRow';
 
 const TITLE = 'Frequency plan: ';
 const UNIT_LINE = /^(.*): (\d{2,4}\.\d{3}) MHz(?: \((.*)\))?$/;
+const TUNED_COUNT = /\d+(?= of \d+ tuned)|(?<= of )\d+(?= inside TV areas)/;
 const GROUP_HEADING = ' · ';
 const HEADINGS = ['Name', 'Frequency (MHz)', 'Display', 'Gear', 'Zone', 'Use'];
 
@@ -49,7 +51,15 @@ export function readOwnMessage(lines: string[]): Findings {
     });
     if (writesInFull(note)) passedOver.push(...passOverNote(note));
   }
-  return { format: 'Mic Planner list', entries, passedOver, title: lines[titleIndex].slice(TITLE.length) };
+  const statedCount = Number(TUNED_COUNT.exec(lines[titleIndex + 1] ?? '')?.[0]);
+  const warnings = shortfallWarning(statedCount, entries.filter(({ backup }) => !backup).length);
+  return {
+    format: 'Mic Planner list',
+    entries,
+    passedOver,
+    warnings,
+    title: lines[titleIndex].slice(TITLE.length),
+  };
 }
 
 export function isOwnTable(rows: Row[]): boolean {

@@ -2,13 +2,15 @@
 // in a name or a figure (`482,350 MHz`) shifts the cells after it.
 import { plainWords } from '../../../base/text';
 import { isBlank, type Row } from '../containers/row';
-import type { Findings, FrequencyEntry, PassedOver } from '../frequencyFile';
+import type { Findings, FrequencyEntry, FrequencyFile, PassedOver } from '../frequencyFile';
 import { passOverLine } from '../text/passOver';
 import { channelsIn, splitCopiedRow, zoneStartedBy } from '../text/words';
 import { shortfallWarning } from '../tidyFindings';
 
 const LIST_HEADING = /^(primary frequencies|active channels|backup frequencies) \((\d+)\)/i;
 const PARAMETERS_HEADING = /^(frequency coordination parameters|inclusions|exclusions)$/i;
+const CLOSING_LINE = /generated using wireless workbench/i;
+const NOT_CLOSED = 'It stops before the closing line that Workbench writes. Part of it may be missing.';
 const FREQUENCY = /\b(\d{2,4})[.,](\d{3})\s?MHz/gi;
 const PRESET = /\bG: ?\S+ Ch:/;
 const DEVICE_ID = /,? ?\[[^[\]]*\]$/;
@@ -45,7 +47,7 @@ function readUnit({ cells }: Row, lead: string, headings: string[]): Pick<Freque
   };
 }
 
-function readLists(rows: Row[]): Pick<Findings, 'entries' | 'warnings'> & { passedOver: PassedOver[] } {
+function readLists(rows: Row[]): Pick<FrequencyFile, 'entries' | 'warnings' | 'passedOver'> {
   const entries: FrequencyEntry[] = [];
   const passedOver: PassedOver[] = [];
   let [zone, backup, statedCount] = ['', false, 0];
@@ -115,10 +117,14 @@ export function readWorkbenchReport(allRows: Row[]): Findings {
   const lists = readLists(rows.slice(start, end));
   const parameters = readParameters(lines.slice(end));
   const hasTitle = start > 0 && !/^(coordination|inventory) report$|information\b/i.test(lines[0]);
+  // Each zone counts only its own, so the counts can't show a zone that was cut off whole.
+  const closing = lines.findLastIndex((line) => CLOSING_LINE.test(line));
+  const isClosed = closing >= 0 && !lines.slice(closing + 1).some((line) => LIST_HEADING.test(line));
   return {
     format: 'Wireless Workbench report',
     ...lists,
     ...parameters,
+    warnings: isClosed || lists.warnings.length > 0 ? lists.warnings : [NOT_CLOSED],
     passedOver: [
       ...lines.slice(0, start).flatMap((line) => passOverLine(line)),
       ...lists.passedOver,
