@@ -1,14 +1,14 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { RADIUS, SPACE, useColors, useIsWide } from './theme';
-import { ToastHost } from './ToastHost';
+import { DialogToasts } from './ToastHost';
 
-/** With less than this above a sheet, a toast has to lie over it. */
-const TOAST_ROOM = 80;
+/** Kept free above the box, so that a toast of two lines does not move it. */
+const TOAST_ROOM = 72;
 
 interface Props {
   title: string;
@@ -36,8 +36,6 @@ export function Dialog({
   const { scrim, ground, rule } = useColors();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
-  const [height, setHeight] = useState(0);
-  const hasRoomAbove = useWindowDimensions().height - insets.top - height >= TOAST_ROOM && !isWide;
   return (
     <Modal
       transparent
@@ -48,19 +46,17 @@ export function Dialog({
     >
       <KeyboardAvoidingView
         behavior="padding"
-        style={[
-          styles.scrim,
-          { backgroundColor: scrim, paddingTop: insets.top + SPACE.xl },
-          isWide && styles.centred,
-        ]}
+        style={[styles.scrim, { backgroundColor: scrim, paddingTop: insets.top }, isWide && styles.centred]}
       >
+        <View style={styles.toasts}>
+          <DialogToasts />
+        </View>
         <View
           style={[
             styles.box,
             tall && styles.tall,
             { backgroundColor: ground, borderColor: rule, paddingBottom: insets.bottom },
           ]}
-          onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
         >
           <Row style={styles.header}>
             <Text grow variant="heading" level={2}>
@@ -86,8 +82,6 @@ export function Dialog({
           )}
         </View>
       </KeyboardAvoidingView>
-
-      <ToastHost above={hasRoomAbove ? height : 0} />
     </Modal>
   );
 }
@@ -95,6 +89,13 @@ export function Dialog({
 const styles = StyleSheet.create({
   scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
   centred: { justifyContent: 'center' },
+  toasts: {
+    width: '100%',
+    minHeight: TOAST_ROOM,
+    paddingVertical: SPACE.xs,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
   box: { width: '100%', maxWidth: 520, flexShrink: 1, borderWidth: 1, borderRadius: RADIUS },
   // A list keeps its height, so that no row moves under the thumb.
   tall: { flexBasis: 720 },

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState, useSyncExternalStore, type ReactElement } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import Toast from 'react-native-toast-message';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { RADIUS, SPACE, useColors } from './theme';
@@ -60,12 +60,11 @@ function Message({ message, onExpire }: { message: ToastMessage; onExpire: () =>
 const dismiss = (done: ToastMessage[]): void => dismissToasts((message) => done.includes(message));
 
 /** The latest notice over the latest Undo. It stays when empty, as browsers announce only changes to a live region. */
-function Tray({ host, show }: { host: number; show: ToastConfigParams<unknown>['show'] }): ReactElement {
+function Tray({ host, onNew }: { host: number; onNew?: () => void }): ReactElement {
   const messages = messagesOf(host, useSyncExternalStore(toasts.subscribe, toasts.get));
   const queues = [messages.filter(({ undo }) => !undo), messages.filter(({ undo }) => undo)];
   const newest = messages.at(-1);
-  // Not `Toast.show`, which goes to the host that rendered last, even one under a dialog.
-  const slideIn = useEffectEvent(() => show({}));
+  const slideIn = useEffectEvent(() => onNew?.());
   useEffect(() => {
     if (newest) slideIn();
   }, [newest]);
@@ -80,17 +79,26 @@ function Tray({ host, show }: { host: number; show: ToastConfigParams<unknown>['
   );
 }
 
-/** A modal covers the app's host, so each has its own. `above` is the height of a sheet to stay clear of. */
-export function ToastHost({ above = 0 }: { above?: number }): ReactElement {
+function useHost(): number {
   const [id] = useState(nextToastId);
   useEffect(() => addToastHost(id), [id]);
+  return id;
+}
+
+/** A modal covers the app's host, so each has its own. It takes up room, and so covers nothing. */
+export function DialogToasts(): ReactElement {
+  return <Tray host={useHost()} />;
+}
+
+export function ToastHost(): ReactElement {
+  const id = useHost();
   return (
     <Toast
-      config={{ tray: ({ show }) => <Tray host={id} show={show} /> }}
+      config={{ tray: ({ show }) => <Tray host={id} onNew={() => show({})} /> }}
       type="tray"
       autoHide={false}
       position="bottom"
-      bottomOffset={Math.max(BOTTOM_OFFSET + useSafeAreaInsets().bottom, above + SPACE.sm)}
+      bottomOffset={BOTTOM_OFFSET + useSafeAreaInsets().bottom}
       onHide={() => dismiss(messagesOf(id, toasts.get()))}
     />
   );
