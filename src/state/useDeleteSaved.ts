@@ -39,9 +39,11 @@ export function useDeleteSaved(): { deleteVenue: Delete; deleteShow: Delete } {
   }
 
   async function restore(deletes: Deleted[]): Promise<void> {
-    await withDraft({ kind: 'saved', deletes }, () => store.write(async (db) => {
-      for (const deleted of deletes) await putBack(db, deleted);
-    }));
+    await withDraft({ kind: 'saved', deletes }, () =>
+      store.write(async (db) => {
+        for (const deleted of deletes) await putBack(db, deleted);
+      }),
+    );
     await refresh(deletes);
   }
 

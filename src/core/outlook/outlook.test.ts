@@ -83,6 +83,13 @@ test('barred gear has no good row, suggestion or bracket, until it is called com
   expect(view(venues.Moab, {}, [{ ...item, usCompliant: true }]).gear[0].line.verdict).toBe('Full reach');
 });
 
+test('a gear name too long for its bracket is marked, so that it can stand clear of it', async () => {
+  const [item] = await gearOf('shure-ulx-d-g50');
+  const hidesEnd = (nickname) =>
+    bracketLanes([{ ...item, nickname }], (label) => label.length / 44)[0][0].hidesEnd;
+  expect(['Lavs', 'Second unit lavs and plant mics'].map(hidesEnd)).toEqual([false, true]);
+});
+
 test('an outer limit that reaches the mobile bands is warned of', async () => {
   expect((await withGear(venues.Moab, 'sound-devices-a20-tx-spectraband')).gear[0].line.note).toMatch(
     /may be barred/,

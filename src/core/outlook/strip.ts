@@ -28,6 +28,8 @@ export interface Bracket {
   spans: [from: number, to: number][];
   /** Where its label stands, which may be wider than the band. */
   labelSpan: [from: number, to: number];
+  /** Written across the bracket, the label would hide one of its ends. */
+  hidesEnd: boolean;
 }
 
 export function positionOf(frequencyKhz: number): number {
@@ -69,7 +71,8 @@ function bracketOf(items: GearItem[], widthOf: (label: string) => number): Brack
   const [from, to] = [spans[0][0], spans[spans.length - 1][1]];
   const width = Math.min(1, Math.max(to - from, widthOf(label)));
   const start = Math.max(0, Math.min(1 - width, (from + to - width) / 2));
-  return [{ label, spans, labelSpan: [start, start + width] }];
+  const hidesEnd = spans.flat().some((end) => Math.abs(end - start - width / 2) <= widthOf(label) / 2);
+  return [{ label, spans, labelSpan: [start, start + width], hidesEnd }];
 }
 
 /** The gear's bands, side by side where they don't overlap. Barred gear has no place in the picture. */

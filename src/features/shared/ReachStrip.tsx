@@ -11,6 +11,8 @@ import { FONTS, useColors } from '@/ui/theme';
 import { ReachBars, type StripCarrier } from './ReachBars';
 
 const MAX_LANES = 4;
+/** Takes a long label clear of its bracket. */
+const LABEL_DROP = 9;
 /** Generous guesses, which only decide whether two labels may share a line. */
 const LETTER_WIDTH = 7.5;
 const NARROWEST_STRIP = 328;
@@ -29,18 +31,22 @@ const across = ([from, to]: [number, number]): { left: DimensionValue; width: Di
 
 const Lane = memo(function Lane({ brackets }: { brackets: Bracket[] }): ReactElement {
   const { accent, ground } = useColors();
+  const drop = brackets.some(({ hidesEnd }) => hidesEnd) ? LABEL_DROP : 0;
   return (
-    <View>
+    <View style={{ paddingTop: drop }}>
       <Text variant="label" aria-hidden>
         {'\u00a0'}
       </Text>
       {brackets.flatMap(({ spans }) =>
         spans.map((span) => (
-          <View key={span[0]} style={[styles.bracket, across(span), { borderColor: accent }]} />
+          <View
+            key={span[0]}
+            style={[styles.bracket, across(span), { borderColor: accent }, drop > 0 && { height: drop - 2 }]}
+          />
         )),
       )}
       {brackets.map(({ label, labelSpan }) => (
-        <View key={labelSpan[0]} style={[styles.bracketLabel, across(labelSpan)]}>
+        <View key={labelSpan[0]} style={[styles.bracketLabel, across(labelSpan), { top: drop }]}>
           <Text
             variant="label"
             color="accent"

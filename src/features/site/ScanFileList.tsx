@@ -33,7 +33,9 @@ export function ScanFileList({
   async function remove(scan: ScanFile): Promise<void> {
     await changeVenue(venueId, (venue) => ({ survey: withoutScan(venue.survey, scan.id) }));
     notifyWithUndo(`${scan.name} removed`, () =>
-      withDraft({ kind: 'scan', venueId, scan }, () => changeVenue(venueId, (venue) => ({ survey: withScans(venue.survey, [scan]) }))),
+      withDraft({ kind: 'scan', venueId, scan }, () =>
+        changeVenue(venueId, (venue) => ({ survey: withScans(venue.survey, [scan]) })),
+      ),
     );
   }
 
