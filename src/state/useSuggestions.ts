@@ -2,7 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { DataError } from '@/core/base/dataSource';
 import { InputError, isCodeMissing, messageOf } from '@/core/base/errors';
-import type { Place } from '@/core/places/place';
+import type { Suggestion } from '@/core/places/place';
 import { PLACE_NOT_FOUND } from '@/core/places/searchErrors';
 import { geocoder } from '@/services/geocoder';
 
@@ -10,12 +10,12 @@ const MIN_LENGTH = 3;
 const PAUSE_MS = 300;
 
 interface Suggestions {
-  places: Place[] | undefined;
+  places: Suggestion[] | undefined;
   /** They answer the text as it now stands. */
   isCurrent: boolean;
   problem: string | undefined;
   /** Searches at once, for the Search key and for Retry. Gives the places, unless the text changed meanwhile. */
-  searchNow(): Promise<Place[] | undefined>;
+  searchNow(): Promise<Suggestion[] | undefined>;
 }
 
 function describe(error: Error): string {
@@ -23,7 +23,7 @@ function describe(error: Error): string {
   return isExplained ? messageOf(error) : PLACE_NOT_FOUND;
 }
 
-function searchFor(text: string): { queryKey: string[]; queryFn: () => Promise<Place[]> } {
+function searchFor(text: string): { queryKey: string[]; queryFn: () => Promise<Suggestion[]> } {
   return { queryKey: ['places', text], queryFn: () => geocoder.search(text, 'US') };
 }
 
@@ -46,7 +46,7 @@ export function useSuggestions(typed: string, allowed: boolean): Suggestions {
     placeholderData: (previous) => previous,
   });
 
-  async function searchNow(): Promise<Place[] | undefined> {
+  async function searchNow(): Promise<Suggestion[] | undefined> {
     if (!allowed || text === '') return [];
     setAsked(text);
     // A failure is shown as `problem`.

@@ -53,13 +53,16 @@ test('a paste disables the earlier suggestions, and Search runs it on the first 
   expect(savedNames()).toEqual(['99503, Anchorage, AK']);
 });
 
-test('Search runs nothing when the text changes before its answer, or matches nothing', async () => {
+test('Search runs nothing when the text changes before its answer, matches nothing, or fits two places', async () => {
   await openApp();
   await type('Where is the job?', 'Boise');
   pressSearch();
   fireEvent.changeText(screen.getByLabelText('Where is the job?'), 'Madison Square Park');
   pressSearch();
   expect(await screen.findByText(/Couldn't find that place/)).toBeTruthy();
+  await type('Where is the job?', 'Arlington');
+  pressSearch();
+  await screen.findByText(/may also mean Arlington, VA\. Pick a place/);
   await wait(1000);
   expect(screen).toHavePathname('/');
   expect(savedNames()).toEqual([]);

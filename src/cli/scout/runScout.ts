@@ -6,6 +6,7 @@ import { InputError } from '@/core/base/errors';
 import { loadCatalogue } from '@/core/gear/catalogue';
 import { outlookOf } from '@/core/outlook/outlook';
 import { gazetteerGeocoder } from '@/core/places/gazetteerGeocoder';
+import { withDoubtNoted } from '@/core/places/place';
 import type { SheetInput } from '@/core/sheet/content';
 import { EMPTY_SURVEY, withScans, type Survey } from '@/core/survey/survey';
 import { print, writeOutput } from '../output';
@@ -57,7 +58,7 @@ export async function runScout(data: DataSource, text: string, options: ScoutOpt
   const surroundings = surroundingsFrom(options);
   const now = new Date();
   const createdAt = now.toISOString();
-  const [[place], catalogue, survey] = await Promise.all([
+  const [[found], catalogue, survey] = await Promise.all([
     gazetteerGeocoder(data).search(text, 'US'),
     options.gear === undefined ? [] : loadCatalogue(data),
     surveyOf(options, createdAt),
@@ -65,7 +66,7 @@ export async function runScout(data: DataSource, text: string, options: ScoutOpt
   const { indoors, licensed = false, paper } = options;
   const model = indoors || options.model === 'terrain' ? 'terrain' : 'worstCase';
   const venue = {
-    ...venueOf(await runAdvisory(data, place, { id: randomUUID(), createdAt })),
+    ...venueOf(await runAdvisory(data, withDoubtNoted(found), { id: randomUUID(), createdAt })),
     surroundings,
     survey,
   };

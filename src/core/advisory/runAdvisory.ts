@@ -2,7 +2,7 @@ import type { DataSource } from '../base/dataSource';
 import { InputError } from '../base/errors';
 import { bearingDeg, type LatLon } from '../base/geo';
 import { isNearMexico } from '../outlines/borders';
-import type { Place } from '../places/place';
+import { placeSchema, type Place } from '../places/place';
 import { COUNTRY_NAMES } from '../regions/countries';
 import { INDOOR_LOSS_DB } from '../propagation/buildingLoss';
 import { terrainLevelsDbm } from '../propagation/terrainLevel';
@@ -55,7 +55,7 @@ export async function runAdvisory(
   const locality = { place, stations, publicSafety, nearBorder };
   return {
     ...run,
-    place,
+    place: placeSchema.parse(place),
     dataSnapshot,
     radiusKm: RADIUS_KM,
     ...rateChannels(locality, 'worstCase'),

@@ -2,8 +2,9 @@
 import { ABROAD, type Entry } from './entry';
 import { followsStreet, KNOWN_TOWN_POPULATION, type Locality } from './localities';
 import { bestOfEachFirst, FAR_BIGGER, type Match, type Search } from './nameSearch';
+import { qualifiersEndingAt } from './qualifiers';
 import { sitesIn } from './sitesIn';
-import type { Word } from './words';
+import { isCode, type Word } from './words';
 
 const ZIP_NOTE = 'Address placed at the center of its ZIP code';
 const CITY_NOTE = 'Address placed at the center of its city';
@@ -29,13 +30,26 @@ function centresOf(
     // A village's name beside a far ZIP is more often a district that isn't listed.
     const [{ entry: town }] = towns;
     const rivals = town.weight >= KNOWN_TOWN_POPULATION ? [town, rivalZip] : [rivalZip, town];
-    return rivals.map((entry) => noted(entry, CONFLICT_NOTE));
+    return rivals.map((entry) => ({ ...noted(entry, CONFLICT_NOTE), orElse: rivals[1] }));
   }
   const placed = (lead.length > 0 || isDoubtful) && (hasStreet ? CITY_NOTE : UNLISTED_NOTE);
   const isRival = ({ entry, score }: Match): boolean =>
     entry.region !== towns[0].entry.region && score * FAR_BIGGER > towns[0].score;
   const doubt = towns.some(isRival) && NO_STATE_NOTE;
-  return towns.map(({ entry, note }) => noted(entry, note, placed, doubt));
+  return towns.map(({ entry, note, score }) => ({ ...noted(entry, note, placed, doubt), score }));
+}
+
+/** What seems a town may be a state ("Tipitina's, LA"), a name ("George Washington Hall") or abroad ("Nelson, NZ"). */
+function areaInstead(words: Word[], { start, end, towns, zip, isDoubtful }: Locality): string | undefined {
+  if (zip || towns.length === 0) return undefined;
+  const [state] = qualifiersEndingAt(words, end).find((each) => each.start === start)?.regions ?? [];
+  if (state?.country === 'US') return `somewhere in the state of ${state.name}`;
+  const { endsPart, isCapitals } = words[end - 1];
+  const runsOn = isDoubtful && !endsPart && !isCapitals && qualifiersEndingAt(words, end).length > 0;
+  if (runsOn) return 'something of that name in another town';
+  const isUnknownCode =
+    end === words.length - 1 && isCode(words[end]) && qualifiersEndingAt(words, end + 1).length === 0;
+  return isUnknownCode ? 'a place abroad' : undefined;
 }
 
 /** The places at these localities, in the order written. */
@@ -59,9 +73,16 @@ export async function matchAddresses(
         isTownFirst && before.length === 0
           ? await sitesIn(search, words.slice(locality.end), locality)
           : before;
-      return sites.length > 0 ? sites : centresOf(locality, lead, hasStreet);
+      if (sites.length > 0) return sites;
+      const orElse = areaInstead(words, locality);
+      return centresOf(locality, lead, hasStreet).map((centre) => ({ orElse, ...centre }));
     }),
   );
   const doubtful = addresses.filter((_, index) => localities[index].isDoubtful);
-  return bestOfEachFirst([...addresses.filter((each) => !doubtful.includes(each)), ...doubtful]);
+  const firm = addresses.filter((each) => !doubtful.includes(each));
+  const second = (firm.length > 0 ? firm : doubtful).at(1)?.[0].entry;
+  return bestOfEachFirst([...firm, ...doubtful]).map((match) => ({
+    ...match,
+    orElse: second ?? match.orElse,
+  }));
 }

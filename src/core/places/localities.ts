@@ -167,7 +167,7 @@ async function loneParts(search: Search, words: Word[]): Promise<{ found: Locali
   return { found, states };
 }
 
-/** Each town or ZIP that stands alone after a street, or else the last one. None overrules a state after it. */
+/** Each town or ZIP that stands alone after a street, or else the last one and any apart from it. None overrules a state after it. */
 export async function loneLocalities(search: Search, words: Word[]): Promise<Locality[]> {
   const { found, states } = await loneParts(search, words);
   // A ZIP that agreed with the town beside it would not be here: it is mistyped, or another country's postcode.
@@ -187,13 +187,25 @@ export async function loneLocalities(search: Search, words: Word[]): Promise<Loc
   if (afterStreets.length > 0) return afterStreets;
   const last = trusted.slice(-1);
   const state = states.find(({ start, zip }) => zip || last.every(({ end }) => start >= end));
-  return state ? misspeltTown(search, words, state) : last;
+  const apart = trusted.filter(({ end, zip }) => !zip && end < last[0].start);
+  return state ? misspeltTown(search, words, state) : [...last, ...apart];
+}
+
+/** A town and state that run on into more words may open a name, as in "New York New York Hotel Las Vegas". */
+async function withClosingTown(search: Search, words: Word[], agreeing: Locality[]): Promise<Locality[]> {
+  if (agreeing.some(({ isDoubtful, end }) => !isDoubtful || words[end - 1].endsPart)) return agreeing;
+  const { end } = agreeing[agreeing.length - 1];
+  const closing = (await loneLocalities(search, words))
+    .filter(({ start, towns }) => start >= end && towns[0]?.entry.weight >= KNOWN_TOWN_POPULATION)
+    .map((each) => ({ ...each, isDoubtful: true }));
+  return words[end - 1].isCapitals ? [...agreeing, ...closing] : [...closing, ...agreeing];
 }
 
 /** The localities that agree in themselves, and any other address in the text that ends with a known town. */
 export async function fullAddresses(search: Search, words: Word[]): Promise<Locality[]> {
   const agreeing = await agreeingLocalities(search, words);
-  if (agreeing.length === 0 || runsOf(words, ({ inStreet }) => !inStreet).length < 2) return agreeing;
+  if (agreeing.length === 0) return agreeing;
+  if (runsOf(words, ({ inStreet }) => !inStreet).length < 2) return withClosingTown(search, words, agreeing);
   const others = (await loneLocalities(search, words)).filter(({ start, end, towns }) => {
     const next = agreeing.find((each) => each.end > start);
     const isApart = !next || words.slice(end, next.start).some(({ inStreet }) => inStreet);

@@ -29,6 +29,8 @@ export interface Match {
   entry: Entry;
   score: number;
   note?: string;
+  /** Another reading of the text that is as likely: a place, or words for an area. */
+  orElse?: Entry | string;
 }
 
 function handicap({ region }: Entry, home: Country): number {

@@ -15,7 +15,20 @@ export const placeSchema = z.object({
 });
 export type Place = z.infer<typeof placeSchema>;
 
+export interface Suggestion extends Place {
+  /** On the first, what else the text may as well mean. It must then not be taken in silence. */
+  orElse?: string;
+}
+
+export const DOUBT_OPENING = 'This may also mean';
+
+/** For where nobody can be asked which place they mean: this one, with its doubt in its note. */
+export function withDoubtNoted({ orElse, ...place }: Suggestion): Place {
+  if (!orElse) return place;
+  return { ...place, note: [`${DOUBT_OPENING} ${orElse}`, place.note].filter(Boolean).join('. ') };
+}
+
 export interface Geocoder {
   /** Up to five places, best first. Rejects when nothing matches. */
-  search(text: string, country: Country): Promise<Place[]>;
+  search(text: string, country: Country): Promise<Suggestion[]>;
 }

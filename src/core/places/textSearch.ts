@@ -1,5 +1,6 @@
 import { unique } from '../base/lists';
 import { matchAddresses, UNLISTED_NOTE } from './addressSearch';
+import { ABROAD } from './entry';
 import { foldWords, keyOf } from './fold';
 import { areGeneric, areTownFeatures } from './genericWords';
 import {
@@ -25,7 +26,7 @@ import { isOneState, regionsStarting, type Region } from './regions';
 import { OutsideCoverageError } from './searchErrors';
 import { readLines, zipsStarting } from './shards';
 import { namesIn, sitesIn } from './sitesIn';
-import { runsEndingAt, runsOf, textsOf, wordsOf, type Word } from './words';
+import { isCode, runsEndingAt, runsOf, textsOf, wordsOf, type Word } from './words';
 
 const MAX_COUNTRY_WORDS = 4;
 const MAX_HALF_TYPED_WORDS = 2;
@@ -66,7 +67,7 @@ function notedIfRegion(matches: Match[], words: Word[]): Match[] {
   const isRegion =
     closing?.start === 0 && !closing.zip && textsOf(words).join('').length >= MIN_REGION_LETTERS;
   return isRegion && matches[0]?.entry.weight < METROPOLIS_POPULATION
-    ? matches.map((match) => ({ ...match, note: REGION_NOTE }))
+    ? matches.map((match) => ({ ...match, note: REGION_NOTE, orElse: 'a state or a country' }))
     : matches;
 }
 
@@ -97,7 +98,7 @@ const refuseOtherCountries: Matcher = async (search, words) => {
   const country = endings.find((run) => countries.includes(`\n${keyOf(textsOf(run))}\n`));
   if (!country) return [];
   const start = words.length - country.length;
-  // "New Jersey" is not Jersey, and "ask for Jordan" after an address is not a country.
+  // "New Jersey" is not Jersey, and "call Jordan" after an address is not a country.
   const isEndOfState = qualifiersEndingAt(words, words.length).some((region) => region.start <= start);
   const afterStreet = runsOf(words.slice(words.map(({ inStreet }) => inStreet).lastIndexOf(true) + 1));
   const isRemark = !country[0].startsPart && words.some(({ inStreet }) => inStreet) && afterStreet.length > 1;
@@ -107,6 +108,16 @@ const refuseOtherCountries: Matcher = async (search, words) => {
     matchKey(search, keyOf(textsOf(run))),
   );
   if (towns.length > 0) return [];
+  throw new OutsideCoverageError();
+};
+
+/** No Amsterdam is in Newfoundland, so "Amsterdam, NL" is the one abroad. Nor is "Delhi, IN" a slip for Delphi. */
+const refuseCityAbroad: Matcher = async (search, words) => {
+  const town = runsOf(words).at(-2);
+  if (!town || !isCode(words[words.length - 1])) return [];
+  const named = await matchKey(search, keyOf(textsOf(town)));
+  const biggest = Math.max(...named.map(({ entry }) => entry.weight));
+  if (!named.some(({ entry }) => entry.region === ABROAD && entry.weight === biggest)) return [];
   throw new OutsideCoverageError();
 };
 
@@ -177,6 +188,7 @@ const MATCHERS = [
   matchName,
   matchFullAddresses,
   refuseOtherCountries,
+  refuseCityAbroad,
   matchHalfTypedRegion,
   matchMisspeltName,
   matchTownAtEdge,

@@ -8,6 +8,8 @@ const NUMBERED_THING =
 /** The day's schedule names no place: "load-in" is not in Indiana, nor "5pm MT" in Montana. */
 const SCHEDULE =
   /\b(?:load|check|get)[ -](?:in|out)\b|\b\d{1,2}(?:[:.]\d\d)? ?[ap]m\b(?: [ecmp][sd]?t\b(?!\.? [a-z]))?/gi;
+/** Nor does "ask for Madison". */
+const PERSON = /\b(?:ask for|contact|attn|c\/o)[.:]? +[a-z]+/gi;
 const DATE_OR_FRACTION = /\b\d{1,2}\/\d{1,2}(?:\/\d{2,4})?\b|\b\d{1,3}\.\d{3,}/g;
 const STATE_TOUCHING_ZIP = /\b([A-Z]{2})(\d{5})\b/g;
 const ZIP_PLUS_FOUR = /\b(\d{5})[\u2010-\u2015-]?\d{4}\b|\b(\d{5}) \d{4}$/gm;
@@ -40,6 +42,9 @@ export interface Word {
 
 export const isNumber = (text: string): boolean => /^\d+[a-z]?$/.test(text);
 export const isZip = (text: string): boolean => /^\d{5}$/.test(text);
+/** Written as a state's or a country's code is. */
+export const isCode = ({ text, isCapitals, startsPart }: Word): boolean =>
+  isCapitals && startsPart && /^[a-z]{2}$/.test(text);
 export const textsOf = (words: Word[]): string[] => words.map(({ text }) => text);
 
 /** Where the street that follows a house number ends, or 0 when none does. */
@@ -68,6 +73,7 @@ export function wordsOf(text: string): Word[] {
     .replace(DATE_OR_FRACTION, ' ')
     .replace(PHONE, ',')
     .replace(SCHEDULE, ',')
+    .replace(PERSON, ',')
     .replace(NUMBERED_THING, ',')
     .replace(STATE_TOUCHING_ZIP, '$1 $2')
     .replace(ZIP_PLUS_FOUR, '$1$2')

@@ -57,7 +57,8 @@ export function useVenueChoice(
     setText(typed);
   }
 
-  const choice = picked ?? (!isAsking && found[0]?.country === 'US' ? fromFile(found[0]) : undefined);
+  const choice =
+    picked ?? (!isAsking && found[0]?.country === 'US' && !found[0].orElse ? fromFile(found[0]) : undefined);
   if (choice) {
     const field = (
       <Panel>

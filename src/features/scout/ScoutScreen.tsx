@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
-import type { Place } from '@/core/places/place';
+import { DOUBT_OPENING, type Place } from '@/core/places/place';
 import { PLACE_NOT_FOUND } from '@/core/places/searchErrors';
 import { COUNTRIES, COUNTRY_NAMES, type Country } from '@/core/regions/countries';
 import { useIsOffline } from '@/services/network';
@@ -34,6 +34,7 @@ export function ScoutScreen(): ReactElement {
   const isOffline = useIsOffline();
   const canSearch = !isOffline || searchOnDevice;
   const [text, setText] = useState('');
+  const [orElse, setOrElse] = useState<string>();
   const [foreign, setForeign] = useState<Place | null>(null);
   // Saved is read once the first screen shows.
   const entries = useSavedList(useDeferredValue(true, false)).data ?? [];
@@ -78,6 +79,7 @@ export function ScoutScreen(): ReactElement {
     const best = places.at(0);
     const meant = saved.find(({ summary }) => !best || summary?.place.id === best.id);
     if (meant) open(meant);
+    else if (best?.orElse) setOrElse(best.orElse);
     else if (best) pick(best);
   }
 
@@ -85,6 +87,7 @@ export function ScoutScreen(): ReactElement {
     if (run.isError) run.reset();
     // Only US places are searched, so typing goes back to that country without a tap.
     if (lastCountry !== 'US') changeSettings({ lastCountry: 'US' });
+    setOrElse(undefined);
     setText(typed);
   }
 
@@ -112,6 +115,7 @@ export function ScoutScreen(): ReactElement {
     if (suggestions.places) {
       return (
         <Section title="Suggestions" gap="none">
+          {orElse && <Notice message={`${DOUBT_OPENING} ${orElse}. Pick a place, or type more.`} />}
           <PlaceList places={suggestions.places} icon="pin" disabled={!suggestions.isCurrent} onPick={pick} />
         </Section>
       );

@@ -88,6 +88,13 @@ test('a stop that can’t be planned stays, a bare town is the one nearby, and a
   expect([stopName(barn), isCentre(barn.place)]).toEqual(['Nan’s Barn, Marietta, GA', true]);
 });
 
+test('a name that fits two towns is the one on the way, or else says that it may be the other', async () => {
+  const [, onTheWay] = await match('Baltimore\nArlington');
+  expect([onTheWay.place.label, onTheWay.place.note]).toEqual(['Arlington, VA', undefined]);
+  const [, alone] = await match('Denver\nArlington');
+  expect(alone.place).toMatchObject({ label: 'Arlington, TX', note: 'This may also mean Arlington, VA' });
+});
+
 test('a city abroad is never planned as its US namesake, unless that is on the way', async () => {
   const countries = async (text) => (await match(text)).map((each) => stopFor('', each, undefined).country);
   expect(await countries('Chicago\nToronto\nParis\nParis, France\nZzyzzqx')).toEqual([

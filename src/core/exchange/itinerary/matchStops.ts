@@ -2,7 +2,7 @@ import { MAX_NAME_LENGTH, type Venue } from '../../advisory/venue';
 import { InputError } from '../../base/errors';
 import { distanceKm } from '../../base/geo';
 import { sortedBy, unique } from '../../base/lists';
-import type { Geocoder, Place } from '../../places/place';
+import { withDoubtNoted, type Geocoder, type Place, type Suggestion } from '../../places/place';
 import { NAMESAKE_ABROAD, OutsideCoverageError, PLACE_NOT_FOUND } from '../../places/searchErrors';
 import type { Stop } from '../../plan/show';
 import { newStop, placeOfStop } from '../../plan/shows';
@@ -37,7 +37,7 @@ const nameOf = ({ label }: Place): string => label.split(',')[0];
 
 interface Found {
   /** Best first. */
-  namesakes: Place[];
+  namesakes: Suggestion[];
   problem: string | null;
 }
 
@@ -81,16 +81,20 @@ export async function matchStops(geocoder: Geocoder, stops: readonly ItinerarySt
   const found: Found[] = [];
   for (const stop of stops) found.push(await find(geocoder, stop));
   const hub = hubOf(found.map(({ namesakes }) => namesakes));
-  const places = found.map(
+  const likeliest = found.map(
     ({ namesakes }) => (hub && namesakes.find((each) => isNear(each, hub))) ?? namesakes.at(0),
   );
   return stops.map(({ text, venue, date }, index) => {
-    const place = places[index];
-    if (!place) return { text, venue, date, place: null, problem: found[index].problem };
-    const isOnTheWay = [hub, places[index - 1], places[index + 1]].some(
-      (other) => other && !mayBeAbroad(other) && distanceKm(place, other) < ON_THE_WAY_KM,
-    );
-    return mayBeAbroad(place) && !isOnTheWay
+    const best = likeliest[index];
+    if (!best) return { text, venue, date, place: null, problem: found[index].problem };
+    const isOnTheWay = (place: Place): boolean =>
+      [hub, likeliest[index - 1], likeliest[index + 1]].some(
+        (other) => other && !mayBeAbroad(other) && distanceKm(place, other) < ON_THE_WAY_KM,
+      );
+    // The stops around it settle a doubt, where they can.
+    const settled = best.orElse ? found[index].namesakes.find(isOnTheWay) : undefined;
+    const place = withDoubtNoted(settled ? { ...settled, orElse: undefined } : best);
+    return mayBeAbroad(place) && !isOnTheWay(place)
       ? { text, venue, date, place: null, problem: ELSEWHERE }
       : { text, venue, date, place, problem: problemWith(place) };
   });

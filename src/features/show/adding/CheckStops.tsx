@@ -5,6 +5,7 @@ import { SURROUNDINGS_NAMES } from '@/core/advisory/venue';
 import { countOf, formatDate } from '@/core/base/format';
 import { plainWords } from '@/core/base/text';
 import { isCentre, stopName } from '@/core/exchange/itinerary/matchStops';
+import { DOUBT_OPENING } from '@/core/places/place';
 import { useGear } from '@/state/useGear';
 import type { OpenShow } from '@/state/useShow';
 import type { SavedEntry } from '@/storage/summaries';
@@ -50,12 +51,13 @@ const Matches = memo(function Matches({ stops, entries, onPick }: MatchesProps):
     const saved = savedOf(stop, entries);
     const name = saved?.name ?? stopName(stop);
     const isAsWritten = plainWords(text).every((word) => plainWords(name).includes(word));
+    const doubt = !saved && place?.note?.startsWith(DOUBT_OPENING) ? place.note : undefined;
     return (
       <ListItem
         key={index}
-        icon={problem ? 'alert' : saved ? 'bookmark' : 'pin'}
+        icon={problem || doubt ? 'alert' : saved ? 'bookmark' : 'pin'}
         title={name}
-        detail={problem ?? (isAsWritten ? undefined : `For “${text}”`)}
+        detail={problem ?? doubt ?? (isAsWritten ? undefined : `For “${text}”`)}
         onPress={() => onPick(stop)}
       >
         <Row wrap>
