@@ -1,13 +1,25 @@
 import { readFileSync } from 'node:fs';
-import { gzipSync } from 'node:zlib';
 import fc from 'fast-check';
-import { scanCsv, scanPoints } from '../../../tests/support/scans';
-import { InputError } from '../base/errors';
+import {
+  POINTS,
+  lines,
+  mhz,
+  comma,
+  group,
+  PLAIN,
+  UNSIGNED,
+  WSM_RELATIVE,
+  RTL_POWER,
+  SOAPY_POWER,
+  RF_EXPLORER,
+  CUMULATIVE,
+  sdb2,
+  sdb3,
+} from '../../../tests/support/scanFiles';
+import { scanCsv } from '../../../tests/support/scans';
 import { formatDate } from '../base/format';
 import { finish } from '../base/steps';
-import { checkScanSize, MAX_SCAN_BYTES } from './limits';
 import { readScan } from './readScan';
-import { scanFileSchema } from './scanFile';
 import { summariseScan } from './summariseScan';
 import { toScanFile } from './toScanFiles';
 
@@ -18,55 +30,6 @@ const pairs = (trace) =>
     Math.round(trace.frequenciesHz[i] / 1000),
     +level.toFixed(2),
   ]);
-
-const POINTS = scanPoints({ highKhz: 482_000, occupied: [15] });
-const lines = (row, points = POINTS) => points.map(([khz, level], i) => `${row(khz, level, i)}\n`).join('');
-const mhz = (khz) => (khz / 1000).toFixed(3);
-const comma = (value) => String(value).replace('.', ',');
-const group = (value, mark) => String(value).replace(/\B(?=(\d{3})+$)/g, mark);
-const PLAIN = lines((khz, level) => `${mhz(khz)},${level}`);
-const UNSIGNED = PLAIN.replace(/-/g, '');
-
-const WSM_RELATIVE =
-  'Receiver;EM 500\nRFUnit;dB;MinimumRFValue;0\n\nFrequency Range [kHz];470000;470050;25\n' +
-  'Frequency;RF level (%);RF level;Memory (%);Memory;Squelch (%);Squelch\n' +
-  '470000;0;0;;;12.5;5\n470025;50;20;;;12.5;5\n470050;2.5;1;;;12.5;5\n' +
-  '\nMarker;0\nIndex;Comment\n\nScales;3\nLevel (%);Level (units)\n25;10\n50;20\n100;40\n';
-const RTL_POWER =
-  '2026-01-01, 10:00:00, 470200000, 470400000, 100000.00, 8, -20, nan, -22\n' +
-  '2026-01-01, 10:00:00, 470000000, 470200000, 100000.00, 8, -inf, -1.#J, -25\n' +
-  '2026-01-01, 10:00:10, 470200000, 470400000, 100000.00, 8, -21, -nan(ind), -19\n' +
-  '2026-01-01, 10:00:10, 470000000, 4702';
-const SOAPY_HOP = '# Started: 2026-01-01 10:00:00\n#\n# frequency [Hz] power spectral density [dB/Hz]\n';
-const SOAPY_POWER = `${SOAPY_HOP}470e6 -99\n470.1e6 -98\n470.2e6 -97\n\n${SOAPY_HOP}470.3e6 -80\n`;
-const RF_EXPLORER = 'RF Explorer CSV data file: v005\nStart Frequency: 470MHZ\nStep Frequency: 500KHZ\n';
-const CUMULATIVE =
-  `${RF_EXPLORER}Sweep\tDate\tTime\tMilliseconds\t470.000\t470.500\n` +
-  '0\t1/2/2026\t10:00:00\t.282\t-100\t-90.5\n1\t1/2/2026\t10:00:01\t.470\t-99\t-101\n';
-const tags = (name, values) => values.map((value) => `<${name}>${value}</${name}>`).join('\n');
-const sdb2 = (...sets) =>
-  `<?xml version="1.0"?><scan_data_source><data_sets no_data_value="-140">
-  <freq_set>${tags('f', [470000, 470025, 470050])}</freq_set>
-  ${sets.map((set) => `<data_set freq_units="KHz" ampl_units="dBm">${tags('v', set)}</data_set>`).join('')}
-  </data_sets></scan_data_source>`;
-
-function sdb3(...sweeps) {
-  const FreqRanges = [{ StartFreq: 470000, EndFreq: 470050, StepFreq: 25 }];
-  const header = JSON.stringify({
-    AmplUnits: 'dBm',
-    FreqUnits: 'KHz',
-    BitWidth: 16,
-    NoDataValue: -1400,
-    'Scale Factor': 10,
-    BinarySchema: [{ Bytes: 4 }, { Bytes: 8 }, { Curve: { FreqRanges } }, { Bytes: 2 }],
-  });
-  const body = sweeps.flatMap((levels) => [
-    Buffer.from('@Swp00000000'),
-    Buffer.from(Int16Array.from(levels).buffer).swap16(),
-    Buffer.alloc(2),
-  ]);
-  return Buffer.concat([Buffer.from(`//@ShureScan\n${header}\n@Binary:`), ...body, Buffer.from('@End')]);
-}
 
 test.each([
   ['MHz', PLAIN],
@@ -239,10 +202,6 @@ test('reads the last of 1,024 columns', () => {
   expect([...read(wide).levels]).toEqual(Array(12).fill(-60));
 });
 
-test('says to export a compressed .rfe file as CSV', () => {
-  expect(() => finish(readScan(gzipSync('sweeps'), 'Stage.RFE'))).toThrow('export it as CSV');
-});
-
 test.each([
   ['Date/Time;2026-03-09 23:30:00', undefined, '9 Mar 2026'],
   ['Date/Time;09-03-2026 02-44-57 PM', [2026, 10, 1], '9 Mar 2026'],
@@ -283,48 +242,6 @@ test('takes unlabelled levels that cannot be dBm as relative', () => {
   expect(read(scanCsv({ floorDbm: 5, highKhz: 480_000 })).calibrated).toBe(false);
 });
 
-test.each([
-  [`${PLAIN}500.250.000,-90\n`, 'scan.csv: Line 482: "500.250.000" is not a frequency.'],
-  ['500.250.000,-90.5\n500.275.000,-91\n', 'Line 1: "500.250.000"'],
-  [`${PLAIN}482.025,loud\n`, 'Line 482: "loud" is not a signal level'],
-  [`${PLAIN}482025,-90\n`, 'Line 482: "482025" is not in the same unit'],
-  [`${scanCsv().replace(/\n/g, '\r\n')}1.2.3,-90`, 'Line 5522:'],
-  [sdb2([-99, 'x', -80]), 'Line 6: "x"'],
-  [sdb2([-99, -80]), '2 levels for 3 frequencies'],
-  [sdb3([1, 2, 3]).toString(), 'pick it instead of pasting it'],
-  [sdb3([1, 2, 3, 4]), 'damaged'],
-  [UNSIGNED, 'no minus signs'],
-  [`Freq,RSSI\n${UNSIGNED}`, 'no minus signs'],
-  [`MHz,dBm\n${UNSIGNED}`, 'no minus signs'],
-  [`# Hz S RI R 50\n${lines((khz) => `${khz * 1000} 0.5 -0.25`)}`, 'S-parameters'],
-  [
-    `Sweep,${POINTS.map(([khz]) => khz)}\n${[0, 1, 2].map((sweep) => `${sweep},${POINTS.map(([, level]) => level)}\n`).join('')}`,
-    'run along a row',
-  ],
-  [WSM_RELATIVE.replace(/^47\d+/gm, ''), 'not a scan'],
-  ['', 'it is empty'],
-  [lines((khz) => `${khz},${Array(1100).fill(-105)},-60`, POINTS.slice(0, 12)), 'over 1,024 columns'],
-  [`${PLAIN}482.025,${Array(1024).fill(-105)}\n`, 'over 1,024 columns'],
-  [Buffer.from('"RFExplorer PC Client - Format v001\0\0'), 'export it as CSV'],
-  ['<ANRITSU>\nP_0=-99 , 470 MHz\nP_1=-98\nP_2=-99 , 471 MHz\n', 'Line 3: "P_1=-98"'],
-  ['Dear all,\nthe call is at 6.', 'not a scan'],
-  ['476.350\n477.125\n501.900\n', 'not a scan'],
-  ['476,35\n477,1\n501,9\n', 'not a scan'],
-  ['Boom,476.350,-20\nLav,477.125,-30\n', 'not a scan'],
-  ['<html><body>Not found</body></html>', 'no Workbench scan data'],
-  ['470,-140\n471,-inf\n472,-140\n', 'no measured levels'],
-  ['1,'.repeat(600_000), 'over a million characters'],
-])('refuses bad input (%#)', (input, message) => {
-  expect(() => read(input)).toThrow(InputError);
-  expect(() => read(input)).toThrow(message);
-});
-
-test('refuses a file past the limit before reading any of it', () => {
-  expect(MAX_SCAN_BYTES).toBeGreaterThanOrEqual(50e6);
-  expect(() => checkScanSize(MAX_SCAN_BYTES, 'big.csv')).not.toThrow();
-  expect(() => readScan(new Uint8Array(MAX_SCAN_BYTES + 1), 'big.csv').next()).toThrow('at most 64 MB');
-});
-
 test('reports progress that rises to 1, and splits no character between pieces', () => {
   const bytes = Buffer.from(scanCsv({ stepKhz: 5 }).replace(/-/g, '−'));
   const progress = [...readScan(bytes, 'scan.csv')];
@@ -340,35 +257,5 @@ test('the order of rows never matters', () => {
       expect(pairs(read(lines((khz, level) => `${khz},${level}`, shuffled)))).toEqual(POINTS);
     }),
     { seed: 1, numRuns: 15 },
-  );
-});
-
-test('damaged files give a storable scan or an InputError', () => {
-  const samples = [scanCsv({ highKhz: 482_000, stepKhz: 500 }), WSM_RELATIVE, RTL_POWER, CUMULATIVE];
-  const files = [...samples, sdb2([-99, -98, -80]), sdb3([-995, -900, -800])].map((file) =>
-    Buffer.from(file),
-  );
-  const token = fc.constantFrom(...', ; \n \r " - . 0 e999 9999999 < > </v> nan \t'.split(' '), ' ', '');
-  const insert = fc.oneof(
-    token.map((text) => Buffer.from(text)),
-    fc.uint8Array({ maxLength: 4 }),
-  );
-  const edits = fc.array(fc.tuple(fc.integer({ min: 0, max: 9999 }), fc.nat(12), insert), { maxLength: 6 });
-  fc.assert(
-    fc.property(fc.constantFrom(...files), edits, (file, changes) => {
-      const damaged = changes.reduce((bytes, [where, cut, added]) => {
-        const at = where % (bytes.length + 1);
-        return Buffer.concat([bytes.subarray(0, at), added, bytes.subarray(at + cut)]);
-      }, file);
-      try {
-        const trace = read(damaged);
-        expect([...trace.levels, ...trace.frequenciesHz].every(Number.isFinite)).toBe(true);
-        scanFileSchema.parse(toScanFile(trace, NOW));
-        expect(summariseScan([trace], NOW).floorDbm).not.toBeNaN();
-      } catch (error) {
-        if (!(error instanceof InputError)) throw error;
-      }
-    }),
-    { seed: 6, numRuns: Number(process.env.FUZZ_RUNS ?? 500) },
   );
 });
