@@ -15,6 +15,8 @@ export const NAMES = [
 
 export const kit = async (spec, ...nicknames) =>
   (await gearOf(spec)).map((item, index) => ({ ...item, nickname: nicknames[index] ?? item.nickname }));
+export const bagKit = () =>
+  kit('lectrosonics-wideband-hybrid-a1:6,lectrosonics-single-block-block-21:2', 'Lav', 'Boom');
 export const sheetOf = (outlook, rest = {}) =>
   layOutSheet({ outlook, plan: null, paper: 'letter', now: new Date(NOW), ...rest });
 export const sheetAt = (at, rest = {}) => {
@@ -22,6 +24,14 @@ export const sheetAt = (at, rest = {}) => {
   return sheetOf(view(venues[0], { licensed }, gear), { plan: reviewAt(at), ...rest });
 };
 
+/** The show with more stops, each a copy of its first with these changes. */
+export const withStops = (at, stops, more = []) => ({
+  ...at,
+  show: { ...at.show, stops: [at.show.stops[0], ...stops.map((stop) => ({ ...at.show.stops[0], ...stop }))] },
+  today: { ...at.today, venues: [...at.today.venues, ...more] },
+});
+export const lineFor = (start, ...pages) =>
+  pages.flatMap((page) => page.transcript).find((line) => line.startsWith(`${start} ·`));
 export const linesOf = (page) => page.steps.filter(({ kind }) => kind === 'text');
 export const drawn = (...pages) =>
   pages

@@ -8,7 +8,7 @@ import { INK, rule, signBox, TYPE } from './parts';
 
 /** More columns than this would not fit beside the ratings. */
 export const MAX_BLOCKS = 8;
-const LETTERED_PITCH = 7.2;
+const LETTERED_PITCH = 7.6;
 const NAMED_PITCH = 46;
 const BAR_WIDTH = 3;
 

@@ -10,7 +10,7 @@ import type { Area, Draft } from './fitPage';
 import { balanced, inColumns } from './flow';
 import { footer, masthead, warningBar } from './frame';
 import { GAP, heading, TYPE } from './parts';
-import { answerAndPicture } from './picture';
+import { answerAndPicture, type PictureSize } from './picture';
 import { planHeading, planTable } from './planTable';
 
 const MAX_PLAN_COLUMNS = 3;
@@ -19,6 +19,7 @@ const BAR_HEIGHT = { usual: 32, perAir: 12 };
 
 export interface Arrangement {
   channelColumns: number;
+  picture: PictureSize;
   withPlan: boolean;
   /** How many suggestions are shown. */
   shown: number;
@@ -67,11 +68,11 @@ export function drafter(content: Content, { width }: Area): (arrangement: Arrang
   const tunings = plan?.groups.flatMap(({ lines }) => lines.flatMap(({ tuning }) => tuning ?? [])) ?? [];
   const built = new Map<string, Box>();
   return (arrangement) => {
-    const { channelColumns, withPlan, shown, air, slack, noteLines } = arrangement;
+    const { channelColumns, picture, withPlan, shown, air, slack, noteLines } = arrangement;
     const once = (key: string, build: () => Box): Box => remembered(built, `${key} ${air}`, build);
     const sections = [
-      once('answer', () =>
-        answerAndPicture(outlook, tunings, width, BAR_HEIGHT.usual + air * BAR_HEIGHT.perAir),
+      once(`answer ${picture}`, () =>
+        answerAndPicture(outlook, tunings, width, BAR_HEIGHT.usual + air * BAR_HEIGHT.perAir, picture),
       ),
       warningBar([...warnings, ...leftOffBy(content, arrangement)], width),
       plan && withPlan && once(`plan ${slack}`, () => planSection(plan, width, arrangement)),

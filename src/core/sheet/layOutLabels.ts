@@ -14,10 +14,10 @@ const LABEL = { width: 126, height: 54 };
 const INSET = 4;
 const CUT_WEIGHT = 0.3;
 const NAME = { ...TYPE.strong, size: 10 };
-const SMALLEST_TYPE = 6;
+const SMALLEST_TYPE = 6.5;
 const FREQUENCY = { ...TYPE.figure, size: 14 };
 const DISPLAY = TYPE.strong;
-const FINE = { size: 5.5, color: INK.text };
+const FINE = { size: SMALLEST_TYPE, color: INK.text };
 
 function label({ name }: Line, tuning: Tuning, { revision, title }: StopReview): Box {
   const room = LABEL.width - 2 * INSET;
@@ -33,8 +33,8 @@ function label({ name }: Line, tuning: Tuning, { revision, title }: StopReview):
     [INSET, 3 + baselineDrop(NAME, nameStyle), paragraph(name, nameStyle, room, oneLine)],
     [INSET, 15.5, paragraph(frequency, FREQUENCY, room)],
     [INSET + room - displayRoom, 32.3 - shown.height, shown],
-    [INSET, 34.5, paragraph(mark, { ...TYPE.label, color: INK.text }, room, oneLine)],
-    [INSET, 44, paragraph(`${revision} · ${title}`, FINE, room, oneLine)],
+    [INSET, 33.5, paragraph(mark, { ...TYPE.label, color: INK.text }, room, oneLine)],
+    [INSET, 43, paragraph(`${revision} · ${title}`, FINE, room, oneLine)],
   ]);
   return { ...drawn, height: LABEL.height, says: transcriptOf(drawn).join(' · ') };
 }

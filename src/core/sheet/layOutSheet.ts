@@ -19,8 +19,9 @@ const NOTE_LINES = { fewest: 2, most: 48 };
 const MAX_PLAN_ROWS = 100;
 /** A plan that would leave room for fewer items' best channels moves to its own list. */
 const FEWEST_BESIDE_PLAN = 8;
-/** Slightly smaller type is better than leaving something off. */
-const SCALES = [1, 0.93, 0.86];
+/** The second takes the smallest print to 6.5 pt, under which it is hard to read on paper. */
+const SCALES = [1, 0.93];
+const PICTURES: Arrangement['picture'][] = ['whole', 'bars', 'none'];
 const SHRINK = 0.92;
 
 export interface Sheet extends Page {
@@ -60,15 +61,16 @@ function fittingAt(content: Content, paper: Paper, scale: number): Fitting {
   return { scale, draft, fits: (arrangement) => roomLeft(draft(arrangement), area) >= 0 };
 }
 
-/** Gives up the channels' reasons first, then type size, then some best channels, then the plan. */
+/** Gives up the channels' reasons first, then the picture, a little type size, some best channels, and the plan. */
 function bestFit(content: Content, paper: Paper, scales: number[]): [Fitting, Arrangement] {
   const { plan, suggestions } = content;
   const fittings = scales.map((scale) => fittingAt(content, paper, scale));
   const smallest = fittings[fittings.length - 1];
   const planMayFit = plan && linesOf(plan).filter(({ tuning }) => tuning).length <= MAX_PLAN_ROWS;
   for (const withPlan of planMayFit ? [true, false] : [false]) {
-    const whole = {
+    const whole: Arrangement = {
       withPlan,
+      picture: 'none',
       channelColumns: 2,
       shown: suggestions.length,
       air: TIGHT,
@@ -76,8 +78,9 @@ function bestFit(content: Content, paper: Paper, scales: number[]): [Fitting, Ar
       noteLines: NOTE_LINES.fewest,
     };
     const fitting = fittings.find(({ fits }) => fits(whole));
-    const withReasons = { ...whole, channelColumns: 1, air: AIR_FOR_REASONS };
-    if (fitting) return [fitting, fitting.fits(withReasons) ? withReasons : whole];
+    const pictured = PICTURES.map((picture) => ({ ...whole, picture }));
+    const withReasons = { ...pictured[0], channelColumns: 1, air: AIR_FOR_REASONS };
+    if (fitting) return [fitting, [withReasons, ...pictured].find(fitting.fits) ?? whole];
     const fewest = withPlan ? FEWEST_BESIDE_PLAN : 1;
     const cut = largest(fewest, suggestions.length - 1, (shown) => ({ ...whole, shown }), smallest.fits);
     if (cut) return [smallest, cut];

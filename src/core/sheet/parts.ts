@@ -33,7 +33,7 @@ export const TYPE = {
   strong: { size: 8, bold: true, color: INK.text },
   body: { size: 7.5, color: INK.text },
   small: { size: 7, color: INK.muted },
-  label: { size: 6.5, bold: true, color: INK.muted },
+  label: { size: 7, bold: true, color: INK.muted },
 } satisfies Record<string, Style>;
 
 export const TONE_INKS: Record<Tone, string> = { good: '#0A6B38', fair: '#8A5A00', poor: '#B3261E' };

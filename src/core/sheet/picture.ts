@@ -12,7 +12,12 @@ import { keyLines, type KeyEntry } from './flow';
 import { widthOf } from './measure';
 import { hatched, INK, roomFor, rule, signBox, TONE_INKS, TYPE } from './parts';
 
+/** How much of the picture is drawn. The channel table says all that it shows, so it can give way. */
+export type PictureSize = 'whole' | 'bars' | 'none';
+
 const MAX_LANES = 5;
+/** Takes a long label clear of its bracket. */
+const LABEL_DROP = 4.6;
 const BAR_INSET = 1.8;
 const MIN_BAR_HEIGHT = 2.5;
 const SIGN_SIZE = 7;
@@ -63,9 +68,10 @@ function plot(bars: Bar[], carriers: Tuning[], named: number[], width: number, h
   return group([[0, 0, rule(width)], ...columns, ...pins, [0, height, rule(width, 0.6, INK.text)]]);
 }
 
-function bracket({ label, spans, labelSpan: [start, end] }: Bracket, width: number): Child[] {
+function bracket({ label, spans, labelSpan: [start, end], hidesEnd }: Bracket, width: number): Child[] {
   const tick = shape('rectangle', 0.8, 4.4, INK.text);
   const room = (end - start) * width;
+  const top = hidesEnd ? LABEL_DROP : 0;
   const clearing = Math.min(room, widthOf(label, TYPE.label) + 5);
   return [
     ...spans.flatMap(([from, to]): Child[] => [
@@ -73,10 +79,10 @@ function bracket({ label, spans, labelSpan: [start, end] }: Bracket, width: numb
       [from * width, 3.6, rule((to - from) * width, 0.8, INK.text)],
       [to * width - 0.8, 0, tick],
     ]),
-    [start * width + (room - clearing) / 2, 0, rule(clearing, 7, INK.paper)],
+    [start * width + (room - clearing) / 2, top, rule(clearing, 7, INK.paper)],
     [
       start * width,
-      0,
+      top,
       paragraph(label, { ...TYPE.label, color: INK.text }, room, { align: 'centre', maxLines: 1 }),
     ],
   ];
@@ -110,7 +116,13 @@ function picture({ rows, gear, answer }: Outlook, tunings: Tuning[], width: numb
   return { ...stack(drawn, 2), says: '' };
 }
 
-export function answerAndPicture(outlook: Outlook, tunings: Tuning[], width: number, barHeight: number): Box {
+export function answerAndPicture(
+  outlook: Outlook,
+  tunings: Tuning[],
+  width: number,
+  barHeight: number,
+  size: PictureSize,
+): Box {
   const { answer, venue, powerLimit } = outlook;
   const terms = `${SURROUNDINGS_NAMES[venue.surroundings]} · ${powerLimit}`;
   const termsWidth = roomFor([terms], TYPE.strong);
@@ -123,5 +135,7 @@ export function answerAndPicture(outlook: Outlook, tunings: Tuning[], width: num
     ],
   ]);
   const detail = paragraph(`${answer.detail} ${answer.shelter ?? ''}`, TYPE.lead, width);
-  return stack([sentence, padded(detail, 0, 5), picture(outlook, tunings, width, barHeight)]);
+  if (size === 'none') return stack([sentence, detail]);
+  const gear = size === 'whole' ? outlook.gear : [];
+  return stack([sentence, padded(detail, 0, 5), picture({ ...outlook, gear }, tunings, width, barHeight)]);
 }
