@@ -30,9 +30,14 @@ test('a short swipe uncovers Rename and Delete, and a tap on the row only closes
   await swipe('Arches');
   await tap(page, 'Delete');
   await expect(text(page, 'Deleted “Arches”')).toBeVisible();
-  await tap(page, 'Undo');
-  await expect(byId(page, 'saved-Arches')).toBeVisible();
-  await page.reload();
+  // A reload that comes before the database hears of the Undo.
+  const reloaded = page.waitForEvent('load');
+  await control(page, 'Undo').evaluate((undo: HTMLElement) => {
+    Worker.prototype.postMessage = () => {};
+    undo.click();
+    location.reload();
+  });
+  await reloaded;
   await expect(byId(page, 'saved-Arches')).toBeVisible();
   await expectAccessible(page);
 });
@@ -89,19 +94,24 @@ test('Saved reviews only the plans of the rows in view', async ({ page }) => {
   await expect(byId(page, 'saved-Day 19')).toContainText('2 not safe');
 });
 
-test('a note typed without a pause survives a reload, and so does a neighbour’s that is added to it', async ({
-  page,
+test('a note typed without a pause survives closing the tab, and so does a neighbour’s that is added to it', async ({
+  page: first,
+  context,
 }) => {
   const survey = { scans: [], marks: [], note: { text: 'LED wall', writtenAt: EARLIER } };
-  const [path] = await seed(page, {
+  const [path] = await seed(first, {
     places: ['Ryman Auditorium', { query: 'Bridgestone Arena', name: 'Arena', survey }],
   });
+  await first.goto(path);
+  await tap(first, '1 finding from a nearby venue');
+  await expect(control(first, /^Take Note/)).toBeInViewport();
+  await control(first, 'Note on the venue', 'textbox').pressSequentially('Ask for Sam at the dock');
+  await first.close();
+  const page = await context.newPage();
   await page.goto(path);
+  await expect(text(page, /^Note of .*: Ask for Sam at the dock$/)).toBeVisible();
   await tap(page, '1 finding from a nearby venue');
-  await expect(control(page, /^Take Note/)).toBeInViewport();
-  const note = page.getByRole('textbox', { name: 'Note on the venue' });
-  await note.pressSequentially('Ask for Sam at the dock');
-  await page.reload();
+  const note = control(page, 'Note on the venue', 'textbox');
   await expect(note).toHaveValue('Ask for Sam at the dock');
   await expectAccessible(page);
 
