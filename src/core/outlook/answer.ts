@@ -3,7 +3,7 @@ import { SURROUNDINGS, type Surroundings } from '../advisory/venue';
 import { listOf } from '../base/format';
 import { isWithin } from '../base/ranges';
 import { isBarredInUs } from '../gear/usStanding';
-import { isVhf } from '../regions/channels';
+import { isUhfTv } from '../regions/channels';
 import { describePieces, type GearOutlook } from './gearOutlook';
 import { leadOf, tvList, tvPhrase, usableByAny, type Lead, type Tuner } from './lead';
 import {
@@ -47,13 +47,20 @@ function shelterLine(lead: Lead, conditions: Condition[], gear: Tuner[], own: Su
   return `${lead.permission === 'allowed' ? 'Expect' : lead.reach === 'none' ? 'It would have' : 'That rises to'} ${listOf(gains)}.`;
 }
 
-function aboutTheRest({ channels, moreCount }: Lead, usable: Prospect[]): string {
+function hasAllowedUhf(prospects: readonly Prospect[]): boolean {
+  return prospects.some(
+    ({ channel, permission, busy }) => isUhfTv(channel) && permission === 'allowed' && !busy,
+  );
+}
+
+function aboutTheRest({ channels, moreCount }: Lead, usable: Prospect[], all: Prospect[]): string {
   if (moreCount > 0)
     return `${moreCount} more ${moreCount === 1 ? 'is' : 'are'} allowed, with the same reach.`;
   const rest = usable.filter(({ channel }) => !channels.includes(channel));
   const weaker = rest.filter(({ permission, busy }) => permission === 'allowed' && !busy).length;
   if (weaker > 0) return `${weaker} more ${weaker === 1 ? 'is' : 'are'} allowed, with less reach.`;
-  return `Everything else is ${whyClosed(rest)}.`;
+  const untunable = all.filter(({ channel }) => !usable.some((each) => each.channel === channel));
+  return `${hasAllowedUhf(untunable) ? 'All else in your bands' : 'Everything else'} is ${whyClosed(rest)}.`;
 }
 
 function whyClosed(prospects: Prospect[]): string {
@@ -87,7 +94,7 @@ function withNothingAllowed(
 ): Pick<Answer, 'sentence' | 'detail' | 'tone'> {
   const [elsewhere] = rankProspects(prospects);
   const pieces = gear.find((each) => each.pieces)?.pieces;
-  const otherBandHasRoom = elsewhere?.permission === 'allowed' && !isVhf(elsewhere.channel);
+  const otherBandHasRoom = hasAllowedUhf(prospects);
   const nothing = otherBandHasRoom ? 'Nothing allowed in your bands' : 'No TV channel is allowed here';
   const usable = usableByAny(
     gear.map(({ item }) => item),
@@ -155,7 +162,7 @@ export function answerOf(conditions: Condition[], gear: GearOutlook[], surroundi
     detail:
       betterPart(lead, conditions, items, surroundings) ||
       mayBeUnbuilt(lead, conditions) ||
-      aboutTheRest(lead, usable),
+      aboutTheRest(lead, usable, prospects),
     shelter,
     tone: toneOf(lead),
     channels: lead.channels,
@@ -171,6 +178,10 @@ export function briefAnswer(
   const usable = usableByAny(gear, prospects);
   if (usable.length === 0) return { text: 'No gear on TV channels', tone: 'fair' };
   const lead = leadOf(rankProspects(usable));
-  if (lead?.permission !== 'allowed') return { text: 'No TV channel allowed', tone: 'poor' };
+  if (lead?.permission !== 'allowed')
+    return {
+      text: hasAllowedUhf(prospects) ? 'Nothing allowed in your bands' : 'No TV channel allowed',
+      tone: 'poor',
+    };
   return { text: `${tvList(lead.channels)} ${reachWords(lead)}`, tone: toneOf(lead) };
 }

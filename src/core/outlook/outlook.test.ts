@@ -83,6 +83,17 @@ test('barred gear has no good row, suggestion or bracket, until it is called com
   expect(view(venues.Moab, {}, [{ ...item, usCompliant: true }]).gear[0].line.verdict).toBe('Full reach');
 });
 
+test('a channel that only another band tunes is not called closed', async () => {
+  const ryman = await withGear(await venueAt('Ryman Auditorium'), 'shure-ulx-d-g50');
+  expect(rowOf(ryman, 34).permission).toBe('allowed');
+  expect(ryman.answer.detail).toBe('All else in your bands is inside a TV station’s area, or barred.');
+  const hops = await gearOf('lectrosonics-wideband-hybrid-b1');
+  expect([venues.la, venues.Chicago].map((venue) => briefAnswer(view(venue).rows, hops).text)).toEqual([
+    'Nothing allowed in your bands',
+    'No TV channel allowed',
+  ]);
+});
+
 test('a gear name too long for its bracket is marked, so that it can stand clear of it', async () => {
   const [item] = await gearOf('shure-ulx-d-g50');
   const hidesEnd = (nickname) =>
