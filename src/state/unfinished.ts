@@ -2,7 +2,7 @@
 import { keepDraft, readDrafts } from '@/services/drafts';
 import type { Store } from '@/storage/store';
 import { notifyError } from '@/ui/toast';
-import type { Draft } from './writeDraft';
+import type { Draft } from '@/storage/writeDraft';
 
 let draftCount = 0;
 
@@ -16,7 +16,7 @@ export async function withDraft(draft: Draft, write: () => Promise<unknown>): Pr
 /** Call it before anything reads the store. */
 export async function finishDrafts(store: Store): Promise<void> {
   for (const [key, draft] of readDrafts()) {
-    const { writeDraft } = await import('./writeDraft');
+    const { writeDraft } = await import('@/storage/writeDraft');
     await store.write((db) => writeDraft(db, draft)).catch(notifyError);
     keepDraft(key, undefined);
   }

@@ -12,7 +12,7 @@ import { formatDate } from '@/core/base/format';
 import { MAX_NOTE_LENGTH, withNote, type Note } from '@/core/survey/survey';
 import { keepDraft } from '@/services/drafts';
 import { useChangeVenue } from '@/state/useVenue';
-import type { Draft } from '@/state/writeDraft';
+import type { Draft } from '@/storage/writeDraft';
 import { Field } from '@/ui/Field';
 import { notifyError } from '@/ui/toast';
 import { messageOf } from '@/core/base/errors';

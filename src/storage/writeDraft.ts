@@ -3,11 +3,11 @@ import { gearItemSchema } from '@/core/gear/gearItem';
 import { showSchema } from '@/core/plan/show';
 import { scanFileSchema } from '@/core/scans/scanFile';
 import { withNote, withScans, type Survey } from '@/core/survey/survey';
-import { putBack } from '@/storage/deletion';
-import { writeGear } from '@/storage/gear';
-import { writeShow } from '@/storage/shows';
-import type { Database } from '@/storage/store';
-import { readVenueRow, updateVenue, venueFromRow } from '@/storage/venues';
+import { putBack } from './deletion';
+import { writeGear } from './gear';
+import { writeShow } from './shows';
+import type { Database } from './store';
+import { readVenueRow, updateVenue, venueFromRow } from './venues';
 
 const rowsOf = <Column extends string>(...columns: Column[]): z.ZodType<Record<Column, string>[]> =>
   z.array(z.record(z.literal(columns), z.string()));
