@@ -56,6 +56,13 @@ test('a bag in Burbank arrives at its options, shows ten units at once, and ever
   }
   await tap(page, 'Undo the last edit');
   await expect(byId(page, 'plan-state')).toHaveText('8 of 14 tuned · 6 need a choice');
+
+  // A toast stands above a dialog, clear of its buttons.
+  await tap(page, /^Lav 1,/);
+  await tap(page, /^Lock/, 'switch');
+  const toast = await page.getByRole('dialog').getByRole('button', { name: 'Undo' }).boundingBox();
+  expect(toast.y + toast.height).toBeLessThan((await control(page, 'Close').boundingBox()).y);
+  await photograph(page, 'toast-over-dialog');
 });
 
 const offline = test.extend({ serviceWorkers: 'allow' });

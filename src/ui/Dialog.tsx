@@ -55,6 +55,7 @@ export function Dialog({
           style={[
             styles.box,
             tall && styles.tall,
+            isWide && styles.floating,
             { backgroundColor: ground, borderColor: rule, paddingBottom: insets.bottom },
           ]}
         >
@@ -89,6 +90,7 @@ export function Dialog({
 const styles = StyleSheet.create({
   scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
   centred: { justifyContent: 'center' },
+  floating: { marginBottom: SPACE.lg },
   toasts: {
     width: '100%',
     minHeight: TOAST_ROOM,

@@ -65,7 +65,11 @@ export function Screen({ title, back, action, footer, scroll = true, wide, child
             <Text grow variant={back ? 'heading' : 'figure'} level={1} numberOfLines={2} style={styles.title}>
               {title}
             </Text>
-            {action && <Row gap="lg">{action}</Row>}
+            {action && (
+              <Row wrap gap="lg" style={styles.action}>
+                {action}
+              </Row>
+            )}
           </Row>
         </View>
         {scroll ? (
@@ -96,6 +100,7 @@ const styles = StyleSheet.create({
   wide: { maxWidth: '100%' },
   // With large text, the action wraps under the title.
   header: { minHeight: 52, paddingBottom: 0, rowGap: 0, alignContent: 'center' },
+  action: { flexShrink: 1, rowGap: 0 },
   title: { minWidth: 110 },
   tabHeader: { paddingTop: SPACE.md },
   back: { alignSelf: 'center', gap: 0, marginLeft: -SPACE.xs - 2 },

@@ -45,7 +45,7 @@ export function GearLine({
         <Text variant="strong" color={line.verdict ? 'text' : toneColor(line.tone)} style={styles.where}>
           {line.where}
         </Text>
-        <Row gap="xs">
+        <Row gap="xs" style={styles.verdict}>
           {line.verdict && <Verdict text={line.verdict} tone={line.tone} />}
           {needsOptions && expanded === undefined && (
             <Text variant="label" color="accent">
@@ -94,7 +94,8 @@ export function GearLines({
 
 const styles = StyleSheet.create({
   line: { borderTopWidth: 1, paddingVertical: SPACE.sm + 2, justifyContent: 'center', gap: 2 },
-  row: { rowGap: 0, justifyContent: 'flex-end' },
-  name: { fontFamily: FONTS.bold, minWidth: 64 },
+  row: { rowGap: 0 },
+  name: { fontFamily: FONTS.bold, minWidth: 64, flexShrink: 1 },
+  verdict: { marginLeft: 'auto' },
   where: { flexGrow: 1 },
 });

@@ -6,7 +6,7 @@ import type { Choice } from '@/core/exchange/backup/standing';
 import { MAX_SAVED } from '@/storage/venues';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
-import { Panel } from '@/ui/Layout';
+import { Column, Panel } from '@/ui/Layout';
 import { Notice } from '@/ui/Notice';
 import { ProgressBar } from '@/ui/States';
 import { Text } from '@/ui/Text';
@@ -36,8 +36,27 @@ export function ImportDialog({ preview, progress, onImport, onClose }: Props): R
   const choose = (chosen: Entry[], choice: Choice): void =>
     setChoices(new Map([...choices, ...chosen.map(({ id }) => [id, choice] as const)]));
 
+  const footer = (
+    <Column grow>
+      {excess > 0 && (
+        <Notice
+          kind="warning"
+          message={`That would make ${venueCount} venues, and the limit is ${MAX_SAVED}. First delete ${countOf(excess, 'venue')} that this file doesn’t hold${keepsBoth ? ', or keep one version where you now keep both' : ''}.`}
+        />
+      )}
+      {progress !== null && <ProgressBar label="Importing" done={progress} />}
+      <Button
+        kind="primary"
+        icon="import"
+        label="Import now"
+        disabled={!takesAny || excess > 0}
+        onPress={() => onImport(takesSettings ? plan : { ...plan, changes: { ...changes, settings: {} } })}
+      />
+    </Column>
+  );
+
   return (
-    <Dialog title="In this file" onClose={onClose}>
+    <Dialog title="In this file" onClose={onClose} footer={footer}>
       {added.length > 0 && (
         <Panel gap="xs">
           <Text variant="strong">{`New: ${tally(added)}`}</Text>
@@ -57,20 +76,6 @@ export function ImportDialog({ preview, progress, onImport, onClose }: Props): R
           onChange={setTakesSettings}
         />
       )}
-      {excess > 0 && (
-        <Notice
-          kind="warning"
-          message={`That would make ${venueCount} venues, and the limit is ${MAX_SAVED}. First delete ${countOf(excess, 'venue')} that this file doesn’t hold${keepsBoth ? ', or keep one version where you now keep both' : ''}.`}
-        />
-      )}
-      {progress !== null && <ProgressBar label="Importing" done={progress} />}
-      <Button
-        kind="primary"
-        icon="import"
-        label="Import now"
-        disabled={!takesAny || excess > 0}
-        onPress={() => onImport(takesSettings ? plan : { ...plan, changes: { ...changes, settings: {} } })}
-      />
     </Dialog>
   );
 }

@@ -5,6 +5,7 @@ import { writeBackup } from '@/core/exchange/backup/backup';
 import { importPlanner, isEmptyDevice, type ImportPlan } from '@/core/exchange/backup/importPlan';
 import { checkBackupSize, openBackup } from '@/core/exchange/backup/readBackup';
 import type { Choices } from '@/core/exchange/backup/settle';
+import { dayOf } from '@/core/scans/days';
 import type { PickedFile } from '@/services/fileTypes';
 import { fileName, sendFile } from '@/state/sendFile';
 import type { StepRunner } from '@/state/useSteps';
@@ -29,7 +30,7 @@ async function send(store: Store, backup: Outgoing, name: string): Promise<void>
 
 export async function sendBackup(store: Store, onProgress: OnProgress): Promise<void> {
   const { backup, damaged } = await store.read((db) => collectBackup(db, onProgress));
-  await send(store, backup, `micplan-backup-${new Date().toISOString().slice(0, 10)}.json`);
+  await send(store, backup, `micplan-backup-${dayOf(new Date())}.json`);
   if (damaged > 0)
     notifyError(`The backup leaves out what couldn’t be read: ${countOf(damaged, 'damaged record')}.`);
 }
