@@ -4,6 +4,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm'); // SQLite on the web
+config.transformerPath = require.resolve('./tools/metro/transformer');
+config.transformer.minifierPath = require.resolve('./tools/metro/minifier');
+config.transformer.optimizationSizeLimit = 0; // Skips a slow renaming that the minifier does anyway.
 
 // Metro keeps whatever is imported. These two are never used, and would add a megabyte of code.
 // Reanimated is installed only because expo-router's packages ask for it.
