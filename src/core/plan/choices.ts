@@ -1,6 +1,5 @@
 import { asPart, type Steps } from '../base/steps';
 import type { GearItem } from '../gear/gearItem';
-import { demandsBeside } from './placing/demands';
 import { makeRoom, repaired, withPlan } from './planStop';
 import { soundUnits } from './sound';
 import { sceneOf } from './scene';
@@ -42,7 +41,5 @@ export function* changeChoices(at: At, { choices, rentals = [] }: Change): Steps
   const scene = sceneOf({ ...at, show });
   if (earlier && soundUnits(scene).length === scene.tuned.length) return yield* withPlan(scene, scene.tuned);
   const filled = yield* asPart(repaired(scene), 0, 0.3);
-  if (demandsBeside(scene, filled).length === 0) return yield* withPlan(scene, filled);
-  const replanned = yield* asPart(makeRoom(scene, filled), 0.3, 1);
-  return yield* withPlan(scene, replanned.length > filled.length ? replanned : filled);
+  return yield* withPlan(scene, yield* asPart(makeRoom(scene, filled), 0.3, 1));
 }

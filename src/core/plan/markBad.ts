@@ -8,7 +8,7 @@ import { keepWhatFits } from './placing/keep';
 import { placeUnits } from './placing/placeUnits';
 import { withRoleGap } from './placing/rolesApart';
 import { demandsFor, seatAt, seatedAs } from './placing/seats';
-import { solveFor } from './placing/solveFor';
+import { solveWhole } from './placing/solveFor';
 import { lockedIn, soundSpares } from './sound';
 import { frequenciesOf, withPlan } from './planStop';
 import { sceneOf, type Placement, type Scene } from './scene';
@@ -74,8 +74,8 @@ function* withHelp(scene: Scene, unit: Placement, helpers: Placement[], terms: T
     const movers = [unit, ...team];
     const held = apartFrom(scene, movers);
     const demands = terms(scene, movers);
-    const placed = yield* solveFor(scene, held, demands, team.length === 1 ? 'quick' : 'glance');
-    if (placed.length === movers.length) return yield* withRoleGap(scene, held, demands, placed, 'glance');
+    const placed = yield* solveWhole(scene, held, demands, team.length === 1 ? 'quick' : 'glance');
+    if (placed) return yield* withRoleGap(scene, held, demands, placed, 'glance');
   }
   return [];
 }

@@ -4,6 +4,7 @@ import { groupsOf, sortedBy, unique } from '../base/lists';
 import { asPart, inTurn, type Steps } from '../base/steps';
 import type { CatalogBlock } from '../gear/catalogue';
 import { blockLabel, fullName } from '../gear/coverage';
+import type { GearItem } from '../gear/gearItem';
 import { tightProfileOf } from '../gear/profiles';
 import { INSIDE_RULE, toneOf } from '../outlook/prospects';
 import { REACHES, reachWords, type Reach } from '../outlook/reach';
@@ -11,18 +12,19 @@ import { isAboveTv } from '../regions/channels';
 import { isInside, type Spot } from './airwaves';
 import { changeChoices, type Change } from './choices';
 import { kindredBands, rentalOf, roomiestBand } from './otherBands';
-import { makeRoom, withPlan } from './planStop';
+import { demandsBeside } from './placing/demands';
+import { solveFor } from './placing/solveFor';
+import { frequenciesOf, makeRoom, withPlan } from './planStop';
 import type { Mark } from './review/lines';
 import { shortfallOf } from './review/shortfall';
 import { sceneOf, type Group, type Scene } from './scene';
 import type { Show } from './show';
+import { withOwnGear } from './shows';
 import { meet } from './slots';
 import { soundUnits } from './sound';
-import type { At } from './today';
+import { stopOf, withStop, type At } from './today';
 
 const MAX_GROUPS_SWAPPED = 4;
-/** Past this many left out, each trial is a long search and no band will fit them all, so a group tries only its likeliest. */
-const MOST_MISSING_TO_COMPARE = 48;
 
 export interface PlanOption {
   /** `retune` gives nothing up: it moves units that an edit had left alone. */
@@ -33,6 +35,8 @@ export interface PlanOption {
   detail: string;
   /** How many units then have a frequency. */
   placed: number;
+  /** How many then still need a choice. */
+  missing: number;
   /** The least reach among the units that it adds, if any get a frequency. */
   reach: Reach | null;
   /** Those units by their reach, best first: `4 with half reach`. */
@@ -53,6 +57,7 @@ interface Swap {
   from: string;
   to: string;
   block: CatalogBlock;
+  rental: GearItem;
 }
 
 /** For each group that has some, the units that need a choice. */
@@ -95,50 +100,49 @@ function describeSwaps(swaps: Swap[]): Pick<Found, 'title' | 'detail'> {
   return { title: `Swap ${phrases.join('; ')}`, detail: `Rent or borrow ${listOf(rented)}.` };
 }
 
+/** The stop with the stand-ins on whatever is free, which is enough to compare bands by. */
+function* sketched(before: Scene, rental: GearItem, unitIds: string[]): Steps<Scene> {
+  const { choices } = before.stop;
+  const standIns = { ...choices.standIns, ...Object.fromEntries(unitIds.map((id) => [id, rental.id])) };
+  const show = withOwnGear(withStop(before, { choices: { ...choices, standIns } }), [rental]);
+  const scene = sceneOf({ ...before, show });
+  const demands = demandsBeside(scene, scene.tuned).filter(({ group }) => group.item.id === rental.id);
+  const tuned = [...scene.tuned, ...(yield* asPart(solveFor(scene, scene.tuned, demands, 'quick'), 0, 0))];
+  const after = { ...scene, show: withStop(scene, { frequenciesKhz: frequenciesOf(tuned) }), tuned };
+  return { ...after, stop: stopOf(after) };
+}
+
 /** Swaps only the units that are left out, group after group, each for the band that then fits the most. */
 function* otherBand(
   scene: Scene,
   attempt: Try,
   bandsFor: (group: Group) => CatalogBlock[],
 ): Steps<Found | null> {
-  const seriesCount = unique(leftOut(scene).map(({ group }) => group.item.block.series)).length;
-  let best = {
-    change: { choices: scene.stop.choices } as Change,
-    show: scene.show,
-    missing: countLeftOut(scene),
-    swaps: [] as Swap[],
-  };
-  for (const { group, unitIds } of sortedBy(leftOut(scene), ({ unitIds }) => [-unitIds.length]).slice(
-    0,
-    MAX_GROUPS_SWAPPED,
-  )) {
-    const {
-      change: { choices, rentals = [] },
-      missing,
-      swaps,
-    } = best;
+  const short = sortedBy(leftOut(scene), ({ unitIds }) => [-unitIds.length]);
+  const seriesCount = unique(short.map(({ group }) => group.item.block.series)).length;
+  let best = { scene, missing: countLeftOut(scene), swaps: [] as Swap[] };
+  for (const { group, unitIds } of short.slice(0, MAX_GROUPS_SWAPPED)) {
+    const before = best;
     const own = group.item.block;
-    for (const block of bandsFor(group).slice(0, missing > MOST_MISSING_TO_COMPARE ? 1 : undefined)) {
-      if (best.missing <= missing - unitIds.length) break;
+    for (const block of bandsFor(group)) {
+      if (best.missing <= before.missing - unitIds.length) break;
       const rental = rentalOf(block, group, unitIds.length);
-      const standIns = { ...choices.standIns, ...Object.fromEntries(unitIds.map((id) => [id, rental.id])) };
-      const change = { choices: { ...choices, standIns }, rentals: [...rentals, rental] };
-      const show = yield* attempt(change);
+      const trial = yield* sketched(before.scene, rental, unitIds);
+      const missing = countLeftOut(trial);
       // Band codes alone are plain only within one series.
       const isKin = block.series === own.series;
-      const from = isKin && seriesCount === 1 ? own.blockName : blockLabel(own);
-      const to = isKin ? block.blockName : blockLabel(block);
-      const trial = {
-        change,
-        show,
-        missing: countLeftOut(sceneOf({ ...scene, show })),
-        swaps: [...swaps, { from: `${unitIds.length} ${from}`, to, block }],
-      };
-      if (trial.missing < best.missing) best = trial;
+      const from = `${unitIds.length} ${isKin && seriesCount === 1 ? own.blockName : blockLabel(own)}`;
+      const swap = { from, to: isKin ? block.blockName : blockLabel(block), block, rental };
+      if (missing < best.missing) best = { scene: trial, missing, swaps: [...before.swaps, swap] };
     }
   }
-  if (best.swaps.length === 0) return null;
-  return { kind: 'otherBand', show: best.show, ...describeSwaps(best.swaps) };
+  const { swaps } = best;
+  if (swaps.length === 0) return null;
+  const show = yield* attempt({
+    choices: best.scene.stop.choices,
+    rentals: swaps.map(({ rental }) => rental),
+  });
+  return { kind: 'otherBand', show, ...describeSwaps(swaps) };
 }
 
 function* insideContours(scene: Scene, attempt: Try): Steps<Found | null> {
@@ -151,11 +155,13 @@ function* insideContours(scene: Scene, attempt: Try): Steps<Found | null> {
 
 function* retune(scene: Scene): Steps<Found | null> {
   if (leftOut(scene).every(({ group }) => group.room.length === 0)) return null;
+  const placed = yield* makeRoom(scene, soundUnits(scene));
+  if (placed.length <= scene.tuned.length) return null;
   return {
     kind: 'retune',
     title: 'Plan again',
     detail: 'It keeps every frequency that it can.',
-    show: yield* withPlan(scene, yield* makeRoom(scene, soundUnits(scene))),
+    show: yield* withPlan(scene, placed),
   };
 }
 
@@ -165,7 +171,8 @@ const workingOf = (spot: Spot): string =>
 
 function optionOf(before: Scene, { kind, title, detail, show }: Found): PlanOption | null {
   const after = sceneOf({ ...before, show });
-  if (countLeftOut(after) >= countLeftOut(before)) return null;
+  const [missing, missingBefore] = [after, before].map(countLeftOut);
+  if (missing >= missingBefore) return null;
   const total = after.groups.flatMap(({ units }) => units).length;
   const added = after.tuned.filter(({ holder }) => !(holder.id in before.stop.frequenciesKhz));
   const spots = sortedBy(
@@ -176,14 +183,15 @@ function optionOf(before: Scene, { kind, title, detail, show }: Found): PlanOpti
     kind,
     detail,
     show,
-    label: `${title}: ${total - countLeftOut(after)} of ${total}`,
+    label: `${title}: ${total - missing} of ${total}`,
     placed: after.tuned.length,
+    missing,
     reach: spots.at(-1)?.reach ?? null,
     reaches: groupsOf(spots, workingOf).map((alike) => ({
       text: `${alike.length} ${workingOf(alike[0])}`,
       tone: toneOf(alike[0]),
     })),
-    byHand: countLeftOut(before) - countLeftOut(after) - (after.tuned.length - before.tuned.length),
+    byHand: missingBefore - missing - (after.tuned.length - before.tuned.length),
     retuned: before.tuned.filter(
       ({ holder, frequencyKhz }) => after.stop.frequenciesKhz[holder.id] !== frequencyKhz,
     ).length,
@@ -198,8 +206,7 @@ export function* planOptions(at: At, catalogue: readonly CatalogBlock[], attempt
   const scene = sceneOf(at);
   if (countLeftOut(scene) === 0) return [];
   const tryChange = attempt ?? ((change: Change): Steps<Show> => changeChoices(at, change));
-  const fewestLeftOut = (options: PlanOption[]): number =>
-    Math.min(...options.map(({ show }) => countLeftOut(sceneOf({ ...at, show }))));
+  const fewestLeftOut = (options: PlanOption[]): number => Math.min(...options.map(({ missing }) => missing));
   function* offered(searches: Steps<Found | null>[]): Steps<PlanOption[]> {
     const found = yield* inTurn(searches, (search) => search);
     return found.flatMap((each) => (each && optionOf(scene, each)) ?? []);

@@ -1,5 +1,5 @@
 // Bands that could stand in for gear that doesn't fit.
-import { sortedBy } from '../base/lists';
+import { groupsOf, sortedBy } from '../base/lists';
 import { intersectRanges, subtractRanges, totalWidthKhz } from '../base/ranges';
 import { gearItemFrom, type CatalogBlock } from '../gear/catalogue';
 import type { GearItem } from '../gear/gearItem';
@@ -40,15 +40,19 @@ function candidatesAmong(
   const ownKhz = group.room.flatMap(({ rangesKhz }) => rangesKhz);
   const contestedKhz = groups.flatMap(({ room }) => room.flatMap(({ rangesKhz }) => rangesKhz));
   // What no other gear wants counts twice.
+  const gains = groupsOf(allowed, ({ rank }) => rank).map((alike) => {
+    const rangesKhz = alike.flatMap((stretch) => stretch.rangesKhz);
+    return {
+      weight: RANK_DISCOUNT ** alike[0].rank,
+      rangesKhz: [...subtractRanges(rangesKhz, ownKhz), ...subtractRanges(rangesKhz, contestedKhz)],
+    };
+  });
   const worthOf = (block: CatalogBlock): number =>
-    allowed.reduce((sum, { rangesKhz, rank }) => {
-      const tuned = intersectRanges(block.rangesKhz, rangesKhz);
-      const widthKhz = totalWidthKhz([
-        ...subtractRanges(tuned, ownKhz),
-        ...subtractRanges(tuned, contestedKhz),
-      ]);
-      return sum + widthKhz * RANK_DISCOUNT ** rank;
-    }, 0);
+    gains.reduce(
+      (sum, { weight, rangesKhz }) =>
+        sum + weight * totalWidthKhz(intersectRanges(block.rangesKhz, rangesKhz)),
+      0,
+    );
   const isLike = (block: CatalogBlock): boolean =>
     block.currentInUs &&
     block.extent === 'tuning' &&

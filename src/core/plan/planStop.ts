@@ -1,12 +1,12 @@
 // Planning one stop. Each way moves as few units as it can, and none moves a locked unit.
 import { sortedBy } from '../base/lists';
 import { asPart, type Steps } from '../base/steps';
-import { better, countAsked, demandsBeside, narrowed } from './placing/demands';
+import { better, demandsBeside, narrowed } from './placing/demands';
 import { keepWhatFits, type Keeping } from './placing/keep';
 import { placeUnits } from './placing/placeUnits';
 import { withRoleGap } from './placing/rolesApart';
 import { demandsFor, seatAt, seatedAs } from './placing/seats';
-import { solveFor, type Effort } from './placing/solveFor';
+import { solveFor, solveWhole, type Effort } from './placing/solveFor';
 import { sparesFor, wantedSpare } from './placing/spares';
 import { sceneOf, type Placement, type Scene } from './scene';
 import { unitIdOf, type Frequencies, type Show } from './show';
@@ -43,11 +43,10 @@ function* withRoomForStars(
     each.holder.starred ? { ...each, holder: wantedSpare(each.demand.group, each.holder.id) } : [],
   );
   if (spares.length === 0) return placed;
-  if ((yield* solveFor(scene, [...held, ...placed], demandsFor(spares), 'glance')).length === spares.length)
-    return placed;
+  if (yield* solveWhole(scene, [...held, ...placed], demandsFor(spares), 'glance')) return placed;
   const demands = demandsFor(sortedBy([...seated, ...spares], ({ holder }) => [Number(!holder.starred)]));
-  const all = yield* solveFor(scene, held, demands, 'usual');
-  if (all.length < countAsked(demands)) return placed;
+  const all = yield* solveWhole(scene, held, demands, 'usual');
+  if (!all) return placed;
   return (yield* withRoleGap(scene, held, demands, all, 'usual')).filter(({ holder }) =>
     spares.every((spare) => spare.holder !== holder),
   );
@@ -73,23 +72,31 @@ function keepingTuned(scene: Scene, plan: Pick<Keeping, 'held' | 'demands' | 'fr
   });
 }
 
-/** `held`, and a plan for the rest in which each keeps the frequency that it has, where that costs nothing. */
-export function* planAround(scene: Scene, held: readonly Placement[]): Steps<Placement[]> {
-  const fresh = yield* asPart(freshPlan(scene, held), 0, 0.7);
+function* withTunedKept(scene: Scene, held: readonly Placement[], fresh: Placement[]): Steps<Placement[]> {
   const keeping = keepingTuned(scene, { held, demands: demandsBeside(scene, held), fresh });
   return [...held, ...(yield* asPart(keeping, 0.7, 1))];
 }
 
-/** Plans again for the sake of the units that `sound` leaves out. Acts and zones that are never in their way stay as they are. */
-export function makeRoom(scene: Scene, sound: readonly Placement[]): Steps<Placement[]> {
+/** `held`, and a plan for the rest in which each keeps the frequency that it has, where that costs nothing. */
+export function* planAround(scene: Scene, held: readonly Placement[]): Steps<Placement[]> {
+  return yield* withTunedKept(scene, held, yield* asPart(freshPlan(scene, held), 0, 0.7));
+}
+
+/**
+ * Plans again for the sake of the units that `sound` leaves out, unless no more would fit. Acts and zones that are never
+ * in their way stay as they are.
+ */
+export function* makeRoom(scene: Scene, sound: Placement[]): Steps<Placement[]> {
   const wanting = demandsBeside(scene, sound);
   const locked = lockedIn(scene);
   const isAside = ({ group }: Placement): boolean =>
     wanting.every((demand) => !meet(scene.show, group, demand.group));
-  return planAround(
-    scene,
-    sound.filter((unit) => locked.includes(unit) || isAside(unit)),
-  );
+  const held = sound.filter((unit) => locked.includes(unit) || isAside(unit));
+  const gains = (plan: Placement[]): boolean => held.length + plan.length > sound.length;
+  // One search of everything shows whether more fit, at a part of the cost of going reach by reach.
+  if (!gains(yield* asPart(solveFor(scene, held, demandsBeside(scene, held), 'usual'), 0, 0.2))) return sound;
+  const fresh = yield* asPart(freshPlan(scene, held), 0.2, 0.7);
+  return gains(fresh) ? yield* withTunedKept(scene, held, fresh) : sound;
 }
 
 /** The best plan for the stop that retunes the fewest units. It makes a first plan, and mends one that was brought in. */

@@ -3,6 +3,7 @@ import type { Venue } from '../advisory/venue';
 import { InputError } from '../base/errors';
 import { sortedBy, unique } from '../base/lists';
 import type { RangeKhz } from '../base/ranges';
+import { remembered } from '../base/remembered';
 import { isBarredInUs } from '../gear/usStanding';
 import { BEST_COUNT, usableBy, usableParts } from '../outlook/lead';
 import { EDGE_GUARD_KHZ, isAboveTv } from '../regions/channels';
@@ -73,7 +74,10 @@ export function without(stretches: readonly Stretch[], holesKhz: readonly RangeK
           ])
           .filter(([low, high]) => low <= high);
   return stretches
-    .map((stretch) => ({ ...stretch, rangesKhz: holesKhz.reduce(cut, stretch.rangesKhz) }))
+    .map((stretch) => {
+      const rangesKhz = holesKhz.reduce(cut, stretch.rangesKhz);
+      return rangesKhz === stretch.rangesKhz ? stretch : { ...stretch, rangesKhz };
+    })
     .filter(({ rangesKhz }) => rangesKhz.length > 0);
 }
 
@@ -93,8 +97,12 @@ function tunableBy({ item, dial }: UnitGroup, { stretches, conditions }: Airwave
   );
 }
 
+/** An edited item is a new object. */
+const TUNABLE = new WeakMap<Airwaves, WeakMap<UnitGroup['item'], Stretch[]>>();
+
 function groupAt(group: UnitGroup, airwaves: Airwaves, { choices, badKhz }: Stop): Group {
-  const tunable = tunableBy(group, airwaves);
+  const known = remembered(TUNABLE, airwaves, () => new WeakMap());
+  const tunable = remembered(known, group.item, () => tunableBy(group, airwaves));
   const signals: Signal[] = [...airwaves.signals, ...badKhz.map((frequencyKhz) => ({ frequencyKhz }))];
   const holesKhz = signals.map((signal) => keepOutKhz(signal, group.profile.spacingKhz));
   const permitted = tunable.filter((stretch) => choices.insideContours || !isInside(stretch));
@@ -158,7 +166,7 @@ export function sceneOf(at: At): Scene {
   const unordered = cast.groups.map((group) => groupAt(group, airwaves, stop));
   const reservedChannels = unordered.flatMap((group) => channelsFor(group, group.room));
   const groups = unordered.map((group) =>
-    group.dial.kind === 'channels'
+    group.dial.kind === 'channels' || reservedChannels.length === 0
       ? group
       : {
           ...group,

@@ -32,7 +32,8 @@ export function venueAt({ venueId }: Stop, { venues }: Pick<Today, 'venues'>): V
 }
 
 export function gearItemOf(gearId: string, show: Show, today: Pick<Today, 'gear'>): GearItem | undefined {
-  return [...today.gear, ...show.ownGear].find(({ id }) => id === gearId);
+  const isIt = ({ id }: GearItem): boolean => id === gearId;
+  return today.gear.find(isIt) ?? show.ownGear.find(isIt);
 }
 
 /** What each unit is tuned to as it arrives: its frequency at the last stop that gave it one. A stand-in has its own. */

@@ -1,102 +1,153 @@
-// The board tallies, for every frequency that a group could take, the rules that a carrier there would break.
-import { laneSize, laneWith, mark, type Lane, type LaneShape, type Source } from './lane';
-import { NEVER, type Site } from './terms';
-import { markThreeTone } from './threeTone';
-import { highOrderKhz, markHighOrders, markThirdOrder } from './twoTone';
+// The carriers on air, kept so that any frequency can be tested against them in a few look-ups.
+import { NO_PRODUCTS } from './spacingProfile';
+import { NEVER, type Site, type Terms } from './terms';
 
 /** Work done so far, in rough loop turns. It stands in for the clock, so that runs can be repeated. */
 export interface Effort {
   work: number;
 }
 
-/** Tags run from this to just under twice this, so that the sum of two is never itself a tag. */
-export const LEAST_TAG = 2 ** 29;
-export const FIXED_TAG = 2 * LEAST_TAG - 1;
-
-interface Zone {
-  /** In the order of their tags. */
-  sources: Source[];
-  /** Whether any carrier here has had such a margin. */
-  hasThreeTone: boolean;
-  hasHighOrders: boolean;
+export interface Source {
+  frequencyKhz: number;
+  terms: Terms;
+  /** While it is off, it blocks nothing. */
+  isOn: boolean;
 }
 
-export interface Board {
+/** Two carriers of a zone that are on together, in a chain of those with nearly the same sum. */
+export interface Pair {
+  sumKhz: number;
+  /** The wider of their A+B−C margins, which is that of `a`. */
+  marginKhz: number;
+  a: Source;
+  b: Source;
+  next: Pair | null;
+}
+
+/** A chain holds 256 kHz of sums, and the table goes round about once over the TV band. */
+export const SUM_SHIFT = 8;
+export const LAST_CHAIN = 1023;
+
+/** Carriers by frequency. */
+export interface Row {
+  sources: Source[];
+  khz: number[];
+}
+
+export interface Zone extends Row {
+  /** The widest of each margin that a carrier here has had. */
+  widest: typeof NO_PRODUCTS;
+  /** Empty where nobody has an A+B−C margin. */
+  chains: (Pair | null)[];
+}
+
+export interface Board extends Row {
   site: Site;
-  lanes: Lane[];
-  zones: Zone[];
+  widestSpacingKhz: number;
+  /** Only those that new carriers may join. */
+  zones: (Zone | undefined)[];
   effort: Effort;
 }
 
-/** Lanes come before any carrier. */
-export function addLane(board: Board, shape: LaneShape): void {
-  board.lanes.push(laneWith(shape, new Array<number>(laneSize(shape)).fill(0)));
-  board.effort.work += laneSize(shape);
+const MARGINS = Object.keys(NO_PRODUCTS) as (keyof typeof NO_PRODUCTS)[];
+
+/** An empty board, for carriers on the `joining` terms to be tested on beside those on the `fixed` terms. */
+export function createBoard(
+  site: Site,
+  joining: readonly Terms[],
+  fixed: readonly Terms[],
+  effort: Effort,
+): Board {
+  const zones: Board['zones'] = [];
+  for (const { zone } of joining)
+    zones[zone] ??= { sources: [], khz: [], widest: { ...NO_PRODUCTS }, chains: [] };
+  for (const terms of [...joining, ...fixed]) {
+    const zone = zones[terms.zone];
+    if (terms.im3ThreeKhz > 0 && zone?.chains.length === 0) zone.chains = Array(LAST_CHAIN + 1).fill(null);
+  }
+  return { sources: [], khz: [], site, widestSpacingKhz: 0, zones, effort };
 }
 
-export function copyBoard(board: Board): Board {
-  for (const { blocks } of board.lanes) board.effort.work += blocks.length / 4;
+/** The two share the pairs that there are now, so neither may remove a carrier that is already on. */
+export function copyBoard({ sources, khz, site, widestSpacingKhz, zones, effort }: Board): Board {
+  effort.work += 200 * zones.length;
+  const copyZone = (zone: Zone): Zone => ({
+    sources: zone.sources.slice(),
+    khz: zone.khz.slice(),
+    widest: { ...zone.widest },
+    chains: zone.chains.slice(),
+  });
   return {
-    ...board,
-    lanes: board.lanes.map((lane) => laneWith(lane, lane.blocks.slice())),
-    zones: board.zones.map((zone) => ({ ...zone, sources: zone.sources.slice() })),
+    sources: sources.slice(),
+    khz: khz.slice(),
+    site,
+    widestSpacingKhz,
+    zones: zones.map((zone) => zone && copyZone(zone)),
+    effort,
   };
 }
 
-/** The carriers that are on in any of the slots. */
-function onDuring({ site, effort }: Board, sources: Source[], slots: number): Source[] {
-  if (!site.hasSlots()) return sources;
-  effort.work += 6 * sources.length;
-  return sources.filter(({ terms }) => site.sharedSlots(slots, terms.slots) !== NEVER);
+/** How many of the ascending frequencies are at or below a limit. */
+export function countUpTo(khz: readonly number[], limitKhz: number): number {
+  let low = 0;
+  for (let high = khz.length; low < high;) {
+    const middle = (low + high) >> 1;
+    if (khz[middle] <= limitKhz) low = middle + 1;
+    else high = middle;
+  }
+  return low;
 }
 
-/** Counts in or out every rule that involves `source`, which must not be in `board.zones`. */
-function markRules(board: Board, source: Source, sign: number): void {
-  const { site, lanes, effort } = board;
-  const { terms } = source;
-  const zone = board.zones[terms.zone];
-  let partners: Source[] = [];
-  let partnersSlots = NEVER;
-  effort.work += 8 * lanes.length;
-  for (let i = 0; i < lanes.length; i++) {
-    const lane = lanes[i];
-    if (!site.meet(lane.terms, terms)) continue;
-    // Even with no spacing rule, two units that meet never share a frequency.
-    const spacingKhz = Math.max(1, lane.terms.spacingKhz, terms.spacingKhz);
-    mark(lane, source.frequencyKhz, spacingKhz, sign * source.tag);
-    effort.work += 15 + (2 * spacingKhz) / lane.stepKhz;
-    if (lane.terms.zone !== terms.zone) continue;
-    const slots = site.sharedSlots(lane.terms.slots, terms.slots);
-    if (slots !== partnersSlots) partners = onDuring(board, zone.sources, slots);
-    partnersSlots = slots;
-    effort.work += markThirdOrder(lane, source, partners, sign);
-    if (zone.hasThreeTone || lane.terms.im3ThreeKhz > 0) {
-      effort.work += markThreeTone(lane, source, partners, sign, site);
-    }
-    if (zone.hasHighOrders || highOrderKhz(lane.terms) > 0) {
-      effort.work += markHighOrders(lane, source, partners, sign);
-    }
-  }
+function insert({ sources, khz }: Row, source: Source): void {
+  const index = countUpTo(khz, source.frequencyKhz);
+  sources.splice(index, 0, source);
+  khz.splice(index, 0, source.frequencyKhz);
+}
+
+function extract({ sources, khz }: Row, source: Source): void {
+  const index = sources.indexOf(source);
+  sources.splice(index, 1);
+  khz.splice(index, 1);
 }
 
 export function addSource(board: Board, source: Source): void {
-  const zone = (board.zones[source.terms.zone] ??= {
-    sources: [],
-    hasThreeTone: false,
-    hasHighOrders: false,
-  });
-  zone.hasThreeTone ||= source.terms.im3ThreeKhz > 0;
-  zone.hasHighOrders ||= highOrderKhz(source.terms) > 0;
-  markRules(board, source, 1);
-  const { sources } = zone;
-  let index = sources.length;
-  while (index > 0 && sources[index - 1].tag > source.tag) index--;
-  sources.splice(index, 0, source);
+  const { frequencyKhz, terms } = source;
+  source.isOn = true;
+  insert(board, source);
+  board.widestSpacingKhz = Math.max(board.widestSpacingKhz, terms.spacingKhz);
+  board.effort.work += 100;
+  const zone = board.zones[terms.zone];
+  if (!zone) return;
+  const { sources, widest, chains } = zone;
+  for (let i = 0; chains.length > 0 && i < sources.length; i++) {
+    const other = sources[i];
+    if (board.site.sharedSlots(terms.slots, other.terms.slots) === NEVER) continue;
+    const sumKhz = frequencyKhz + other.frequencyKhz;
+    const chain = (sumKhz >> SUM_SHIFT) & LAST_CHAIN;
+    const a = other.terms.im3ThreeKhz > terms.im3ThreeKhz ? other : source;
+    const b = a === source ? other : source;
+    chains[chain] = { sumKhz, marginKhz: a.terms.im3ThreeKhz, a, b, next: chains[chain] };
+    board.effort.work += 8;
+  }
+  for (const name of MARGINS) widest[name] = Math.max(widest[name], terms[name]);
+  insert(zone, source);
 }
 
 export function removeSource(board: Board, source: Source): void {
-  const { sources } = board.zones[source.terms.zone];
-  sources.splice(sources.indexOf(source), 1);
-  for (const lane of board.lanes) if (lane.freed.length > 0) lane.freed = [];
-  markRules(board, source, -1);
+  source.isOn = false;
+  extract(board, source);
+  board.effort.work += 60;
+  const zone = board.zones[source.terms.zone];
+  if (!zone) return;
+  extract(zone, source);
+  const { khz, chains } = zone;
+  for (let i = 0; chains.length > 0 && i < khz.length; i++) {
+    const chain = ((source.frequencyKhz + khz[i]) >> SUM_SHIFT) & LAST_CHAIN;
+    for (let pair = chains[chain], last: Pair | null = null; pair; pair = pair.next) {
+      if (pair.a !== source && pair.b !== source) last = pair;
+      else if (last) last.next = pair.next;
+      else chains[chain] = pair.next;
+      board.effort.work += 2;
+    }
+  }
 }

@@ -26,16 +26,16 @@ export interface GroupGrid {
   runs: Run[];
   lowKhz: number;
   highKhz: number;
-  /** The widest step from `lowKhz` that meets every frequency of the runs. */
-  cellKhz: number;
 }
 
 export function gcd(a: number, b: number): number {
   return b === 0 ? a : gcd(b, a % b);
 }
 
+export const pointsIn = ({ lowKhz, highKhz, stepKhz }: Run): number => (highKhz - lowKhz) / stepKhz + 1;
+
 export function countPoints(runs: readonly Run[]): number {
-  return runs.reduce((sum, run) => sum + (run.highKhz - run.lowKhz) / run.stepKhz + 1, 0);
+  return runs.reduce((sum, run) => sum + pointsIn(run), 0);
 }
 
 /** The run's points between two frequencies, as no run or one. */
@@ -66,14 +66,11 @@ export function withRuns(
   runs: Run[],
 ): GroupGrid {
   let { lowKhz, highKhz } = runs[0];
-  let cellKhz = 0;
   for (const run of runs) {
-    cellKhz = gcd(cellKhz, Math.abs(run.lowKhz - lowKhz));
-    if (run.highKhz > run.lowKhz) cellKhz = gcd(cellKhz, run.stepKhz);
     lowKhz = Math.min(lowKhz, run.lowKhz);
     highKhz = Math.max(highKhz, run.highKhz);
   }
-  return { group, groupIndex, terms, target, runs, lowKhz, highKhz, cellKhz: cellKhz || COMMON_STEP_KHZ };
+  return { group, groupIndex, terms, target, runs, lowKhz, highKhz };
 }
 
 /** Null if the group wants nothing, or tunes nothing that it is allowed. */

@@ -1,16 +1,6 @@
 import { claimOf, classOf, NUMBERED, STARRED } from './claims';
-import {
-  freeCellAt,
-  frequencyOf,
-  isShort,
-  openCells,
-  place,
-  unplace,
-  type Layout,
-  type Placement,
-  type Pool,
-  type Task,
-} from './layout';
+import { place, putBack, unplace, type Layout, type Task } from './layout';
+import { frequencyAt, isOpen, isShort, nextOpen, roomLeft, type Pool } from './pool';
 import type { Random } from './random';
 import { ALWAYS } from './terms';
 
@@ -18,17 +8,12 @@ import { ALWAYS } from './terms';
 const HEAD_START = 1e9;
 /** Outweighs any count of frequencies. */
 const TIMED_DELAY = 2e6;
-/** The search for a cell to move to looks at so many, a prime number apart so that they are scattered. */
-const MAX_PROBES = 300;
-const PROBE_STRIDE = 7919;
-/** The units placed last stay put, so that a move isn't undone at once. */
-const RESTING_UNITS = 4;
+/** A move takes one of the units that have stayed put longest, so that none is undone at once. */
+const OLDEST_UNITS = 3;
 const SHAKEN_UNITS = 3;
-/** A move draws so many groups, and takes the first that lacks a unit, or else the last. */
-const GROUP_DRAWS = 3;
 
-/** Lower goes first. It is given a group and the number of cells open to it. */
-export type Urgency = (pool: Pool, openCount: number) => number;
+/** Lower goes first. It is given a group and how many frequencies it has from its first open one on. */
+export type Urgency = (pool: Pool, room: number) => number;
 
 export const nextClaim = (pool: Pool): number => claimOf(pool.group, pool.placed + 1);
 
@@ -36,8 +21,8 @@ export const nextClaim = (pool: Pool): number => claimOf(pool.group, pool.placed
  * The group with the fewest frequencies left for each missing unit goes first. Those that are always on go
  * before all others, since afterwards they would have to suit every slot at once.
  */
-export const scarcestFirst: Urgency = (pool, openCount) =>
-  openCount / (pool.target - pool.placed) + (pool.lane.terms.slots === ALWAYS ? 0 : TIMED_DELAY);
+export const scarcestFirst: Urgency = (pool, room) =>
+  room / (pool.target - pool.placed) + (pool.terms.slots === ALWAYS ? 0 : TIMED_DELAY);
 
 /** The group that is furthest from its fair share goes first. */
 export const inTurn: Urgency = (pool) => -nextClaim(pool);
@@ -58,9 +43,9 @@ export function nextPool(
   let lowest = Infinity;
   for (let i = 0; i < pools.length; i++) {
     const pool = pools[i];
-    const openCount = isShort(pool) ? openCells(layout, pool).length : 0;
-    if (openCount === 0) continue;
-    const rank = urgency(pool, openCount) - headStart(pool);
+    const room = isShort(pool) ? roomLeft(pool) : 0;
+    if (room === 0) continue;
+    const rank = urgency(pool, room) - headStart(pool);
     if (rank >= lowest) continue;
     next = pool;
     lowest = rank;
@@ -68,96 +53,67 @@ export function nextPool(
   return next;
 }
 
-/** Gives units the first cell open to them, until no more fit. */
+/** Gives units the first frequency open to them, until no more fit. */
 export function* fill(layout: Layout, urgency: Urgency): Task {
   for (let pool = nextPool(layout, urgency); pool; pool = nextPool(layout, urgency)) {
-    place(layout, pool, pool.open[0]);
+    place(layout, pool, frequencyAt(pool, pool.firstPoint));
     yield;
   }
 }
 
 /** Gives a frequency to the group with the least spectrum that lacks a unit, if any is free to take it. */
 export function offer(layout: Layout, pools: readonly Pool[], frequencyKhz: number): boolean {
-  const takers = pools.filter((pool) => isShort(pool) && freeCellAt(pool, frequencyKhz) !== undefined);
+  const takers = pools.filter((pool) => isShort(pool) && isOpen(pool, frequencyKhz));
   layout.board.effort.work += 5 * pools.length;
   if (takers.length === 0) return false;
-  const need = (pool: Pool): number => scarcestFirst(pool, pool.open.length) - headStart(pool);
+  const need = (pool: Pool): number => scarcestFirst(pool, pool.size) - headStart(pool);
   const pool = takers.reduce((a, b) => (need(b) < need(a) ? b : a));
-  place(layout, pool, freeCellAt(pool, frequencyKhz) as number);
+  place(layout, pool, frequencyKhz);
   return true;
 }
 
 /** A short group may take the place of another's unit, if that leaves the shares within a unit of fair. */
 function mayDisplace(pool: Pool, owner: Pool): boolean {
-  if (owner === pool) return true;
   const claim = nextClaim(pool);
   return (
+    pool !== owner &&
     isShort(pool) &&
     claim >= nextClaim(owner) &&
     classOf(claim) >= classOf(claimOf(owner.group, owner.placed))
   );
 }
 
-function unitWithTag(placements: readonly Placement[], tag: number): Placement {
-  let low = 0;
-  for (let high = placements.length - 1; low < high;) {
-    const middle = (low + high) >> 1;
-    if (placements[middle].tag < tag) low = middle + 1;
-    else high = middle;
+/** An open frequency other than `exceptKhz`, sought from a random one on. */
+function anyOpen(pool: Pool, random: Random, exceptKhz = 0): number | null {
+  for (const from of [random(pool.size), 0]) {
+    let point = nextOpen(pool, from);
+    if (point < pool.size && frequencyAt(pool, point) === exceptKhz) point = nextOpen(pool, point + 1);
+    if (point < pool.size) return frequencyAt(pool, point);
   }
-  return placements[low];
+  return null;
 }
 
-/** Gives a random group a frequency that a single rule blocks, by taking out that rule's oldest unit. */
-export function* displace(layout: Layout, random: Random): Task {
+/** Takes out a unit, and gives a frequency that only it blocked to a short group, or else to its own. */
+export function displace(layout: Layout, random: Random): boolean {
   const { board, pools, placements } = layout;
-  let pool = pools[random(pools.length)];
-  for (let draw = 1; draw < GROUP_DRAWS && !isShort(pool); draw++) pool = pools[random(pools.length)];
-  const {
-    cells,
-    lane: { blocks },
-  } = pool;
-  const resting = placements[Math.max(placements.length - RESTING_UNITS, Math.ceil(placements.length / 2))];
-  const restingTag = resting?.tag ?? layout.nextTag;
-  const probes = Math.min(cells.length, MAX_PROBES);
-  for (let probe = 0, index = random(cells.length); probe < probes; probe++) {
-    index = (index + PROBE_STRIDE) % cells.length;
-    const cell = cells[index];
-    const tag = blocks[cell];
-    board.effort.work++;
-    if (tag === 0 || tag >= restingTag) continue;
-    const unit = unitWithTag(placements, tag);
-    board.effort.work += 15;
-    if (!mayDisplace(pool, pools[unit.poolIndex])) continue;
-    if (unit.poolIndex === pool.index && unit.frequencyKhz === frequencyOf(pool, cell)) continue;
-    unplace(layout, unit);
-    yield;
-    place(layout, pool, cell);
-    return yield;
-  }
-  if (placements.length > 0) yield* relocate(layout, placements[random(placements.length)], random);
-}
-
-/** Moves a unit to any frequency that only its own rules block. */
-function* relocate(layout: Layout, unit: Placement, random: Random): Task {
-  const pool = layout.pools[unit.poolIndex];
+  if (placements.length === 0) return false;
+  const unit = placements[random(Math.min(OLDEST_UNITS, placements.length))];
+  const owner = pools[unit.poolIndex];
+  const rivals = pools.filter((pool) => mayDisplace(pool, owner) && board.site.meet(pool.terms, owner.terms));
   unplace(layout, unit);
-  yield;
-  const open = openCells(layout, pool);
-  const index = random(open.length);
-  place(
-    layout,
-    pool,
-    open[frequencyOf(pool, open[index]) === unit.frequencyKhz ? (index + 1) % open.length : index],
-  );
-  yield;
+  for (const pool of rivals.length > 0 ? [rivals[random(rivals.length)], owner] : [owner]) {
+    const frequencyKhz = anyOpen(pool, random, pool === owner ? unit.frequencyKhz : 0);
+    if (frequencyKhz === null) continue;
+    place(layout, pool, frequencyKhz);
+    return true;
+  }
+  putBack(layout, unit);
+  return false;
 }
 
 /** Takes out a few units at random, since single moves alone soon go round in circles. */
-export function* shake(layout: Layout, random: Random): Task {
+export function shake(layout: Layout, random: Random): void {
   const { placements } = layout;
-  for (let left = Math.min(SHAKEN_UNITS, placements.length); left > 0; left--) {
+  for (let left = Math.min(SHAKEN_UNITS, placements.length); left > 0; left--)
     unplace(layout, placements[random(placements.length)]);
-    yield;
-  }
 }

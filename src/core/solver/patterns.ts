@@ -1,8 +1,9 @@
 // In wide spectrum, a constructed pattern of carriers holds more than any search from nothing finds.
 import type { SpacingProfile } from './spacingProfile';
 import type { Effort } from './board';
-import { frequencyOf, openCells, type Layout, type Pool, type Task } from './layout';
+import type { Layout, Task } from './layout';
 import { offer } from './moves';
+import { forEachOpen, type Pool } from './pool';
 import type { Random } from './random';
 
 /** The work spent on patterns for one start, for each position that a pattern could use, if none is a gap. */
@@ -22,21 +23,19 @@ export type PatternSource = (effort: Effort, turn: number) => number[];
 
 /** The multiples of the lattice that are open to any of the pools, with the lowest and the highest. */
 export function* openPositions(
-  layout: Layout,
   pools: readonly Pool[],
   latticeKhz: number,
 ): Task<{ usable: Set<number>; first: number; last: number }> {
   const usable = new Set<number>();
   let [first, last] = [Infinity, 0];
   for (const pool of pools) {
-    for (const cell of openCells(layout, pool)) {
-      const position = frequencyOf(pool, cell) / latticeKhz;
-      if (position % 1 !== 0) continue;
+    forEachOpen(pool, (frequencyKhz) => {
+      const position = frequencyKhz / latticeKhz;
+      if (position % 1 !== 0) return;
       usable.add(position);
       if (position < first) first = position;
       if (position > last) last = position;
-    }
-    layout.board.effort.work += 8 * pool.open.length;
+    });
     yield;
   }
   return { usable, first, last };
@@ -53,7 +52,7 @@ export function* startFromPattern(
   random: Random,
 ): Task<number> {
   const { effort } = layout.board;
-  const { usable, first, last } = yield* openPositions(layout, pools, latticeKhz);
+  const { usable, first, last } = yield* openPositions(pools, latticeKhz);
   if (usable.size === 0) return firstTurn;
 
   const spacing = Math.max(1, Math.ceil(spacingKhz / latticeKhz));

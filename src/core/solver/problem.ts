@@ -46,8 +46,10 @@ export interface Problem {
   seed: number;
   /** How long to search when the first pass leaves units out. */
   budgetMs: number;
-  /** Searches for this many steps instead, which repeats an earlier plan. */
-  steps?: number;
+  /** Searches for this many steps instead, which repeats an earlier plan. It may depend on how many are placed so far. */
+  steps?: number | ((placed: number) => number);
+  /** A plan that leaves any unit out is of no use, so it gives up as soon as it can. */
+  wholeOnly?: boolean;
   /** Widens the groups' margins if everything still fits in the same tiers. */
   widen?: boolean;
 }
@@ -83,12 +85,4 @@ export interface Plan {
   marginScale: number;
   /** The margins that each group is sure to keep. */
   margins: SpacingProfile[];
-}
-
-export interface Progress {
-  placed: number;
-  /** Null when a group asks for `max`. */
-  wanted: number | null;
-  /** The share of the budget used, from 0 to 1. */
-  fraction: number;
 }

@@ -1,15 +1,16 @@
 // The search after the first pass. Each way to start keeps one plan, and the rounds go mostly to the best of them.
 import { servesBetter, type Counts } from './claims';
 import type { GroupGrid } from './grid';
-import { copyLayout, isShort, restore, type Layout, type Task } from './layout';
+import { restore, type Layout, type Task } from './layout';
 import { displace, fill, scarcestFirst, shake } from './moves';
+import { isShort } from './pool';
 import type { Random } from './random';
 import { countsOf, createSearch, isComplete, keepIfBest, type Search } from './search';
 import { listStarts, type Blank, type Start } from './starts';
 
-const WORK_PER_ROUND = 200_000;
+const WORK_PER_ROUND = 300_000;
 /** One move in so many shakes the plan: often while it is at its peak, and seldom while it climbs back. */
-const SHAKE_ODDS = { atPeak: 20, below: 100 };
+const SHAKE_ODDS = { atPeak: 40, below: 200 };
 /** The leading method gets this many times the work of each other. */
 const LEADER_SHARE = 12;
 /** One round in so many starts afresh. Moves seldom add to a good pattern, so only a new one helps there. */
@@ -37,9 +38,9 @@ function* walk(search: Search, attempt: Attempt, random: Random): Task {
   const due = ground.effort.work + WORK_PER_ROUND;
   let odds = SHAKE_ODDS.below;
   while (ground.effort.work < due && layout.pools.some(isShort)) {
-    if (random(odds) === 0) yield* shake(layout, random);
-    yield* displace(layout, random);
-    yield* fill(layout, scarcestFirst);
+    const isShaken = random(odds) === 0;
+    if (isShaken) shake(layout, random);
+    if (displace(layout, random) || isShaken) yield* fill(layout, scarcestFirst);
     ground.effort.work += 100 + 10 * grids.length;
     const counts = countsOf(layout);
     odds = servesBetter(grids, attempt.peak, counts) ? SHAKE_ODDS.below : SHAKE_ODDS.atPeak;
@@ -53,7 +54,7 @@ function* walk(search: Search, attempt: Attempt, random: Random): Task {
 }
 
 function* attemptWith(search: Search, { blank, begin }: Start): Task<Attempt> {
-  const layout = copyLayout(yield* blank());
+  const layout = yield* blank();
   yield* begin(layout);
   yield* fill(layout, scarcestFirst);
   keepIfBest(search, layout);

@@ -1,8 +1,11 @@
+import type { Board } from './board';
 import { servesBetter, type Counts } from './claims';
 import type { GroupGrid } from './grid';
-import { copyLayout, type Ground, type Layout, type Placement, type Task } from './layout';
-import { fill, inTurn, scarcestFirst } from './moves';
+import type { Layout, Placement, Task } from './layout';
+import { fill, inTurn, scarcestFirst, type Urgency } from './moves';
 import { blanksOf, type Blanks } from './starts';
+
+const SHORT_GROUP_LEAD = 4;
 
 /** A plan that stays readable while the search goes on, so that it can be stopped at any yield. */
 export interface Search extends Blanks {
@@ -12,13 +15,19 @@ export interface Search extends Blanks {
   counts: Counts;
 }
 
-export function createSearch(grids: readonly GroupGrid[], ground: Ground): Search {
+export function createSearch(grids: readonly GroupGrid[], ground: Board): Search {
   return { ...blanksOf(grids, ground), best: [], counts: grids.map(() => 0) };
 }
 
 export function isComplete({ grids, counts }: Pick<Search, 'grids' | 'counts'>): boolean {
   return grids.every(({ target }, index) => counts[index] >= target);
 }
+
+export const countMissing = ({ grids, best }: Search): number =>
+  grids.reduce((sum, { target }) => sum + target, 0) - best.length;
+
+export const hasAllWanted = ({ grids, counts }: Search): boolean =>
+  grids.every(({ group }, index) => counts[index] === group.count);
 
 export const countsOf = ({ pools }: Layout): Counts => pools.map(({ placed }) => placed);
 
@@ -33,15 +42,31 @@ export function keepIfBest(search: Search, layout: Layout): boolean {
   return isBest;
 }
 
-/** One greedy pass, which places an ordinary kit whole. If it can't, a second one shares the shortage. */
-export function* firstPass(search: Search): Task {
-  for (const urgency of [scarcestFirst, inTurn]) {
-    const layout = copyLayout(yield* search.coarse());
-    const filling = fill(layout, urgency);
-    while (!filling.next().done) {
-      if (keepIfBest(search, layout)) search.opening = { layout, work: search.ground.effort.work };
-      yield;
-    }
-    if (isComplete(search) || search.grids.length === 1) return;
+function* pass(search: Search, urgency: Urgency): Task {
+  const { effort } = search.ground;
+  const startWork = effort.work;
+  const layout = yield* search.coarse();
+  const filling = fill(layout, urgency);
+  while (!filling.next().done) {
+    if (keepIfBest(search, layout)) search.opening = { layout, work: effort.work - startWork };
+    yield;
   }
+}
+
+/**
+ * One greedy pass, which places an ordinary kit whole. If it can't, a few groups that fell short try going first, and
+ * a last pass shares the shortage.
+ */
+export function* firstPass(search: Search): Task {
+  if (isComplete(search)) return;
+  yield* pass(search, scarcestFirst);
+  const { grids, counts } = search;
+  if (isComplete(search) || grids.length === 1) return;
+  const short = grids.filter(({ target }, index) => counts[index] < target);
+  if (2 * short.length <= grids.length)
+    yield* pass(
+      search,
+      (pool, room) => scarcestFirst(pool, room) / (short.includes(grids[pool.index]) ? SHORT_GROUP_LEAD : 1),
+    );
+  if (!isComplete(search)) yield* pass(search, inTurn);
 }

@@ -1,16 +1,7 @@
 import { claimOf } from './claims';
-import {
-  freeCellAt,
-  isShort,
-  openCells,
-  place,
-  unplace,
-  type Layout,
-  type Placement,
-  type Pool,
-  type Task,
-} from './layout';
+import { place, putBack, unplace, type Layout, type Placement, type Task } from './layout';
 import { fill, inTurn, nextClaim, nextPool } from './moves';
+import { frequencyAt, isShort, roomLeft, tierAt, type Pool } from './pool';
 
 /** Takes a unit out and gives its room to the strongest claim, in the best tier. Says whether anything changed. */
 function reconsider(layout: Layout, unit: Placement): boolean {
@@ -18,20 +9,19 @@ function reconsider(layout: Layout, unit: Placement): boolean {
   unplace(layout, unit);
   const stronger = layout.pools.filter((pool) => nextClaim(pool) > nextClaim(owner));
   const taker = nextPool(layout, inTurn, stronger) ?? owner;
-  const open = openCells(layout, taker);
-  const { ranks } = taker;
-  let best = freeCellAt(taker, unit.frequencyKhz) ?? open[0];
-  for (let i = 0; i < open.length; i++) if (ranks[open[i]] < ranks[best]) best = open[i];
-  layout.board.effort.work += open.length;
-  place(layout, taker, best);
-  return taker !== owner || ranks[best] - 1 < unit.tier;
+  roomLeft(taker);
+  const bestKhz = frequencyAt(taker, taker.firstPoint);
+  const stays = taker === owner && tierAt(owner, bestKhz) === unit.tier;
+  if (stays) putBack(layout, unit);
+  else place(layout, taker, bestKhz);
+  return !stays;
 }
 
 function isOutranked({ pools, board }: Layout, owner: Pool): boolean {
   const claim = claimOf(owner.group, owner.placed);
   board.effort.work += 3 * pools.length;
   return pools.some(
-    (pool) => isShort(pool) && nextClaim(pool) > claim && board.site.meet(pool.lane.terms, owner.lane.terms),
+    (pool) => isShort(pool) && nextClaim(pool) > claim && board.site.meet(pool.terms, owner.terms),
   );
 }
 
@@ -47,7 +37,7 @@ export function* settle(layout: Layout): Task {
   for (let index = 0; index < placements.length;) {
     const unit = placements[index];
     const owner = pools[unit.poolIndex];
-    const bestTier = Math.abs(owner.ranks[owner.cells[0]]) - 1;
+    const bestTier = owner.tracks[0].tier;
     if (settled.has(unit) || (unit.tier === bestTier && !isOutranked(layout, owner))) index++;
     else if (reconsider(layout, unit)) {
       yield* fill(layout, inTurn);

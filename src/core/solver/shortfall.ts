@@ -1,18 +1,20 @@
-import type { Source } from './lane';
-import { createLayout, openCells, type Task } from './layout';
+import { finish } from '../base/steps';
+import type { Source } from './board';
+import { createGround, createLayout } from './layout';
+import { roomLeft } from './pool';
 import type { Group, ShortfallCause } from './problem';
 import type { Search } from './search';
 import { NO_PRODUCTS } from './spacingProfile';
 
 /** Why each group could take no further unit: it would have room but for the products, or not even then. */
-export function* findCauses({ grids, best, ground }: Search): Task<ShortfallCause[]> {
+export function findCauses({ grids, best, ground }: Search): ShortfallCause[] {
   const spacingOnly = <Item extends Pick<Source, 'terms'>>(item: Item): Item => ({
     ...item,
     terms: { ...item.terms, ...NO_PRODUCTS },
   });
-  const fixed = [...ground.fixed, ...best].map(spacingOnly);
-  const layout = yield* createLayout(grids.map(spacingOnly), { ...ground, fixed });
-  return layout.pools.map((pool) => (openCells(layout, pool).length === 0 ? 'spacing' : 'intermodulation'));
+  const [plain, fixed] = [grids.map(spacingOnly), [...ground.sources, ...best].map(spacingOnly)];
+  const { pools } = createLayout(plain, finish(createGround(ground.site, plain, fixed, ground.effort)));
+  return pools.map((pool) => (roomLeft(pool) === 0 ? 'spacing' : 'intermodulation'));
 }
 
 export function describeShortfall(cause: ShortfallCause, { profile }: Group): string {

@@ -30,3 +30,7 @@ export const DISTANCES = ['spacingKhz', ...Object.keys(NO_PRODUCTS)] as Distance
 export function mapDistances<Value>(valueOf: (distance: Distance) => Value): Record<Distance, Value> {
   return Object.fromEntries(DISTANCES.map((name) => [name, valueOf(name)])) as Record<Distance, Value>;
 }
+
+export function scaled(profile: SpacingProfile, scale: number): SpacingProfile {
+  return { ...profile, ...mapDistances((name) => Math.ceil(profile[name] * scale)) };
+}

@@ -1,11 +1,12 @@
 // The ways to begin a plan: greedy passes, patterns and sweeps, on the gear's grids or on a lattice.
+import type { Board } from './board';
 import { clusterPatterns } from './clusters';
 import { COMMON_STEP_KHZ, leastContestedFirst, onLattice, type GroupGrid } from './grid';
-import { planLanes } from './lane';
 import { dividingSpacing, marginLattices, type ZoneLattice } from './lattices';
-import { createLayout, type Ground, type Layout, type Pool, type Task } from './layout';
+import { createLayout, place, type Layout, type Task } from './layout';
 import { fill, inTurn, scarcestFirst, type Urgency } from './moves';
 import { startFromPattern } from './patterns';
+import { frequencyAt, isShort, nextOpen, roomLeft, type Pool } from './pool';
 import type { Random } from './random';
 import { rulerPatterns } from './rulers';
 import { startFromSweep } from './sweep';
@@ -18,12 +19,12 @@ const SWEEP_WIDTHS = [10, 30, 90];
 const UNIFORM_PATTERN_SHARE = 5;
 const WORK_PER_RUN = 150;
 
-/** An empty layout, made when first wanted, for starts to work on copies of. */
+/** Makes an empty layout. */
 export type Blank = () => Task<Layout>;
 
 export interface Blanks {
   grids: readonly GroupGrid[];
-  ground: Ground;
+  ground: Board;
   /** On the lattice of each zone's margin. */
   coarse: Blank;
   /** On the common step. */
@@ -37,29 +38,32 @@ export interface Start {
   share?: number;
 }
 
-function once(create: Blank): Blank {
-  let layout: Layout | undefined;
+/** A zone with no lattice keeps to the common step. */
+function* onLattices(
+  lattices: readonly ZoneLattice[],
+  grids: readonly GroupGrid[],
+  { effort }: Board,
+): Task<GroupGrid[]> {
+  const inOrder = leastContestedFirst(grids);
+  const kept: GroupGrid[] = [];
+  for (const grid of grids) {
+    const lattice = lattices.find(({ zone }) => zone === grid.terms.zone);
+    kept.push(grid.target > 0 ? inOrder(onLattice(grid, lattice?.latticeKhz ?? COMMON_STEP_KHZ)) : grid);
+    effort.work += WORK_PER_RUN * grid.runs.length;
+    yield;
+  }
+  return kept;
+}
+
+function blankOn(lattices: readonly ZoneLattice[], grids: readonly GroupGrid[], ground: Board): Blank {
+  let kept: GroupGrid[] | undefined;
   return function* () {
-    return (layout ??= yield* create());
+    kept ??= yield* onLattices(lattices, grids, ground);
+    return createLayout(kept, ground);
   };
 }
 
-/** A zone with no lattice keeps to the common step. */
-function blankOn(lattices: readonly ZoneLattice[], grids: readonly GroupGrid[], ground: Ground): Blank {
-  return once(function* () {
-    const inOrder = leastContestedFirst(grids);
-    const kept: GroupGrid[] = [];
-    for (const grid of grids) {
-      const lattice = lattices.find(({ zone }) => zone === grid.terms.zone);
-      kept.push(inOrder(onLattice(grid, lattice?.latticeKhz ?? COMMON_STEP_KHZ)));
-      ground.effort.work += WORK_PER_RUN * grid.runs.length;
-      yield;
-    }
-    return yield* createLayout(kept, ground);
-  });
-}
-
-export function blanksOf(grids: readonly GroupGrid[], ground: Ground): Blanks {
+export function blanksOf(grids: readonly GroupGrid[], ground: Board): Blanks {
   return {
     grids,
     ground,
@@ -72,7 +76,7 @@ export function blanksOf(grids: readonly GroupGrid[], ground: Ground): Blanks {
 function randomUrgency(groupCount: number, random: Random): Urgency {
   const weights = Array.from({ length: groupCount }, () => 10 + random(40));
   const choices: Urgency[] = [
-    (pool, openCount) => scarcestFirst(pool, openCount) * weights[pool.index],
+    (pool, room) => scarcestFirst(pool, room) * weights[pool.index],
     (pool) => weights[pool.index],
     (pool) => (pool.placed === 0 ? 0 : weights[pool.index]),
     inTurn,
@@ -83,9 +87,10 @@ function randomUrgency(groupCount: number, random: Random): Urgency {
 function greedyStart(blank: Blank, random: Random): Start {
   const begin = function* (layout: Layout): Task {
     // Starting a little way in makes each pass differ from the last.
-    const { open } = layout.pools[random(layout.pools.length)];
-    for (let left = random(RANDOM_PICKS); left > 0; left--) {
-      open.unshift(...open.splice(random(Math.min(open.length, 100) + 1), 1));
+    const pool = layout.pools[random(layout.pools.length)];
+    for (let left = random(RANDOM_PICKS); left > 0 && isShort(pool) && roomLeft(pool) > 0; left--) {
+      const point = nextOpen(pool, pool.firstPoint + random(100));
+      if (point < pool.size) place(layout, pool, frequencyAt(pool, point));
     }
     yield* fill(layout, randomUrgency(layout.pools.length, random));
   };
@@ -95,7 +100,7 @@ function greedyStart(blank: Blank, random: Random): Start {
 const hasProducts = ({ profile }: ZoneLattice): boolean => profile.im3TwoKhz + profile.im3ThreeKhz > 0;
 
 const poolsIn = ({ pools }: Layout, zone: number): Pool[] =>
-  pools.filter(({ lane, target }) => lane.terms.zone === zone && target > 0);
+  pools.filter(({ terms, target }) => terms.zone === zone && target > 0);
 
 function patternStart(
   { coarse: blank, grids }: Blanks,
@@ -117,7 +122,8 @@ function patternStart(
       );
     }
   };
-  const share = planLanes(grids).shapes.length === 1 ? UNIFORM_PATTERN_SHARE : 1;
+  const isUniform = new Set(grids.map(({ terms }) => Object.values(terms).join())).size === 1;
+  const share = isUniform ? UNIFORM_PATTERN_SHARE : 1;
   return lattices.some(hasProducts) ? { blank, begin, share } : null;
 }
 
@@ -149,12 +155,17 @@ export function listStarts(
   const pattern = patternStart({ grids, ground, coarse, fine }, lattices, random);
   // One zone's pattern breaks up the next one's.
   const built = lattices.length > 1 ? [...sweeps, pattern] : [pattern, ...sweeps];
-  const hasOddSteps = grids.some(
-    ({ lowKhz, cellKhz }) => lowKhz % COMMON_STEP_KHZ || cellKhz % COMMON_STEP_KHZ,
+  const hasOddSteps = grids.some(({ runs }) =>
+    runs.some(
+      ({ lowKhz, highKhz, stepKhz }) =>
+        lowKhz % COMMON_STEP_KHZ || (highKhz > lowKhz && stepKhz % COMMON_STEP_KHZ),
+    ),
   );
-  const ownGrids = hasOddSteps ? [once(() => createLayout(grids, ground))] : [];
+  const onOwnGrids: Blank = function* () {
+    return createLayout(grids, ground);
+  };
   return {
     onLattice: [greedyStart(coarse, random), ...built.filter((start) => start !== null)],
-    offLattice: [fine, ...ownGrids].map((blank) => greedyStart(blank, random)),
+    offLattice: (hasOddSteps ? [fine, onOwnGrids] : [fine]).map((blank) => greedyStart(blank, random)),
   };
 }

@@ -2,9 +2,10 @@
 // time, in all zones at once, and keeps the beginnings that leave most room above them. It knows only the spacing
 // and 2A−B; the board still checks every frequency.
 import type { Effort } from './board';
-import type { Layout, Pool, Task } from './layout';
+import type { Layout, Task } from './layout';
 import { offer } from './moves';
 import { openPositions } from './patterns';
+import type { Pool } from './pool';
 import type { Random } from './random';
 
 /** Each beginning is continued to so many of the next open positions. */
@@ -144,7 +145,7 @@ export function* startFromSweep(
   random: Random,
 ): Task {
   const spectra = [];
-  for (const pools of zones) spectra.push(yield* openPositions(layout, pools, latticeKhz));
+  for (const pools of zones) spectra.push(yield* openPositions(pools, latticeKhz));
   const first = Math.min(...spectra.map((spectrum) => spectrum.first));
   const length = Math.min(MAX_POSITIONS, Math.max(...spectra.map(({ last }) => last)) - first + 1);
   if (length <= 0) return;
@@ -156,7 +157,7 @@ export function* startFromSweep(
     }
   });
   const widest = (name: 'spacingKhz' | 'filterKhz'): number =>
-    Math.max(...zones.flat().map(({ lane }) => lane.terms[name])) / latticeKhz;
+    Math.max(...zones.flat().map(({ terms }) => terms[name])) / latticeKhz;
   const rules = {
     length,
     spacing: Math.max(1, Math.ceil(widest('spacingKhz'))),

@@ -1,6 +1,6 @@
 // Which carriers can disturb which. Zones and sets of slots become numbers, for the board's inner loops.
 import type { Carrier, ZonePair } from './problem';
-import { mapDistances, type Distance } from './spacingProfile';
+import type { Distance } from './spacingProfile';
 
 /** The set with no slot in it. */
 export const NEVER = 0;
@@ -58,16 +58,23 @@ export function createSite(apart: readonly ZonePair[] = []): Site {
   const intersect = (first: number, second: number): number =>
     setOf([...sets[first].names].filter((name) => sets[second].names.has(name)));
 
+  function termsOf({ profile, zone = '', slots = [] }: Omit<Carrier, 'frequencyKhz'>): Terms {
+    const { spacingKhz, im3TwoKhz, im3ThreeKhz, im5TwoKhz, im7TwoKhz, im9TwoKhz } = profile;
+    return {
+      spacingKhz,
+      im3TwoKhz,
+      im3ThreeKhz,
+      im5TwoKhz,
+      im7TwoKhz,
+      im9TwoKhz,
+      filterKhz: profile.filterKhz ?? NO_FILTER_KHZ,
+      zone: numberIn(zones, zone),
+      slots: slots.length > 0 ? setOf(slots) : ALWAYS,
+    };
+  }
+
   return {
-    termsOf: ({ profile, zone = '', slots = [] }) =>
-      Object.assign(
-        mapDistances((name) => profile[name]),
-        {
-          filterKhz: profile.filterKhz ?? NO_FILTER_KHZ,
-          zone: numberIn(zones, zone),
-          slots: slots.length > 0 ? setOf(slots) : ALWAYS,
-        },
-      ),
+    termsOf,
     sharedSlots,
     meet: (first, second) =>
       sharedSlots(first.slots, second.slots) !== NEVER &&

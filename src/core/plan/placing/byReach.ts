@@ -5,10 +5,10 @@ import { isInside, RANK_COUNT, type Quality } from '../airwaves';
 import type { Placement, Scene } from '../scene';
 import { besidePresets } from './besidePresets';
 import { better, countAsked, narrowed, unmet, type Demand } from './demands';
-import { isNearlyWhole, solveFor, type Effort } from './solveFor';
+import { solveFor, solveWhole, type Effort } from './solveFor';
 
-/** About how much more of one kind of gear a stage holds than of a mix. */
-const UNMIXED_GAIN = 1.05;
+/** Of the units placed. A plan that lacks no more may yet fit whole. */
+const NEARLY_WHOLE_MISSING = 0.15;
 
 /** "No reach" spans some 50 dB, which a closer antenna may still win back, so it is filled in steps of about 15 dB. */
 export function stageOf({ rank, reach, grade }: Quality): number {
@@ -47,7 +47,8 @@ function* completed(
 ): Steps<Placement[]> {
   let best = rounds.flat();
   const asked = countAsked(demands);
-  const partly = isNearlyWhole(best.length, asked) ? [Math.ceil(rounds.length / 2), 1] : [];
+  const isNearlyWhole = asked - best.length <= Math.ceil(NEARLY_WHOLE_MISSING * best.length);
+  const partly = isNearlyWhole ? [Math.ceil(rounds.length / 2), 1] : [];
   const keptCounts = unique([...partly, 0]).filter((count) => count < rounds.length);
   const hasStages = unique(demands.flatMap(({ room }) => room.map(stageOf))).length > 1;
   for (const [index, count] of keptCounts.entries()) {
@@ -83,18 +84,22 @@ function* unmixed(
   );
   const densest = demands.find(({ group }) => sharers.length > 1 && group === sharers[0][0].group);
   if (!densest || densest.holders.length <= there.length) return placed;
-  const chosen = [
-    ...densest.holders.slice(0, Math.ceil(UNMIXED_GAIN * there.length)),
-    ...there.flatMap(({ holder }) => (holder.starred ? holder : [])),
-  ];
-  const split = [
-    ...narrowed(demands, {
-      holder: (holder) => chosen.includes(holder),
-      stretch: (stretch) => stageOf(stretch) === quietest,
-    }),
-    ...narrowed(demands, { holder: (holder) => !chosen.includes(holder) }),
-  ];
-  return better(scene, placed, yield* asPart(solveFor(scene, held, split, effort), 1, 1));
+  const contenders = narrowed(demands, {
+    holder: (holder) =>
+      densest.holders.includes(holder) || (holder.starred && there.some((unit) => unit.holder === holder)),
+    stretch: (stretch) => stageOf(stretch) === quietest,
+  });
+  const alone = yield* asPart(solveFor(scene, held, contenders, 'quick'), 1, 1);
+  // Packed to the full, it may leave the others no room at all.
+  for (const chosen of [alone, alone.slice(0, -1)].filter(({ length }) => length > there.length)) {
+    const split = [
+      ...narrowed(contenders, { holder: (holder) => chosen.some((unit) => unit.holder === holder) }),
+      ...unmet(demands, chosen),
+    ];
+    const whole = yield* asPart(solveWhole(scene, held, split, effort), 1, 1);
+    if (whole) return better(scene, placed, whole);
+  }
+  return placed;
 }
 
 /** Gear that tunes in steps. Service areas get only what fits nowhere else. */

@@ -6,7 +6,19 @@ import { needGap, ROLE_GAP_KHZ, tooNear } from '../roleGap';
 import { without, type Group, type Placement, type Scene } from '../scene';
 import { countAsked, type Demand } from './demands';
 import { demandsFor, seatedAs, withHalfReach } from './seats';
-import { solveFor, type Effort } from './solveFor';
+import { solveFor, solveWhole, type Effort } from './solveFor';
+
+/** One role goes first, where it is (0) or packed against an end, and the other keeps clear of it. */
+const ARRANGEMENTS = [
+  { besideFirst: false, direction: 0 },
+  { besideFirst: true, direction: 0 },
+  { besideFirst: true, direction: 1 },
+  { besideFirst: true, direction: -1 },
+  { besideFirst: false, direction: 1 },
+  { besideFirst: false, direction: -1 },
+] as const;
+/** In mics left out. Packing the mics first helps only after a near miss, and nothing helps after a wide one. */
+const MISS = { near: 2, wide: 5 };
 
 const isBeside = ({ group }: { group: Group }): boolean => transmitsBesideReceivers(group.item);
 
@@ -33,39 +45,6 @@ function fromEnd(demand: Demand, direction: 1 | -1): Demand {
   return { ...demand, room: slices.sort((a, b) => direction * (a.rangesKhz[0][0] - b.rangesKhz[0][0])) };
 }
 
-interface Attempt {
-  held: readonly Placement[];
-  placed: Placement[];
-  seats: Demand[];
-  gapKhz: number;
-  effort: Effort;
-}
-
-/** One role goes first, where it is or else against an end, and the other keeps clear of it. */
-function* apart(scene: Scene, { held, placed, seats, gapKhz, effort }: Attempt): Steps<Placement[] | null> {
-  if (tooNear(placed, held, gapKhz).length === 0) return placed;
-  for (const direction of [0, 1, -1] as const) {
-    for (const besideFirst of direction === 0 ? [false, true] : [true, false]) {
-      const isFirst = (each: { group: Group }): boolean => isBeside(each) === besideFirst;
-      const leaders = clearOf(seats.filter(isFirst), held, gapKhz);
-      if (direction !== 0 && leaders.length === 0) continue;
-      const packed = direction === 0 ? null : leaders.map((demand) => fromEnd(demand, direction));
-      const first = packed ? yield* solveFor(scene, held, packed, 'glance') : placed.filter(isFirst);
-      const followers = clearOf(
-        seats.filter((seat) => !isFirst(seat)),
-        [...held, ...first],
-        gapKhz,
-      );
-      const isHopeless =
-        followers.some(({ room }) => room.length === 0) || tooNear(first, held, gapKhz).length > 0;
-      if (isHopeless || first.length < countAsked(leaders)) continue;
-      const second = yield* solveFor(scene, [...held, ...first], followers, effort);
-      if (second.length === countAsked(followers)) return [...first, ...second];
-    }
-  }
-  return null;
-}
-
 /**
  * `placed` again with the roles apart, or else `placed` itself. The gap is worth going from full reach to half, but
  * never a unit, its permission, a star's reach or a link that would then be short. Failing that, half the gap is tried.
@@ -77,15 +56,39 @@ export function* withRoleGap(
   placed: Placement[],
   effort: Effort,
 ): Steps<Placement[]> {
+  if (tooNear(placed, held).length === 0) return placed;
   const seated = seatedAs(scene, demands, placed);
-  const strict = { held, placed, seats: demandsFor(seated), gapKhz: ROLE_GAP_KHZ, effort: 'glance' } as const;
+  const strict = { seats: demandsFor(seated), gapKhz: ROLE_GAP_KHZ, search: 'glance' as Effort };
   const eased = demandsFor(
     seated.map((each) => (each.holder.starred ? each : { ...each, seat: withHalfReach(each.seat) })),
   );
-  return (
-    (yield* apart(scene, strict)) ??
-    (yield* apart(scene, { ...strict, seats: eased, effort: effort === 'glance' ? effort : 'quick' })) ??
-    (yield* apart(scene, { ...strict, gapKhz: ROLE_GAP_KHZ / 2 })) ??
-    placed
-  );
+  for (const { seats, gapKhz, search } of [
+    strict,
+    { ...strict, seats: eased, search: effort === 'glance' ? effort : ('quick' as const) },
+    { ...strict, gapKhz: ROLE_GAP_KHZ / 2 },
+  ]) {
+    if (tooNear(placed, held, gapKhz).length === 0) break;
+    let cameNear = false;
+    for (const { besideFirst, direction } of ARRANGEMENTS) {
+      if (direction && !besideFirst && !cameNear) break;
+      const isFirst = (each: { group: Group }): boolean => isBeside(each) === besideFirst;
+      if (direction && !seats.some(isFirst)) continue;
+      const packed =
+        direction && clearOf(seats.filter(isFirst), held, gapKhz).map((each) => fromEnd(each, direction));
+      const first = packed ? yield* solveWhole(scene, held, packed, 'glance') : placed.filter(isFirst);
+      if (!first || tooNear(first, held, gapKhz).length > 0) continue;
+      const fixed = [...held, ...first];
+      const followers = clearOf(
+        seats.filter((seat) => !isFirst(seat)),
+        fixed,
+        gapKhz,
+      );
+      const second = yield* solveFor(scene, fixed, followers, search, { wholeOnly: true });
+      const missing = countAsked(followers) - second.length;
+      if (missing === 0) return [...first, ...second];
+      if (besideFirst && direction && second.length > 0 && missing >= MISS.wide) return placed;
+      cameNear ||= besideFirst && missing <= MISS.near;
+    }
+  }
+  return placed;
 }

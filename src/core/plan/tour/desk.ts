@@ -1,11 +1,19 @@
 // One stop's plan on the solver's board, where a unit can be lifted and shown every frequency that would meet the brief.
 import { isWithin, mergeRanges, type RangeKhz } from '../../base/ranges';
-import type { Steps } from '../../base/steps';
-import { FIXED_TAG, LEAST_TAG, type Effort } from '../../solver/board';
+import { finish } from '../../base/steps';
+import type { Effort, Source } from '../../solver/board';
 import { groupGrid } from '../../solver/grid';
 import { marginLattices } from '../../solver/lattices';
-import { createLayout, freeCellAt, frequencyOf, openCells, place, unplace } from '../../solver/layout';
-import type { Layout, Pool } from '../../solver/layout';
+import {
+  createGround,
+  createLayout,
+  fixedSource,
+  place,
+  putBack,
+  unplace,
+  type Layout,
+} from '../../solver/layout';
+import { forEachOpen, frequencyAt, isOpen, soleBlockers, tierAt, type Pool } from '../../solver/pool';
 import type { Random } from '../../solver/random';
 import { createSite } from '../../solver/terms';
 import { isInside } from '../airwaves';
@@ -15,16 +23,14 @@ import { needGap, ROLE_GAP_KHZ } from '../roleGap';
 import { zonesApart, type Placement } from '../scene';
 import { insideLeft, isSpare, type Brief, type Kind, type Plan } from './brief';
 
-/** The board names the carrier with the lowest tag in a rule, so settled units take tags this much higher. */
-const SETTLED_TAGS = LEAST_TAG / 2;
-const MOST_PROBES = 1000;
+const MOST_PROBES = 200;
 /** Taking another unit's seat inside only passes the trouble on, so it is weighed one time in so many. */
 const SEAT_SWAP_ODDS = 4;
-/** A prime, so that the probes visit every cell. */
+/** A prime, so that the probes visit every frequency. */
 const PROBE_STRIDE = 7919;
 
-/** `tier` is an index into the room of the unit's kind. */
-type Visitor = (frequencyKhz: number, tier: number, isCrowded: boolean) => void;
+/** `tier` is an index into the room of the unit's kind. They come best first, until it returns true. */
+type Visitor = (frequencyKhz: number, tier: number, isCrowded: boolean) => unknown;
 
 export interface Desk {
   brief: Brief;
@@ -52,27 +58,21 @@ interface Seated {
   unit: Placement;
   kind: Kind;
   inside: boolean;
+  settled: boolean;
   source: Layout['placements'][number];
 }
 
-function* emptyLayout(
+function emptyLayout(
   { scene, kinds }: Brief,
   still: Plan,
   effort: Effort,
-): Steps<{ layout: Layout; pools: Map<Kind, Pool>; latticeKhz: number }> {
+): { layout: Layout; pools: Map<Kind, Pool>; latticeKhz: number } {
   const site = createSite(zonesApart(scene));
-  const fixed = [...still.map(carrierOf), ...scene.others].map((carrier) => ({
-    frequencyKhz: carrier.frequencyKhz,
-    terms: site.termsOf(carrier),
-    tag: FIXED_TAG,
-  }));
+  const fixed = [...still.map(carrierOf), ...scene.others].map((carrier) => fixedSource(site, carrier));
   const grids = kinds.flatMap((kind, index) =>
     [solverGroupOf(kind)].flat().flatMap((group) => groupGrid(group, index, site.termsOf(group)) ?? []),
   );
-  const creating = createLayout(grids, { site, fixed, effort });
-  let step = creating.next();
-  for (; !step.done; step = creating.next()) yield 0;
-  const layout = step.value;
+  const layout = createLayout(grids, finish(createGround(site, grids, fixed, effort)));
   return {
     layout,
     pools: new Map(grids.map(({ groupIndex }, index) => [kinds[groupIndex], layout.pools[index]])),
@@ -80,30 +80,30 @@ function* emptyLayout(
   };
 }
 
-/** Up to `count` scattered cells in the wanted tiers that no more than one rule blocks. */
-function hopefulCells(pool: Pool, wanted: boolean[], count: number, random: Random): number[] {
-  const { cells, ranks, lane } = pool;
-  const hopeful: number[] = [];
-  let index = random(cells.length);
-  for (let left = Math.min(cells.length, MOST_PROBES); left > 0 && hopeful.length < count; left--) {
-    index = (index + PROBE_STRIDE) % cells.length;
-    const cell = cells[index];
-    if (lane.blocks[cell] < FIXED_TAG && wanted[Math.abs(ranks[cell]) - 1]) hopeful.push(cell);
+/** Up to `count` scattered frequencies in the wanted tiers, each with the units that could free it single-handed. */
+function hopeful(pool: Pool, wanted: boolean[], count: number, random: Random): [number, Source[]][] {
+  const found: [number, Source[]][] = [];
+  let point = random(pool.size);
+  for (let left = Math.min(pool.size, MOST_PROBES); left > 0 && found.length < count; left--) {
+    point = (point + PROBE_STRIDE) % pool.size;
+    const frequencyKhz = frequencyAt(pool, point);
+    const blockers = wanted[tierAt(pool, frequencyKhz) as number] ? soleBlockers(pool, frequencyKhz) : [];
+    if (blockers.length > 0) found.push([frequencyKhz, blockers]);
   }
-  return hopeful;
+  return found;
 }
 
 /** Only gear that tunes in steps goes on a desk. Factory groups have rules of their own. */
 export const isMovable = ({ group }: Pick<Placement, 'group'>): boolean => group.dial.kind === 'steps';
 
 /** A desk with nothing on it but the brief's held units and `fixed`. */
-export function* openDesk(brief: Brief, fixed: Plan, effort: Effort): Steps<Desk> {
+export function openDesk(brief: Brief, fixed: Plan, effort: Effort): Desk {
   const { kinds, kindOf, gapKhz } = brief;
   const still = [...brief.held, ...fixed];
-  const { layout, pools, latticeKhz } = yield* emptyLayout(brief, still, effort);
+  const { layout, pools, latticeKhz } = emptyLayout(brief, still, effort);
   const insideSeats = Object.fromEntries(kinds.map(({ quota }) => [quota, insideLeft(brief, quota, fixed)]));
   const seated: Seated[] = [];
-  let nextTag = LEAST_TAG;
+  const lifted = new Map<Placement['holder'], Seated['source']>();
 
   function homeOf({ holder }: Placement): [Kind, Pool] {
     return [kindOf[holder.id], pools.get(kindOf[holder.id]) as Pool];
@@ -135,12 +135,12 @@ export function* openDesk(brief: Brief, fixed: Plan, effort: Effort): Steps<Desk
     put({ group, holder }, frequencyKhz, settled = false) {
       const unit = { group, holder, frequencyKhz };
       const [kind, pool] = homeOf(unit);
-      layout.nextTag = nextTag++ + (settled ? SETTLED_TAGS : 0);
-      place(layout, pool, (frequencyKhz - pool.lane.lowKhz) / pool.lane.stepKhz);
-      const source = layout.placements[layout.placements.length - 1];
+      let source = lifted.get(holder);
+      if (source?.frequencyKhz === frequencyKhz) putBack(layout, source);
+      else source = place(layout, pool, frequencyKhz);
       const inside = isInside(kind.room[source.tier]);
       insideSeats[kind.quota] -= Number(inside);
-      seated.push({ unit, kind, inside, source });
+      seated.push({ unit, kind, inside, settled, source });
     },
 
     lift({ holder }) {
@@ -149,14 +149,14 @@ export function* openDesk(brief: Brief, fixed: Plan, effort: Effort): Steps<Desk
       const [{ kind, inside, source }] = seated.splice(index, 1);
       insideSeats[kind.quota] += Number(inside);
       unplace(layout, source);
+      lifted.set(holder, source);
     },
 
     isOpen(unit, frequencyKhz) {
       const [{ room, quota }, pool] = homeOf(unit);
-      const cell = freeCellAt(pool, frequencyKhz);
       return (
-        cell !== undefined &&
-        (insideSeats[quota] > 0 || !isInside(room[Math.abs(pool.ranks[cell]) - 1])) &&
+        isOpen(pool, frequencyKhz) &&
+        (insideSeats[quota] > 0 || !isInside(room[tierAt(pool, frequencyKhz) as number])) &&
         !isWithin(gapsAround(unit, [...still, ...units()]), frequencyKhz)
       );
     },
@@ -169,22 +169,20 @@ export function* openDesk(brief: Brief, fixed: Plan, effort: Effort): Steps<Desk
 
     forEachOpen(unit, visit) {
       const [{ room, quota }, pool] = homeOf(unit);
-      const cells = openCells(layout, pool);
-      const others = cells.length > 0 ? [...still, ...units()] : [];
+      const others = [...still, ...units()];
       const [gapsKhz, crowdedKhz] = [gapsAround(unit, others), gapsAround(unit, others, ROLE_GAP_KHZ)];
       const mayGoInside = insideSeats[quota] > 0;
-      for (let i = 0; i < cells.length; i++) {
-        const tier = pool.ranks[cells[i]] - 1;
-        const frequencyKhz = frequencyOf(pool, cells[i]);
-        if ((mayGoInside || !isInside(room[tier])) && !isWithin(gapsKhz, frequencyKhz))
-          visit(frequencyKhz, tier, isWithin(crowdedKhz, frequencyKhz));
-      }
-      effort.work += 5 * cells.length + 20 * seated.length;
+      forEachOpen(
+        pool,
+        (frequencyKhz, tier) =>
+          !isWithin(gapsKhz, frequencyKhz) && visit(frequencyKhz, tier, isWithin(crowdedKhz, frequencyKhz)),
+        (tier) => mayGoInside || !isInside(room[tier]),
+      );
+      effort.work += 20 * seated.length;
     },
 
     nearlyOpen(unit, count, random) {
       const [{ room, quota }, pool] = homeOf(unit);
-      const { blocks } = pool.lane;
       const [gapsKhz, otherRole] = [gapsAround(unit, still), ofOtherRole(unit, units())];
       const couldGoOutside = seated.filter(
         ({ kind, inside }) => inside && kind.quota === quota && !kind.room.every(isInside),
@@ -193,16 +191,17 @@ export function* openDesk(brief: Brief, fixed: Plan, effort: Effort): Steps<Desk
         insideSeats[quota] > 0 ||
         (couldGoOutside.length > 0 && (room.every(isInside) || random(SEAT_SWAP_ODDS) === 0));
       const wanted = room.map((stretch) => mayGoInside || !isInside(stretch));
-      return hopefulCells(pool, wanted, count, random).flatMap((cell) => {
-        const frequencyKhz = frequencyOf(pool, cell);
+      return hopeful(pool, wanted, count, random).flatMap(([frequencyKhz, blockers]) => {
+        const able = seated.filter(({ source }) => blockers.includes(source));
+        const blocker = able.find(({ settled }) => !settled) ?? able.at(0);
+        if (!blocker || isWithin(gapsKhz, frequencyKhz)) return [];
         const isNear = (other: Placement): boolean =>
           Math.abs(other.frequencyKhz - frequencyKhz) < gapKhz && otherRole.includes(other);
-        const inTheWay = seated.filter((each) => each.source.tag === blocks[cell] || isNear(each.unit));
+        const inTheWay = seated.filter((each) => each === blocker || isNear(each.unit));
         const needsSeat =
-          isInside(room[Math.abs(pool.ranks[cell]) - 1]) &&
+          isInside(room[tierAt(pool, frequencyKhz) as number]) &&
           insideSeats[quota] <= 0 &&
           !inTheWay.some(({ kind, inside }) => inside && kind.quota === quota);
-        if (isWithin(gapsKhz, frequencyKhz)) return [];
         if (needsSeat) inTheWay.push(couldGoOutside[random(couldGoOutside.length)]);
         return { frequencyKhz, inTheWay: inTheWay.map((each) => each.unit) };
       });

@@ -11,7 +11,8 @@ import { keyOf, meets, withKinds, type Brief, type Plan } from './brief';
 import { isMovable, openDesk, type Desk } from './desk';
 import { lastingFirst } from './lookAhead';
 
-const MOVES_PER_UNIT = 8;
+/** How many moves may gain nothing: the fewer units are left waiting, the more. */
+const patienceAt = (waiting: number): number => 10 + Math.ceil(120 / waiting);
 const FREQUENCIES_WEIGHED = 24;
 /** The units placed last stay put, so that a move isn't undone at once. */
 const RESTING_UNITS = 3;
@@ -51,15 +52,13 @@ function* fillDesk(desk: Desk, brief: Brief, offers: Plan, { random, coarseness 
       (each) => kindAt(each) === kindAt(unit) && desk.isOpen(unit, each.frequencyKhz),
     );
     if (offer) return offer.frequencyKhz;
-    const tierCount = kindOf[unit.holder.id].room.length;
-    let [bestKhz, bestOrder] = [Infinity, Infinity];
-    desk.forEachOpen(unit, (khz, tier) => {
-      const order = khz % latticeKhz === 0 ? tier : tierCount + tier;
-      if (order > bestOrder || (order === bestOrder && khz > bestKhz)) return;
-      bestKhz = khz;
-      bestOrder = order;
+    let bestKhz: number | undefined;
+    desk.forEachOpen(unit, (khz) => {
+      const isOnLattice = khz % latticeKhz === 0;
+      if (isOnLattice || !bestKhz) bestKhz = khz;
+      return isOnLattice;
     });
-    return bestKhz < Infinity ? bestKhz : undefined;
+    return bestKhz;
   }
 
   const fixed = desk.plan().map(({ holder }) => holder);
@@ -77,7 +76,8 @@ function* fillDesk(desk: Desk, brief: Brief, offers: Plan, { random, coarseness 
   const resting: Placement['holder'][] = [];
   const costOf = (unit: Placement): number =>
     COSTS.moved + (isKept(unit) ? COSTS.kept : 0) + (resting.includes(unit.holder) ? COSTS.resting : 0);
-  for (let moves = MOVES_PER_UNIT * alone.length; waiting.length > 0; moves--) {
+  for (let moves = 0, fewest = Infinity; waiting.length > 0; moves--) {
+    if (waiting.length < fewest) [fewest, moves] = [waiting.length, patienceAt(waiting.length)];
     if (moves === 0) return false;
     yield 0;
     const [unit] = waiting.splice(0, 1);
@@ -135,7 +135,7 @@ export function* follow(own: Brief, beside: Plan, coming: readonly Brief[], mann
   const base = yield* withPresetsKept(brief, offers);
   // The stop's own plan may have packed its allowed spectrum more tightly than a short search can.
   for (const isFixed of [() => false, isAllowed]) {
-    const desk = yield* openDesk(
+    const desk = openDesk(
       brief,
       base.filter((unit) => !isMovable(unit) || isFixed(unit)),
       { work: 0 },

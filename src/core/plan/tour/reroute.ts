@@ -66,7 +66,7 @@ export function* reroute(
       plans[stop].filter(isMovable),
       plans[stop].filter((unit) => !isMovable(unit)),
     ];
-    const desk = yield* asPart(openDesk(brief, presets, effort), 0, 0);
+    const desk = openDesk(brief, presets, effort);
     for (const unit of movable) {
       desk.put(unit, unit.frequencyKhz);
       yield 0;
