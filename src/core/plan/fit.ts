@@ -4,9 +4,11 @@ import type { GearItem } from '../gear/gearItem';
 import type { Tone } from '../outlook/prospects';
 import { REACHES, reachWords } from '../outlook/reach';
 import { isAboveTv } from '../regions/channels';
-import { planStop } from './planStop';
+import { frequenciesOf, freshPlan } from './planStop';
 import { reviewOf } from './review/review';
+import { sceneOf } from './scene';
 import { newShow, newStop, placeOfStop } from './shows';
+import { withStop } from './today';
 
 export interface Fit {
   /** `12 of 14 units fit`. */
@@ -21,7 +23,9 @@ export function* fitAt(venue: Venue, gear: readonly GearItem[], licensed: boolea
   const stop = newStop(venue.id, placeOfStop(venue));
   const today = { venues: [venue], gear, licensed };
   const show = newShow({ id: venue.id, createdAt: venue.advisory.createdAt, stops: [stop], gear });
-  const [{ tally, groups }] = reviewOf(yield* planStop({ show, today, stopId: stop.id }), today).stops;
+  const scene = sceneOf({ show, today, stopId: stop.id });
+  const frequenciesKhz = frequenciesOf(yield* freshPlan(scene, []));
+  const [{ tally, groups }] = reviewOf(withStop(scene, { frequenciesKhz }), today).stops;
   const { tuned, needChoice, byHand, weak } = tally;
   const asked = tuned + needChoice;
   const tunings = groups.flatMap(({ lines }) => lines).flatMap(({ tuning }) => tuning ?? []);

@@ -122,9 +122,15 @@ function withSortedKeys(_: string, value: unknown): unknown {
 
 /** Ticks and the search's seed are on no sheet, so they make no difference. */
 export function isSamePlan(a: Show, b: Show): boolean {
-  const content = ({ revision, revisedAt, seed, ...show }: Show): string =>
-    JSON.stringify({ ...show, stops: show.stops.map(({ dialledKhz, ...stop }) => stop) }, withSortedKeys);
-  return a === b || content(a) === content(b);
+  const content = ({ revision, revisedAt, seed, ...show }: Show): Record<string, unknown> => ({
+    ...show,
+    stops: show.stops.map(({ dialledKhz, ...stop }) => stop),
+  });
+  const [ours, theirs] = [content(a), content(b)];
+  const written = (part: unknown): string => JSON.stringify(part, withSortedKeys);
+  return Object.keys({ ...ours, ...theirs }).every(
+    (key) => ours[key] === theirs[key] || written(ours[key]) === written(theirs[key]),
+  );
 }
 
 /** Numbers a changed show. Undoing is a change too, so one number never means two plans. */
