@@ -7,6 +7,8 @@ const baseURL = process.env.E2E_URL ?? `http://127.0.0.1:${PORT}`;
 
 export default defineConfig({
   testDir: 'e2e',
+  // It lets the tests fill a database with the app's own storage code.
+  tsconfig: 'e2e/tsconfig.json',
   fullyParallel: true,
   workers: '100%',
   forbidOnly: Boolean(process.env.CI),

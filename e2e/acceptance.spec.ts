@@ -155,7 +155,7 @@ test('10. Map marker', async ({ page }) => {
 
 test('11. Delete gear', async ({ page }) => {
   await seed(page, { gear: [['shure-ulx-d-g50', 'Vocals']], places: ['Atlanta'] });
-  await tap(page, 'Saved', 'tab');
+  await page.goto('/saved');
   await tap(page, /^Atlanta, GA/);
   await expect(row(page, 14)).toContainText('ULX-D G50');
   await tap(page, 'Back');

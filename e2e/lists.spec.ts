@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { byId, control, fill, tap, text, upload } from './support/actions';
-import { backupOf, seed } from './support/seed';
+import { backupOf } from './support/backups';
+import { seed } from './support/seed';
 import { expect, expectAccessible, ONE_SIZE, photograph, test } from './support/test';
 
 const MUSICAL = 'tests/fixtures/spring-musical.shw';
@@ -44,7 +45,7 @@ test('Saved tells dropped files apart by their content', ONE_SIZE, async ({ page
   await expect(control(page, 'Import')).toBeVisible();
   await drop(page, 'list.csv', '%PDF-1.7');
   await expect(text(page, /list.csv is a PDF/)).toBeVisible();
-  await drop(page, 'sent.txt', (await backupOf({ places: ['Wichita, KS'] })).content);
+  await drop(page, 'sent.txt', String((await backupOf({ places: ['Wichita, KS'] })).buffer));
   await tap(page, 'Import now');
   await expect(text(page, /^Imported/)).toBeVisible();
 });

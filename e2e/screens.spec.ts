@@ -1,6 +1,7 @@
 import { scanCsv } from '../tests/support/scans';
 import { byId, control, fill, tap, text, upload } from './support/actions';
-import { backupOf, seed } from './support/seed';
+import { backupOf } from './support/backups';
+import { seed } from './support/seed';
 import { expect, sweep, test } from './support/test';
 
 const GEAR = [
@@ -37,8 +38,7 @@ test.describe('in both themes, axe finds nothing serious', () => {
       await page.goto(path);
       await check(page, name, words);
     }
-    const buffer = Buffer.from((await backupOf({ gear: GEAR, places: ['Marfa'] })).content);
-    await upload(page, 'Restore', { name: 'backup.json', mimeType: 'application/json', buffer });
+    await upload(page, 'Restore', await backupOf({ gear: GEAR, places: ['Marfa'] }));
     await check(page, 'import-preview', 'Import now');
   });
 

@@ -2,7 +2,8 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { CHROMIUM } from '../tools/chromium';
 import { byId, control, download, restartInSaved, scout, tap, text } from './support/actions';
-import { seed } from './support/seed';
+import { restore } from './support/backups';
+import { leaveApp } from './support/seed';
 import { expect, expectAccessible, photograph, test } from './support/test';
 
 test.skip(({ hasTouch }) => !hasTouch, 'Storage is the same at every size');
@@ -19,9 +20,6 @@ const poolFiles = (page, keep = Infinity) =>
     for (const { name } of files.splice(keep)) await pool.removeEntry(name);
     return files.map(({ name }) => name);
   }, keep);
-
-/** A page of the app's origin that does not open the database. */
-const leaveApp = (page) => page.goto('/icons/icon-192.png');
 
 const runFirstInWorker = (page, script) =>
   page.route('**/worker-*.js', async (route) => {
@@ -58,7 +56,7 @@ test('the app starts after its very first load was cut short', async ({ page }) 
 });
 
 test('saved work in a pool that is short of files is kept, and can be added to', async ({ page }) => {
-  await seed(page, { places: ['Boise', 'Denver'] });
+  await restore(page, { places: ['Boise', 'Denver'] });
   await leaveApp(page);
   await expect(async () => expect(await poolFiles(page, 1)).toHaveLength(1)).toPass();
   await page.goto('/');
@@ -71,7 +69,7 @@ test('a private window works from memory, can back up, and says that nothing wil
   page,
 }) => {
   await refuseFiles(page, 'SecurityError');
-  await seed(page, { gear: [['shure-ulx-d-g50']], places: ['Boise'] });
+  await restore(page, { gear: [['shure-ulx-d-g50']], places: ['Boise'] });
   await expect(text(page, NOT_KEPT)).toBeVisible();
   expect((await download(page, 'Back up')).name).toMatch(/^micplan-backup/);
   await tap(page, 'Scout', 'tab');
@@ -84,7 +82,7 @@ test('a private window works from memory, can back up, and says that nothing wil
 });
 
 test('saved work that fails to open is never replaced by an empty app', async ({ page, context }) => {
-  await seed(page, { places: ['Boise', 'Denver'] });
+  await restore(page, { places: ['Boise', 'Denver'] });
   // Safari gives the same error for a passing fault as for a private window.
   await refuseFiles(page, 'UnknownError');
   await page.goto('/saved');
@@ -128,7 +126,7 @@ test('when the browser won’t promise to keep saved work, the app offers a back
   expect(await page.evaluate(() => navigator.storage.persist())).toBe(false);
   await expect(text(page, MAY_ERASE)).toBeHidden();
 
-  await seed(page, { places: ['Boise', 'Denver'] });
+  await restore(page, { places: ['Boise', 'Denver'] });
   await expect(text(page, MAY_ERASE)).toBeVisible();
   await photograph(page, 'about');
   await page.goto('/saved');

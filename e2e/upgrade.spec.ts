@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { fixture } from '../tests/support/fixtures';
 import { control, download, tap, text, upload } from './support/actions';
+import { putDatabaseFile } from './support/seed';
 import { expect, expectAccessible, ONE_SIZE, photograph, test } from './support/test';
 
 const restore = (page, buffer) =>
@@ -10,16 +11,7 @@ test(
   'a browser that ran version 1 opens with everything, and loads the upgrade only that once',
   ONE_SIZE,
   async ({ page }) => {
-    // A page of the app's origin that does not open the database.
-    await page.goto('/icons/icon-192.png');
-    await page.evaluate(async (base64) => {
-      const pool = await (
-        await navigator.storage.getDirectory()
-      ).getDirectoryHandle('expo-sqlite', { create: true });
-      const file = await (await pool.getFileHandle('database', { create: true })).createWritable();
-      await file.write(Uint8Array.from(atob(base64), (letter) => letter.charCodeAt(0)));
-      await file.close();
-    }, fixture('browser-v1-opfs.gz').toString('base64'));
+    await putDatabaseFile(page, fixture('browser-v1-opfs.gz'));
     const loadsUpgrade = () =>
       page.evaluate(async () => {
         const scripts = performance.getEntriesByType('resource').filter(({ name }) => name.endsWith('.js'));

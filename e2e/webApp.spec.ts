@@ -2,7 +2,8 @@ import { readFileSync } from 'node:fs';
 import { CHROMIUM } from '../tools/chromium';
 import { serveWeb } from '../tools/webServer';
 import { byId, control, download, fill, restartInSaved, scout, tap, text, upload } from './support/actions';
-import { backupOf, seed } from './support/seed';
+import { backupOf, restore } from './support/backups';
+import { seed } from './support/seed';
 import { expect, ONE_SIZE, photograph, test } from './support/test';
 
 /** These tests have a server of their own, so that they can really take it away. */
@@ -60,7 +61,7 @@ test(
   'a second tab explains itself, and carries on when the first closes',
   ONE_SIZE,
   async ({ page, context }) => {
-    await seed(page, { places: ['Boise', 'Denver'] });
+    await restore(page, { places: ['Boise', 'Denver'] });
     const second = await context.newPage();
     await second.goto('/saved');
     await expect(text(second, 'Open in another tab')).toBeVisible();
@@ -87,8 +88,8 @@ test(
   'a kill in the middle of a restore leaves all of it or none, and what was there before',
   ONE_SIZE,
   async ({ page, context }) => {
-    await seed(page, { gear: [['shure-ulx-d-g50']], places: ['Marfa'] });
-    const { content } = await backupOf({ places: Array(30).fill('Salt Lake City') });
+    await restore(page, { gear: [['shure-ulx-d-g50']], places: ['Marfa'] });
+    const backup = await backupOf({ places: Array(30).fill('Salt Lake City') });
     // Holds back the database worker's second batch of advisories, so the transaction is open when the tab dies.
     await page.evaluate(() => {
       const post = Worker.prototype.postMessage;
@@ -99,11 +100,7 @@ test(
         else post.call(this, message, ...rest);
       };
     });
-    await upload(page, 'Restore', {
-      name: 'backup.json',
-      mimeType: 'application/json',
-      buffer: Buffer.from(content),
-    });
+    await upload(page, 'Restore', backup);
     await tap(page, 'Import now');
     await expect(page).toHaveTitle('mid-save');
     await page.close();
@@ -124,7 +121,7 @@ const keepNotices = (page) =>
 
 test('a swipe deletes a saved advisory, and Undo brings it back', async ({ page }) => {
   await seed(page, { places: ['Boise', 'Denver'] });
-  await tap(page, 'Saved', 'tab');
+  await page.goto('/saved');
   await keepNotices(page);
   const { x, y, width } = await byId(page, 'saved-Boise, ID').boundingBox();
   await page.mouse.move(x + width - 20, y + 30);
@@ -190,7 +187,7 @@ test('the main job works by keyboard alone', async ({ page }) => {
 
 test('a double tap on Delete takes one advisory, and deletes in a row share one Undo', async ({ page }) => {
   await seed(page, { places: ['Boise', 'Denver', 'Tulsa', 'Reno'] });
-  await tap(page, 'Saved', 'tab');
+  await page.goto('/saved');
   await keepNotices(page);
   await tap(page, 'More for Reno, NV');
   const { x, y } = await control(page, 'Delete').boundingBox();

@@ -3,6 +3,7 @@ import { PDFDocument } from '@cantoo/pdf-lib';
 import { bruteForceConflicts, profileOf } from '../tests/support/coordination';
 import { scanCsv } from '../tests/support/scans';
 import { byId, control, download, fill, scout, tap, text, upload } from './support/actions';
+import { restore } from './support/backups';
 import { seed } from './support/seed';
 import { expect, ONE_SIZE, photograph, test } from './support/test';
 
@@ -75,7 +76,7 @@ test.describe('with no signal', () => {
         ['sound-devices-a20-mini-spectraband', 'Hop', 2],
         ['lectrosonics-duet-a1b1-us', 'IFB', 2],
       ];
-      await seed(page, { gear });
+      await restore(page, { gear });
       await expect(text(page, /^Ready offline/)).toBeVisible({ timeout: 150_000 });
       await context.setOffline(true);
       await tap(page, 'Scout', 'tab');
@@ -125,7 +126,7 @@ test('a tour compares three cities, and still gets frequencies in Denver', async
     ['shure-axient-digital-g57-plus', 'Mic', 24],
     ['shure-psm1000-g10', 'IEM', 12],
   ];
-  await seed(page, { gear, places: ['Nashville', 'Boise', 'Denver'] });
+  await restore(page, { gear, places: ['Nashville', 'Boise', 'Denver'] });
   await tap(page, 'Saved', 'tab');
   await tap(page, 'Compare');
   for (const place of [/Nashville/, /Boise/, /Denver/]) await tap(page, place, 'checkbox');
@@ -161,7 +162,7 @@ test(
       ['lectrosonics-digital-941', 'Boom', 2],
     ];
     await seed(page, { gear });
-    await tap(page, 'Scout', 'tab');
+    await page.goto('/');
     await fill(page, 'Where is the job?', 'London');
     await tap(page, /^London, England/);
     await tap(page, 'Switch country');

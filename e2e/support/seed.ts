@@ -1,58 +1,28 @@
-import { randomUUID } from 'node:crypto';
-import { expect, type Page } from '@playwright/test';
-import { diskData } from '../../src/cli/diskData';
-import { runAdvisory } from '../../src/core/advisory/runAdvisory';
-import { writeBackup } from '../../src/core/exchange/backup/backup';
-import { gearItemFrom, loadCatalogue } from '../../src/core/gear/catalogue';
-import type { GearItem } from '../../src/core/gear/gearItem';
-import type { Show } from '../../src/core/plan/show';
-import { gazetteerGeocoder } from '../../src/core/places/gazetteerGeocoder';
-import { venueOf, type Venue } from '../../src/core/advisory/venue';
-import { tap, text, upload } from './actions';
+import type { Page } from '@playwright/test';
+import { applyImport } from '@/storage/imports';
+import { disk } from '../../tests/app/support/sqlite';
+import { newDevice } from '../../tests/support/devices';
+import { asBrowserFile } from '../../tests/support/fixtures';
+import { recordsOf, type Seed } from './backups';
 
-const data = diskData('public/data');
+/** Goes to a page of the app's origin that does not open the database. */
+export const leaveApp = (page: Page) => page.goto('/icons/icon-192.png');
 
-export interface Seed {
-  /** Catalogue id, and optionally nickname, quantity and kind. */
-  gear?: [id: string, nickname?: string, quantity?: number, kind?: 'mic' | 'iem'][];
-  /** What to search for, and optionally what the user added to the venue. */
-  places?: (string | ({ query: string } & Partial<Pick<Venue, 'name' | 'surroundings' | 'survey'>>))[];
-  settings?: object;
-  shows?: (venues: Venue[], gear: GearItem[]) => Show[];
+export async function putDatabaseFile(page: Page, bytes: Buffer) {
+  await leaveApp(page);
+  await page.evaluate(async (bytes) => {
+    const files = await navigator.storage.getDirectory();
+    const pool = await files.getDirectoryHandle('expo-sqlite', { create: true });
+    const file = await (await pool.getFileHandle('database', { create: true })).createWritable();
+    await file.write(bytes);
+    await file.close();
+  }, new Uint8Array(bytes));
 }
 
-export async function backupOf({ gear = [], places = [], settings = {}, shows = () => [] }: Seed) {
-  let clock = Date.now() - 86_400_000;
-  const identity = () => ({ id: randomUUID(), createdAt: new Date((clock += 1000)).toISOString() });
-  const catalogue = await loadCatalogue(data);
-  const items = gear.map(([id, nickname, quantity, kind]) => {
-    const block = catalogue.find((each) => each.id === id);
-    if (!block) throw new Error(`No gear has the id ${id}`);
-    return gearItemFrom(block, { ...identity(), nickname, quantity, kind });
-  });
-  const venues = [];
-  for (const each of places) {
-    const { query, ...fields } = typeof each === 'string' ? { query: each } : each;
-    const [place] = await gazetteerGeocoder(data).search(query, 'US');
-    venues.push({ ...venueOf(await runAdvisory(data, place, identity())), ...fields });
-  }
-  const bytes = writeBackup(
-    { settings, gear: items, venues, shows: shows(venues, items) },
-    new Date().toISOString(),
-  );
-  return { content: Buffer.from(bytes).toString(), paths: venues.map(({ id }) => `/advisory/${id}`) };
-}
-
-/** Fills a fresh app by restoring a backup, as a user would. Returns each advisory's path. */
+/** Gives the browser saved work before the app first starts. Returns each advisory's path. */
 export async function seed(page: Page, contents: Seed) {
-  const { content, paths } = await backupOf(contents);
-  await page.goto('/about');
-  await upload(page, 'Restore', {
-    name: 'backup.json',
-    mimeType: 'application/json',
-    buffer: Buffer.from(content),
-  });
-  await tap(page, 'Import now');
-  await expect(text(page, /^Imported/)).toBeVisible({ timeout: 120_000 });
-  return paths;
+  const records = await recordsOf(contents);
+  await (await newDevice()).run((db) => applyImport(db, { ...records, lineage: [] }));
+  await putDatabaseFile(page, asBrowserFile(disk.db.export()));
+  return records.venues.map(({ id }) => `/advisory/${id}`);
 }

@@ -14,3 +14,6 @@ export function fixture(name: string) {
 
 export const databaseIn = (name: string) =>
   Uint8Array.from(fixture(name).subarray(name.includes('opfs') ? POOL_HEADER_BYTES : 0));
+
+export const asBrowserFile = (database: Uint8Array) =>
+  Buffer.concat([fixture('browser-v1-opfs.gz').subarray(0, POOL_HEADER_BYTES), database]);
