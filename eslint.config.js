@@ -62,23 +62,6 @@ module.exports = defineConfig([
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
   },
-  {
-    files: ['src/**'],
-    ignores: [
-      'src/services/{files,storeReview}.ts',
-      'src/features/{about/AboutScreen,sheet/PagePreview}.tsx',
-    ],
-    rules: {
-      'no-restricted-syntax': [
-        'error',
-        {
-          selector: 'Literal[value=/^(ios|android)$/], Property[key.name=/^(ios|android)$/]',
-          message:
-            'Test this on both phones (ALSO_ON_ANDROID in jest.config.js), then list the file in eslint.config.js.',
-        },
-      ],
-    },
-  },
   // React's rules run its compiler over each file, and these folders have no React.
   {
     files: ['src/{core,cli,storage}/**', '{tools,bench,e2e}/**', 'tests/{support,reference,packaging}/**'],

@@ -1,12 +1,9 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { getStringAsync } from 'expo-clipboard';
 import { scanOf } from '../support/advisories';
 import { scanCsv } from '../support/scans';
 import { channel, openApp, seedVenue, tap, type, wait } from './support/app';
 import { device } from './support/device';
 import { disk } from './support/sqlite';
-
-jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
 
 const SOUND = scanCsv({ occupied: [18, 19, 22, 25, 28, 31, 35], stepKhz: 100 });
 const EARLIER = '2026-12-01T12:00:00.000Z';
@@ -73,7 +70,7 @@ test('a scan of another band says why it cannot be attached', async () => {
 
 test('a pasted scan that may be deaf clears nothing until it is confirmed', async () => {
   const { id } = await seedVenue('Los Angeles');
-  jest.mocked(getStringAsync).mockResolvedValue(scanCsv({ stepKhz: 100 }));
+  device.clipboard = scanCsv({ stepKhz: 100 });
   await openApp(`/advisory/${id}/site`);
   await tap('Paste');
   await screen.findByText('Was the antenna connected?');

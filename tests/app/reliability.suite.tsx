@@ -3,8 +3,6 @@ import * as outlook from '@/core/outlook/outlook';
 import { channel, openApp, savedNames, scout, seedGear, seedVenue, tap, type, wait } from './support/app';
 import { disk } from './support/sqlite';
 
-afterEach(() => jest.restoreAllMocks());
-
 test('a full disk shows the result unsaved, loses nothing, and saves once there is room', async () => {
   await seedVenue('Marfa');
   const [{ page_count: pages }] = disk.rows('PRAGMA page_count');

@@ -3,10 +3,6 @@ import Constants from 'expo-constants';
 import { Linking, Platform } from 'react-native';
 import { channel, openApp, savedNames, seedGear, seedVenue, tap, type, wait } from './support/app';
 
-jest.mock('expo-constants', () => ({ expoConfig: { ...jest.requireActual('../../app.json').expo } }));
-
-afterEach(() => jest.restoreAllMocks());
-
 async function openAdvisory(place, fields = {}) {
   const { id } = await seedVenue(place, fields);
   await openApp(`/advisory/${id}`);
@@ -90,7 +86,7 @@ describe('Rate the app', () => {
   });
 
   test('opens this platform’s review page', async () => {
-    Constants.expoConfig.extra = { storeIds: { appStore: '123', playStore: 'a.b' } };
+    jest.replaceProperty(Constants.expoConfig, 'extra', { storeIds: { appStore: '123', playStore: 'a.b' } });
     await openApp('/about');
     const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
     await tap(/Rate the app/);

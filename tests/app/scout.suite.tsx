@@ -9,8 +9,6 @@ import { disk } from './support/sqlite';
 
 const pressSearch = () => fireEvent(screen.getByLabelText('Where is the job?'), 'submitEditing');
 
-afterEach(() => jest.restoreAllMocks());
-
 test('suggestions wait for three characters and a pause of 300 ms', async () => {
   const search = jest.spyOn(geocoder, 'search');
   await openApp();
@@ -167,12 +165,13 @@ test('picking a place afresh reuses a venue there only if nothing was added to i
 });
 
 test.each([
-  [new DataError('places/names-at', undefined), /^Part of the list of places didn’t load/],
+  ['its places', new DataError('places/names-at', undefined), /^Part of the list of places didn’t load/],
   [
+    'its code',
     Object.assign(new Error('Loading module /chunk-1a2b.js failed.'), { name: 'AsyncRequireError' }),
     /^Part of the app didn’t load/,
   ],
-])('a search that fails with %s is not blamed on the place', async (error, words) => {
+])('a search that fails to load %s is not blamed on the place', async (_, error, words) => {
   jest.spyOn(geocoder, 'search').mockRejectedValueOnce(error);
   await openApp();
   await type('Where is the job?', 'Atlanta');

@@ -6,8 +6,6 @@ import { dataWithTransmitters } from '../support/stations';
 import { channel, openApp, savedNames, scout, seedGear, seedVenue, tap, type, wait } from './support/app';
 import { device } from './support/device';
 
-afterEach(() => jest.restoreAllMocks());
-
 const ratingOf = async (number) =>
   (await channel(number)).getByText(/^(Recommended|Caution|Avoid)$/).props.children;
 const channelsIn = (element) =>

@@ -30,8 +30,6 @@ async function openStation(callsign) {
   return station;
 }
 
-afterEach(() => jest.restoreAllMocks());
-
 describe('the map', () => {
   test('a marker gives the figures of its channel’s row, by the estimate and units in use', async () => {
     await seedSettings({ model: 'terrain', units: 'mi' });
