@@ -5,7 +5,7 @@ import { stationAt } from '../tests/support/advisories';
 import { dataWithTransmitters } from '../tests/support/stations';
 import { byId, control, download, fill, restartInSaved, scout, tap, text } from './support/actions';
 import { seed } from './support/seed';
-import { expect, ONE_SIZE, test } from './support/test';
+import { expect, test } from './support/test';
 
 const row = (page, channel) => byId(page, `channel-${channel}`);
 const NO_GEAR = 'Add your transmitters to see results in your blocks.';
@@ -66,7 +66,7 @@ for (const [levelDbm, neighbours] of [
   [-80, 'Recommended'],
   [-70, 'Caution'],
 ] as const) {
-  test(`5. Rating thresholds: a station on 20 at ${levelDbm} dBm`, ONE_SIZE, async ({ page }) => {
+  test(`5. Rating thresholds: a station on 20 at ${levelDbm} dBm`, async ({ page }) => {
     const data = dataWithTransmitters([stationAt({ lat: 38, lon: -98 }, 20, levelDbm)]);
     await page.route('**/data/stations/*', async (route) =>
       route.fulfill({
@@ -97,7 +97,7 @@ test('6. Offline reopen', async ({ page, context }) => {
   await expect(page.getByTestId('map')).toHaveCount(0);
 });
 
-test('7. Offline search', ONE_SIZE, async ({ page, context }) => {
+test('7. Offline search', async ({ page, context }) => {
   await page.goto('/');
   await expect(page.getByRole('textbox')).toBeEditable();
   await context.setOffline(true);
@@ -129,7 +129,7 @@ test('8. Cheat sheet', async ({ page }) => {
   await expect(page).toHaveTitle(name);
 });
 
-test('9. Region rules', ONE_SIZE, async ({ page }) => {
+test('9. Region rules', async ({ page }) => {
   await page.goto('/');
   await tap(page, 'UK', 'radio');
   await expect(control(page, 'Region Rules', 'heading')).toBeVisible();
@@ -168,7 +168,7 @@ test('11. Delete gear', async ({ page }) => {
   await expect(row(page, 14)).not.toContainText('ULX-D G50');
 });
 
-test('12. Geocoder refusal', ONE_SIZE, async ({ page }) => {
+test('12. Geocoder refusal', async ({ page }) => {
   await page.route('**/data/places/*', (route) => route.abort());
   await page.goto('/');
   await fill(page, 'Where is the job?', 'Atlanta');

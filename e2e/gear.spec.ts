@@ -1,38 +1,30 @@
 import { control, fill, tap, text } from './support/actions';
 import { seed } from './support/seed';
-import { expect, expectAccessible, ONE_SIZE, test } from './support/test';
+import { expect, expectAccessible, test } from './support/test';
 
-test(
-  'the browser’s Back button discards a form with an Undo that brings it back',
-  ONE_SIZE,
-  async ({ page }) => {
-    await page.goto('/gear');
-    await tap(page, 'Add gear');
-    await tap(page, 'Enter a custom range');
-    await fill(page, 'From MHz', '470,1');
-    await fill(page, 'To MHz', '534');
-    await expectAccessible(page);
-    await page.goBack();
-    await tap(page, 'Undo');
-    await expect(page.getByRole('textbox', { name: 'From MHz' })).toHaveValue('470,1');
-    await tap(page, 'Add to my gear');
-    await expect(text(page, '470.1–534 MHz')).toBeVisible();
-    await expect(page).toHaveURL('/gear');
-  },
-);
+test('the browser’s Back button discards a form with an Undo that brings it back', async ({ page }) => {
+  await page.goto('/gear');
+  await tap(page, 'Add gear');
+  await tap(page, 'Enter a custom range');
+  await fill(page, 'From MHz', '470,1');
+  await fill(page, 'To MHz', '534');
+  await expectAccessible(page);
+  await page.goBack();
+  await tap(page, 'Undo');
+  await expect(page.getByRole('textbox', { name: 'From MHz' })).toHaveValue('470,1');
+  await tap(page, 'Add to my gear');
+  await expect(text(page, '470.1–534 MHz')).toBeVisible();
+  await expect(page).toHaveURL('/gear');
+});
 
-test(
-  'gear added from a link survives a reload, and gets its answer for the UK',
-  ONE_SIZE,
-  async ({ page }) => {
-    await page.goto('/gear/new?maker=Shure');
-    await tap(page, /^ULX-D X52/);
-    await tap(page, 'Add to my gear');
-    await expect(page).toHaveURL('/gear');
-    await page.goto('/rules/UK');
-    await expect(text(page, 'Can’t be used here')).toBeVisible();
-  },
-);
+test('gear added from a link survives a reload, and gets its answer for the UK', async ({ page }) => {
+  await page.goto('/gear/new?maker=Shure');
+  await tap(page, /^ULX-D X52/);
+  await tap(page, 'Add to my gear');
+  await expect(page).toHaveURL('/gear');
+  await page.goto('/rules/UK');
+  await expect(text(page, 'Can’t be used here')).toBeVisible();
+});
 
 test('names typed with Enter between them, and a pasted table, reach the plan', async ({ page }) => {
   const [path] = await seed(page, { places: ['Ely, NV'] });

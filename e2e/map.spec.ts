@@ -1,6 +1,6 @@
 import { byId, control, fill, tap, text } from './support/actions';
 import { seed } from './support/seed';
-import { expect, expectAccessible, ONE_SIZE, test } from './support/test';
+import { expect, expectAccessible, test } from './support/test';
 
 async function openMap(page, place = 'los angeles') {
   const [path] = await seed(page, { places: [place] });
@@ -120,7 +120,7 @@ for (const [part, address] of [
   ['outlines', /\/data\/outlines\//],
   ['code', /\/drawing[^/]*\.(js|bundle)/],
 ] as const) {
-  test(`without the map’s ${part} the list shows, and Retry brings the map`, ONE_SIZE, async ({ page }) => {
+  test(`without the map’s ${part} the list shows, and Retry brings the map`, async ({ page }) => {
     const [path] = await seed(page, { places: ['boise'] });
     await page.route(address, (route) => route.abort());
     await page.goto(`${path}/map`);

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { scanCsv } from '../tests/support/scans';
 import { byId, control, download, tap, text, upload } from './support/actions';
 import { seed } from './support/seed';
-import { expect, expectAccessible, ONE_SIZE, photograph, test } from './support/test';
+import { expect, expectAccessible, photograph, test } from './support/test';
 
 const [A1, B1] = ['lectrosonics-wideband-hybrid-a1', 'lectrosonics-wideband-hybrid-b1'];
 
@@ -67,34 +67,30 @@ test('a bag in Burbank arrives at its options, shows ten units at once, and ever
 
 const offline = test.extend({ serviceWorkers: 'allow' });
 
-offline(
-  'plans offline, replaces one frequency, restarts and exports the plan',
-  ONE_SIZE,
-  async ({ page, context }) => {
-    await page.goto('/about');
-    test.skip(await page.evaluate('__DEV__'), 'Only an exported build has the offline copy');
-    await expect(text(page, /^Ready offline/)).toBeVisible({ timeout: 150_000 });
-    await openAdvisory(page, 'moab', 3, 2);
-    await context.setOffline(true);
-    await tap(page, 'Plan');
-    const before = await frequencies(page);
-    await tap(page, /^Lav 2,/);
-    await tap(page, 'Mark bad');
-    await expect(text(page, /Retune Lav 2 to/)).toBeVisible();
-    const after = await frequencies(page);
-    expect(before.filter((mhz, index) => mhz !== after[index])).toEqual([before[1]]);
+offline('plans offline, replaces one frequency, restarts and exports the plan', async ({ page, context }) => {
+  await page.goto('/about');
+  test.skip(await page.evaluate('__DEV__'), 'Only an exported build has the offline copy');
+  await expect(text(page, /^Ready offline/)).toBeVisible({ timeout: 150_000 });
+  await openAdvisory(page, 'moab', 3, 2);
+  await context.setOffline(true);
+  await tap(page, 'Plan');
+  const before = await frequencies(page);
+  await tap(page, /^Lav 2,/);
+  await tap(page, 'Mark bad');
+  await expect(text(page, /Retune Lav 2 to/)).toBeVisible();
+  const after = await frequencies(page);
+  expect(before.filter((mhz, index) => mhz !== after[index])).toEqual([before[1]]);
 
-    await page.reload();
-    expect(await frequencies(page)).toEqual(after);
-    await tap(page, 'Share');
-    const csv = readFileSync((await download(page, 'CSV')).path, 'utf8');
-    expect(csv).toContain(`Lav 2,${after[1]},Block `);
-    expect(csv).not.toContain(before[1]);
-    const labels = await download(page, 'Labels');
-    expect(labels.name).toMatch(/^moab-ut-labels-rev2-.*\.pdf$/);
-    expect(readFileSync(labels.path, 'latin1')).toMatch(/^%PDF/);
-  },
-);
+  await page.reload();
+  expect(await frequencies(page)).toEqual(after);
+  await tap(page, 'Share');
+  const csv = readFileSync((await download(page, 'CSV')).path, 'utf8');
+  expect(csv).toContain(`Lav 2,${after[1]},Block `);
+  expect(csv).not.toContain(before[1]);
+  const labels = await download(page, 'Labels');
+  expect(labels.name).toMatch(/^moab-ut-labels-rev2-.*\.pdf$/);
+  expect(readFileSync(labels.path, 'latin1')).toMatch(/^%PDF/);
+});
 
 test('a signal in a scan marks its unit, which alone moves, once the user agrees', async ({ page }) => {
   await openAdvisory(page, 'moab', 1, 2);

@@ -3,7 +3,7 @@ import { PDFDocument } from '@cantoo/pdf-lib';
 import type { Page } from '@playwright/test';
 import { control, download, tap, text } from './support/actions';
 import { seed } from './support/seed';
-import { expect, expectAccessible, ONE_SIZE, test } from './support/test';
+import { expect, expectAccessible, test } from './support/test';
 
 const NAME = `José's <lav> & "boom" 🎤`;
 const PREVIEW = /^Preview of Los Angeles/;
@@ -39,7 +39,7 @@ test('the preview fits, zooms and reads as text, and Share/Save downloads one pa
   expect(await sizesOf(readFileSync((await download(page, 'Share/Save')).path))).toEqual([[595, 842]]);
 });
 
-test('Print prints the sheet alone, which Chromium sets on one page', ONE_SIZE, async ({ page, context }) => {
+test('Print prints the sheet alone, which Chromium sets on one page', async ({ page, context }) => {
   await page.addInitScript(() => {
     window.print = () =>
       Object.assign(window.top, { printedHtml: `<!DOCTYPE html>${document.documentElement.outerHTML}` });

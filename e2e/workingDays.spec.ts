@@ -5,7 +5,7 @@ import { scanCsv } from '../tests/support/scans';
 import { byId, control, download, fill, scout, tap, text, upload } from './support/actions';
 import { restore } from './support/backups';
 import { seed } from './support/seed';
-import { expect, ONE_SIZE, photograph, test } from './support/test';
+import { expect, photograph, test } from './support/test';
 
 const pagesOf = async ({ path }) => (await PDFDocument.load(readFileSync(path))).getPageCount();
 const frequenciesOf = async (page) =>
@@ -66,59 +66,60 @@ test('from “P10T” and an address, a sheet whose plan passes Workbench’s pr
 test.describe('with no signal', () => {
   test.use({ serviceWorkers: 'allow' });
 
-  test(
-    'a bag covers two Los Angeles locations with one plan, and a colleague gets it',
-    ONE_SIZE,
-    async ({ page, context, browser, baseURL }) => {
-      const gear = [
-        ['lectrosonics-wideband-hybrid-a1', 'Lav', 8],
-        ['lectrosonics-wideband-hybrid-b1-us', 'Boom', 2],
-        ['sound-devices-a20-mini-spectraband', 'Hop', 2],
-        ['lectrosonics-duet-a1b1-us', 'IFB', 2],
-      ];
-      await restore(page, { gear });
-      await expect(text(page, /^Ready offline/)).toBeVisible({ timeout: 150_000 });
-      await context.setOffline(true);
-      await tap(page, 'Scout', 'tab');
-      await photograph(page, '1-offline');
-      await tap(page, 'Search on this device');
-      await scout(page, '4000 Warner Blvd., Burbank, CA 91522', /^91522/);
-      await photograph(page, '2-burbank');
-      await tap(page, 'Back');
-      await scout(page, 'Paramount', /^Paramount (Pictures|Studios)/);
-      await tap(page, 'Plan');
-      await expect(byId(page, 'plan-state')).toContainText('of 14 tuned');
-      await photograph(page, '3-first-plan');
-      await tap(page, 'Settings');
-      await tap(page, /^Add more stops/);
-      await tap(page, /^91522/, 'checkbox');
-      await tap(page, 'Find the stops');
-      await tap(page, 'Add 1 stop');
-      await tap(page, /^Inside TV areas/, 'switch');
-      await expect(page.getByTestId(/^stop-/)).toContainText(Array(2).fill('of 14 inside TV areas'));
-      await tap(page, /91522/, 'link');
-      await expect(byId(page, 'plan-state')).toContainText('2 of 14 inside TV areas');
-      await photograph(page, '4-whole-plan');
-      const planned = await frequenciesOf(page);
-      expect(planned.filter(Boolean)).toHaveLength(14);
-      await tap(page, 'Share');
-      const sent = await download(page, 'Send to a colleague’s app');
-      await tap(page, 'Close');
-      await tap(page, 'Cheat sheet');
-      const sheet = await download(page, 'Share/Save');
-      expect(await pagesOf(sheet)).toBe(1);
-      await test.info().attach('sheet.pdf', { path: sheet.path });
+  test('a bag covers two Los Angeles locations with one plan, and a colleague gets it', async ({
+    page,
+    context,
+    browser,
+    baseURL,
+  }) => {
+    const gear = [
+      ['lectrosonics-wideband-hybrid-a1', 'Lav', 8],
+      ['lectrosonics-wideband-hybrid-b1-us', 'Boom', 2],
+      ['sound-devices-a20-mini-spectraband', 'Hop', 2],
+      ['lectrosonics-duet-a1b1-us', 'IFB', 2],
+    ];
+    await restore(page, { gear });
+    await expect(text(page, /^Ready offline/)).toBeVisible({ timeout: 150_000 });
+    await context.setOffline(true);
+    await tap(page, 'Scout', 'tab');
+    await photograph(page, '1-offline');
+    await tap(page, 'Search on this device');
+    await scout(page, '4000 Warner Blvd., Burbank, CA 91522', /^91522/);
+    await photograph(page, '2-burbank');
+    await tap(page, 'Back');
+    await scout(page, 'Paramount', /^Paramount (Pictures|Studios)/);
+    await tap(page, 'Plan');
+    await expect(byId(page, 'plan-state')).toContainText('of 14 tuned');
+    await photograph(page, '3-first-plan');
+    await tap(page, 'Settings');
+    await tap(page, /^Add more stops/);
+    await tap(page, /^91522/, 'checkbox');
+    await tap(page, 'Find the stops');
+    await tap(page, 'Add 1 stop');
+    await tap(page, /^Inside TV areas/, 'switch');
+    await expect(page.getByTestId(/^stop-/)).toContainText(Array(2).fill('of 14 inside TV areas'));
+    await tap(page, /91522/, 'link');
+    await expect(byId(page, 'plan-state')).toContainText('2 of 14 inside TV areas');
+    await photograph(page, '4-whole-plan');
+    const planned = await frequenciesOf(page);
+    expect(planned.filter(Boolean)).toHaveLength(14);
+    await tap(page, 'Share');
+    const sent = await download(page, 'Send to a colleague’s app');
+    await tap(page, 'Close');
+    await tap(page, 'Cheat sheet');
+    const sheet = await download(page, 'Share/Save');
+    expect(await pagesOf(sheet)).toBe(1);
+    await test.info().attach('sheet.pdf', { path: sheet.path });
 
-      const colleague = await browser.newPage({ baseURL, serviceWorkers: 'block' });
-      await colleague.goto('/saved');
-      await upload(colleague, 'Import', sent.path);
-      await tap(colleague, 'Import now');
-      await tap(colleague, /^91522/);
-      await tap(colleague, 'Plan');
-      await expect.poll(() => frequenciesOf(colleague)).toEqual(planned);
-      await colleague.close();
-    },
-  );
+    const colleague = await browser.newPage({ baseURL, serviceWorkers: 'block' });
+    await colleague.goto('/saved');
+    await upload(colleague, 'Import', sent.path);
+    await tap(colleague, 'Import now');
+    await tap(colleague, /^91522/);
+    await tap(colleague, 'Plan');
+    await expect.poll(() => frequenciesOf(colleague)).toEqual(planned);
+    await colleague.close();
+  });
 });
 
 test('a tour compares three cities, and still gets frequencies in Denver', async ({ page, hasTouch }) => {
@@ -153,28 +154,24 @@ test('a tour compares three cities, and still gets frequencies in Denver', async
   await test.info().attach('sheet.pdf', { path: sheet.path });
 });
 
-test(
-  'a US kit going to London learns what it may use, and gets no US ratings',
-  ONE_SIZE,
-  async ({ page }) => {
-    const gear = [
-      ['lectrosonics-wideband-hybrid-a1', 'Lav', 8],
-      ['lectrosonics-digital-941', 'Boom', 2],
-    ];
-    await seed(page, { gear });
-    await page.goto('/');
-    await fill(page, 'Where is the job?', 'London');
-    await tap(page, /^London, England/);
-    await tap(page, 'Switch country');
-    await expect(text(page, 'Can’t be used here')).toBeVisible();
-    await expect(text(page, /Needs a licence/i)).toBeVisible();
-    await photograph(page, 'london');
-    await page.goto('/saved');
-    await expect(text(page, 'Run your first location from Scout.')).toBeVisible();
-  },
-);
+test('a US kit going to London learns what it may use, and gets no US ratings', async ({ page }) => {
+  const gear = [
+    ['lectrosonics-wideband-hybrid-a1', 'Lav', 8],
+    ['lectrosonics-digital-941', 'Boom', 2],
+  ];
+  await seed(page, { gear });
+  await page.goto('/');
+  await fill(page, 'Where is the job?', 'London');
+  await tap(page, /^London, England/);
+  await tap(page, 'Switch country');
+  await expect(text(page, 'Can’t be used here')).toBeVisible();
+  await expect(text(page, /Needs a licence/i)).toBeVisible();
+  await photograph(page, 'london');
+  await page.goto('/saved');
+  await expect(text(page, 'Run your first location from Scout.')).toBeVisible();
+});
 
-test('a scan dropped on the page is imported', ONE_SIZE, async ({ page }) => {
+test('a scan dropped on the page is imported', async ({ page }) => {
   const [path] = await seed(page, { places: ['Los Angeles'] });
   await page.goto(`${path}/site`);
   await expect(text(page, /drop files here/)).toBeVisible();
