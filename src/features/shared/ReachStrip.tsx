@@ -8,7 +8,8 @@ import { Later } from '@/ui/Later';
 import { Column, Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import { FONTS, useColors } from '@/ui/theme';
-import { ReachBars, type StripCarrier } from './ReachBars';
+import type { StripCarrier } from './barPaths';
+import { ReachBars } from './ReachBars';
 
 const MAX_LANES = 4;
 /** Takes a long label clear of its bracket. */
