@@ -1,4 +1,5 @@
 import { crc32 } from '@exodus/bytes/crc.js';
+import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import * as z from 'zod';
 import { packedLevelsSchema, type PackedLevels } from './packedLevels';
 
@@ -30,6 +31,5 @@ export type ScanFile = z.infer<typeof scanFileSchema>;
 /** The same for a file that was renamed, copied or saved again in another dialect. */
 export function scanIdOf(levels: PackedLevels, writtenDay = ''): string {
   const content = [writtenDay, ...levels.flatMap(({ lowKhz, stepKhz, tenths }) => [lowKhz, stepKhz, tenths])];
-  const ascii = Uint8Array.from(content.join(), (letter) => letter.charCodeAt(0));
-  return crc32(ascii).toString(16).padStart(8, '0');
+  return crc32(utf8fromStringLoose(content.join())).toString(16).padStart(8, '0');
 }

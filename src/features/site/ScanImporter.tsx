@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { readClipboard } from '@/services/clipboard';
 import { CAN_DROP_FILES, useFileDrop } from '@/services/fileDrop';
-import { pickFiles } from '@/services/files';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
 import { Field } from '@/ui/Field';
@@ -12,7 +11,7 @@ import { Text } from '@/ui/Text';
 import { useScanImport } from './useScanImport';
 
 export function ScanImporter({ venueId, hasScan }: { venueId: string; hasScan: boolean }): ReactElement {
-  const { reading, problem, leftOut, start, cancel } = useScanImport(venueId);
+  const { reading, problem, leftOut, start, pick, cancel } = useScanImport(venueId);
   const dragging = useFileDrop(start);
   /** The text in the paste box, or null while it is closed. */
   const [pasted, setPasted] = useState<string | null>(null);
@@ -52,7 +51,7 @@ export function ScanImporter({ venueId, hasScan }: { venueId: string; hasScan: b
           kind={hasScan ? 'outline' : 'primary'}
           icon="import"
           label="Import scan"
-          onPress={async () => start(await pickFiles(true))}
+          onPress={pick}
         />
         <Button grow label="Paste" onPress={paste} />
       </Row>

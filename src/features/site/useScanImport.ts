@@ -2,9 +2,11 @@ import { useState } from 'react';
 import { checkScanSize } from '@/core/scans/limits';
 import type { PickedTrace } from '@/core/scans/toScanFiles';
 import { checkScanCount, withScans } from '@/core/survey/survey';
+import { pickFiles } from '@/services/files';
 import type { PickedFile } from '@/services/fileTypes';
 import { notify } from '@/ui/toast';
 import { messageOf } from '@/core/base/errors';
+import { withDraft } from '@/state/unfinished';
 import { useChangeVenue } from '@/state/useVenue';
 import { useSteps } from '@/state/useSteps';
 
@@ -19,6 +21,8 @@ export interface ScanImport {
   leftOut: string | null;
   /** Attaches the files, or none if one can't be read. Resolves to whether it did. */
   start(files: ScanSource[]): Promise<boolean>;
+  /** Likewise, for files that the user picks. */
+  pick(): Promise<boolean>;
   cancel(): void;
 }
 
@@ -42,11 +46,16 @@ export function useScanImport(venueId: string): ScanImport {
     }
     const read = toScanFiles(traces, new Date().toISOString());
     let isNew = false;
-    await changeVenue(venueId, (venue) => {
-      const survey = withScans(venue.survey, read.scans);
-      isNew = survey.scans.length > venue.survey.scans.length;
-      return { survey };
-    });
+    const store = (): Promise<void> =>
+      changeVenue(venueId, (venue) => {
+        const survey = withScans(venue.survey, read.scans);
+        isNew = survey.scans.length > venue.survey.scans.length;
+        return { survey };
+      });
+    await read.scans.reduce(
+      (write, scan) => () => withDraft({ kind: 'scan', venueId, scan }, write),
+      store,
+    )();
     setLeftOut(read.leftOut);
     notify(isNew ? 'Scan attached' : 'That scan is already here');
     return true;
@@ -62,5 +71,18 @@ export function useScanImport(venueId: string): ScanImport {
     });
   }
 
-  return { reading: progress === null ? null : { name, done: progress }, problem, leftOut, start, cancel };
+  async function pick(): Promise<boolean> {
+    // The readers load while the user looks for the file. If they fail to, `attach` says so.
+    import('./scanTools').catch(() => undefined);
+    return start(await pickFiles(true));
+  }
+
+  return {
+    reading: progress === null ? null : { name, done: progress },
+    problem,
+    leftOut,
+    start,
+    pick,
+    cancel,
+  };
 }

@@ -16,6 +16,8 @@ const GROUPED = { '.': /^\d{1,3}(,\d{2,3})*,\d{3}(\.\d*)?$/, ',': /^\d{1,3}(\.\d
 const FULL_WIDTH = /[\uff0b-\uff19]/g;
 const FULL_WIDTH_OFFSET = 0xfee0;
 const MAX_NUMBER_LENGTH = 60;
+const MAX_EXACT_DIGITS = 15;
+const CODES = { space: 32, minus: 45, point: 46, zero: 48, nine: 57 };
 
 export type DecimalMark = '.' | ',';
 
@@ -41,8 +43,33 @@ export function kindOf(cell: string): 'blank' | 'number' | 'missing' | 'text' {
   return text !== '' && MISSING.test(text) ? 'missing' : 'text';
 }
 
+/**
+ * A short cell such as `-98.5`, or else NaN. Nearly every cell is one, and this takes a third of the time of a
+ * pattern and `Number`. The result is the same, as the digits and the power of ten are both exact.
+ */
+function parseShort(cell: string): number {
+  const { length } = cell;
+  if (length > MAX_EXACT_DIGITS) return NaN;
+  let first = cell.charCodeAt(0) === CODES.space ? 1 : 0;
+  const sign = cell.charCodeAt(first) === CODES.minus ? -1 : 1;
+  if (sign < 0) first++;
+  let digits = first < length ? 0 : NaN;
+  let scale = 0;
+  for (let at = first; at < length; at++) {
+    const code = cell.charCodeAt(at);
+    if (code >= CODES.zero && code <= CODES.nine) {
+      digits = digits * 10 + (code - CODES.zero);
+      scale *= 10;
+    } else if (code === CODES.point && scale === 0 && at > first) scale = 1;
+    else return NaN;
+  }
+  return (sign * digits) / (scale || 1);
+}
+
 /** NaN unless the cell is a number with this decimal mark. The other mark may only group thousands. */
 export function parseNumber(cell: string, mark: DecimalMark): number {
+  const short = mark === '.' && parseShort(cell);
+  if (short) return short;
   if (mark === '.' && PLAIN.test(cell)) return Number(cell);
   let text = tidy(cell);
   if (GROUPED[mark].test(text)) text = text.replace(mark === '.' ? /,/g : /\./g, '');
@@ -57,7 +84,7 @@ export function parseSmallNumber(cell: string): number {
 
 /** A level, or NaN where the file says that it has none. */
 export function parseLevel(cell: string, line: number): number {
-  const level = PLAIN.test(cell) ? Number(cell) : parseSmallNumber(cell);
+  const level = parseShort(cell) || parseSmallNumber(cell);
   if (level <= HIGHEST_LEVEL) return level === NO_DATA_LEVEL || level <= LOWEST_LEVEL ? NaN : level;
   if (MISSING.test(tidy(cell))) return NaN;
   throw badValue(line, cell, 'is not a signal level');

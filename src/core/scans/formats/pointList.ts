@@ -75,6 +75,9 @@ export class PointList {
       ends = yield* mergeRuns(points, spare, ends);
       [points, spare] = [spare, points];
     }
-    return { frequencies: points.frequencies.slice(0, ends[0]), levels: points.levels.slice(0, ends[0]) };
+    return {
+      frequencies: points.frequencies.subarray(0, ends[0]),
+      levels: points.levels.subarray(0, ends[0]),
+    };
   }
 }
