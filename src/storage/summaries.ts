@@ -1,8 +1,9 @@
 import * as z from 'zod';
 import { RATINGS } from '@/core/advisory/advisory';
 import { isUntouched, type Surroundings, type Venue } from '@/core/advisory/venue';
-import { countRatings, outlookOf } from '@/core/outlook/outlook';
-import { prospectsAt, prospectSchema } from '@/core/outlook/prospects';
+import { countRatings } from '@/core/outlook/outlook';
+import { conditionsOf, findingsAt, prospectsAt, prospectSchema } from '@/core/outlook/prospects';
+import { ratingsOf } from '@/core/outlook/rows';
 import { MODELS } from '@/core/outlook/settings';
 import { placeSchema } from '@/core/places/place';
 import { isEmptySurvey } from '@/core/survey/survey';
@@ -29,9 +30,8 @@ export interface SavedEntry {
 }
 
 export function summarise(venue: Venue): Summary {
-  const [worstCase, terrain] = MODELS.map((model) =>
-    countRatings(outlookOf(venue, { model, licensed: false, units: 'km' }, []).rows),
-  );
+  const conditions = conditionsOf(venue.advisory, findingsAt(venue));
+  const [worstCase, terrain] = MODELS.map((model) => countRatings(ratingsOf(venue, model, conditions)));
   return {
     place: venue.advisory.place,
     dataSnapshot: venue.advisory.dataSnapshot,
@@ -44,12 +44,18 @@ export function summarise(venue: Venue): Summary {
 
 export const parseSummary = (column: string): Summary | undefined => parseColumn(summarySchema, column);
 
+/** The last listing's summaries by their text, since a write changes one of up to 200. */
+const listed = new WeakMap<Database, Map<string, Summary | undefined>>();
+
 /** Newest first. */
 export async function listSaved(db: Database): Promise<SavedEntry[]> {
   const rows = await db.getAllAsync<Omit<SavedEntry, 'summary'> & { summary: string }>(
     'SELECT id, name, surroundings, run_at AS runAt, summary FROM venues ORDER BY run_at DESC, id',
   );
-  return rows.map((row) => ({ ...row, summary: parseSummary(row.summary) }));
+  const known = listed.get(db);
+  const parsed = new Map(rows.map(({ summary }) => [summary, known?.get(summary) ?? parseSummary(summary)]));
+  listed.set(db, parsed);
+  return rows.map((row) => ({ ...row, summary: parsed.get(row.summary) }));
 }
 
 /** A venue at this very place to which the user has added nothing, and which no show uses. */

@@ -4,6 +4,7 @@ import { groupsOf, unique } from '@/core/base/lists';
 import { coverage } from '@/core/gear/coverage';
 import { distinctBlocks } from '@/core/gear/distinctBlocks';
 import { cautionsOf, DISCLAIMER, VHF_CAVEAT } from '@/core/outlook/cautions';
+import { fallbacksOf } from '@/core/outlook/fallbacks';
 import { describePiece, type GearOutlook } from '@/core/outlook/gearOutlook';
 import { tunesVhf, type Outlook } from '@/core/outlook/outlook';
 import { verdictOf } from '@/core/outlook/prospects';
@@ -18,12 +19,13 @@ interface ScoutResult {
   now: Date;
 }
 
-function gearJson({ item, best, line, fallbacks }: GearOutlook): object {
+function gearJson(gear: GearOutlook, outlook: Outlook): object {
+  const { item, best, line } = gear;
   return {
     id: item.catalogBlockId,
     best: best.map(({ channel }) => channel),
     note: [!line.verdict && `${line.where}.`, line.note].filter(Boolean).join(' ') || null,
-    fallbacks,
+    fallbacks: fallbacksOf(gear, outlook),
   };
 }
 
@@ -52,7 +54,7 @@ export function scoutJson({ outlook, plan, now }: ScoutResult): object {
       reach: row.reach,
       permission: row.permission,
     })),
-    gear: outlook.gear.map(gearJson),
+    gear: outlook.gear.map((gear) => gearJson(gear, outlook)),
     cautions: cautionsOf(outlook, now),
     ...(plan && { plan: { ...planJson(plan.review), options: plan.options } }),
   };

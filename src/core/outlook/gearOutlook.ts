@@ -1,24 +1,15 @@
 import { formatRanges } from '../base/format';
-import { mergeRanges, subtractRanges, type RangeKhz } from '../base/ranges';
+import { mergeRanges, type RangeKhz } from '../base/ranges';
 import { coverage } from '../gear/coverage';
 import type { GearItem } from '../gear/gearItem';
 import { US_STANDING_TEXT, usStandingOf, type UsStanding } from '../gear/usStanding';
-import { US_BAND_PLAN } from '../regions/bandPlans';
 import { isVhf } from '../regions/channels';
-import { describeLegalStatus, overlapByBand } from '../regions/overlap';
+import { describeLegalStatus } from '../regions/overlap';
 import type { UsablePiece } from '../regions/usableSpectrum';
 import { BEST_COUNT, leadOf, tvList, tvPhrase, usableBy, usableParts, type Lead } from './lead';
 import { toneOf, type Tone } from './prospects';
 import { isWorkable, REACH_NAMES } from './reach';
 import type { ChannelRow } from './rows';
-
-/** Allowed spectrum outside the UHF TV band. */
-interface Fallback {
-  rangesKhz: RangeKhz[];
-  power: string;
-  needsLicence: boolean;
-  needsCoordination: boolean;
-}
 
 /** An item's answer, on one line. */
 export interface GearLine {
@@ -43,7 +34,6 @@ export interface GearOutlook {
   best: ChannelRow[];
   /** The low-power pieces above the TV band that it can use here. */
   pieces: Pieces | null;
-  fallbacks: Fallback[];
   /** It could work here, were anything that it tunes allowed. */
   needsOptions: boolean;
   line: GearLine;
@@ -77,23 +67,6 @@ function openPieces({ rows, licensed }: Spectrum, item?: GearItem): Pieces | nul
   const openKhz = mergeRanges(pieces.map(({ rangeKhz }) => rangeKhz));
   const rangesKhz = item ? usableParts(item, item.block.extent === 'tuning' ? openKhz : []) : openKhz;
   return rangesKhz.length > 0 ? { rangesKhz, power: pieces[0].power } : null;
-}
-
-function fallbacksOf(item: GearItem, { rows, licensed }: Spectrum): Fallback[] {
-  const closedKhz = rows.flatMap(({ busy, permission, usableKhz }) =>
-    busy || permission !== 'allowed' ? usableKhz : [],
-  );
-  const outsideKhz = subtractRanges(item.block.rangesKhz, [US_BAND_PLAN.tvKhz, ...closedKhz]);
-  return overlapByBand(outsideKhz, 'US').flatMap(({ rule, ...band }) => {
-    const rangesKhz = usableParts(item, band.rangesKhz);
-    if (!rule?.power || rangesKhz.length === 0 || (rule.status === 'licensed' && !licensed)) return [];
-    return {
-      rangesKhz,
-      power: rule.power,
-      needsLicence: rule.status === 'licensed',
-      needsCoordination: rule.needsCoordination,
-    };
-  });
 }
 
 function whatWouldBeAllowed(spectrum: Spectrum): string | null {
@@ -132,7 +105,6 @@ export function gearOutlookOf(item: GearItem, spectrum: Spectrum): GearOutlook {
       barred: true,
       best: [],
       pieces: null,
-      fallbacks: [],
       needsOptions: false,
       rows: rows.map((row) => ({ ...row, permission: 'barred', rating: 'Avoid', reason })),
       line: { where: `${mark} in the US`, verdict: null, tone: 'poor', note: line },
@@ -157,7 +129,6 @@ export function gearOutlookOf(item: GearItem, spectrum: Spectrum): GearOutlook {
     rows,
     pieces,
     best: ranked.slice(0, BEST_COUNT),
-    fallbacks: fallbacksOf(item, spectrum),
     needsOptions: rows.length > 0 && line.verdict === null,
     line: { ...line, note: notes.filter(Boolean).join(' ') || null },
   };

@@ -30,16 +30,22 @@ function tunes(item: Tuner, channel: number): boolean {
 }
 
 /** It is the same at every venue, and an edited item is a new object. */
-const tunedBy = new WeakMap<Tuner, Map<number, boolean>>();
+const tunedBy = new WeakMap<Tuner, (channel: number) => boolean>();
+
+function worksIn(item: Tuner): (channel: number) => boolean {
+  return remembered(tunedBy, item, () => {
+    const known: boolean[] = [];
+    return isBarredInUs(item) ? () => false : (channel) => (known[channel] ??= tunes(item, channel));
+  });
+}
 
 /** The TV channels in which the item can work. */
 export function usableBy<Channel extends { channel: number }>(
   item: Tuner,
   channels: readonly Channel[],
 ): Channel[] {
-  if (isBarredInUs(item)) return [];
-  const known = remembered(tunedBy, item, () => new Map<number, boolean>());
-  return channels.filter(({ channel }) => remembered(known, channel, () => tunes(item, channel)));
+  const works = worksIn(item);
+  return channels.filter(({ channel }) => works(channel));
 }
 
 /** Those that any of the gear can use. With no gear, those in UHF. */
@@ -47,8 +53,10 @@ export function usableByAny<Channel extends { channel: number }>(
   gear: readonly Tuner[],
   channels: readonly Channel[],
 ): Channel[] {
-  const usable = new Set(gear.flatMap((item) => usableBy(item, channels)));
-  return channels.filter((each) => (gear.length === 0 ? !isVhf(each.channel) : usable.has(each)));
+  const each = gear.map(worksIn);
+  return channels.filter(({ channel }) =>
+    gear.length === 0 ? !isVhf(channel) : each.some((works) => works(channel)),
+  );
 }
 
 /** The best channels, and how good they are. */

@@ -10,6 +10,7 @@ import {
   view,
   WICHITA,
 } from '../../../tests/support/advisories';
+import { fallbacksOf } from './fallbacks';
 import { realData } from '../../../tests/support/data';
 import { dataWithTransmitters } from '../../../tests/support/stations';
 import { gearItemFrom, loadCatalogue } from '../gear/catalogue';
@@ -75,11 +76,12 @@ test.each([
 
 test('barred gear has no good row, suggestion or bracket, until it is called compliant', async () => {
   const [item] = await gearOf('shure-uhf-r-j5');
-  const [barred] = view(venues.Moab, {}, [item]).gear;
+  const outlook = view(venues.Moab, {}, [item]);
+  const [barred] = outlook.gear;
   expect(new Set(barred.rows.map(({ rating, permission }) => `${rating} ${permission}`))).toEqual(
     new Set(['Avoid barred']),
   );
-  expect([barred.best, barred.fallbacks, bracketLanes([item], () => 0)]).toEqual([[], [], []]);
+  expect([barred.best, fallbacksOf(barred, outlook), bracketLanes([item], () => 0)]).toEqual([[], [], []]);
   expect(view(venues.Moab, {}, [{ ...item, usCompliant: true }]).gear[0].line.verdict).toBe('Full reach');
 });
 

@@ -63,7 +63,7 @@ export function tunesVhf({ gear }: Outlook): boolean {
 }
 
 /** Counts channels 14 to 36: the rest are rated alike everywhere. */
-export function countRatings(rows: readonly ChannelRow[]): RatingCounts {
+export function countRatings(rows: readonly Pick<ChannelRow, 'channel' | 'rating'>[]): RatingCounts {
   const counts = { Recommended: 0, Caution: 0, Avoid: 0 };
   for (const { channel, rating } of rows) {
     if (isUhfTv(channel)) counts[rating] += 1;

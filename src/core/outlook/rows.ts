@@ -63,6 +63,18 @@ function ratingOf(
   return cap ? { rating: 'Caution', reason: `${found}. ${cap}` } : { rating: 'Recommended', reason: found };
 }
 
+/** The ratings of `rowsOf`, in a fraction of its time. */
+export function ratingsOf(
+  venue: Venue,
+  model: Viewpoint['model'],
+  conditions: Condition[],
+): Pick<ChannelRow, 'channel' | 'rating'>[] {
+  return resultsOf(venue.advisory, estimateOf({ model }, venue)).map((result, index) => ({
+    channel: result.channel,
+    rating: ratingOf(result, conditions[index], ({ kind }) => kind).rating,
+  }));
+}
+
 /** Channels 7 to 51, in order. */
 export function rowsOf(
   venue: Venue,
