@@ -1,2 +1,6 @@
+import { startOpening } from '@/features/shell/opening';
+
 export { AppShell as default } from '@/features/shell/AppShell';
 export { CrashScreen as ErrorBoundary } from '@/features/shell/Fallbacks';
+
+startOpening();

@@ -29,6 +29,6 @@ export function createQueryClient(): QueryClient {
 export async function refreshAll(client: QueryClient): Promise<void> {
   await Promise.all([
     ...['venue', 'show'].map((key) => client.resetQueries({ queryKey: [key] })),
-    client.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'store' }),
+    client.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'start' }),
   ]);
 }

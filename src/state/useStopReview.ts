@@ -31,7 +31,7 @@ export function useStopReview(
     () => show && venue && { show, today: { venues: [venue], gear, licensed } },
     [show, venue, gear, licensed],
   );
-  const shown = useHeld(latest, isWanted);
+  const shown = useHeld(isWanted ? latest : undefined, isWanted);
   const review = useMemo(
     () => shown && reviewOf(shown.show, shown.today).stops.find(({ stop }) => stop.id === stopId),
     [shown, stopId],

@@ -1,4 +1,5 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import type { Venue } from '@/core/advisory/venue';
 import type { Store } from '@/storage/store';
 import { listSaved, type SavedEntry } from '@/storage/summaries';
@@ -31,27 +32,46 @@ export function useVenue(id: string): UseQueryResult<OpenVenue> {
   return useQuery(venueQuery(useStore(), id));
 }
 
+/**
+ * Builds the advisory's screen out of sight. The next `push` or `navigate` to any advisory takes that screen over.
+ * `replace` and `dismissTo` would keep its id as well, so they must not lead to an advisory from above the tabs.
+ */
+export function prefetchAdvisory(id: string): void {
+  router.prefetch(`/advisory/${id}`);
+}
+
+/** Reads a saved venue and then opens its advisory, with no blank screen between. That screen shows any failure. */
+export function useOpenVenue(): (id: string) => Promise<void> {
+  const store = useStore();
+  const client = useQueryClient();
+  return async (id) => {
+    await client.prefetchQuery(venueQuery(store, id));
+    router.navigate(`/advisory/${id}`);
+  };
+}
+
 export function useSavedList(enabled = true): UseQueryResult<SavedEntry[]> {
   const store = useStore();
   return useQuery({ queryKey: SAVED_KEY, queryFn: () => store.read(listSaved), enabled });
 }
 
-/** Saves a new run. It can be opened at once, and even if saving fails, when it says why. */
+/** Stores a run. Only then do screens see it, and if that failed it says why. */
 export function useAddVenue(): (venue: Venue) => Promise<OpenVenue['unsaved']> {
   const store = useStore();
   const client = useQueryClient();
-  return async (venue) => {
+  return async function add(venue) {
     const { queryKey } = venueQuery(store, venue.id);
-    client.setQueryData<OpenVenue>(queryKey, { ...venue, surveyDamaged: false });
+    const before = client.getQueryData<OpenVenue>(queryKey);
     const unsaved = await store
       .write((db) => addVenueRow(db, rowFromVenue(venue)))
       .then(
         () => undefined,
         (error: unknown) => ({ message: messageOf(error), isFull: error instanceof SavedFullError }),
       );
-    client.setQueryData<OpenVenue>(queryKey, (open) =>
-      open && open.unsaved !== unsaved ? { ...open, unsaved } : open,
-    );
+    const latest = client.getQueryData<OpenVenue>(queryKey);
+    // An edit made meanwhile is still only in memory.
+    if (latest?.unsaved && latest !== before) return add(latest);
+    client.setQueryData<OpenVenue>(queryKey, { ...venue, surveyDamaged: false, unsaved });
     void client.invalidateQueries({ queryKey: SAVED_KEY });
     return unsaved;
   };

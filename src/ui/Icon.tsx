@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { useColors, type ColorName } from './theme';
 
@@ -50,7 +50,7 @@ interface Props {
 }
 
 /** Decoration only: the words beside it carry the meaning. */
-export function Icon({ name, color = 'muted', size = 20, filled }: Props): ReactElement {
+export const Icon = memo(function Icon({ name, color = 'muted', size = 20, filled }: Props): ReactElement {
   const stroke = useColors()[color];
   return (
     <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden style={{ flexShrink: 0 }}>
@@ -64,4 +64,4 @@ export function Icon({ name, color = 'muted', size = 20, filled }: Props): React
       />
     </Svg>
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
+import { Platform, StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
 import { stylesBy } from './stylesBy';
 import { Text } from './Text';
 import { RADIUS, SPACE, useColors, type SpaceName } from './theme';
@@ -12,6 +12,14 @@ interface BoxProps extends ViewProps {
 
 const spaced = stylesBy((gap: SpaceName) => ({ rowGap: SPACE[gap], columnGap: SPACE[gap] }));
 const aligned = stylesBy((alignItems: BoxProps['align']) => ({ alignItems }));
+
+/** For a row of a long list, given its usual height. A browser then lays out and paints only those near the screen. */
+export const drawnWhenNear = stylesBy((height: number) =>
+  Platform.select<object>({
+    web: { contentVisibility: 'auto', containIntrinsicHeight: `auto ${height}px`, overflowClipMargin: '4px' },
+    default: {},
+  }),
+);
 
 export function Column({ gap = 'sm', align, grow, style, ...rest }: BoxProps): ReactElement {
   return <View style={[spaced(gap), align && aligned(align), grow && styles.grow, style]} {...rest} />;

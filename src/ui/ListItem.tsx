@@ -4,9 +4,9 @@ import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
 import { SPACE, useColors } from './theme';
-import { Touchable, type Action } from './Touchable';
+import { Touchable, type Action, type TouchableProps } from './Touchable';
 
-interface Props {
+interface Props extends Pick<TouchableProps, 'covers'> {
   title?: string;
   detail?: string;
   icon?: IconName;
@@ -43,7 +43,14 @@ export function ListItem(props: Props): ReactElement {
     </>
   );
   return onPress ? (
-    <Touchable onPress={onPress} disabled={disabled} aria-expanded={expanded} style={style} testID={testID}>
+    <Touchable
+      onPress={onPress}
+      covers={props.covers}
+      disabled={disabled}
+      aria-expanded={expanded}
+      style={style}
+      testID={testID}
+    >
       {content}
     </Touchable>
   ) : (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { stylesBy } from './stylesBy';
 import { FONTS, useColors, type ColorName } from './theme';
@@ -29,7 +29,14 @@ interface Props extends TextProps {
   grow?: boolean;
 }
 
-export function Text({ variant = 'body', color = 'text', level, grow, style, ...rest }: Props): ReactElement {
+export const Text = memo(function Text({
+  variant = 'body',
+  color = 'text',
+  level,
+  grow,
+  style,
+  ...rest
+}: Props): ReactElement {
   const colors = useColors();
   return (
     <NativeText
@@ -39,7 +46,7 @@ export function Text({ variant = 'body', color = 'text', level, grow, style, ...
       {...rest}
     />
   );
-}
+});
 
 const ink = stylesBy((color: string) => ({ color }));
 

@@ -19,6 +19,8 @@ export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style'
   onPress: Action;
   /** For Back, which users do tap several times on purpose. */
   repeats?: boolean;
+  /** It opens a screen on which a stray second tap would change something. */
+  covers?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -27,12 +29,13 @@ export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style'
 export function Touchable({
   onPress,
   repeats,
+  covers,
   style,
   disabled,
   role = 'button',
   ...rest
 }: TouchableProps): ReactElement {
-  const isGhost = useGhostTapGuard();
+  const isGhost = useGhostTapGuard(covers);
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
 

@@ -13,18 +13,18 @@ interface Tap {
 /** The last tap on a control that has since left the screen. */
 let vanished: Tap | undefined;
 
+function noteVanished(tap: Tap | undefined): void {
+  if (tap && tap.at > (vanished?.at ?? 0)) vanished = tap;
+}
+
 /**
- * When a tap removes its own control, such as a row or a dialog, the second half of a double tap would land on
- * whatever took its place. The function returned notes each tap, and says whether it is such a ghost.
+ * When a tap removes its own control, such as a row or a dialog, or `covers` it with another screen, the second half
+ * of a double tap would land on whatever took its place. The function returned notes each tap, and says whether it
+ * is such a ghost.
  */
-export function useGhostTapGuard(): (event?: GestureResponderEvent) => boolean {
+export function useGhostTapGuard(covers = false): (event?: GestureResponderEvent) => boolean {
   const own = useRef<Tap>(undefined);
-  useEffect(
-    () => () => {
-      if (own.current && own.current.at > (vanished?.at ?? 0)) vanished = own.current;
-    },
-    [],
-  );
+  useEffect(() => () => noteVanished(own.current), []);
   return (event) => {
     const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
     if (!x || !y) return false;
@@ -36,6 +36,7 @@ export function useGhostTapGuard(): (event?: GestureResponderEvent) => boolean {
     )
       return true;
     own.current = { x, y, at };
+    if (covers) noteVanished(own.current);
     return false;
   };
 }

@@ -17,6 +17,43 @@ test('a full disk shows the result unsaved, loses nothing, and saves once there 
   expect(savedNames()).toEqual(['Atlanta, GA', 'Marfa, TX']);
 });
 
+/** Returns what lets the commit go ahead. */
+function holdCommits() {
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  disk.beforeStatement = (sql) => sql === 'COMMIT' && held;
+  return release;
+}
+
+test('a new advisory shows only once it is stored', async () => {
+  await openApp();
+  const release = holdCommits();
+  await type('Where is the job?', 'Atlanta');
+  await tap(/^Atlanta, GA/);
+  await screen.findByText('Rating channels at Atlanta, GA…');
+  expect(screen).toHavePathname('/');
+  expect(screen.queryByTestId('answer')).toBeNull();
+  release();
+  await screen.findByTestId('answer');
+  expect(savedNames()).toEqual(['Atlanta, GA']);
+});
+
+test('“Not saved” stays until the save is done, and an edit made meanwhile is saved too', async () => {
+  await openApp();
+  disk.beforeStatement = (sql) => sql === 'COMMIT' && Promise.reject(new Error('disk I/O error'));
+  await scout('Atlanta', 'Atlanta, GA');
+  await wait();
+  const release = holdCommits();
+  await tap('Save now');
+  await tap('Indoors', 'radio');
+  await wait();
+  expect(screen.getByText('Not saved')).toBeTruthy();
+  release();
+  await wait();
+  expect(screen.queryByText('Not saved')).toBeNull();
+  expect(disk.rows('SELECT surroundings FROM venues')).toEqual([{ surroundings: 'indoors' }]);
+});
+
 test('a failed write is shown, and keeps both the typed text and the old value', async () => {
   await seedVenue('Marfa');
   await openApp('/saved');

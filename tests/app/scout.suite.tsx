@@ -30,6 +30,23 @@ test('a run is saved and becomes a recent search, after a restart too', async ()
   expect(savedNames()).toEqual(['Atlanta, GA']);
 });
 
+test('suggestions are rated ahead and not saved, and the one picked shows nothing of another', async () => {
+  await openApp();
+  await type('Where is the job?', 'Springfield');
+  await screen.findByText('Suggestions');
+  await screen.findByTestId('answer', { includeHiddenElements: true });
+  await wait();
+  expect(savedNames()).toEqual([]);
+  expect(screen.queryByTestId('answer')).toBeNull();
+  expect(screen.queryByTestId('channel-14', { includeHiddenElements: true })).toBeNull();
+
+  device.data = () => Promise.reject(new Error('It was not rated ahead'));
+  await tap(/^Springfield, IL/);
+  await screen.findByRole('heading', { name: 'Springfield, IL' });
+  expect(screen.getByTestId('channel-15')).toHaveTextContent(/WICS/);
+  expect(savedNames()).toEqual(['Springfield, IL']);
+});
+
 test('a double tap on a suggestion saves one advisory', async () => {
   await openApp();
   await type('Where is the job?', 'Boise');
@@ -138,6 +155,7 @@ test('offline, a saved venue is still found by name, with no search', async () =
   await wait(1000);
   expect(screen.getByText('No connection — saved advisories are in Saved')).toBeTruthy();
   await tap(/^Main stage/);
+  await screen.findByText('My gear only');
   expect(screen).toHavePathname(`/advisory/${id}`);
   expect(search).not.toHaveBeenCalled();
 });

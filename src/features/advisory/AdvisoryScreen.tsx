@@ -1,13 +1,15 @@
 import { router } from 'expo-router';
-import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { formatLatLon, formatRecentDate } from '@/core/base/format';
-import { distinctBlocks } from '@/core/gear/distinctBlocks';
+import { distinctBlocks, type NamedBlock } from '@/core/gear/distinctBlocks';
 import { cautionsOf, DISCLAIMER } from '@/core/outlook/cautions';
+import type { Outlook } from '@/core/outlook/outlook';
 import { useGear } from '@/state/useGear';
 import { useOutlook } from '@/state/useOutlook';
 import { useChangeSettings, useSettings } from '@/state/useSettings';
 import { Button } from '@/ui/Button';
+import { Later, useLater } from '@/ui/Later';
 import { Column, Row } from '@/ui/Layout';
 import { Notice } from '@/ui/Notice';
 import { CONTENT_STYLE, Screen } from '@/ui/Screen';
@@ -42,14 +44,26 @@ const Actions = memo(function Actions({ id }: { id: string }): ReactElement {
   );
 });
 
+/** What is long, and follows once the answer has painted. */
+function Details({ outlook, blocks }: { outlook: Outlook; blocks: NamedBlock[] }): ReactElement {
+  const { myGearOnly } = useSettings();
+  const later = useLater(outlook);
+  return (
+    <>
+      {myGearOnly && <StillGroups outlook={later ?? outlook} />}
+      {later && <StillSteps outlook={later} />}
+      {later && <RatingBasis outlook={outlook} />}
+      {later && !myGearOnly && <ChannelList outlook={later} blocks={blocks} />}
+    </>
+  );
+}
+
 function Advisory({ venue }: VenueProps): ReactElement {
   const { place, createdAt, dataSnapshot } = venue.advisory;
   const { myGearOnly } = useSettings();
   const changeSettings = useChangeSettings();
   const isWide = useIsWide();
   const outlook = useOutlook(venue);
-  // The answer paints first. What is long follows in slices that never hold up a tap.
-  const later = useDeferredValue<typeof outlook | null>(outlook, null);
   const { items } = useGear();
   const blocks = useMemo(() => distinctBlocks(items), [items]);
   const [naming, setNaming] = useState(false);
@@ -87,15 +101,18 @@ function Advisory({ venue }: VenueProps): ReactElement {
           {!myGearOnly && <GearLines outlook={outlook} onPick={setPicked} />}
           {cautions.length > 0 && <Notice message={cautions.join('\n')} />}
           <SiteNotices outlook={outlook} />
-          {myGearOnly && <StillGroups outlook={later ?? outlook} />}
-          {later && <StillSteps outlook={later} />}
-          {later && <RatingBasis outlook={outlook} />}
-          {later && !myGearOnly && <ChannelList outlook={later} blocks={blocks} />}
+          <Details outlook={outlook} blocks={blocks} />
           <Text variant="small" color="muted">
             {DISCLAIMER}
           </Text>
         </ScrollView>
-        {isWide && <View style={styles.pane}>{later && <StillPane outlook={later} />}</View>}
+        {isWide && (
+          <View style={styles.pane}>
+            <Later>
+              <StillPane outlook={outlook} />
+            </Later>
+          </View>
+        )}
       </View>
       {picked && <ChannelDialog channel={picked} outlook={outlook} blocks={blocks} onPick={setPicked} />}
       {naming && <RenameDialog id={venue.id} name={venue.name} onClose={() => setNaming(false)} />}

@@ -1,5 +1,5 @@
 import { memo, useState, type ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { coverage } from '@/core/gear/coverage';
 import type { NamedBlock } from '@/core/gear/distinctBlocks';
 import { describePiece } from '@/core/outlook/gearOutlook';
@@ -7,13 +7,14 @@ import type { Outlook } from '@/core/outlook/outlook';
 import { toneOf, verdictOf } from '@/core/outlook/prospects';
 import type { ChannelRow } from '@/core/outlook/rows';
 import { Chip, RatingChip } from '@/ui/Chip';
-import { Column, Row } from '@/ui/Layout';
+import { Column, drawnWhenNear, Row } from '@/ui/Layout';
 import { ListItem } from '@/ui/ListItem';
 import { Text } from '@/ui/Text';
 import { Verdict } from '@/ui/Verdict';
 import { ChannelDetail } from './ChannelDetail';
 
 const MAX_CHIPS = 4;
+const USUAL_HEIGHT = 110;
 
 interface Props {
   row: ChannelRow;
@@ -70,7 +71,7 @@ export function ChannelFacts({
 export const ChannelItem = memo(function ChannelItem({ row, outlook, blocks }: Props): ReactElement {
   const [open, setOpen] = useState(false);
   return (
-    <View testID={`channel-${row.channel}`} style={styles.item}>
+    <View testID={`channel-${row.channel}`} style={drawnWhenNear(USUAL_HEIGHT)}>
       <ListItem expanded={open} onPress={() => setOpen(!open)}>
         <ChannelFacts row={row} blocks={blocks} showAll={open} />
       </ListItem>
@@ -80,11 +81,6 @@ export const ChannelItem = memo(function ChannelItem({ row, outlook, blocks }: P
 });
 
 const styles = StyleSheet.create({
-  // A browser then lays out and paints only the rows near the screen.
-  item: Platform.select<object>({
-    web: { contentVisibility: 'auto', containIntrinsicHeight: 'auto 110px', overflowClipMargin: '4px' },
-    default: {},
-  }),
   heading: { rowGap: 0 },
   range: { flexGrow: 1 },
 });

@@ -1,8 +1,9 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { distinctBlocks } from '@/core/gear/distinctBlocks';
 import type { GearOutlook } from '@/core/outlook/gearOutlook';
 import type { Outlook } from '@/core/outlook/outlook';
+import { useLater } from '@/ui/Later';
 import { SPACE, useColors } from '@/ui/theme';
 import { NoGear } from '../shared/NoGear';
 import { ChannelItem } from './ChannelItem';
@@ -25,7 +26,7 @@ function Group({
   const { item, rows } = gear;
   const [open, setOpen] = useState(startsOpen);
   const blocks = useMemo(() => distinctBlocks([item]), [item]);
-  const shownCount = useDeferredValue(Infinity, FIRST_ROWS);
+  const shownCount = useLater(Infinity) ?? FIRST_ROWS;
   const indent = { borderLeftWidth: 2, borderColor: useColors().accent, paddingLeft: SPACE.md };
   return (
     <View testID={`group-${item.nickname}`}>

@@ -5,9 +5,9 @@ import type { GearOutlook } from '@/core/outlook/gearOutlook';
 import type { Outlook } from '@/core/outlook/outlook';
 import { Icon, type IconName } from '@/ui/Icon';
 import { Later } from '@/ui/Later';
-import { Row } from '@/ui/Layout';
+import { drawnWhenNear, Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
-import { FONTS, SPACE, useColors } from '@/ui/theme';
+import { FONTS, SPACE, TOUCH_SIZE, useColors } from '@/ui/theme';
 import { Touchable, type Action } from '@/ui/Touchable';
 import { toneColor, Verdict } from '@/ui/Verdict';
 
@@ -87,7 +87,15 @@ export function GearLines({
   return (
     <View>
       {lines.slice(0, FIRST_LINES)}
-      {lines.length > FIRST_LINES && <Later>{lines.slice(FIRST_LINES)}</Later>}
+      {lines.length > FIRST_LINES && (
+        <Later>
+          {lines.slice(FIRST_LINES).map((line) => (
+            <View key={line.key} style={drawnWhenNear(TOUCH_SIZE)}>
+              {line}
+            </View>
+          ))}
+        </Later>
+      )}
     </View>
   );
 }

@@ -9,8 +9,7 @@ import { busyChannelsOf, withMarks } from '@/core/exchange/takeIn/busyChannels';
 import { stopOf, type At } from '@/core/plan/today';
 import { newIdentity } from '@/state/identity';
 import { refreshAll } from '@/state/query';
-import { useData } from '@/state/useData';
-import { inTime, rate } from '@/state/useRunAdvisory';
+import { useRate } from '@/state/useRate';
 import { useStore } from '@/state/useStore';
 import { venueQuery, type OpenVenue } from '@/state/useVenue';
 import { applyImport } from '@/storage/imports';
@@ -30,13 +29,13 @@ function planHref(at: Pick<At, 'show' | 'stopId'>): string {
 
 /** Stores a file's gear, venue and show in one transaction, with one Undo, and opens its plan in place of `over`. */
 export function useMakeShow(onStored: () => void, over?: At): (request: Request) => Promise<void> {
-  const data = useData();
+  const rate = useRate();
   const store = useStore();
   const client = useQueryClient();
 
   async function venueFor(choice: VenueChoice): Promise<OpenVenue> {
     if ('venueId' in choice) return client.fetchQuery(venueQuery(store, choice.venueId));
-    return { ...venueOf(await inTime(rate(data, choice.place))), surveyDamaged: false };
+    return { ...venueOf(await rate(choice.place)), surveyDamaged: false };
   }
 
   return async ({ file, gear: found, choice, marksBusy }) => {

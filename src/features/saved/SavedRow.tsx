@@ -1,4 +1,3 @@
-import { router, type Href } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/ui/Button';
@@ -7,11 +6,11 @@ import { SwipeActions } from '@/ui/SwipeActions';
 import { Text } from '@/ui/Text';
 import { SPACE, useColors } from '@/ui/theme';
 import { notifyError } from '@/ui/toast';
-import { Touchable } from '@/ui/Touchable';
+import { Touchable, type Action } from '@/ui/Touchable';
 
 interface Props {
   name: string;
-  href: Href;
+  onOpen: Action;
   /** They stand between Rename and Delete. */
   actions: (MenuItem | false)[];
   onRename: () => void;
@@ -20,7 +19,7 @@ interface Props {
 }
 
 /** What a venue's row and a show's share: a tap opens it, and a swipe or its menu does the rest. */
-export function SavedRow({ name, href, actions, onRename, onDelete, children }: Props): ReactElement {
+export function SavedRow({ name, onOpen, actions, onRename, onDelete, children }: Props): ReactElement {
   const { rule } = useColors();
   const [hasMenu, setHasMenu] = useState(false);
   return (
@@ -28,7 +27,7 @@ export function SavedRow({ name, href, actions, onRename, onDelete, children }: 
       {/* It keeps its first onDelete, which knows the name. */}
       <SwipeActions key={name} onRename={onRename} onDelete={() => void onDelete().catch(notifyError)}>
         <View style={[styles.row, { borderColor: rule }]} testID={`saved-${name}`}>
-          <Touchable style={styles.summary} onPress={() => router.navigate(href)}>
+          <Touchable style={styles.summary} onPress={onOpen}>
             <Text variant="heading">{name}</Text>
             {children}
           </Touchable>

@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import { memo, useState, type ReactElement } from 'react';
 import { useDeleteSaved } from '@/state/useDeleteSaved';
 import { showQuery, useShowActions } from '@/state/useShow';
@@ -23,7 +24,7 @@ export const ShowRow = memo(function ShowRow({ item }: { item: ShowItem }): Reac
     <>
       <SavedRow
         name={name}
-        href={`/show/${id}`}
+        onOpen={() => router.navigate(`/show/${id}`)}
         onRename={() => setRenaming(true)}
         onDelete={() => deleteShow(id, name)}
         actions={[{ label: 'Send to a colleague’s app', icon: 'share', onPress: () => sendShow(id) }]}

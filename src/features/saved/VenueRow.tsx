@@ -10,7 +10,7 @@ import type { RunRequest } from '@/state/useRunAdvisory';
 import { useSettings } from '@/state/useSettings';
 import { useStopReview, type StopIds } from '@/state/useStopReview';
 import { useStore } from '@/state/useStore';
-import { venueQuery } from '@/state/useVenue';
+import { useOpenVenue, venueQuery } from '@/state/useVenue';
 import { Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
 import { FONTS, SPACE } from '@/ui/theme';
@@ -54,6 +54,7 @@ export const VenueRow = memo(function VenueRow({
   const client = useQueryClient();
   const { items: gear } = useGear();
   const { model } = useSettings();
+  const openVenue = useOpenVenue();
   const sendVenue = useSendVenue();
   const deletion = useDeleteVenue();
   const [renaming, setRenaming] = useState(false);
@@ -65,7 +66,7 @@ export const VenueRow = memo(function VenueRow({
     <>
       <SavedRow
         name={name}
-        href={`/advisory/${id}`}
+        onOpen={() => openVenue(id)}
         onRename={() => setRenaming(true)}
         onDelete={() => deletion.start(entry)}
         actions={[

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
-import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
+import { startTransition, useDeferredValue, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
+import { messageOf } from '@/core/base/errors';
 import { DOUBT_OPENING, type Place } from '@/core/places/place';
 import { PLACE_NOT_FOUND } from '@/core/places/searchErrors';
 import { COUNTRIES, COUNTRY_NAMES, type Country } from '@/core/regions/countries';
@@ -13,23 +14,26 @@ import { ListItem } from '@/ui/ListItem';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { Segmented } from '@/ui/Segmented';
-import { EmptyState, LoadingState } from '@/ui/States';
+import { LoadingState } from '@/ui/States';
 import { Text } from '@/ui/Text';
-import { useGear } from '@/state/useGear';
 import { useRunAdvisory } from '@/state/useRunAdvisory';
-import { useChangeSettings, useSettings } from '@/state/useSettings';
-import { useSavedList } from '@/state/useVenue';
+import { useAddRecentSearch, useChangeSettings, useSettings } from '@/state/useSettings';
+import { useOpenVenue, useSavedList } from '@/state/useVenue';
 import type { SavedEntry } from '@/storage/summaries';
 import { describeEntry } from '../shared/savedWords';
 import { PlaceList } from '../shared/PlaceList';
 import { isNamed, savedMatches } from '../shared/savedMatches';
+import { PrepareAdvisories, usePrefetchSaved } from './prepare';
+import { RecentSearches } from './RecentSearches';
 import { useSuggestions } from '@/state/useSuggestions';
 
-const MAX_RECENT = 8;
+/** Until then the dimmed row says enough, and words that only flashed would delay the advisory. */
+const SAY_RATING_AFTER_MS = 300;
 const COUNTRY_OPTIONS = COUNTRIES.map((country) => ({ value: country, label: country }));
 
 export function ScoutScreen(): ReactElement {
-  const { lastCountry, recentSearches, searchOnDevice } = useSettings();
+  const { lastCountry, searchOnDevice } = useSettings();
+  const addRecentSearch = useAddRecentSearch();
   const changeSettings = useChangeSettings();
   const isOffline = useIsOffline();
   const canSearch = !isOffline || searchOnDevice;
@@ -38,19 +42,13 @@ export function ScoutScreen(): ReactElement {
   const [foreign, setForeign] = useState<Place | null>(null);
   // Saved is read once the first screen shows.
   const entries = useSavedList(useDeferredValue(true, false)).data ?? [];
+  usePrefetchSaved(entries.length > 0);
   const saved = savedMatches(entries, text);
   const suggestions = useSuggestions(text, canSearch);
-  const run = useRunAdvisory(({ place }) => {
-    const others = recentSearches.filter(({ id }) => id !== place.id);
-    changeSettings({ recentSearches: [place, ...others].slice(0, MAX_RECENT) });
-    setText('');
-  });
-
-  const { prepare } = run;
-  const likeliest = suggestions.places?.[0];
-  useEffect(() => {
-    if (likeliest?.country === 'US') prepare(likeliest);
-  }, [likeliest, prepare]);
+  const openVenue = useOpenVenue();
+  const { run, rateAhead } = useRunAdvisory();
+  /** A run that is taking a while, or that failed. */
+  const [rating, setRating] = useState<{ place: Place; problem?: string }>();
 
   function chooseCountry(country: Country): void {
     setForeign(null);
@@ -58,16 +56,29 @@ export function ScoutScreen(): ReactElement {
     if (country !== 'US') router.navigate(`/rules/${country}`);
   }
 
-  function pick(place: Place): void {
+  async function pick(place: Place): Promise<void> {
     Keyboard.dismiss();
-    if (place.country === 'US') run.start({ place });
-    else setForeign(place);
+    if (place.country !== 'US') return setForeign(place);
+    const timer = setTimeout(() => setRating({ place }), SAY_RATING_AFTER_MS);
+    try {
+      if (!(await run({ place }))) return;
+      addRecentSearch(place);
+      // The advisory is drawn first.
+      startTransition(() => {
+        setText('');
+        setRating(undefined);
+      });
+    } catch (error) {
+      setRating({ place, problem: messageOf(error) });
+    } finally {
+      clearTimeout(timer);
+    }
   }
 
-  function open({ id }: SavedEntry): void {
+  async function open({ id }: SavedEntry): Promise<void> {
     Keyboard.dismiss();
-    setText('');
-    router.navigate(`/advisory/${id}`);
+    await openVenue(id);
+    startTransition(() => setText(''));
   }
 
   /** A saved venue wins when the text means it, and not when it merely shares a word, such as its city. */
@@ -78,13 +89,13 @@ export function ScoutScreen(): ReactElement {
     if (!places) return;
     const best = places.at(0);
     const meant = saved.find(({ summary }) => !best || summary?.place.id === best.id);
-    if (meant) open(meant);
+    if (meant) await open(meant);
     else if (best?.orElse) setOrElse(best.orElse);
-    else if (best) pick(best);
+    else if (best) await pick(best);
   }
 
   function type(typed: string): void {
-    if (run.isError) run.reset();
+    if (rating?.problem) setRating(undefined);
     // Only US places are searched, so typing goes back to that country without a tap.
     if (lastCountry !== 'US') changeSettings({ lastCountry: 'US' });
     setOrElse(undefined);
@@ -92,18 +103,14 @@ export function ScoutScreen(): ReactElement {
   }
 
   function results(): ReactElement | null {
-    if (run.isPending) return <LoadingState label={`Rating channels at ${run.variables.place.label}…`} />;
-    if (run.isError) {
+    if (rating?.problem) {
       return (
-        <Notice
-          kind="warning"
-          title={`Couldn’t rate ${run.variables.place.label}`}
-          message={run.error.message}
-        >
-          <Button label="Retry" icon="refresh" onPress={() => run.start(run.variables)} />
+        <Notice kind="warning" title={`Couldn’t rate ${rating.place.label}`} message={rating.problem}>
+          <Button label="Retry" icon="refresh" onPress={() => pick(rating.place)} />
         </Notice>
       );
     }
+    if (rating) return <LoadingState label={`Rating channels at ${rating.place.label}…`} />;
     if (suggestions.problem) {
       if (suggestions.problem === PLACE_NOT_FOUND && saved.length > 0) return null;
       return (
@@ -121,15 +128,7 @@ export function ScoutScreen(): ReactElement {
       );
     }
     if (!canSearch || saved.length > 0) return null;
-    if (recentSearches.length === 0) return <FirstSearch />;
-    const clear = (
-      <Button kind="plain" label="Clear" onPress={() => changeSettings({ recentSearches: [] })} />
-    );
-    return (
-      <Section title="Recent searches" gap="none" aside={clear}>
-        <PlaceList places={recentSearches} icon="clock" onPick={pick} />
-      </Section>
-    );
+    return <RecentSearches onPick={pick} />;
   }
 
   return (
@@ -174,7 +173,7 @@ export function ScoutScreen(): ReactElement {
           </Notice>
         )}
       </Column>
-      {saved.length > 0 && !run.isPending && (
+      {saved.length > 0 && (!rating || rating.problem !== undefined) && (
         <Section title="Saved venues" gap="none" testID="venue-suggestions">
           {saved.map((entry) => (
             <ListItem
@@ -188,6 +187,9 @@ export function ScoutScreen(): ReactElement {
         </Section>
       )}
       {results()}
+      {canSearch && !rating && (text === '' || (suggestions.isCurrent && suggestions.places)) && (
+        <PrepareAdvisories suggested={suggestions.places} rate={rateAhead} />
+      )}
       {foreign && (
         <Dialog title={`Switch to ${COUNTRY_NAMES[foreign.country]}?`} onClose={() => setForeign(null)}>
           <Text>{`${foreign.label} is outside the US, so it gets no channel ratings. You can check your gear against its band rules.`}</Text>
@@ -195,18 +197,5 @@ export function ScoutScreen(): ReactElement {
         </Dialog>
       )}
     </Screen>
-  );
-}
-
-function FirstSearch(): ReactElement {
-  const hasGear = useGear().items.length > 0;
-  return (
-    <EmptyState
-      icon="scan"
-      title="Where can I tune here?"
-      message="Type a city, venue, ZIP or airport code, or paste coordinates, a map link or the address on your call sheet."
-    >
-      {!hasGear && <Button label="Add your gear" icon="plus" onPress={() => router.navigate('/gear/new')} />}
-    </EmptyState>
   );
 }

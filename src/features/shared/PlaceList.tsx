@@ -16,13 +16,14 @@ interface Props {
   places: Place[];
   icon: IconName;
   disabled?: boolean;
-  onPick: (place: Place) => void;
+  onPick: (place: Place) => unknown;
 }
 
 export function PlaceList({ places, icon, disabled, onPick }: Props): ReactElement[] {
   return places.map((place) => (
     <ListItem
       key={place.id}
+      covers
       icon={icon}
       title={place.label}
       detail={place.note ?? `${KIND_NAMES[place.kind]} · ${formatCoordinates(place)}`}

@@ -1,61 +1,36 @@
-import { QueryClientProvider, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useFonts } from 'expo-font';
+import { QueryClientProvider, useQuery } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactElement } from 'react';
+import { useSyncExternalStore, type ReactElement } from 'react';
 import { useColorScheme, View } from 'react-native';
 import { bundledData } from '@/services/bundledData';
-import { claimDatabase, retryOpening } from '@/services/databaseAccess';
-import { keepOfflineCopy } from '@/services/offlineCopy';
-import { openStore } from '@/storage/store';
+import { retryOpening } from '@/services/databaseAccess';
 import { Screen } from '@/ui/Screen';
 import { EmptyState, ErrorState, LoadingState } from '@/ui/States';
-import { FONTS, PaletteContext, paletteOf, useColors } from '@/ui/theme';
+import { PaletteContext, paletteOf, useColors } from '@/ui/theme';
 import { ToastHost } from '@/ui/ToastHost';
-import { createQueryClient } from '@/state/query';
-import { finishDrafts } from '@/state/unfinished';
+import { useHasLasted } from '@/ui/useHasLasted';
 import { DataContext } from '@/state/useData';
-import { gearQuery } from '@/state/useGear';
-import { settingsQuery } from '@/state/useSettings';
-import { withDeadline } from '@/state/withDeadline';
 import { APP_NAME } from './appName';
 import { CrashScreen } from './Fallbacks';
 import { NotKeptBanner } from './NotKeptBanner';
+import { fontsQuery, isOpenElsewhere, storeQuery, useOpeningClient } from './opening';
 import { StoreProvider } from './StoreProvider';
 
-/** On the web the database is a worker, which says nothing when its script fails to load. */
-const OPEN_LIMIT_MS = 30_000;
+/** The first screen nearly always comes sooner, and words that only flashed would delay it. */
+const SAY_OPENING_AFTER_MS = 600;
 
-const FONT_FILES = {
-  [FONTS.regular]: require('@expo-google-fonts/barlow/400Regular/Barlow_400Regular.ttf'),
-  [FONTS.medium]: require('@expo-google-fonts/barlow/500Medium/Barlow_500Medium.ttf'),
-  [FONTS.bold]: require('@expo-google-fonts/barlow/700Bold/Barlow_700Bold.ttf'),
-};
+function StillOpening(): ReactElement | null {
+  return useHasLasted(SAY_OPENING_AFTER_MS) ? <LoadingState label="Opening…" /> : null;
+}
 
 function OpenedApp(): ReactElement | null {
-  const client = useQueryClient();
   const { ground } = useColors();
-  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
-  const [waiting, setWaiting] = useState(false);
-  const opening = useQuery({
-    queryKey: ['store'],
-    gcTime: Infinity,
-    queryFn: async () => {
-      const inMemory = await claimDatabase(() => setWaiting(true));
-      setWaiting(false);
-      const store = await withDeadline(
-        openStore(inMemory),
-        OPEN_LIMIT_MS,
-        'The database gave no answer. Close the app and open it again.',
-      );
-      await finishDrafts(store);
-      await Promise.all([client.fetchQuery(settingsQuery(store)), client.fetchQuery(gearQuery(store))]);
-      if (!inMemory) keepOfflineCopy();
-      return { store, isKept: !inMemory };
-    },
-  });
+  const fonts = useQuery(fontsQuery);
+  const opening = useQuery(storeQuery);
+  const waiting = useSyncExternalStore(isOpenElsewhere.subscribe, isOpenElsewhere.get);
 
-  if (!fontsLoaded && !fontError) return null;
+  if (fonts.isPending) return null;
   if (opening.data) {
     return (
       <StoreProvider store={opening.data.store}>
@@ -67,7 +42,7 @@ function OpenedApp(): ReactElement | null {
       </StoreProvider>
     );
   }
-  if (!opening.error && !waiting) return <LoadingState label="Opening…" />;
+  if (!opening.error && !waiting) return <StillOpening />;
   return (
     <Screen title={APP_NAME}>
       {opening.error ? (
@@ -88,7 +63,7 @@ function OpenedApp(): ReactElement | null {
 }
 
 export function AppShell(): ReactElement {
-  const [client] = useState(createQueryClient);
+  const client = useOpeningClient();
   const palette = paletteOf(useColorScheme());
   return (
     <PaletteContext value={palette}>

@@ -1,10 +1,14 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 import { Icon, type IconName } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { SPACE, useColors, useIsWide } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
+
+// On the web, the other tabs would otherwise stay laid out under this one, and in the keyboard's reach.
+if (Platform.OS === 'web') enableScreens();
 
 const TABS: { name: string; title: string; icon: IconName }[] = [
   { name: 'index', title: 'Scout', icon: 'search' },
