@@ -41,7 +41,7 @@ export function useGearActions(): GearActions {
         client.getQueryData<GearList>(gearQuery(store).queryKey)?.items.filter((item) => item.id === id) ??
         [];
       await store.write(async (db) => {
-        for (const show of await readShowsUsing(db, id)) await writeShow(db, withOwnGear(show, leaving));
+        for (const show of await readShowsUsing(db, [id])) await writeShow(db, withOwnGear(show, leaving));
         await deleteGear(db, id);
       });
       await client.resetQueries({ queryKey: ['show'] });

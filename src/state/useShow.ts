@@ -75,15 +75,13 @@ export function useShowActions(): ShowActions {
     return put(before ? revised(before, show, new Date().toISOString()) : show);
   }
 
-  function lastFrequencies(gear: readonly GearItem[]): Promise<Frequencies> {
-    return store.read(async (db) => {
-      const last: Frequencies = {};
-      for (const item of gear) {
-        for (const show of (await readShowsUsing(db, item.id, PLANS_LOOKED_BACK)).reverse())
-          Object.assign(last, leavesOn(show, item.id, new Date().toISOString()));
-      }
-      return last;
-    });
+  async function lastFrequencies(gear: readonly GearItem[]): Promise<Frequencies> {
+    const [gearIds, now] = [gear.map(({ id }) => id), new Date().toISOString()];
+    const shows = await store.read((db) => readShowsUsing(db, gearIds, PLANS_LOOKED_BACK));
+    return Object.assign(
+      {},
+      ...shows.reverse().flatMap((show) => gearIds.map((id) => leavesOn(show, id, now))),
+    );
   }
 
   return { put, save, lastFrequencies };

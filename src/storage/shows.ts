@@ -89,12 +89,18 @@ export async function deleteShow(db: Database, id: string): Promise<void> {
   await db.runAsync('DELETE FROM shows WHERE id = ?', id);
 }
 
-/** The readable shows that use a gear item, the latest revised first. */
-export async function readShowsUsing(db: Database, gearId: string, limit = Infinity): Promise<Show[]> {
+/** The readable shows that use any of the gear, the latest revised first: so many for each item at most. */
+export async function readShowsUsing(
+  db: Database,
+  gearIds: readonly string[],
+  limit = Infinity,
+): Promise<Show[]> {
+  const entries = await listShows(db);
+  const wanted = new Set(
+    gearIds.flatMap((gearId) => entries.filter((entry) => entry.gearIds.includes(gearId)).slice(0, limit)),
+  );
   const shows: Show[] = [];
-  for (const { id } of (await listShows(db))
-    .filter(({ gearIds }) => gearIds.includes(gearId))
-    .slice(0, limit)) {
+  for (const { id } of entries.filter((entry) => wanted.has(entry))) {
     const show = parseColumn(showSchema, (await readShowRow(db, id))?.show ?? '');
     if (show) shows.push(show);
   }

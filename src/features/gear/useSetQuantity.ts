@@ -14,7 +14,7 @@ export function useSetQuantity({ form, saved: item }: UnitsProps): (typed: strin
   const { data: lockedIds = [] } = useQuery({
     queryKey: ['locks', gearId],
     queryFn: async () =>
-      (await store.read((db) => readShowsUsing(db, gearId)))
+      (await store.read((db) => readShowsUsing(db, [gearId])))
         .flatMap(({ stops }) => stops)
         .flatMap((stop) => stop.lockedIds),
     enabled: item !== undefined,

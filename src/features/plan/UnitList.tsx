@@ -113,6 +113,7 @@ export function UnitList({ entries, header, footer, onOpen }: UnitListProps): Re
         'line' in item ? <UnitRow line={item.line} onOpen={onOpen} /> : item.element
       }
       initialNumToRender={24}
+      windowSize={5}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       style={styles.list}
