@@ -4,6 +4,7 @@ import { isInside } from './airwaves';
 import { drawbackOf, movesBetween, type Move } from './moves';
 import { stageOf } from './placing/byReach';
 import { demandsBeside, narrowed, type Demand } from './placing/demands';
+import { inChain } from './placing/inChain';
 import { keepWhatFits } from './placing/keep';
 import { placeUnits } from './placing/placeUnits';
 import { withRoleGap } from './placing/rolesApart';
@@ -15,9 +16,6 @@ import { sceneOf, type Placement, type Scene } from './scene';
 import type { Show } from './show';
 import { meet } from './slots';
 import { stopOf, withStop, type At } from './today';
-
-/** How many pairs of other units are tried, once no single one makes room. */
-const MAX_PAIRS = 120;
 
 /** What marking a frequency bad would do. Nothing is stored until the caller stores `show`. */
 export interface Replacement {
@@ -67,23 +65,32 @@ const losingNothing: Terms = (scene, movers) => demandsFor(seatedAs(scene, deman
 const anywhereAllowed: Terms = (scene, movers) =>
   narrowed(demandsOf(scene, movers), { stretch: (stretch) => !isInside(stretch) });
 
-/** One other unit moves too, or else two. */
-function* withHelp(scene: Scene, unit: Placement, helpers: Placement[], terms: Terms): Steps<Placement[]> {
-  const pairs = helpers.flatMap((second, index) => helpers.slice(0, index).map((first) => [first, second]));
-  for (const team of [...helpers.map((helper) => [helper]), ...pairs.slice(0, MAX_PAIRS)]) {
-    const movers = [unit, ...team];
-    const held = apartFrom(scene, movers);
-    const demands = terms(scene, movers);
-    const placed = yield* solveWhole(scene, held, demands, team.length === 1 ? 'quick' : 'glance');
-    if (placed) return yield* withRoleGap(scene, held, demands, placed, 'glance');
+function* withOneHelper(
+  scene: Scene,
+  unit: Placement,
+  helpers: Placement[],
+  terms: Terms,
+): Steps<Placement[] | null> {
+  for (const movers of helpers.map((helper) => [unit, helper])) {
+    const placed = yield* solveWhole(scene, apartFrom(scene, movers), terms(scene, movers), 'glance');
+    if (placed?.length === movers.length) return placed;
   }
-  return [];
+  return null;
+}
+
+/** One other unit moves too, or else a few in a chain. */
+function* withHelp(scene: Scene, unit: Placement, helpers: Placement[], terms: Terms): Steps<Placement[]> {
+  const moved =
+    (yield* withOneHelper(scene, unit, helpers, terms)) ??
+    (yield* inChain(scene, unit, helpers, terms(scene, [unit, ...helpers])));
+  const movers = scene.tuned.filter(({ holder }) => moved.some((each) => each.holder === holder));
+  return yield* withRoleGap(scene, apartFrom(scene, movers), terms(scene, movers), moved, 'glance');
 }
 
 /** Any number move, as long as none is left out. */
 function* reshuffled(scene: Scene, movers: Placement[]): Steps<Placement[]> {
   const [held, demands] = [apartFrom(scene, movers), demandsOf(scene, movers)];
-  const fresh = yield* placeUnits(scene, held, demands, 'thorough');
+  const fresh = yield* placeUnits(scene, held, demands, 'usual');
   if (fresh.length < movers.length) return [];
   const tunedKhz = frequenciesOf(movers);
   return yield* keepWhatFits(scene, {

@@ -26,11 +26,10 @@ function isOutranked({ pools, board }: Layout, owner: Pool): boolean {
 }
 
 /**
- * Leaves no missing unit that could be added, or could replace one with a weaker claim, and no unit that
+ * In a full layout, leaves no missing unit that could be added, or could replace one with a weaker claim, and no unit that
  * could move to an earlier tier.
  */
 export function* settle(layout: Layout): Task {
-  yield* fill(layout, inTurn);
   const { placements, pools } = layout;
   const settled = new Set<Placement>();
   // A unit that is reconsidered goes to the back, so after a change the others have their turn first.

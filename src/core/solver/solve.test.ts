@@ -82,6 +82,13 @@ test('stops without searching when everything is placed', () => {
   expect([plan.assignments.length, plan.steps]).toEqual([14, 0]);
 });
 
+test('a search may earn its steps by what it places, and gives up at once on a whole plan that cannot be', () => {
+  const crowd = group({ count: 40, tiersKhz: [channels(20)] });
+  const earning = solve(problem([crowd], { steps: (placed) => placed }));
+  expect(earning.steps).toBe(earning.assignments.length);
+  expect(solve(problem([crowd], { wholeOnly: true }))).toMatchObject({ steps: 0, assignments: [] });
+});
+
 test('reports progress up to the whole budget', () => {
   const fractions = [...solveInSteps(problem([group({ count: 40, tiersKhz: [channels(20, 22)] })]))];
   expect(fractions.length).toBeGreaterThanOrEqual(30);

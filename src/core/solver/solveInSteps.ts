@@ -6,6 +6,7 @@ import type { Effort } from './board';
 import { groupGrid, withRuns, type GroupGrid } from './grid';
 import { createGround, createLayout, fixedSource, restore, type Placement, type Task } from './layout';
 import { checkCounts, checkWorkload } from './limits';
+import { fill, inTurn } from './moves';
 import { roomLeft } from './pool';
 import type { Problem } from './problem';
 import { seededRandom } from './random';
@@ -67,6 +68,7 @@ function* prepare(problem: Problem, effort: Effort, searches: Search[]): Task {
   for (const grids of parts) {
     for (const pool of fixed.length > 0 ? createLayout(grids, ground).pools : []) {
       if (roomLeft(pool) === 0) grids[pool.index].target = 0;
+      if (problem.wholeOnly && grids[pool.index].target === 0) return;
       yield;
     }
     searches.push(createSearch(grids, ground));
@@ -74,16 +76,18 @@ function* prepare(problem: Problem, effort: Effort, searches: Search[]): Task {
 }
 
 /** Puts the best plan on the gear's own grids, where the search's lattice may have hidden some room. */
-function* refine(search: Search): Task {
+function* refine(search: Search, { wholeOnly }: Problem): Task {
   const { grids, best } = search;
   if (isComplete(search) && best.every(({ poolIndex, tier }) => tier === grids[poolIndex].runs[0].tier))
     return;
   const layout = createLayout(grids, search.ground);
   yield* restore(layout, best);
-  const settling = settle(layout);
-  while (!settling.next().done) {
-    keep(search, layout);
-    yield;
+  for (const task of [fill(layout, inTurn), settle(layout)]) {
+    while (!task.next().done) {
+      keep(search, layout);
+      yield;
+    }
+    if (wholeOnly && !isComplete(search)) return;
   }
 }
 
@@ -169,5 +173,5 @@ export function* solveInSteps(problem: Problem): Steps<Solution> {
     [searches, marginScale] = [wider, scale];
     break;
   }
-  return solution(marginScale, yield* run(searches.map(refine)));
+  return solution(marginScale, yield* run(searches.map((search) => refine(search, problem))));
 }

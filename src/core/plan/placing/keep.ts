@@ -120,7 +120,7 @@ export function* keepWhatFits(scene: Scene, keeping: Keeping): Steps<Placement[]
     const { kept, open } = seat(scene, keeping, staying);
     if (kept.length === 0) return yield* takeBack(scene, keeping, candidates, keeping.fresh);
     const [fixed, seats] = [[...held, ...kept], demandsFor(open)];
-    const filled = yield* solveFor(scene, fixed, seats, effort);
+    const filled = yield* solveFor(scene, fixed, seats, effort, { wholeOnly: true });
     const moved =
       filled.length === open.length ? yield* withRoleGap(scene, fixed, seats, filled, effort) : filled;
     const placed = [...kept, ...moved];

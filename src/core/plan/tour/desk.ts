@@ -1,26 +1,14 @@
 // One stop's plan on the solver's board, where a unit can be lifted and shown every frequency that would meet the brief.
 import { isWithin, mergeRanges, type RangeKhz } from '../../base/ranges';
-import { finish } from '../../base/steps';
 import type { Effort, Source } from '../../solver/board';
-import { groupGrid } from '../../solver/grid';
 import { marginLattices } from '../../solver/lattices';
-import {
-  createGround,
-  createLayout,
-  fixedSource,
-  place,
-  putBack,
-  unplace,
-  type Layout,
-} from '../../solver/layout';
+import { place, putBack, unplace, type Layout } from '../../solver/layout';
 import { forEachOpen, frequencyAt, isOpen, soleBlockers, tierAt, type Pool } from '../../solver/pool';
 import type { Random } from '../../solver/random';
-import { createSite } from '../../solver/terms';
 import { isInside } from '../airwaves';
-import { carrierOf } from '../clashes';
-import { solverGroupOf } from '../placing/solveFor';
+import { layoutFor } from '../placing/layoutFor';
 import { needGap, ROLE_GAP_KHZ } from '../roleGap';
-import { zonesApart, type Placement } from '../scene';
+import type { Placement } from '../scene';
 import { insideLeft, isSpare, type Brief, type Kind, type Plan } from './brief';
 
 const MOST_PROBES = 200;
@@ -62,24 +50,6 @@ interface Seated {
   source: Layout['placements'][number];
 }
 
-function emptyLayout(
-  { scene, kinds }: Brief,
-  still: Plan,
-  effort: Effort,
-): { layout: Layout; pools: Map<Kind, Pool>; latticeKhz: number } {
-  const site = createSite(zonesApart(scene));
-  const fixed = [...still.map(carrierOf), ...scene.others].map((carrier) => fixedSource(site, carrier));
-  const grids = kinds.flatMap((kind, index) =>
-    [solverGroupOf(kind)].flat().flatMap((group) => groupGrid(group, index, site.termsOf(group)) ?? []),
-  );
-  const layout = createLayout(grids, finish(createGround(site, grids, fixed, effort)));
-  return {
-    layout,
-    pools: new Map(grids.map(({ groupIndex }, index) => [kinds[groupIndex], layout.pools[index]])),
-    latticeKhz: Math.min(...marginLattices(grids).map(({ latticeKhz }) => latticeKhz)),
-  };
-}
-
 /** Up to `count` scattered frequencies in the wanted tiers, each with the units that could free it single-handed. */
 function hopeful(pool: Pool, wanted: boolean[], count: number, random: Random): [number, Source[]][] {
   const found: [number, Source[]][] = [];
@@ -100,13 +70,13 @@ export const isMovable = ({ group }: Pick<Placement, 'group'>): boolean => group
 export function openDesk(brief: Brief, fixed: Plan, effort: Effort): Desk {
   const { kinds, kindOf, gapKhz } = brief;
   const still = [...brief.held, ...fixed];
-  const { layout, pools, latticeKhz } = emptyLayout(brief, still, effort);
+  const { layout, pools, grids } = layoutFor(brief.scene, still, kinds, effort);
   const insideSeats = Object.fromEntries(kinds.map(({ quota }) => [quota, insideLeft(brief, quota, fixed)]));
   const seated: Seated[] = [];
   const lifted = new Map<Placement['holder'], Seated['source']>();
 
   function homeOf({ holder }: Placement): [Kind, Pool] {
-    return [kindOf[holder.id], pools.get(kindOf[holder.id]) as Pool];
+    return [kindOf[holder.id], pools.get(holder.id) as Pool];
   }
 
   function ofOtherRole(unit: Placement, others: Plan): Placement[] {
@@ -128,7 +98,7 @@ export function openDesk(brief: Brief, fixed: Plan, effort: Effort): Desk {
 
   return {
     brief,
-    latticeKhz,
+    latticeKhz: Math.min(...marginLattices(grids).map(({ latticeKhz }) => latticeKhz)),
     units,
     plan: () => [...fixed, ...units()],
 
