@@ -51,4 +51,3 @@ export async function restore(page: Page, contents: Seed) {
   await tap(page, 'Import now');
   await expect(text(page, /^Imported/)).toBeVisible({ timeout: 120_000 });
 }
-
