@@ -17,5 +17,7 @@ export function useOfflineStatus(): string | null {
 export function keepOfflineCopy(): void {
   isWanted = true;
   // A failure needs no message of its own: About goes on saying that the copy is not ready.
-  if (!__DEV__) navigator.serviceWorker?.register('/sw.js').catch(() => undefined);
+  const register = (): unknown => navigator.serviceWorker?.register('/sw.js').catch(() => undefined);
+  // After the first screen, with which its downloads would compete.
+  if (!__DEV__) setTimeout(register);
 }

@@ -1,7 +1,7 @@
 import { QueryClientProvider, useQuery } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useSyncExternalStore, type ReactElement } from 'react';
+import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
 import { useColorScheme, View } from 'react-native';
 import { bundledData } from '@/services/bundledData';
 import { retryOpening } from '@/services/databaseAccess';
@@ -14,13 +14,14 @@ import { DataContext } from '@/state/useData';
 import { APP_NAME } from './appName';
 import { CrashScreen } from './Fallbacks';
 import { NotKeptBanner } from './NotKeptBanner';
-import { fontsQuery, isOpenElsewhere, storeQuery, useOpeningClient } from './opening';
+import { buildFirstSchemas, fontsQuery, isOpenElsewhere, storeQuery, useOpeningClient } from './opening';
 import { StoreProvider } from './StoreProvider';
 
 /** The first screen nearly always comes sooner, and words that only flashed would delay it. */
 const SAY_OPENING_AFTER_MS = 600;
 
 function StillOpening(): ReactElement | null {
+  useEffect(buildFirstSchemas, []);
   return useHasLasted(SAY_OPENING_AFTER_MS) ? <LoadingState label="Opening…" /> : null;
 }
 

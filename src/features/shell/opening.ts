@@ -3,6 +3,8 @@ import { queryOptions, type QueryClient } from '@tanstack/react-query';
 import { loadAsync } from 'expo-font';
 import { useEffect, useState } from 'react';
 import { observable } from '@/core/base/observable';
+import { gearItemSchema } from '@/core/gear/gearItem';
+import { settingsSchema } from '@/core/outlook/settings';
 import { claimDatabase } from '@/services/databaseAccess';
 import { keepOfflineCopy } from '@/services/offlineCopy';
 import { createQueryClient } from '@/state/query';
@@ -50,6 +52,11 @@ export const fontsQuery = queryOptions({
   retryOnMount: false,
   queryFn: () => loadAsync(FONT_FILES).then(() => true),
 });
+
+/** Schemas are built on first use. This brings that forward, into the wait for the database. */
+export function buildFirstSchemas(): void {
+  for (const schema of [settingsSchema, gearItemSchema]) schema.safeParse({});
+}
 
 let starting: QueryClient | undefined;
 
