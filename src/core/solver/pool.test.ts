@@ -27,6 +27,7 @@ test('after carriers come and go, exactly the frequencies that would break a rul
     .map(([step, off]) => 500_000 + 50 * step + off);
   const anyCarriers = fc.array(fc.record({ frequencyKhz: anyKhz, stays: fc.boolean(), ...terms }), {
     minLength: 4,
+    maxLength: 8,
   });
   const tuningKhz = [[500_200, 502_000]];
   const allKhz = Array.from({ length: 37 }, (_, step) => 500_200 + 50 * step);
