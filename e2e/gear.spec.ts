@@ -1,4 +1,4 @@
-import { control, fill, tap, text } from './support/actions';
+import { control, fill, keepNotices, tap, text } from './support/actions';
 import { seed } from './support/seed';
 import { expect, expectAccessible, test } from './support/test';
 
@@ -9,6 +9,7 @@ test('the browser’s Back button discards a form with an Undo that brings it ba
   await fill(page, 'From MHz', '470,1');
   await fill(page, 'To MHz', '534');
   await expectAccessible(page);
+  await keepNotices(page);
   await page.goBack();
   await tap(page, 'Undo');
   await expect(page.getByRole('textbox', { name: 'From MHz' })).toHaveValue('470,1');

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import { scanCsv } from '../tests/support/scans';
-import { byId, control, download, tap, text, upload } from './support/actions';
+import { byId, control, download, keepNotices, tap, text, upload } from './support/actions';
 import { seed } from './support/seed';
 import { expect, expectAccessible, photograph, test } from './support/test';
 
@@ -59,6 +59,7 @@ test('a bag in Burbank arrives at its options, shows ten units at once, and ever
 
   // A toast stands above a dialog, clear of its buttons.
   await tap(page, /^Lav 1,/);
+  await keepNotices(page);
   await tap(page, /^Lock/, 'switch');
   const toast = await page.getByRole('dialog').getByRole('button', { name: 'Undo' }).boundingBox();
   expect(toast.y + toast.height).toBeLessThan((await control(page, 'Close').boundingBox()).y);
@@ -68,10 +69,15 @@ test('a bag in Burbank arrives at its options, shows ten units at once, and ever
 const offline = test.extend({ serviceWorkers: 'allow' });
 
 offline('plans offline, replaces one frequency, restarts and exports the plan', async ({ page, context }) => {
+  const gear = [
+    [A1, 'Lav', 3],
+    [B1, 'Hop', 2],
+  ];
+  const [path] = await seed(page, { gear, places: ['moab'] });
   await page.goto('/about');
   test.skip(await page.evaluate('__DEV__'), 'Only an exported build has the offline copy');
   await expect(text(page, /^Ready offline/)).toBeVisible({ timeout: 150_000 });
-  await openAdvisory(page, 'moab', 3, 2);
+  await page.goto(path);
   await context.setOffline(true);
   await tap(page, 'Plan');
   const before = await frequencies(page);
@@ -115,16 +121,34 @@ test('a signal in a scan marks its unit, which alone moves, once the user agrees
   expect(before.filter((mhz, index) => mhz !== after[index])).toEqual([before[0]]);
 });
 
+/** However fast this machine is, each step of long work uses up a slice, and after a few the work waits to be resumed. */
+async function holdLongWork(page: Page) {
+  const resume = await page.evaluateHandle(() => {
+    const [now, post] = [Date.now, MessagePort.prototype.postMessage];
+    const { promise: resumed, resolve } = Promise.withResolvers();
+    let [aheadMs, pauses] = [0, 0];
+    Date.now = () => now() + (aheadMs += 20);
+    MessagePort.prototype.postMessage = function (message, ...rest) {
+      const send = () => post.call(this, message, ...rest);
+      if (message === 'resume' && ++pauses > 3) resumed.then(send);
+      else send();
+    };
+    return () => resolve(void (Date.now = now));
+  });
+  return () => resume.evaluate((call) => call());
+}
+
 test('a long search shows progress, takes taps and can be stopped', async ({ page }) => {
   await openAdvisory(page, 'casper', 64, 64);
   await tap(page, 'Plan');
   const [first] = await frequencies(page);
-  const session = await page.context().newCDPSession(page);
-  await session.send('Emulation.setCPUThrottlingRate', { rate: 8 });
   await tap(page, 'Settings');
+  await expect(control(page, 'Plan again')).toBeVisible();
+  const resume = await holdLongWork(page);
   await tap(page, 'Plan again');
   await expect(control(page, 'Finding frequencies', 'progressbar')).toBeVisible();
   await tap(page, 'Stop');
+  await resume();
   await expect(control(page, 'Finding frequencies', 'progressbar')).toBeHidden();
   await expect(text(page, /Rev 1,/)).toBeVisible();
   expect((await frequencies(page))[0]).toBe(first);

@@ -1,6 +1,6 @@
 import { scanCsv } from '../tests/support/scans';
 import { showAt } from '../tests/support/shows';
-import { byId, control, fill, tap, text, upload } from './support/actions';
+import { byId, control, fill, keepNotices, tap, text, upload } from './support/actions';
 import { seed } from './support/seed';
 import { expect, expectAccessible, photograph, test } from './support/test';
 
@@ -28,6 +28,7 @@ test('a short swipe uncovers Rename and Delete, and a tap on the row only closes
   await fill(page, 'Name', 'Arches');
   await tap(page, 'Save name');
   await swipe('Arches');
+  await keepNotices(page);
   await tap(page, 'Delete');
   await expect(text(page, 'Deleted “Arches”')).toBeVisible();
   // A reload that comes before the database hears of the Undo.

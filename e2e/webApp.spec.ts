@@ -1,7 +1,18 @@
 import { readFileSync } from 'node:fs';
 import { CHROMIUM } from '../tools/chromium';
 import { serveWeb } from '../tools/webServer';
-import { byId, control, download, fill, restartInSaved, scout, tap, text, upload } from './support/actions';
+import {
+  byId,
+  control,
+  download,
+  fill,
+  keepNotices,
+  restartInSaved,
+  scout,
+  tap,
+  text,
+  upload,
+} from './support/actions';
 import { backupOf, restore } from './support/backups';
 import { seed } from './support/seed';
 import { expect, ONE_SIZE, photograph, test } from './support/test';
@@ -111,13 +122,6 @@ test(
     await expect(byId(reopened, 'channel-14')).toBeVisible();
   },
 );
-
-/** Drops the timers by which notices lapse, so that one waits however slow this machine is. */
-const keepNotices = (page) =>
-  page.evaluate(() => {
-    const later = setTimeout;
-    window.setTimeout = (work, ms, ...rest) => (ms > 2000 ? 0 : later(work, ms, ...rest));
-  });
 
 test('a swipe deletes a saved advisory, and Undo brings it back', async ({ page }) => {
   await seed(page, { places: ['Boise', 'Denver'] });

@@ -12,6 +12,7 @@ export async function putDatabaseFile(page: Page, bytes: Buffer) {
   await leaveApp(page);
   await page.evaluate(async (bytes) => {
     const files = await navigator.storage.getDirectory();
+    if (!(await files.keys().next()).done) throw new Error('The app has a database already: use restore().');
     const pool = await files.getDirectoryHandle('expo-sqlite', { create: true });
     const file = await (await pool.getFileHandle('database', { create: true })).createWritable();
     await file.write(bytes);

@@ -6,6 +6,6 @@ port1.onmessage = () => paused.shift()?.();
 export function pause(): Promise<void> {
   return new Promise((resolve) => {
     paused.push(resolve);
-    port2.postMessage(null);
+    port2.postMessage('resume');
   });
 }
