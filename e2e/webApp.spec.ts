@@ -167,6 +167,20 @@ test('notices appear in a live region that was already there, beside a pending U
   await expect(control(page, 'Undo')).toBeHidden();
 });
 
+test('the browser’s Back leaves nothing of an advisory that was built ahead @oneSize', async ({ page }) => {
+  await seed(page, { places: [{ query: 'Denver', name: 'Boise crew' }] });
+  await page.goto('/');
+  await fill(page, 'Where is the job?', 'Boise');
+  await expect(page.getByTestId('answer')).toBeAttached();
+  await tap(page, /^Boise crew/);
+  await tap(page, 'Save');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.goForward();
+  await expect(control(page, 'Boise crew', 'heading')).toBeVisible();
+});
+
 test('the main job works by keyboard alone', async ({ page }) => {
   async function press(target, key) {
     await expect(target).toBeVisible();
