@@ -1,6 +1,6 @@
-import { control, fill, keepNotices, tap, text } from './support/actions';
+import { control, fill, tap, text } from './support/actions';
 import { seed } from './support/seed';
-import { expect, expectAccessible, test } from './support/test';
+import { expect, expectAccessible, keepNotices, test } from './support/test';
 
 test('the browser’s Back button discards a form with an Undo that brings it back', async ({ page }) => {
   await page.goto('/gear');

@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import { scanCsv } from '../tests/support/scans';
-import { byId, control, download, keepNotices, tap, text, upload } from './support/actions';
+import { byId, control, download, tap, text, upload } from './support/actions';
 import { seed } from './support/seed';
-import { expect, expectAccessible, photograph, test } from './support/test';
+import { expect, expectAccessible, photograph, keepNotices, test } from './support/test';
 
 const [A1, B1] = ['lectrosonics-wideband-hybrid-a1', 'lectrosonics-wideband-hybrid-b1'];
 

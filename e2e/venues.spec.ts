@@ -1,8 +1,8 @@
 import { scanCsv } from '../tests/support/scans';
 import { showAt } from '../tests/support/shows';
-import { byId, control, fill, keepNotices, tap, text, upload } from './support/actions';
+import { byId, control, fill, tap, text, upload } from './support/actions';
 import { seed } from './support/seed';
-import { expect, expectAccessible, photograph, test } from './support/test';
+import { expect, expectAccessible, photograph, keepNotices, test } from './support/test';
 
 const EARLIER = '2026-12-01T12:00:00.000Z';
 

@@ -1,21 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { CHROMIUM } from '../tools/chromium';
 import { serveWeb } from '../tools/webServer';
-import {
-  byId,
-  control,
-  download,
-  fill,
-  keepNotices,
-  restartInSaved,
-  scout,
-  tap,
-  text,
-  upload,
-} from './support/actions';
+import { byId, control, download, fill, restartInSaved, scout, tap, text, upload } from './support/actions';
 import { backupOf, restore } from './support/backups';
 import { seed } from './support/seed';
-import { expect, ONE_SIZE, photograph, test } from './support/test';
+import { expect, ONE_SIZE, photograph, keepNotices, test } from './support/test';
 
 /** These tests have a server of their own, so that they can really take it away. */
 const hosted = test.extend({

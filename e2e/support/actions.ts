@@ -63,10 +63,3 @@ export async function upload(
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, name)]);
   await chooser.setFiles(files);
 }
-
-/** Drops the timers by which notices lapse, so that one waits however slow this machine is. */
-export const keepNotices = (page) =>
-  page.evaluate(() => {
-    const later = setTimeout;
-    window.setTimeout = (work, ms, ...rest) => (ms > 2000 ? 0 : later(work, ms, ...rest));
-  });

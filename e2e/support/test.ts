@@ -52,3 +52,10 @@ export async function sweep(page: Page, name: string) {
   await expectAccessible(page, ['color-contrast', 'link-in-text-block']);
   await photograph(page, `${name}-${second}`);
 }
+
+/** Drops the timers by which notices lapse, so that one waits however slow this machine is. */
+export const keepNotices = (page) =>
+  page.evaluate(() => {
+    const later = setTimeout;
+    window.setTimeout = (work, ms, ...rest) => (ms > 2000 ? 0 : later(work, ms, ...rest));
+  });
