@@ -80,13 +80,17 @@ function expectRefused(result, message) {
 
 beforeEach(() => copyFileSync(TABLE_PATH, table));
 
-test('a download outlasts a busy server and a stall, and the same data changes only the date', async () => {
-  const result = await refreshFromServer([send('Busy', 503), stall, send(wholeQuery)], '--timeout', '3');
+test('a download outlasts a busy server and a dropped connection, and the same data changes only the date', async () => {
+  const result = await refreshFromServer([send('Busy', 503), hangUp, send(wholeQuery)]);
   expect(result.stdout).toContain('Added: 0\nRemoved: 0\nChanged: 0');
   expect(result.stderr).toContain('1 MB');
   expect(result.agents).toEqual(new Array(3).fill(expect.stringMatching(/^micplan\/\d/)));
   expect(Date.now() - Date.parse(readTable(table).dataSnapshot)).toBeLessThan(25 * 3600e3);
   expect(readTable(table).rows).toEqual(rows);
+});
+
+test('a server that always stalls runs into --timeout, and leaves the table alone', async () => {
+  expectRefused(await refreshFromServer([stall], '--timeout', '0.1'), /download failed.*timeout/);
 });
 
 test.each([
