@@ -1,7 +1,6 @@
 import { skipToken, useQueries, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { unique } from '@/core/base/lists';
-import type { Steps } from '@/core/base/steps';
 import type { GearItem } from '@/core/gear/gearItem';
 import { reviewInSteps, reviewOf, type Review } from '@/core/plan/review/review';
 import type { Frequencies, Show } from '@/core/plan/show';
@@ -14,6 +13,7 @@ import { notifyError } from '@/ui/toast';
 import type { Query } from './query';
 import { useGear } from './useGear';
 import { useSettings } from './useSettings';
+import { inSlices } from './useSteps';
 import { useStore } from './useStore';
 import { venueQuery, type OpenVenue } from './useVenue';
 
@@ -109,11 +109,6 @@ function combineVenues(results: UseQueryResult<OpenVenue>[]): {
 
 function afterPause<Value>(query: Query<Value>): Query<Value> {
   return { ...query, queryFn: () => pause().then(query.queryFn) };
-}
-
-async function inSlices(steps: Steps<unknown>): Promise<null> {
-  while (!steps.next().done) await pause();
-  return null;
 }
 
 /** A show with today's venues, gear and settings, and its review. With no id it stays empty. */

@@ -10,6 +10,22 @@ const PROGRESS_EVERY_MS = 250;
 /** The runners whose work the user is waiting for. */
 const urgent = new Set<object>();
 
+function runSlice<Result>(steps: Steps<Result>): IteratorResult<number, Result> {
+  const pauseAt = Date.now() + SLICE_MS;
+  let step = steps.next();
+  while (!step.done && Date.now() < pauseAt) step = steps.next();
+  return step;
+}
+
+/** For work that shows no progress, and that no one screen owns. */
+export async function inSlices<Result>(steps: Steps<Result>): Promise<Result> {
+  for (;;) {
+    await pause();
+    const step = runSlice(steps);
+    if (step.done) return step.value;
+  }
+}
+
 export interface StepRunner {
   /** The share done, or null when nothing is running. */
   progress: number | null;
@@ -39,9 +55,7 @@ export function useSteps(priority: 'urgent' | 'background' = 'urgent'): StepRunn
         await pause();
         if (current.current !== steps) return undefined;
         if (priority === 'background' && urgent.size > 0) continue;
-        const pauseAt = Date.now() + SLICE_MS;
-        let step = steps.next();
-        while (!step.done && Date.now() < pauseAt) step = steps.next();
+        const step = runSlice(steps);
         if (step.done) return step.value;
         if (Date.now() - shownAt < PROGRESS_EVERY_MS) continue;
         shownAt = Date.now();

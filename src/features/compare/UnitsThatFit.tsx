@@ -1,28 +1,23 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { messageOf } from '@/core/base/errors';
 import type { Outlook } from '@/core/outlook/outlook';
 import type { Fit } from '@/core/plan/fit';
-import { useSteps } from '@/state/useSteps';
 import { Row } from '@/ui/Layout';
 import { Text } from '@/ui/Text';
-import { messageOf } from '@/core/base/errors';
 import { Verdict } from '@/ui/Verdict';
+import { useFits } from './useFits';
 
-/** Plans the user's gear at the venue, in slices, and again whenever its outlook changes. Nothing is saved. */
+/** Worked out again whenever the venue's outlook changes. */
 export function UnitsThatFit({ outlook }: { outlook: Outlook }): ReactElement {
-  const { run } = useSteps();
+  const fitOf = useEffectEvent(useFits().fitOf);
   const [result, setResult] = useState<{ outlook: Outlook; fit: Fit }>();
   const fit = result?.outlook === outlook ? result.fit : undefined;
   const isDue = useIsFocused() && !fit;
 
-  const plan = useEffectEvent(async ({ venue, gear, viewpoint }: Outlook): Promise<Fit | undefined> => {
-    const { fitAt } = await import('@/core/plan/fit');
-    const items = gear.map(({ item }) => item);
-    return run(fitAt(venue, items, viewpoint.licensed));
-  });
   useEffect(() => {
     if (!isDue) return;
-    void plan(outlook)
+    void fitOf(outlook.venue)
       .catch((error: unknown): Fit => ({ text: 'Couldn’t plan', detail: messageOf(error), tone: null }))
       .then((planned) => planned && setResult({ outlook, fit: planned }));
   }, [outlook, isDue]);

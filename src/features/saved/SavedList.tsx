@@ -22,6 +22,7 @@ import { SPACE } from '@/ui/theme';
 import { Toggle } from '@/ui/Toggle';
 import { useBackup } from '../backup/useBackup';
 import { MAX_COMPARED, MIN_COMPARED } from '../compare/limits';
+import { useFits } from '../compare/useFits';
 import { EvictionNotice } from '../shared/EvictionNotice';
 import { describeEntry } from '../shared/savedWords';
 import { matching, savedItemsOf, type SavedItem } from './savedItems';
@@ -52,6 +53,7 @@ export const SavedList = memo(function SavedList({
   const run = useMutation({ mutationFn: useRunAdvisory().run, scope: { id: 'run again' } });
   const { progress, backUp, openFile, dialog } = useBackup();
   const importer = useImport(openFile);
+  const fits = useFits();
   const [filter, setFilter] = useState('');
   const [hasMenu, setHasMenu] = useState(false);
   /** The ids ticked for Compare, or null when not choosing. */
@@ -83,7 +85,10 @@ export const SavedList = memo(function SavedList({
         detail={describeEntry(item.entry)}
         value={ticked}
         disabled={!item.entry.summary || (!ticked && chosen.length === MAX_COMPARED)}
-        onChange={() => setChosen(ticked ? chosen.filter((id) => id !== item.id) : [...chosen, item.id])}
+        onChange={() => {
+          setChosen(ticked ? chosen.filter((id) => id !== item.id) : [...chosen, item.id]);
+          if (!ticked) fits.prepare(item.id);
+        }}
       />
     );
   }
