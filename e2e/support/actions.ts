@@ -18,7 +18,15 @@ const taps: { x: number; y: number; at: number }[] = [];
 /** A deliberate tap, which however fast the machine is never passes for the second half of a double one. */
 export async function tap(page: Page, name: string | RegExp, role: Role = 'button') {
   const target = control(page, name, role);
-  const { x, y, mayScroll } = await target.evaluate((node) => {
+  const { x, y, mayScroll } = await target.evaluate(async (node) => {
+    // A toast slides in across the buttons at the foot, where it would take half of a press.
+    const toast = document.querySelector('[data-testid=toastAnimatedContainer]');
+    const foot = innerHeight - 60;
+    for (let frames = 0; frames < 30; frames++) {
+      if (!toast?.textContent || [node, toast].some((each) => each.getBoundingClientRect().bottom < foot))
+        break;
+      await new Promise(requestAnimationFrame);
+    }
     const { x, y, width, height } = node.getBoundingClientRect();
     return { x: x + width / 2, y: y + height / 2, mayScroll: y < 0 || y + height > innerHeight };
   });
