@@ -39,6 +39,7 @@ function onPhone(platform) {
 }
 
 module.exports = {
+  // On a busy machine jest may warn that a worker failed to exit: it allows half a second to free a gigabyte.
   maxWorkers: '100%',
   // Only to end a test that hangs, so long enough for any machine.
   testTimeout: 600_000,

@@ -4,8 +4,6 @@ import { HEADLESS_SHELL } from './tools/chromium';
 const PORT = '8137';
 /** Set E2E_URL to test a server that is already running, such as the development server. */
 const baseURL = process.env.E2E_URL ?? `http://127.0.0.1:${PORT}`;
-/** A test's page is gone before V8's slowest compiler pays off. */
-const QUICK_COMPILERS = '--js-flags=--max-opt=2 --no-wasm-tier-up --no-wasm-dynamic-tiering';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -19,7 +17,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   use: {
     baseURL,
-    launchOptions: { ...HEADLESS_SHELL, args: [...HEADLESS_SHELL.args, QUICK_COMPILERS] },
+    launchOptions: HEADLESS_SHELL,
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     // Storing the offline copy takes a while, so only the tests of it allow the worker.
