@@ -1,5 +1,5 @@
 // Finds a rule that a new carrier would break. In crowded spectrum there are many, so the first soon turns up.
-import { countUpTo, LAST_CHAIN, SUM_SHIFT, type Board, type Source, type Zone } from './board';
+import { countUpTo, LAST_CHAIN, OutOfWork, SUM_SHIFT, type Board, type Mix, type Source } from './board';
 import { NEVER, NO_FILTER_KHZ, type Site, type Terms } from './terms';
 
 /** The frequencies, ends included, that one rule closes while its carriers are on. With under three, they repeat. */
@@ -107,15 +107,17 @@ function findSpacing(query: Query, { sources, khz, widestSpacingKhz }: Board): v
 }
 
 /** A+B−C against V means A+B = C+V, where any of the four is a victim. So for each C, it looks for a sum near C+F. */
-function findThreeTone(query: Query, { sources, widest, chains }: Zone): void {
-  const { site, terms, fromKhz } = query;
+function findThreeTone(query: Query, { sources, widest, chains }: Mix): void {
+  const { terms, fromKhz } = query;
   const ownKhz = terms.im3ThreeKhz;
   const reachKhz = ownKhz > widest.im3ThreeKhz ? ownKhz : widest.im3ThreeKhz;
+  // All four are inside the victim's filter.
+  const spanKhz = 2 * Math.max(terms.filterKhz, widest.filterKhz);
   let work = 0;
   for (let i = 0; reachKhz > 0 && i < sources.length && query.toKhz >= fromKhz; i++) {
     const c = sources[i];
     work += 4;
-    if (c.terms.slots !== terms.slots && site.sharedSlots(terms.slots, c.terms.slots) === NEVER) continue;
+    if (c.frequencyKhz < fromKhz - spanKhz || c.frequencyKhz > query.toKhz + spanKhz) continue;
     const sharedKhz = ownKhz > c.terms.im3ThreeKhz ? ownKhz : c.terms.im3ThreeKhz;
     const lowKhz = fromKhz + c.frequencyKhz;
     let highKhz = query.toKhz + c.frequencyKhz;
@@ -147,7 +149,7 @@ function considerThreeTone(query: Query, widestKhz: number, a: Source, b: Source
 }
 
 /** The first carrier that suits each second one only ever rises, so one sweep finds them all. */
-function findTwoTone(query: Query, { sources, khz, widest }: Zone, form: TwoTone): void {
+function findTwoTone(query: Query, { sources, khz, widest }: Mix, form: TwoTone): void {
   const { margin, times, ofFirst, ofSecond, hitsNew, hitsSecond } = form;
   const { fromKhz } = query;
   const ownKhz = hitsNew ? query.terms[margin] : 0;
@@ -180,10 +182,12 @@ function findTwoTone(query: Query, { sources, khz, widest }: Zone, form: TwoTone
 /** A block of `fromKhz` for a carrier on these terms, or else the one that begins lowest up to `toKhz`. */
 export function findBlock(board: Board, terms: Terms, fromKhz: number, toKhz = fromKhz): Block | null {
   const query: Query = { site: board.site, terms, fromKhz, toKhz, block: null, work: 25 };
-  const zone = board.zones[terms.zone] as Zone;
+  const mix = board.mixes[terms.presence] as Mix;
   findSpacing(query, board);
-  findThreeTone(query, zone);
-  for (let i = 0; i < TWO_TONES.length && query.toKhz >= fromKhz; i++) findTwoTone(query, zone, TWO_TONES[i]);
-  board.effort.work += query.work;
+  findThreeTone(query, mix);
+  for (let i = 0; i < TWO_TONES.length && query.toKhz >= fromKhz; i++) findTwoTone(query, mix, TWO_TONES[i]);
+  const { effort } = board;
+  effort.work += query.work;
+  if (effort.mostWork && effort.work > effort.mostWork) throw new OutOfWork();
   return query.block;
 }

@@ -5,7 +5,11 @@ import { NEVER, type Site, type Terms } from './terms';
 /** Work done so far, in rough loop turns. It stands in for the clock, so that runs can be repeated. */
 export interface Effort {
   work: number;
+  /** Past this, testing a frequency throws `OutOfWork`, since a hunt for an open one has no pause to stop it at. */
+  mostWork?: number;
 }
+
+export class OutOfWork extends Error {}
 
 export interface Source {
   frequencyKhz: number;
@@ -14,7 +18,7 @@ export interface Source {
   isOn: boolean;
 }
 
-/** Two carriers of a zone that are on together, in a chain of those with nearly the same sum. */
+/** Two carriers of a mix that are on together, in a chain of those with nearly the same sum. */
 export interface Pair {
   sumKhz: number;
   /** The wider of their A+B−C margins, which is that of `a`. */
@@ -34,9 +38,11 @@ export interface Row {
   khz: number[];
 }
 
-export interface Zone extends Row {
-  /** The widest of each margin that a carrier here has had. */
-  widest: typeof NO_PRODUCTS;
+/** The carriers that can make products with one on these terms: those of its zone that are ever on with it. */
+export interface Mix extends Row {
+  terms: Terms;
+  /** The widest filter, and the widest of each margin, that a carrier here has had. */
+  widest: typeof NO_WIDTHS;
   /** Empty where nobody has an A+B−C margin. */
   chains: (Pair | null)[];
 }
@@ -44,12 +50,13 @@ export interface Zone extends Row {
 export interface Board extends Row {
   site: Site;
   widestSpacingKhz: number;
-  /** Only those that new carriers may join. */
-  zones: (Zone | undefined)[];
+  /** By presence, and only those that new carriers may have. */
+  mixes: (Mix | undefined)[];
   effort: Effort;
 }
 
-const MARGINS = Object.keys(NO_PRODUCTS) as (keyof typeof NO_PRODUCTS)[];
+const NO_WIDTHS = { ...NO_PRODUCTS, filterKhz: 0 };
+const WIDTHS = Object.keys(NO_WIDTHS) as (keyof typeof NO_WIDTHS)[];
 
 /** An empty board, for carriers on the `joining` terms to be tested on beside those on the `fixed` terms. */
 export function createBoard(
@@ -58,33 +65,34 @@ export function createBoard(
   fixed: readonly Terms[],
   effort: Effort,
 ): Board {
-  const zones: Board['zones'] = [];
-  for (const { zone } of joining)
-    zones[zone] ??= { sources: [], khz: [], widest: { ...NO_PRODUCTS }, chains: [] };
-  for (const terms of [...joining, ...fixed]) {
-    const zone = zones[terms.zone];
-    if (terms.im3ThreeKhz > 0 && zone?.chains.length === 0) zone.chains = Array(LAST_CHAIN + 1).fill(null);
+  const mixes: Board['mixes'] = [];
+  const guarded = [...joining, ...fixed].filter(({ im3ThreeKhz }) => im3ThreeKhz > 0);
+  for (const terms of joining) {
+    if (mixes[terms.presence]) continue;
+    const mix: Mix = { sources: [], khz: [], terms, widest: { ...NO_WIDTHS }, chains: [] };
+    if (guarded.some((each) => site.mix(terms, each))) mix.chains = Array(LAST_CHAIN + 1).fill(null);
+    mixes[terms.presence] = mix;
   }
-  return { sources: [], khz: [], site, widestSpacingKhz: 0, zones, effort };
+  return { sources: [], khz: [], site, widestSpacingKhz: 0, mixes, effort };
 }
 
-/** The two share the pairs that there are now, so neither may remove a carrier that is already on. */
-export function copyBoard({ sources, khz, site, widestSpacingKhz, zones, effort }: Board): Board {
-  effort.work += 200 * zones.length;
-  const copyZone = (zone: Zone): Zone => ({
-    sources: zone.sources.slice(),
-    khz: zone.khz.slice(),
-    widest: { ...zone.widest },
-    chains: zone.chains.slice(),
-  });
-  return {
-    sources: sources.slice(),
-    khz: khz.slice(),
-    site,
-    widestSpacingKhz,
-    zones: zones.map((zone) => zone && copyZone(zone)),
-    effort,
-  };
+/** For the `joining` terms only. The two share their pairs so far, so neither may remove a carrier that is already on. */
+export function copyBoard(board: Board, joining: readonly Terms[]): Board {
+  const { site, widestSpacingKhz, effort } = board;
+  const mixes: Board['mixes'] = [];
+  for (const { presence } of joining) {
+    if (mixes[presence]) continue;
+    const { sources, khz, terms, widest, chains } = board.mixes[presence] as Mix;
+    mixes[presence] = {
+      sources: sources.slice(),
+      khz: khz.slice(),
+      terms,
+      widest: { ...widest },
+      chains: chains.slice(),
+    };
+    effort.work += 200;
+  }
+  return { sources: board.sources.slice(), khz: board.khz.slice(), site, widestSpacingKhz, mixes, effort };
 }
 
 /** How many of the ascending frequencies are at or below a limit. */
@@ -110,44 +118,51 @@ function extract({ sources, khz }: Row, source: Source): void {
   khz.splice(index, 1);
 }
 
-export function addSource(board: Board, source: Source): void {
+function addTo(mix: Mix, source: Source, { site, effort }: Board): void {
   const { frequencyKhz, terms } = source;
-  source.isOn = true;
-  insert(board, source);
-  board.widestSpacingKhz = Math.max(board.widestSpacingKhz, terms.spacingKhz);
-  board.effort.work += 100;
-  const zone = board.zones[terms.zone];
-  if (!zone) return;
-  const { sources, widest, chains } = zone;
+  const { sources, widest, chains } = mix;
+  const slots = site.sharedSlots(terms.slots, mix.terms.slots);
   for (let i = 0; chains.length > 0 && i < sources.length; i++) {
     const other = sources[i];
-    if (board.site.sharedSlots(terms.slots, other.terms.slots) === NEVER) continue;
+    if (site.sharedSlots(slots, other.terms.slots) === NEVER) continue;
     const sumKhz = frequencyKhz + other.frequencyKhz;
     const chain = (sumKhz >> SUM_SHIFT) & LAST_CHAIN;
     const a = other.terms.im3ThreeKhz > terms.im3ThreeKhz ? other : source;
     const b = a === source ? other : source;
     chains[chain] = { sumKhz, marginKhz: a.terms.im3ThreeKhz, a, b, next: chains[chain] };
-    board.effort.work += 8;
+    effort.work += 8;
   }
-  for (const name of MARGINS) widest[name] = Math.max(widest[name], terms[name]);
-  insert(zone, source);
+  for (const name of WIDTHS) widest[name] = Math.max(widest[name], terms[name]);
+  insert(mix, source);
 }
 
-export function removeSource(board: Board, source: Source): void {
-  source.isOn = false;
-  extract(board, source);
-  board.effort.work += 60;
-  const zone = board.zones[source.terms.zone];
-  if (!zone) return;
-  extract(zone, source);
-  const { khz, chains } = zone;
+export function addSource(board: Board, source: Source): void {
+  source.isOn = true;
+  insert(board, source);
+  board.widestSpacingKhz = Math.max(board.widestSpacingKhz, source.terms.spacingKhz);
+  board.effort.work += 100;
+  for (const mix of board.mixes)
+    if (mix && board.site.mix(mix.terms, source.terms)) addTo(mix, source, board);
+}
+
+function removeFrom(mix: Mix, source: Source, { effort }: Board): void {
+  extract(mix, source);
+  const { khz, chains } = mix;
   for (let i = 0; chains.length > 0 && i < khz.length; i++) {
     const chain = ((source.frequencyKhz + khz[i]) >> SUM_SHIFT) & LAST_CHAIN;
     for (let pair = chains[chain], last: Pair | null = null; pair; pair = pair.next) {
       if (pair.a !== source && pair.b !== source) last = pair;
       else if (last) last.next = pair.next;
       else chains[chain] = pair.next;
-      board.effort.work += 2;
+      effort.work += 2;
     }
   }
+}
+
+export function removeSource(board: Board, source: Source): void {
+  source.isOn = false;
+  extract(board, source);
+  board.effort.work += 60;
+  for (const mix of board.mixes)
+    if (mix && board.site.mix(mix.terms, source.terms)) removeFrom(mix, source, board);
 }

@@ -62,7 +62,10 @@ export function* createGround(
 }
 
 export function createLayout(grids: readonly GroupGrid[], ground: Board): Layout {
-  const board = copyBoard(ground);
+  const board = copyBoard(
+    ground,
+    grids.map(({ terms }) => terms),
+  );
   return { board, pools: createPools(grids, board), placements: [] };
 }
 

@@ -2,9 +2,9 @@ import fc from 'fast-check';
 import { breaksRules, profileOf } from '../../../tests/support/coordination';
 import { finish } from '../base/steps';
 import { groupGrid } from './grid';
-import { addSource, removeSource } from './board';
+import { addSource, OutOfWork, removeSource } from './board';
 import { createGround, createLayout, fixedSource } from './layout';
-import { forEachOpen, isOpen, soleBlockers } from './pool';
+import { forEachOpen, isOpen, roomLeft, soleBlockers } from './pool';
 import { createSite } from './terms';
 
 // Pools remember their blocks and lend them to each other, so they are asked after every change.
@@ -73,4 +73,20 @@ test('after carriers come and go, exactly the frequencies that would break a rul
     { profile: { ...guarded.profile, im3TwoKhz: 0 }, frequencyKhz: 500_300, stays: true },
   ];
   fc.assert(property, { seed: 9, numRuns: 150, examples: [[[guarded, guarded], pair]] });
+});
+
+test('a hunt through closed spectrum stops where the work runs out, and can go on later', () => {
+  const [site, profile, tuningKhz] = [createSite(), profileOf(400, 100, 50), [[500_000, 520_000]]];
+  const group = { count: 1, tuningKhz, tiersKhz: [tuningKhz], stepKhz: 25, profile };
+  const grids = [groupGrid(group, 0, site.termsOf(group))];
+  const fixed = Array.from({ length: 41 }, (_, index) =>
+    fixedSource(site, { frequencyKhz: 500_000 + 500 * index, profile }),
+  );
+  const effort = { work: 0 };
+  const [pool] = createLayout(grids, finish(createGround(site, grids, fixed, effort))).pools;
+  effort.mostWork = effort.work + 500;
+  expect(() => roomLeft(pool)).toThrow(OutOfWork);
+  expect(effort.work).toBeLessThan(effort.mostWork + 100);
+  effort.mostWork = undefined;
+  expect(roomLeft(pool)).toBe(0);
 });

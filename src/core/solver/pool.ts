@@ -55,9 +55,7 @@ function createPool(
 export function createPools(grids: readonly GroupGrid[], board: Board): Pool[] {
   const pools: Pool[] = [];
   for (const grid of grids) {
-    const beside = pools.find(
-      ({ terms }) => terms.zone === grid.terms.zone && terms.slots === grid.terms.slots,
-    );
+    const beside = pools.find(({ terms }) => terms.presence === grid.terms.presence);
     pools.push(createPool(grid, pools.length, board, beside?.shared ?? new Array(LAST_SHARED + 1)));
   }
   return pools;

@@ -13,7 +13,7 @@ export function findCauses({ grids, best, ground }: Search): ShortfallCause[] {
     terms: { ...item.terms, ...NO_PRODUCTS },
   });
   const [plain, fixed] = [grids.map(spacingOnly), [...ground.sources, ...best].map(spacingOnly)];
-  const { pools } = createLayout(plain, finish(createGround(ground.site, plain, fixed, ground.effort)));
+  const { pools } = createLayout(plain, finish(createGround(ground.site, plain, fixed, { work: 0 })));
   return pools.map((pool) => (roomLeft(pool) === 0 ? 'spacing' : 'intermodulation'));
 }
 

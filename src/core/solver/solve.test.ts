@@ -259,5 +259,20 @@ test('refuses absurd problems', () => {
     /too many frequencies/,
   );
   expect(() => solve(problem([group({})], { fixed }))).toThrow(/900 fixed frequencies/);
+  const acts = Array.from({ length: 200 }, (_, act) => group({ slots: [`${act}`] }));
+  expect(() => solve(problem(acts, { fixed: fixed.slice(0, 400) }))).toThrow(/400 fixed frequencies/);
   expect(() => solve(problem(Array(3).fill(group({ count: 1000 }))))).toThrow(/3000 units/);
+});
+
+test('a house mic is planned around any number of acts that are never on together', () => {
+  const fixed = Array.from({ length: 600 }, (_, index) => ({
+    frequencyKhz: 470_000 + 500 * (index % 12) ** 2,
+    profile: ANALOGUE,
+    slots: [`${Math.floor(index / 12)}`],
+  }));
+  const asked = problem([group({ count: 1 })], { fixed });
+  const carriers = carriersOf(asked, solve(asked));
+  expect(carriers).toHaveLength(1);
+  // Every act has the same frequencies.
+  expect(breaksRules({ fixed: fixed.slice(0, 12) }, carriers)).toBe(false);
 });

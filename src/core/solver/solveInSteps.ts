@@ -2,10 +2,10 @@
 // search improves several kinds of start (greedy passes, Golomb rulers, doubled clusters, a beam search) by moving one unit
 // at a time. A last tidy-up, on the gear's full grid, adds what still fits and moves units to earlier tiers.
 import type { Steps } from '../base/steps';
-import type { Effort } from './board';
+import { OutOfWork, type Effort } from './board';
 import { groupGrid, withRuns, type GroupGrid } from './grid';
 import { createGround, createLayout, fixedSource, restore, type Placement, type Task } from './layout';
-import { checkCounts, checkWorkload } from './limits';
+import { checkCounts, checkWorkload, refuseProducts } from './limits';
 import { fill, inTurn } from './moves';
 import { roomLeft } from './pool';
 import type { Problem } from './problem';
@@ -19,7 +19,9 @@ import { createSite } from './terms';
 /** A few milliseconds on Hermes. */
 const WORK_PER_STEP = 50_000;
 /** Bounds each pass that runs outside the budget. Real kits need a small part of it. */
-const MAX_STEPS_PER_PASS = 4000;
+const MAX_WORK_PER_PASS = 300_000_000;
+/** A search whose single moves cost this much can't keep to a budget, and so ends. */
+const MAX_WORK_PER_STEP = 50_000_000;
 /** The tidy-up seldom finds room for more. */
 const MOST_HIDDEN_BY_LATTICE = 3;
 const MARGIN_SCALES = [2, 1.5, 1.25];
@@ -111,22 +113,24 @@ function widened({ grids, best, ground }: Search, scale: number): Search {
 export function* solveInSteps(problem: Problem): Steps<Solution> {
   checkCounts(problem);
   const { groups, budgetMs, wholeOnly, steps: allowance } = problem;
-  const effort = { work: 0 };
+  const effort = { work: 0, mostWork: 0 };
   let searches: Search[] = [];
   let [steps, spentMs, fraction] = [0, 0, 0];
 
-  /** Runs tasks while `goesOn` allows, and says whether they ended. */
-  function* run(
-    tasks: readonly Task<unknown>[],
-    goesOn = (stepsRun: number): boolean => stepsRun < MAX_STEPS_PER_PASS,
-  ): Steps<boolean> {
+  /** Runs tasks while `goesOn` and the limit on work allow, and says whether they ended. */
+  function* run(tasks: readonly Task<unknown>[], goesOn = (): boolean => true): Steps<boolean> {
     const stepper = inSteps(tasks, effort);
-    for (let stepsRun = 0; goesOn(stepsRun); stepsRun++) {
-      const startMs = Date.now();
-      const { done } = stepper.next();
-      spentMs += Date.now() - startMs;
-      if (done) return true;
-      yield fraction;
+    effort.mostWork = effort.work + MAX_WORK_PER_PASS;
+    try {
+      while (goesOn()) {
+        const startMs = Date.now();
+        const { done } = stepper.next();
+        spentMs += Date.now() - startMs;
+        if (done) return true;
+        yield fraction;
+      }
+    } catch (error) {
+      if (!(error instanceof OutOfWork)) throw error;
     }
     return false;
   }
@@ -137,6 +141,7 @@ export function* solveInSteps(problem: Problem): Steps<Solution> {
     const used = allowance === undefined ? spentMs : steps;
     fraction = used < allowed ? Math.max(fraction, used / allowed) : 1;
     if (used < allowed) steps++;
+    effort.mostWork = effort.work + MAX_WORK_PER_STEP;
     return used < allowed;
   }
 
@@ -149,7 +154,7 @@ export function* solveInSteps(problem: Problem): Steps<Solution> {
     return { searches, placed, steps, marginScale, isSettled };
   }
 
-  yield* run([prepare(problem, effort, searches)], () => true);
+  if (!(yield* run([prepare(problem, effort, searches)]))) refuseProducts(problem.fixed.length);
   const hopeful = searches.flatMap(({ grids }) =>
     grids.filter(({ target, group }) => target === group.count),
   );

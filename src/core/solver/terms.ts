@@ -13,6 +13,8 @@ export interface Terms extends Record<Distance, number> {
   filterKhz: number;
   zone: number;
   slots: number;
+  /** The same for carriers with the same zone and slots. */
+  presence: number;
 }
 
 export interface Site {
@@ -21,6 +23,8 @@ export interface Site {
   sharedSlots: (first: number, second: number) => number;
   /** Whether two carriers must keep their spacing: they are on together, in zones that are not apart. */
   meet: (first: Terms, second: Terms) => boolean;
+  /** Whether they can make products: they are on together, in one zone. */
+  mix: (first: Terms, second: Terms) => boolean;
   hasSlots: () => boolean;
 }
 
@@ -58,8 +62,10 @@ export function createSite(apart: readonly ZonePair[] = []): Site {
   const intersect = (first: number, second: number): number =>
     setOf([...sets[first].names].filter((name) => sets[second].names.has(name)));
 
+  const presences = new Map<string, number>();
   function termsOf({ profile, zone = '', slots = [] }: Omit<Carrier, 'frequencyKhz'>): Terms {
     const { spacingKhz, im3TwoKhz, im3ThreeKhz, im5TwoKhz, im7TwoKhz, im9TwoKhz } = profile;
+    const [zoneNumber, set] = [numberIn(zones, zone), slots.length > 0 ? setOf(slots) : ALWAYS];
     return {
       spacingKhz,
       im3TwoKhz,
@@ -68,8 +74,9 @@ export function createSite(apart: readonly ZonePair[] = []): Site {
       im7TwoKhz,
       im9TwoKhz,
       filterKhz: profile.filterKhz ?? NO_FILTER_KHZ,
-      zone: numberIn(zones, zone),
-      slots: slots.length > 0 ? setOf(slots) : ALWAYS,
+      zone: zoneNumber,
+      slots: set,
+      presence: numberIn(presences, `${zoneNumber} ${set}`),
     };
   }
 
@@ -79,6 +86,7 @@ export function createSite(apart: readonly ZonePair[] = []): Site {
     meet: (first, second) =>
       sharedSlots(first.slots, second.slots) !== NEVER &&
       (first.zone === second.zone || !farZones[first.zone]?.has(second.zone)),
+    mix: (first, second) => first.zone === second.zone && sharedSlots(first.slots, second.slots) !== NEVER,
     hasSlots: () => sets.length > 0,
   };
 }
