@@ -43,7 +43,9 @@ export interface RowBatch {
 
 function parseLines(lines: string, { delimiter, rewrite }: Dialect): string[][] {
   const text = rewrite ? rewrite(lines) : lines;
-  const parse = (part: string): string[][] => Papa.parse<string[]>(part, { delimiter, newline: '\n' }).data;
+  // Papa's fast mode is the slower one in V8, and barely quicker in Hermes.
+  const parse = (part: string): string[][] =>
+    Papa.parse<string[]>(part, { delimiter, newline: '\n', fastMode: false }).data;
   const rows = text === '' ? [['']] : parse(text);
   if (!text.includes('"')) return rows;
   // No scan quotes a line break, so a stray quote in a title must not swallow the lines after it.
