@@ -100,7 +100,7 @@ test.each([
   ['invalid', async () => ({ not: 'a tile' }), /transmitter data didn’t load/],
   ['silent for 15 s', () => new Promise(() => {}), /no answer in 15 s/],
 ])('a tile that is %s gives an error with Retry and saves nothing', async (_, serve, message) => {
-  device.data = async (name) => (name === 'stations/33_-85' ? serve() : bundledFiles[name]());
+  device.data = async (name) => (name === 'stations/33_-87' ? serve() : bundledFiles[name]());
   await openApp();
   await type('Where is the job?', 'Atlanta');
   fireEvent.press(await screen.findByText('Atlanta, GA'));

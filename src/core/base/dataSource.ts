@@ -1,6 +1,6 @@
 import type * as z from 'zod';
 
-/** Reads one bundled JSON file by name, such as `stations/34_-119`. Rejects when it is missing. */
+/** Reads one bundled JSON file by name, such as `stations/33_-120`. Rejects when it is missing. */
 export type DataSource = (name: string) => Promise<unknown>;
 
 const CONTENTS: Record<string, string> = {

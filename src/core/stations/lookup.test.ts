@@ -90,7 +90,7 @@ test.each([
 ])('a listed tile that is %s fails the lookup, and is read again on a retry', async (_, damage) => {
   let isDamaged = true;
   const data = async (name) =>
-    isDamaged && name === 'stations/34_-119' ? damage(await realData(name)) : realData(name);
+    isDamaged && name === 'stations/33_-120' ? damage(await realData(name)) : realData(name);
   await expect(find(data, LOS_ANGELES)).rejects.toThrow(DataError);
   isDamaged = false;
   expect(await find(data, LOS_ANGELES)).toEqual(await find(realData, LOS_ANGELES));

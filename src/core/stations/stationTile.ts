@@ -6,7 +6,7 @@ import { channelRangeKhz } from '../regions/channels';
 import { tileIndexSchema } from '../base/tileIndex';
 import { transmitterSchema, type Transmitter } from './transmitter';
 
-export const STATION_TILE_DEG = 1;
+export const STATION_TILE_DEG = 3;
 
 const { service, status, country, antennaBasis } = transmitterSchema.shape;
 const oneOf = (words: readonly string[]): string => `(?:${words.join('|')})`;

@@ -54,7 +54,7 @@ test.each([
   ['cut short', (text) => text.slice(0, -5)],
   ['garbled', (text) => ` ${text.slice(1)}`],
 ])('a tile that is %s is an error, never flat ground', async (_, damage) => {
-  const data = async (name) => (name === 'terrain/38_-106' ? damage(await realData(name)) : realData(name));
+  const data = async (name) => (name === 'terrain/39_-105' ? damage(await realData(name)) : realData(name));
   await expect(loadTerrain(data, DENVER, 160)).rejects.toThrow(DataError);
 });
 

@@ -4,7 +4,7 @@ import { KM_PER_DEGREE, tilesAround, wrapLon, type LatLon } from '../base/geo';
 import { isListed, tileIndexSchema, tileName } from '../base/tileIndex';
 import { decodeHeights } from './heightText';
 
-export const TERRAIN_TILE_DEG = 2;
+export const TERRAIN_TILE_DEG = 3;
 
 /** Ground heights above sea level, in rows from north to south. */
 export interface Terrain {
