@@ -59,6 +59,20 @@ test('a double tap on a suggestion saves one advisory, and changes nothing in it
   expect(savedNames()).toEqual(['Boise, ID']);
 });
 
+test('a double tap on a saved venue changes nothing in it, from Scout, Saved or Compare', async () => {
+  const ids = [(await seedVenue('Boise', { name: 'Stage 5' })).id, (await seedVenue('Marfa')).id];
+  const spot = { nativeEvent: { pageX: 300, pageY: 140 } };
+  for (const url of ['/', '/saved', `/compare?ids=${ids}`]) {
+    await openApp(url);
+    if (url === '/') await type('Where is the job?', 'Stage');
+    fireEvent.press(await screen.findByText('Stage 5'), spot);
+    await screen.findByText('My gear only');
+    fireEvent.press(screen.getByText('Indoors'), spot);
+    await wait(500);
+    expect(disk.rows('SELECT DISTINCT surroundings FROM venues')).toEqual([{ surroundings: 'open' }]);
+  }
+});
+
 test('a paste disables the earlier suggestions, and Search runs it on the first press', async () => {
   await openApp();
   await type('Where is the job?', 'Boise');

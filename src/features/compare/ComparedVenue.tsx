@@ -27,6 +27,7 @@ export const ComparedVenue = memo(function ComparedVenue({ venue }: { venue: Ven
     <Column style={{ borderTopWidth: 1, borderColor: rule }} testID={`compare-${venue.name}`}>
       <Column gap="none">
         <Touchable
+          covers
           role="link"
           style={styles.heading}
           onPress={() => router.navigate(`/advisory/${venue.id}`)}

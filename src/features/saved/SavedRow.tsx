@@ -27,7 +27,7 @@ export function SavedRow({ name, onOpen, actions, onRename, onDelete, children }
       {/* It keeps its first onDelete, which knows the name. */}
       <SwipeActions key={name} onRename={onRename} onDelete={() => void onDelete().catch(notifyError)}>
         <View style={[styles.row, { borderColor: rule }]} testID={`saved-${name}`}>
-          <Touchable style={styles.summary} onPress={onOpen}>
+          <Touchable covers style={styles.summary} onPress={onOpen}>
             <Text variant="heading">{name}</Text>
             {children}
           </Touchable>

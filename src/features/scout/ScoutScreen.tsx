@@ -178,6 +178,7 @@ export function ScoutScreen(): ReactElement {
           {saved.map((entry) => (
             <ListItem
               key={entry.id}
+              covers
               icon="bookmark"
               title={entry.name}
               detail={describeEntry(entry)}
