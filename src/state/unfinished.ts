@@ -6,6 +6,8 @@ import type { Draft } from '@/storage/writeDraft';
 
 let draftCount = 0;
 
+export const noteDraftKey = (venueId: string): string => `note ${venueId}`;
+
 /** Runs `write`. If the app is closed before that is done, its next start writes `draft` instead. */
 export async function withDraft(draft: Draft, write: () => Promise<unknown>): Promise<void> {
   const key = `${draft.kind} ${++draftCount}`;
@@ -17,7 +19,13 @@ export async function withDraft(draft: Draft, write: () => Promise<unknown>): Pr
 export async function finishDrafts(store: Store): Promise<void> {
   for (const [key, draft] of readDrafts()) {
     const { writeDraft } = await import('@/storage/writeDraft');
-    await store.write((db) => writeDraft(db, draft)).catch(notifyError);
+    try {
+      await store.write((db) => writeDraft(db, draft));
+    } catch (error) {
+      notifyError(error);
+      // Only a note can wait for the next start: it is dated, so it never goes over later work.
+      if (key.startsWith(noteDraftKey(''))) continue;
+    }
     keepDraft(key, undefined);
   }
 }

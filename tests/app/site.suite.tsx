@@ -122,6 +122,19 @@ test('a note is saved while typing goes on, and a failed save keeps the text', a
   expect(storedSurvey(id).note.text).toBe('Ask for Sam at six');
 });
 
+test('a note that can’t be stored waits through restarts until it can', async () => {
+  const { id } = await seedVenue('Boise');
+  await openApp(`/advisory/${id}/site`);
+  disk.beforeStatement = (sql) => sql === 'COMMIT' && Promise.reject(new Error('disk is full'));
+  await type('Note on the venue', 'Ask for Sam');
+  await screen.findByText(/out of storage/);
+  await openApp();
+  expect(storedSurvey(id).note).toBeNull();
+  disk.beforeStatement = undefined;
+  await openApp();
+  expect(storedSurvey(id).note?.text).toBe('Ask for Sam');
+});
+
 test('findings from within 1 km are listed beside the venue’s own, and taken one by one', async () => {
   const marks = [markOf(22, 'clear'), markOf(34, 'clear')];
   await seedVenue('Bridgestone Arena', {

@@ -11,6 +11,7 @@ import { AppState } from 'react-native';
 import { formatDate } from '@/core/base/format';
 import { MAX_NOTE_LENGTH, withNote, type Note } from '@/core/survey/survey';
 import { keepDraft } from '@/services/drafts';
+import { noteDraftKey } from '@/state/unfinished';
 import { useChangeVenue } from '@/state/useVenue';
 import type { Draft } from '@/storage/writeDraft';
 import { Field } from '@/ui/Field';
@@ -34,7 +35,7 @@ interface Props {
 /** Saves itself as the user types, and on leaving. */
 export function VenueNote({ venueId, note, ref }: Props): ReactElement {
   const changeVenue = useChangeVenue();
-  const draftKey = `note ${venueId}`;
+  const draftKey = noteDraftKey(venueId);
   const stored = note?.text ?? '';
   const [typed, setTyped] = useState({ text: stored, isSaved: true });
   const [error, setError] = useState<string>();
