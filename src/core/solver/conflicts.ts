@@ -1,4 +1,4 @@
-// Checks a list of carriers from the rules alone. It shares nothing with the solver's counts.
+// Checks a list of carriers from the rules alone. It shares nothing with the solver's board.
 import { InputError } from '../base/errors';
 import { formatFrequency, listOf } from '../base/format';
 import type { Carrier, ZonePair } from './problem';
