@@ -85,7 +85,8 @@ function mayDisplace(pool: Pool, owner: Pool): boolean {
 
 /** An open frequency other than `exceptKhz`, sought from a random one on. */
 function anyOpen(pool: Pool, random: Random, exceptKhz = 0): number | null {
-  for (const from of [random(pool.size), 0]) {
+  // Acts that all take the first gather on the same frequencies, which leaves the most for later ones.
+  for (const from of pool.terms.slots === ALWAYS ? [random(pool.size), 0] : [0]) {
     let point = nextOpen(pool, from);
     if (point < pool.size && frequencyAt(pool, point) === exceptKhz) point = nextOpen(pool, point + 1);
     if (point < pool.size) return frequencyAt(pool, point);

@@ -3,7 +3,7 @@ import { sortedBy } from '../../base/lists';
 import { asPart, type Steps } from '../../base/steps';
 import { isWorkable } from '../../outlook/reach';
 import { clashesWith, compatibleOf } from '../clashes';
-import { better } from '../placing/demands';
+import { better, demandsBeside } from '../placing/demands';
 import { frequenciesOf, planAround, withPlan } from '../planStop';
 import { problemAt } from '../problems';
 import { sceneOf, type Placement, type Scene } from '../scene';
@@ -51,7 +51,8 @@ export function* admit(at: At, actId: string): Steps<Show> {
   const scene = { ...whole, groups: whole.groups.filter((group) => group.actId === actId) };
   const isNear = ({ group }: Placement): boolean => scene.groups.some((own) => meet(at.show, own, group));
   const near = whole.tuned.filter(isNear);
-  const held = [...near, ...(yield* keepers(scene, near))];
+  const kept = yield* keepers(scene, near);
+  const held = [...near, ...kept];
   // Gear of an unknown band is likeliest to tune what is nearest.
   for (const unit of arrivingIn(scene)) {
     if (!isBandUnknown(unit.group.item) || held.some(({ holder }) => holder === unit.holder)) continue;
@@ -69,7 +70,14 @@ export function* admit(at: At, actId: string): Steps<Show> {
     const fixed = [...held, ...spares];
     placed = better(scene, addedTo(fixed, yield* asPart(planAround(scene, fixed), 0.5, 1)), placed);
   }
-  return yield* withPlan(whole, [...whole.tuned.filter((unit) => !isNear(unit)), ...held, ...placed]);
+  let plan = [...held, ...placed];
+  // A retune is better than a unit left out.
+  const firm = held.filter((unit) => !kept.includes(unit) || isBandUnknown(unit.group.item));
+  if (firm.length < held.length && demandsBeside(scene, plan).length > 0) {
+    const freer = yield* asPart(planAround(scene, firm), 1, 1);
+    if (freer.length > plan.length) plan = freer;
+  }
+  return yield* withPlan(whole, [...whole.tuned.filter((unit) => !isNear(unit)), ...plan]);
 }
 
 /** Moves the fewest of an act's units that make it safe, and nobody else's. */

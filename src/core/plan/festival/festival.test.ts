@@ -266,3 +266,11 @@ test('frequencies pasted into one field spread over the units, and a mistyped on
   expect(read('518,2')).toEqual({ 1: 518_200 });
   expect(read('518.2 5l9.4')).toBeUndefined();
 });
+
+test('a guest gives up a good frequency rather than leave a unit out', async () => {
+  const empty = planned(await venueWith([15]), []);
+  const evenly = (await gearOf('sennheiser-ew-dx-q1-9:10')).map((item) => ({ ...item, nickname: 'Vocal' }));
+  // Ten fit only on steps of 600 kHz from the channel's edge, and this lies between two.
+  const guests = guest('The Rivets', evenly, { set: readSet('19:00-20:00'), arrivesKhz: [477_150] });
+  expect(reviewAt(withGuest(empty, guests)).state).toBe('10 of 10 tuned');
+});
