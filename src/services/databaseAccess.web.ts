@@ -76,7 +76,10 @@ export async function claimDatabase(onWait: () => void): Promise<MemoryDatabase 
   markHadFiles();
   askToKeepData();
   await takeTurn(onWait);
-  await completePool(files);
+  const mending = completePool(files);
+  // The offline copy is made only after a whole first load, so with one the check need not hold up the start.
+  if (navigator.serviceWorker?.controller) mending.catch(() => undefined);
+  else await mending;
   return undefined;
 }
 
