@@ -112,7 +112,7 @@ export function UnitList({ entries, header, footer, onOpen }: UnitListProps): Re
       renderItem={({ item }) =>
         'line' in item ? <UnitRow line={item.line} onOpen={onOpen} /> : item.element
       }
-      initialNumToRender={24}
+      initialNumToRender={16}
       windowSize={5}
       ListHeaderComponent={header}
       ListFooterComponent={footer}

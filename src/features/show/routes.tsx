@@ -1,6 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useOpenShow } from '@/state/useShow';
 import { Screen } from '@/ui/Screen';
 import { ErrorState, LoadingState } from '@/ui/States';
@@ -26,7 +26,9 @@ function Pending({ title, error }: { title: string; error: Error | null }): Reac
 export function ShowScreen(): ReactElement {
   const { open, error } = useOpenShow(useLocalSearchParams<{ id: string }>().id);
   const screens = useQuery(SCREENS);
-  if (!open || !screens.data) return <Pending title="Show" error={error ?? screens.error} />;
+  // The first drawing is long, so it is done in slices.
+  const isDue = useDeferredValue(Boolean(open && screens.data), false);
+  if (!open || !screens.data || !isDue) return <Pending title="Show" error={error ?? screens.error} />;
   return <screens.data.Overview key={open.show.id} open={open} />;
 }
 
