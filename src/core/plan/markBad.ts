@@ -65,13 +65,15 @@ const losingNothing: Terms = (scene, movers) => demandsFor(seatedAs(scene, deman
 const anywhereAllowed: Terms = (scene, movers) =>
   narrowed(demandsOf(scene, movers), { stretch: (stretch) => !isInside(stretch) });
 
-function* withOneHelper(
+/** Preset gear can't be in a chain, so it is tried in pairs. */
+function* withPresetPair(
   scene: Scene,
   unit: Placement,
   helpers: Placement[],
   terms: Terms,
 ): Steps<Placement[] | null> {
   for (const movers of helpers.map((helper) => [unit, helper])) {
+    if (movers.every(({ group }) => group.dial.kind === 'steps')) continue;
     const placed = yield* solveWhole(scene, apartFrom(scene, movers), terms(scene, movers), 'glance');
     if (placed?.length === movers.length) return placed;
   }
@@ -81,7 +83,7 @@ function* withOneHelper(
 /** One other unit moves too, or else a few in a chain. */
 function* withHelp(scene: Scene, unit: Placement, helpers: Placement[], terms: Terms): Steps<Placement[]> {
   const moved =
-    (yield* withOneHelper(scene, unit, helpers, terms)) ??
+    (yield* withPresetPair(scene, unit, helpers, terms)) ??
     (yield* inChain(scene, unit, helpers, terms(scene, [unit, ...helpers])));
   const movers = scene.tuned.filter(({ holder }) => moved.some((each) => each.holder === holder));
   return yield* withRoleGap(scene, apartFrom(scene, movers), terms(scene, movers), moved, 'glance');

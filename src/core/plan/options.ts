@@ -1,38 +1,27 @@
 // Ways out when units are left without a frequency. Each has really been planned, so its count is its result.
-import { listOf } from '../base/format';
 import { groupsOf, sortedBy, unique } from '../base/lists';
 import { asPart, inTurn, type Steps } from '../base/steps';
 import type { CatalogBlock } from '../gear/catalogue';
-import { blockLabel, fullName } from '../gear/coverage';
-import type { GearItem } from '../gear/gearItem';
 import { tightProfileOf } from '../gear/profiles';
 import { INSIDE_RULE, toneOf } from '../outlook/prospects';
 import { REACHES, reachWords, type Reach } from '../outlook/reach';
 import { isAboveTv } from '../regions/channels';
 import { isInside, type Spot } from './airwaves';
 import { changeChoices, type Change } from './choices';
-import { kindredBands, rentalOf, roomiestBand } from './otherBands';
-import { demandsBeside } from './placing/demands';
-import { solveFor } from './placing/solveFor';
-import { frequenciesOf, makeRoom, withPlan } from './planStop';
+import { kindredBands, roomiestBand } from './otherBands';
+import { makeRoom, withPlan } from './planStop';
 import type { Mark } from './review/lines';
-import { shortfallOf } from './review/shortfall';
 import { sceneOf, type Group, type Scene } from './scene';
 import type { Show } from './show';
-import { withOwnGear } from './shows';
 import { meet } from './slots';
 import { soundUnits } from './sound';
-import { stopOf, withStop, type At } from './today';
+import { otherBand } from './swaps';
+import type { At } from './today';
+import { countLeftOut, leftOut, type Found, type Try } from './trials';
 
-const MAX_GROUPS_SWAPPED = 4;
-
-export interface PlanOption {
-  /** `retune` gives nothing up: it moves units that an edit had left alone. */
-  kind: 'retune' | 'tighter' | 'otherBand' | 'insideContours';
+export interface PlanOption extends Omit<Found, 'title'> {
   /** `High Density: 24 of 24`. */
   label: string;
-  /** What it costs, in a line. */
-  detail: string;
   /** How many units then have a frequency. */
   placed: number;
   /** How many then still need a choice. */
@@ -45,30 +34,7 @@ export interface PlanOption {
   byHand: number;
   /** How many units that have a frequency now it retunes. */
   retuned: number;
-  /** The result: storing it applies the option. */
-  show: Show;
 }
-
-type Try = (change: Change) => Steps<Show>;
-type Found = Pick<PlanOption, 'kind' | 'detail' | 'show'> & { title: string };
-
-interface Swap {
-  /** `6 B1`. */
-  from: string;
-  to: string;
-  block: CatalogBlock;
-  rental: GearItem;
-}
-
-/** For each group that has some, the units that need a choice. */
-function leftOut(scene: Scene): { group: Group; unitIds: string[] }[] {
-  return scene.groups.flatMap((group) => {
-    const shortfall = shortfallOf(scene, group);
-    return shortfall?.needsChoice ? { group, unitIds: shortfall.unitIds } : [];
-  });
-}
-
-const countLeftOut = (scene: Scene): number => leftOut(scene).flatMap(({ unitIds }) => unitIds).length;
 
 function* tighter(scene: Scene, attempt: Try): Steps<Found | null> {
   const crowded = leftOut(scene).map(({ group }) => group);
@@ -90,59 +56,6 @@ function* tighter(scene: Scene, attempt: Try): Steps<Found | null> {
       choices: { ...choices, tightGearIds: unique([...choices.tightGearIds, ...able.map(({ id }) => id)]) },
     }),
   };
-}
-
-function describeSwaps(swaps: Swap[]): Pick<Found, 'title' | 'detail'> {
-  const phrases = groupsOf(swaps, ({ to }) => to).map(
-    (alike) => `${listOf(alike.map(({ from }) => from))} for ${alike[0].to}`,
-  );
-  const rented = unique(swaps.map(({ block }) => fullName(block)));
-  return { title: `Swap ${phrases.join('; ')}`, detail: `Rent or borrow ${listOf(rented)}.` };
-}
-
-/** The stop with the stand-ins on whatever is free, which is enough to compare bands by. */
-function* sketched(before: Scene, rental: GearItem, unitIds: string[]): Steps<Scene> {
-  const { choices } = before.stop;
-  const standIns = { ...choices.standIns, ...Object.fromEntries(unitIds.map((id) => [id, rental.id])) };
-  const show = withOwnGear(withStop(before, { choices: { ...choices, standIns } }), [rental]);
-  const scene = sceneOf({ ...before, show });
-  const demands = demandsBeside(scene, scene.tuned).filter(({ group }) => group.item.id === rental.id);
-  const tuned = [...scene.tuned, ...(yield* asPart(solveFor(scene, scene.tuned, demands, 'quick'), 0, 0))];
-  const after = { ...scene, show: withStop(scene, { frequenciesKhz: frequenciesOf(tuned) }), tuned };
-  return { ...after, stop: stopOf(after) };
-}
-
-/** Swaps only the units that are left out, group after group, each for the band that then fits the most. */
-function* otherBand(
-  scene: Scene,
-  attempt: Try,
-  bandsFor: (group: Group) => CatalogBlock[],
-): Steps<Found | null> {
-  const short = sortedBy(leftOut(scene), ({ unitIds }) => [-unitIds.length]);
-  const seriesCount = unique(short.map(({ group }) => group.item.block.series)).length;
-  let best = { scene, missing: countLeftOut(scene), swaps: [] as Swap[] };
-  for (const { group, unitIds } of short.slice(0, MAX_GROUPS_SWAPPED)) {
-    const before = best;
-    const own = group.item.block;
-    for (const block of bandsFor(group)) {
-      if (best.missing <= before.missing - unitIds.length) break;
-      const rental = rentalOf(block, group, unitIds.length);
-      const trial = yield* sketched(before.scene, rental, unitIds);
-      const missing = countLeftOut(trial);
-      // Band codes alone are plain only within one series.
-      const isKin = block.series === own.series;
-      const from = `${unitIds.length} ${isKin && seriesCount === 1 ? own.blockName : blockLabel(own)}`;
-      const swap = { from, to: isKin ? block.blockName : blockLabel(block), block, rental };
-      if (missing < best.missing) best = { scene: trial, missing, swaps: [...before.swaps, swap] };
-    }
-  }
-  const { swaps } = best;
-  if (swaps.length === 0) return null;
-  const show = yield* attempt({
-    choices: best.scene.stop.choices,
-    rentals: swaps.map(({ rental }) => rental),
-  });
-  return { kind: 'otherBand', show, ...describeSwaps(swaps) };
 }
 
 function* insideContours(scene: Scene, attempt: Try): Steps<Found | null> {

@@ -88,15 +88,17 @@ export function* planAround(scene: Scene, held: readonly Placement[]): Steps<Pla
  */
 export function* makeRoom(scene: Scene, sound: Placement[]): Steps<Placement[]> {
   const wanting = demandsBeside(scene, sound);
+  if (wanting.length === 0) return sound;
   const locked = lockedIn(scene);
   const isAside = ({ group }: Placement): boolean =>
     wanting.every((demand) => !meet(scene.show, group, demand.group));
   const held = sound.filter((unit) => locked.includes(unit) || isAside(unit));
-  const gains = (plan: Placement[]): boolean => held.length + plan.length > sound.length;
+  const enough = sound.length - held.length + 1;
   // One search of everything shows whether more fit, at a part of the cost of going reach by reach.
-  if (!gains(yield* asPart(solveFor(scene, held, demandsBeside(scene, held), 'usual'), 0, 0.2))) return sound;
+  const trial = solveFor(scene, held, demandsBeside(scene, held), 'usual', { enough });
+  if ((yield* asPart(trial, 0, 0.2)).length < enough) return sound;
   const fresh = yield* asPart(freshPlan(scene, held), 0.2, 0.7);
-  return gains(fresh) ? yield* withTunedKept(scene, held, fresh) : sound;
+  return fresh.length >= enough ? yield* withTunedKept(scene, held, fresh) : sound;
 }
 
 /** The best plan for the stop that retunes the fewest units. It makes a first plan, and mends one that was brought in. */

@@ -144,7 +144,8 @@ export function isOpen(pool: Pool, frequencyKhz: number): boolean {
 export function soleBlockers(pool: Pool, frequencyKhz: number): Source[] {
   const first = blockAt(pool, frequencyKhz);
   let other = first;
-  return (first ? [first.a, first.b, first.c] : []).filter((suspect) => {
+  return (first ? [first.a, first.b, first.c] : []).filter((suspect, index, all) => {
+    if (all.indexOf(suspect) < index) return false;
     if (other && suspect !== other.a && suspect !== other.b && suspect !== other.c) return false;
     suspect.isOn = false;
     const remaining = blockAt(pool, frequencyKhz);

@@ -10,6 +10,11 @@ import { placePresets } from './presets';
 /** Searches are counted in steps, not by the clock, so that a seed gives the same plan on every device. */
 export type Effort = 'glance' | 'quick' | 'usual' | 'thorough';
 
+interface Aim extends Pick<Problem, 'wholeOnly'> {
+  /** The search ends once it has placed so many. */
+  enough?: number;
+}
+
 /** A step is a few milliseconds on Hermes. The search runs only while units are left out. */
 const QUICK_STEPS = 2;
 const LEAST_STEPS = 4;
@@ -48,7 +53,7 @@ export function* solveFor(
   held: readonly Placement[],
   demands: readonly Demand[],
   effort: Effort,
-  { wholeOnly }: Pick<Problem, 'wholeOnly'> = {},
+  { wholeOnly, enough = Infinity }: Aim = {},
 ): Steps<Placement[]> {
   if (wholeOnly && demands.some(({ room }) => room.length === 0)) return [];
   const presets = yield* placePresets(scene, held, demands);
@@ -63,7 +68,7 @@ export function* solveFor(
     apart: zonesApart(scene),
     seed: scene.show.seed,
     budgetMs: 0,
-    steps: (count) => stepsEarned(count, asked, effort),
+    steps: (count) => (presets.length + count < enough ? stepsEarned(count, asked, effort) : 0),
     wholeOnly,
     // A whole new plan spreads out where there is room to.
     widen: held.length === 0 && !isBrief(effort),

@@ -36,7 +36,11 @@ function demandsOf(scene: Scene, group: Group, units: readonly Placement[], kept
     room: group.room.filter((stretch) => servesAsSpare(scene, stretch, served)),
   });
   const sharing = own.filter(({ holder }) => !holder.starred);
-  const sharedCount = Math.min(MAX_SHARED_SPARES, Math.ceil(sharing.length / UNITS_PER_SPARE));
+  // Whatever room there is belongs to a unit that is left out.
+  const sharedCount =
+    own.length < group.units.length
+      ? 0
+      : Math.min(MAX_SHARED_SPARES, Math.ceil(sharing.length / UNITS_PER_SPARE));
   const lacking = Math.max(0, sharedCount - had.filter(({ holder }) => !holder.starred).length);
   return [
     ...own

@@ -11,7 +11,7 @@ import { needGap, ROLE_GAP_KHZ } from '../roleGap';
 import type { Placement } from '../scene';
 import { insideLeft, isSpare, type Brief, type Kind, type Plan } from './brief';
 
-const MOST_PROBES = 200;
+const MOST_PROBES = 120;
 /** Taking another unit's seat inside only passes the trouble on, so it is weighed one time in so many. */
 const SEAT_SWAP_ODDS = 4;
 /** A prime, so that the probes visit every frequency. */
