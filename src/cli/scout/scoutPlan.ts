@@ -58,7 +58,7 @@ export function scoutPlan(flags: PlanningFlags, venue: Venue, catalogue: readonl
     argsOf.set(tried, args);
     return tried;
   }
-  const options = finish(planOptions({ ...start, show }, catalogue, attempt));
+  const options = finish(planOptions({ ...start, show }, catalogue, { attempt }));
   return {
     review: reviewOf(show, start.today).stops[0],
     options: options.map(({ kind, label, detail, placed, ...option }) => ({

@@ -34,7 +34,12 @@ beforeAll(async () => {
 });
 
 const lavs = async (count) => (await gearOf(`${A1}:${count}`)).map((item) => ({ ...item, nickname: 'Lav' }));
-const optionsAt = (at) => finish(planOptions(at, catalogue));
+function optionsAt(at) {
+  const heard = [];
+  const options = finish(planOptions(at, catalogue, { onFound: (sofar) => heard.push(sofar) }));
+  expect(heard).toEqual(options.map((_, index) => options.slice(0, index + 1)));
+  return options;
+}
 const replacing = (at, { id, tuning }) => finish(markBad(at, tuning.frequencyKhz, id));
 
 describe('a way out', () => {

@@ -111,29 +111,44 @@ function optionOf(before: Scene, { kind, title, detail, show }: Found): PlanOpti
   };
 }
 
-/**
- * The choices that place more units, with the service areas last. By default each is tried on the plan as it stands.
- * A caller that always plans from nothing gives its own `attempt`, and so gets the counts that it would.
- */
-export function* planOptions(at: At, catalogue: readonly CatalogBlock[], attempt?: Try): Steps<PlanOption[]> {
+interface Manner {
+  /** By default each is tried on the plan as it stands. A caller that always plans from nothing gives its own way. */
+  attempt?: Try;
+  /** Hears of those found so far. Later ones only ever come after them. */
+  onFound?: (options: PlanOption[]) => void;
+}
+
+/** The choices that place more units, with the service areas last. */
+export function* planOptions(
+  at: At,
+  catalogue: readonly CatalogBlock[],
+  { attempt, onFound }: Manner = {},
+): Steps<PlanOption[]> {
   const scene = sceneOf(at);
   if (countLeftOut(scene) === 0) return [];
   const tryChange = attempt ?? ((change: Change): Steps<Show> => changeChoices(at, change));
-  const fewestLeftOut = (options: PlanOption[]): number => Math.min(...options.map(({ missing }) => missing));
-  function* offered(searches: Steps<Found | null>[]): Steps<PlanOption[]> {
-    const found = yield* inTurn(searches, (search) => search);
-    return found.flatMap((each) => (each && optionOf(scene, each)) ?? []);
+  const options: PlanOption[] = [];
+  function* offer(search: Steps<Found | null>, toBeat = Infinity): Steps<void> {
+    const found = yield* search;
+    const option = found && optionOf(scene, found);
+    if (!option || option.missing >= toBeat) return;
+    options.push(option);
+    onFound?.([...options]);
   }
   const nearSearches = [
     ...(attempt ? [] : [retune(scene)]),
     tighter(scene, tryChange),
     otherBand(scene, tryChange, (group) => kindredBands(group, scene, catalogue)),
   ];
-  const near = yield* asPart(offered(nearSearches), 0, 0.6);
+  yield* asPart(
+    inTurn(nearSearches, (search) => offer(search)),
+    0,
+    0.6,
+  );
   // Unfamiliar gear is offered only where it fits more than anything nearer to hand.
   const farSearch = otherBand(scene, tryChange, (group) => roomiestBand(group, scene, catalogue));
-  const stillLeftOut = fewestLeftOut(near);
-  const far = yield* asPart(offered(stillLeftOut > 0 ? [farSearch] : []), 0.6, 0.8);
-  const inside = yield* asPart(offered([insideContours(scene, tryChange)]), 0.8, 1);
-  return [...near, ...(fewestLeftOut(far) < stillLeftOut ? far : []), ...inside];
+  const stillLeftOut = Math.min(...options.map(({ missing }) => missing));
+  if (stillLeftOut > 0) yield* asPart(offer(farSearch, stillLeftOut), 0.6, 0.8);
+  yield* asPart(offer(insideContours(scene, tryChange)), 0.8, 1);
+  return options;
 }

@@ -7,7 +7,7 @@ import { groupGrid, withRuns, type GroupGrid } from './grid';
 import { createGround, createLayout, fixedSource, restore, type Placement, type Task } from './layout';
 import { checkCounts, checkWorkload, refuseProducts } from './limits';
 import { fill, inTurn } from './moves';
-import { roomLeft } from './pool';
+import { isShort, roomLeft } from './pool';
 import type { Problem } from './problem';
 import { seededRandom } from './random';
 import { searchOn } from './rounds';
@@ -84,6 +84,8 @@ function* refine(search: Search, { wholeOnly }: Problem): Task {
     return;
   const layout = createLayout(grids, search.ground);
   yield* restore(layout, best);
+  // A first look at every group's frequencies would be too long for one step.
+  for (const pool of layout.pools.filter(isShort)) yield void roomLeft(pool);
   for (const task of [fill(layout, inTurn), settle(layout)]) {
     while (!task.next().done) {
       keep(search, layout);

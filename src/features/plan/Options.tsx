@@ -15,13 +15,17 @@ import { Verdict } from '@/ui/Verdict';
 import type { DialogProps, Planner } from './planner';
 import { Surroundings } from './settings/Surroundings';
 
+/** A larger kit's options take a while, so each shows as it is found. */
+const MOST_UNITS_AT_ONCE = 20;
+
 interface Search {
   options?: PlanOption[];
+  isComplete?: boolean;
   error?: unknown;
 }
 
 /** Runs the options in slices, and again whenever what they were run on changes. */
-function useOptions({ at, venue }: Planner): Search & { done: number; retry(): unknown } {
+function useOptions({ at, venue }: Planner, oneByOne: boolean): Search & { done: number; retry(): unknown } {
   const catalogue = useCatalogue();
   const { run, progress } = useSteps('background');
   const [found, setFound] = useState<Search & { basis: string }>();
@@ -29,8 +33,9 @@ function useOptions({ at, venue }: Planner): Search & { done: number; retry(): u
   const basis = [at.show.revision, at.show.revisedAt, venue.editedAt, at.today.licensed, tries].join();
   const search = useEffectEvent(() => {
     if (!catalogue.data) return;
-    run(planOptions(at, catalogue.data)).then(
-      (options) => options && setFound({ basis, options }),
+    const onFound = (options: PlanOption[]): void => setFound({ basis, options });
+    run(planOptions(at, catalogue.data, oneByOne ? { onFound } : {})).then(
+      (options) => options && setFound({ basis, options, isComplete: true }),
       (error: unknown) => setFound({ basis, error }),
     );
   });
@@ -83,7 +88,8 @@ interface Props extends DialogProps {
 
 /** The ways to help the units that are left out, or short of reach. */
 export function Options({ planner, place, onClose }: Props): ReactElement | null {
-  const { options, error, done, retry } = useOptions(planner);
+  const oneByOne = planner.plan.tally.total > MOST_UNITS_AT_ONCE;
+  const { options = [], isComplete, error, done, retry } = useOptions(planner, oneByOne);
   if (!place) return null;
 
   function choose({ show, label }: PlanOption): Promise<boolean> {
@@ -98,13 +104,12 @@ export function Options({ planner, place, onClose }: Props): ReactElement | null
 
   const list = error ? (
     <ErrorState title="Couldn’t work out the options" error={error} onRetry={retry} />
-  ) : !options ? (
-    <ProgressBar label="Trying options" done={done} />
-  ) : options.length > 0 ? (
-    <View>
+  ) : options.length > 0 || !isComplete ? (
+    <View testID={isComplete ? 'all-options' : undefined}>
       {options.map((option) => (
         <OptionItem key={option.label} option={option} onPress={() => choose(option)} />
       ))}
+      {!isComplete && <ProgressBar label="Trying options" done={done} />}
     </View>
   ) : (
     <Column>
@@ -121,7 +126,12 @@ export function Options({ planner, place, onClose }: Props): ReactElement | null
   );
   if (place === 'page') return content;
   return (
-    <Dialog title="Options" closeLabel="Close" onClose={onClose}>
+    <Dialog
+      title="Options"
+      closeLabel="Close"
+      tall={oneByOne && planner.plan.tally.needChoice > 0}
+      onClose={onClose}
+    >
       {content}
     </Dialog>
   );

@@ -132,7 +132,7 @@ function* withRentals(at: At, { choices, rentals }: Change): Steps<Show> {
 /** The bands that would place more of a hard stop's units outside the service areas. */
 export function* whatToRent(start: At, catalogue: readonly CatalogBlock[]): Steps<string> {
   const at = allowedOnly(start);
-  const options = yield* planOptions(at, catalogue, (change) => withRentals(at, change));
+  const options = yield* planOptions(at, catalogue, { attempt: (change) => withRentals(at, change) });
   const rental = options.filter(({ kind }) => kind === 'otherBand').at(-1);
   if (!rental) return 'No other band helps.';
   const isAdded = ([id]: [string, number]): boolean => !(id in stopOf(at).frequenciesKhz);
