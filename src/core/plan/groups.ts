@@ -59,26 +59,39 @@ export interface Cast {
   gone: (ShowUnit & { name: string })[];
 }
 
+interface ItemFacts extends Pick<UnitGroup, 'dial' | 'profile'> {
+  units: (GearUnit & { name: string })[];
+}
+
+/** Every trial of a plan asks for these. An edited item is a new object. */
+const FACTS = new WeakMap<GearItem, ItemFacts>();
+
+function factsOf(item: GearItem): ItemFacts {
+  return remembered(FACTS, item, () => ({
+    dial: dialOf(item),
+    profile: profileOf(item).profile,
+    units: unitsOf(item).map((unit) => ({ ...unit, name: unitName(item, unit) })),
+  }));
+}
+
 export function castOf(at: At): Cast {
   const { show, today } = at;
   const { standIns, tightGearIds } = stopOf(at).choices;
   const slots = slotsByAct(show);
-  const unitsByItem = new Map<GearItem, GearUnit[]>();
   const gone: Cast['gone'] = [];
-  const namesByAct = new Map<string | null, string[]>();
+  const namesByAct = new Map<string | null, Set<string>>();
   const members = show.units.flatMap((member) => {
     const { gearId, number, zone, actId } = member;
     const owner = gearItemOf(gearId, show, today);
-    const own =
-      owner && remembered(unitsByItem, owner, () => unitsOf(owner)).find((each) => each.number === number);
+    const own = owner && factsOf(owner).units.find((each) => each.number === number);
     if (!owner || !own) {
       gone.push({ ...member, name: unitName(owner ?? { nickname: 'Unit' }, { name: null, number }) });
       return [];
     }
     const id = unitIdOf(member);
-    const names = remembered(namesByAct, actId, () => []);
-    const name = unusedNickname(unitName(owner, own), names);
-    names.push(name);
+    const names = remembered(namesByAct, actId, () => new Set<string>());
+    const name = names.has(own.name) ? unusedNickname(own.name, [...names]) : own.name;
+    names.add(name);
     const item = gearItemOf(standIns[id] ?? gearId, show, today) ?? owner;
     const unit: Unit = { id, ...namesOf(show, actId, name), starred: own.starred, owner, number };
     return { id: groupIdOf({ gearId: item.id, zone, actId }), item, zone, actId, unit };
@@ -93,8 +106,8 @@ export function castOf(at: At): Cast {
       actId,
       tight,
       units: alike.map(({ unit }) => unit),
-      dial: dialOf(item),
-      profile: (tight ?? profileOf(item)).profile,
+      dial: factsOf(item).dial,
+      profile: (tight ?? factsOf(item)).profile,
       slots: slots.get(actId ?? ''),
     };
   });

@@ -15,6 +15,8 @@ import { stopOf, withStop } from './today';
 import { countLeftOut, leftOut, type Found, type LeftOut, type Try } from './trials';
 
 const MAX_GROUPS_SWAPPED = 4;
+/** With more left out no band will fit them all, so a group tries only its likeliest. */
+const MOST_MISSING_TO_COMPARE = 48;
 /** With more left out, a swap that could gain only by retuning the rest is not worth a plan of its own. */
 const MOST_MISSING_TO_RETUNE_FOR = 24;
 
@@ -79,7 +81,8 @@ export function* otherBand(
   let best: Sketch = { scene, missing: countLeftOut(scene), swaps: [] };
   const doubtful: [LeftOut, CatalogBlock][] = [];
   for (const each of short.slice(0, MAX_GROUPS_SWAPPED)) {
-    const [before, bands] = [best, bandsFor(each.group)];
+    const before = best;
+    const bands = bandsFor(each.group).slice(0, before.missing > MOST_MISSING_TO_COMPARE ? 1 : undefined);
     for (const block of bands) {
       if (best.missing <= before.missing - each.unitIds.length) break;
       const trial = yield* swapped(before, each, block);

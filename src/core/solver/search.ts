@@ -6,6 +6,7 @@ import { fill, inTurn, scarcestFirst, type Urgency } from './moves';
 import { blanksOf, type Blanks } from './starts';
 
 const SHORT_GROUP_LEAD = 4;
+const MANY_GROUPS = 8;
 
 /** A plan that stays readable while the search goes on, so that it can be stopped at any yield. */
 export interface Search extends Blanks {
@@ -55,10 +56,15 @@ function* pass(search: Search, urgency: Urgency): Task {
 
 /**
  * One greedy pass, which places an ordinary kit whole. If it can't, a few groups that fell short try going first, and
- * a last pass shares the shortage.
+ * a last pass shares the shortage. Many groups begin with that one, which shows whether the others are worth making.
  */
 export function* firstPass(search: Search): Task {
   if (isComplete(search)) return;
+  const sharesFirst = search.grids.length > MANY_GROUPS && !search.ground.site.hasSlots();
+  if (sharesFirst) {
+    yield* pass(search, inTurn);
+    if (isComplete(search) || countMissing(search) > search.best.length) return;
+  }
   yield* pass(search, scarcestFirst);
   const { grids, counts } = search;
   if (isComplete(search) || grids.length === 1) return;
@@ -68,5 +74,5 @@ export function* firstPass(search: Search): Task {
       search,
       (pool, room) => scarcestFirst(pool, room) / (short.includes(grids[pool.index]) ? SHORT_GROUP_LEAD : 1),
     );
-  if (!isComplete(search)) yield* pass(search, inTurn);
+  if (!isComplete(search) && !sharesFirst) yield* pass(search, inTurn);
 }

@@ -14,7 +14,7 @@ import { demandsFor, type Seat, type Seated } from './seats';
 import { solveFor, type Effort } from './solveFor';
 
 /** After a failed try, this many times as many units are let go. */
-const RELEASE_GROWTH = 1.5;
+const RELEASE_GROWTH = 2;
 
 export interface Keeping {
   /** What may not move. */
@@ -132,7 +132,7 @@ export function* keepWhatFits(scene: Scene, keeping: Keeping): Steps<Placement[]
       isWithin(wantedKhz, each.frequencyKhz) || crowding.includes(each);
     staying = sortedBy(kept, (each) => [Number(isInTheWay(each)), Number(!each.holder.starred)]).slice(
       0,
-      -Math.floor(releaseCount),
+      -releaseCount,
     );
   }
 }
